@@ -1,0 +1,47 @@
+process.env.TZ = 'Europe/Madrid';
+
+const ESM_PACKAGES = [
+  '@noble/hashes',
+  '@shopify/flash-list',
+  '@tabler/icons-react-native',
+  'fast-check',
+  'fractional-indexing',
+  'pure-rand',
+  'quickselect',
+  'rbush',
+  'uuid',
+];
+const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
+
+function createScreenProject(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  const [packagePattern, ...otherPatterns] = preset.transformIgnorePatterns;
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/{components,test/screens}/**/*.test.{ts,tsx}'],
+    resolver: 'react-native-reanimated/jest/resolver',
+    setupFilesAfterEnv: ['<rootDir>/test/setUpScreenTests.ts'],
+    transformIgnorePatterns: [
+      packagePattern.replace('(?!(', `(?!(${ESM_PACKAGES.join('|')}|`),
+      ...otherPatterns,
+    ],
+    moduleNameMapper,
+  };
+}
+
+module.exports = {
+  // The first screen test of a run transforms every route.
+  testTimeout: 180_000,
+  projects: [
+    {
+      displayName: 'domain',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/{core,domains,dev,plugins,scripts,test/domain}/**/*.test.ts'],
+      transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
+      moduleNameMapper,
+    },
+    createScreenProject('ios'),
+    createScreenProject('android'),
+  ],
+};
