@@ -1,0 +1,24 @@
+import {
+  customType,
+  integer,
+  text,
+  type SQLiteColumn,
+  type SQLiteTable,
+} from 'drizzle-orm/sqlite-core';
+
+/** Columns of every synced table. `runTransaction` fills them. */
+export const syncedColumns = {
+  id: text().primaryKey(),
+  hlcTimestamp: text().notNull(),
+  /** `hlcTimestamp` of the synced version that this edit started from; null for a new row. */
+  baseHlcTimestamp: text(),
+  /** Tombstone: time of deletion in milliseconds since the epoch. */
+  deletedAt: integer(),
+};
+
+export type SyncedTable = SQLiteTable & Record<keyof typeof syncedColumns, SQLiteColumn>;
+
+/** A BLOB column. Drizzle's own `blob` needs `Buffer`, which Hermes lacks. */
+export const binary = customType<{ data: Uint8Array; driverData: Uint8Array }>({
+  dataType: () => 'blob',
+});

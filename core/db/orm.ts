@@ -1,0 +1,42 @@
+import { drizzle } from 'drizzle-orm/expo-sqlite/driver';
+import type { SQLiteDatabase } from 'expo-sqlite';
+
+import type { SqliteConnection, SqlValue } from '../ports/sqliteConnection';
+
+export type Orm = ReturnType<typeof drizzle<Record<string, never>>>;
+
+export type TableObserver = (tableName: string) => void;
+
+const READ_TABLE_PATTERN = /\b(?:from|join) "(\w+)"/gi;
+const WRITTEN_TABLE_PATTERN = /^\s*(?:(?:insert|replace)[a-z ]* into|update|delete from) "(\w+)"/i;
+
+/**
+ * Runs Drizzle's expo-sqlite driver over `connection`, and reports the tables that each statement
+ * reads or writes. Drizzle quotes table names, and raw SQL must do the same.
+ */
+export function createOrm(
+  connection: SqliteConnection,
+  observers: { onRead: TableObserver; onWrite: TableObserver },
+): Orm {
+  function reportTables(sql: string): void {
+    const writtenTableName = WRITTEN_TABLE_PATTERN.exec(sql)?.[1];
+    if (writtenTableName) return observers.onWrite(writtenTableName);
+    for (const [, tableName = ''] of sql.matchAll(READ_TABLE_PATTERN)) observers.onRead(tableName);
+  }
+
+  const client = {
+    prepareSync: (sql: string) => ({
+      executeSync(parameters: SqlValue[]) {
+        reportTables(sql);
+        if (!/^\s*(select|with|pragma)\b/i.test(sql)) return connection.run(sql, parameters);
+        const rows = connection.selectObjects(sql, parameters);
+        return { getAllSync: () => rows, getFirstSync: () => rows[0] };
+      },
+      executeForRawResultSync(parameters: SqlValue[]) {
+        reportTables(sql);
+        return { getAllSync: () => connection.selectArrays(sql, parameters) };
+      },
+    }),
+  };
+  return drizzle(client as unknown as SQLiteDatabase, { casing: 'snake_case' });
+}

@@ -1,0 +1,4 @@
+import type { classMode as english } from '../en/classMode';
+import type { Translation } from '../translation';
+
+export const classMode: Translation<typeof english> = {};

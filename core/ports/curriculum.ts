@@ -1,0 +1,1 @@
+export type CurriculumAdapters = Record<never, never>;

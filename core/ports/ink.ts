@@ -1,0 +1,1 @@
+export type InkAdapters = Record<never, never>;

@@ -1,0 +1,1 @@
+export type ProjectionAdapters = Record<never, never>;

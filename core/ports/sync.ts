@@ -1,0 +1,1 @@
+export type SyncAdapters = Record<never, never>;

@@ -1,0 +1,1 @@
+export type ToolsAdapters = Record<never, never>;

@@ -1,0 +1,1 @@
+export type UnitsAdapters = Record<never, never>;

@@ -1,0 +1,32 @@
+import { create } from 'zustand';
+
+/**
+ * - `externalDisplay`: a second display shows the audience content, and the device shows the app.
+ * - `mirrored`: the class sees the device's own screen (capture detected, or switched on manually).
+ */
+export type ProjectionMode = 'none' | 'externalDisplay' | 'mirrored';
+
+interface DisplayState {
+  isDisplayConnected: boolean;
+  isScreenCaptured: boolean;
+  isMirroringForced: boolean;
+}
+
+export const useDisplayStore = create<DisplayState>(() => ({
+  isDisplayConnected: false,
+  isScreenCaptured: false,
+  isMirroringForced: false,
+}));
+
+function selectProjectionMode(state: DisplayState): ProjectionMode {
+  if (state.isScreenCaptured || state.isMirroringForced) return 'mirrored';
+  return state.isDisplayConnected ? 'externalDisplay' : 'none';
+}
+
+export function useProjectionMode(): ProjectionMode {
+  return useDisplayStore(selectProjectionMode);
+}
+
+export function getProjectionMode(): ProjectionMode {
+  return selectProjectionMode(useDisplayStore.getState());
+}
