@@ -1,0 +1,5 @@
+import type { CurriculumAdapters } from '@/core/ports/curriculum';
+
+export function createCurriculumAdapters(): CurriculumAdapters {
+  return {};
+}

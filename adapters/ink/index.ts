@@ -1,0 +1,5 @@
+import type { InkAdapters } from '@/core/ports/ink';
+
+export function createInkAdapters(): InkAdapters {
+  return {};
+}

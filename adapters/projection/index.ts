@@ -1,0 +1,5 @@
+import type { ProjectionAdapters } from '@/core/ports/projection';
+
+export function createProjectionAdapters(): ProjectionAdapters {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { SyncAdapters } from '@/core/ports/sync';
+
+export function createSyncAdapters(): SyncAdapters {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { SystemAdapters } from '@/core/ports/system';
+
+export function createSystemAdapters(): SystemAdapters {
+  return {};
+}

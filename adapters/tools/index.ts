@@ -1,0 +1,5 @@
+import type { ToolsAdapters } from '@/core/ports/tools';
+
+export function createToolsAdapters(): ToolsAdapters {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { UnitsAdapters } from '@/core/ports/units';
+
+export function createUnitsAdapters(): UnitsAdapters {
+  return {};
+}

@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+
+import { AppFrame } from '@/components/shell/AppFrame';
+import { RouteStack } from '@/components/shell/RouteStack';
+
+export { RenderErrorBoundary as ErrorBoundary } from '@/components/shell/RecoveryScreen';
+
+export const unstable_settings = { anchor: '(main)' };
+
+export default function RootLayout(): ReactElement {
+  return (
+    <AppFrame>
+      <RouteStack />
+    </AppFrame>
+  );
+}

@@ -1,0 +1,36 @@
+import { StatusBar } from 'expo-status-bar';
+import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { ColorSchemeContext, FeedbackHost, useOverlayStore, usePreference } from '@/components/ui';
+import { i18n, selectLanguage } from '@/core/i18n';
+import { useServices } from '@/core/services';
+import { appearancePreference, languagePreference } from '@/domains/settings/preferences';
+import { palettes } from '@/tokens';
+
+/** Applies the language and the appearance, and hosts what is shared by every route. */
+export function AppFrame({ children }: { children: ReactNode }): ReactElement {
+  const { device } = useServices();
+  const [language] = usePreference(languagePreference);
+  const [appearance] = usePreference(appearancePreference);
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = appearance === 'system' ? systemScheme : appearance;
+  const hasOverlay = useOverlayStore((state) => state.overlayIds.length > 0);
+
+  useLayoutEffect(() => {
+    void i18n.changeLanguage(
+      language === 'system' ? selectLanguage(device.getLanguageCodes()) : language,
+    );
+  }, [device, language]);
+
+  return (
+    <ColorSchemeContext value={scheme}>
+      <GestureHandlerRootView style={{ flex: 1, backgroundColor: palettes[scheme].background }}>
+        <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+        {children}
+        {!hasOverlay && <FeedbackHost toastPosition="bottom" />}
+      </GestureHandlerRootView>
+    </ColorSchemeContext>
+  );
+}

@@ -1,0 +1,28 @@
+import { usePathname } from 'expo-router';
+import { useState, type ReactElement, type ReactNode } from 'react';
+
+import { Column, useWindowLayout } from '@/components/ui';
+
+import { findAreaName, type AreaName } from './areas';
+import { CreateSheet } from './CreateSheet';
+import { NavigationRail, TabBar } from './NavigationBars';
+
+/** Surrounds the screens with the rail on tablets and the tab bar on phones. */
+export function NavigationFrame({ children }: { children: ReactNode }): ReactElement {
+  const { isTablet } = useWindowLayout();
+  const [isCreating, setIsCreating] = useState(false);
+  // A detail screen keeps the selection of the area that it was opened from.
+  const [selectedArea, setSelectedArea] = useState<AreaName>('home');
+  const visibleArea = findAreaName(usePathname());
+  if (visibleArea && visibleArea !== selectedArea) setSelectedArea(visibleArea);
+
+  const barProps = { selectedArea, onCreate: () => setIsCreating(true) };
+  return (
+    <Column fill style={isTablet && { flexDirection: 'row' }}>
+      {isTablet && <NavigationRail {...barProps} />}
+      <Column fill>{children}</Column>
+      {!isTablet && <TabBar {...barProps} />}
+      {isCreating && <CreateSheet onClose={() => setIsCreating(false)} />}
+    </Column>
+  );
+}

@@ -1,0 +1,49 @@
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+
+import { reportError } from '@/core/errorReporting';
+import { i18n, selectLanguage } from '@/core/i18n';
+import { openServices } from '@/core/openServices';
+import type { Adapters } from '@/core/ports/adapters';
+import { ServicesContext, type Services } from '@/core/services';
+
+import { loadFonts } from './fonts';
+import { RecoveryScreen } from './RecoveryScreen';
+
+void SplashScreen.preventAutoHideAsync();
+
+type StartResult = { services: Services } | { error: unknown };
+
+async function startApp(adaptersPromise: Promise<Adapters>): Promise<StartResult> {
+  try {
+    const [adapters] = await Promise.all([adaptersPromise, loadFonts()]);
+    await i18n.changeLanguage(selectLanguage(adapters.device.getLanguageCodes()));
+    return { services: await openServices(adapters) };
+  } catch (error) {
+    reportError(error);
+    return { error };
+  }
+}
+
+interface ServicesProviderProps {
+  adaptersPromise: Promise<Adapters>;
+  children: ReactNode;
+}
+
+/** Opens the database behind the splash screen. A failure shows the recovery screen. */
+export function ServicesProvider({
+  adaptersPromise,
+  children,
+}: ServicesProviderProps): ReactElement | null {
+  const [result, setResult] = useState<StartResult | null>(null);
+
+  useEffect(() => {
+    if (result) SplashScreen.hide();
+    else void startApp(adaptersPromise).then(setResult);
+  }, [adaptersPromise, result]);
+
+  if (!result) return null;
+  if ('error' in result)
+    return <RecoveryScreen stage="start" error={result.error} onRetry={() => setResult(null)} />;
+  return <ServicesContext value={result.services}>{children}</ServicesContext>;
+}

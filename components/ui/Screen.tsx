@@ -1,0 +1,116 @@
+import IconChevronLeft from '@tabler/icons-react-native/IconChevronLeft';
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { spacing } from '@/tokens';
+
+import { IconButton } from './IconButton';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+import { createThemedStyles, useWindowLayout } from './theme';
+
+/** Goes back, or to Home when the screen was opened by a link. */
+export function navigateBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+interface ScreenHeaderProps {
+  title: string;
+  /** The small line above the title. */
+  context?: string;
+  hasBackButton?: boolean;
+  /** Buttons at the end of the header. A phone fits two icon buttons. */
+  actions?: ReactNode;
+}
+
+function ScreenHeader({ title, context, hasBackButton, actions }: ScreenHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const { isTablet } = useWindowLayout();
+  return (
+    <Row gap="md" style={useStyles().header}>
+      {hasBackButton && (
+        <IconButton
+          variant="outlined"
+          icon={IconChevronLeft}
+          label={t('action.back')}
+          onPress={navigateBack}
+        />
+      )}
+      <Column fill>
+        {!!context && (
+          <Text variant="label" color="textSecondary" numberOfLines={1}>
+            {context}
+          </Text>
+        )}
+        <Text
+          role="heading"
+          variant={hasBackButton && !isTablet ? 'heading' : 'title'}
+          numberOfLines={2}
+        >
+          {title}
+        </Text>
+      </Column>
+      {!!actions && <Row gap="sm">{actions}</Row>}
+    </Row>
+  );
+}
+
+interface ScreenProps extends ScreenHeaderProps {
+  /** Set to false when `children` fill the screen with their own list or grid. */
+  isScrollable?: boolean;
+  /** Limits the width on tablets, for forms, settings and reading. */
+  isNarrow?: boolean;
+  /** Buttons that stay visible below the content and above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** The frame of a screen: safe areas, keyboard avoidance, header and scrolling. */
+export function Screen({
+  isScrollable = true,
+  isNarrow,
+  footer,
+  children,
+  ...header
+}: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const { screenInset, isTablet } = useWindowLayout();
+  const widthStyle = [{ paddingHorizontal: screenInset }, isNarrow && styles.narrow];
+  return (
+    <SafeAreaView style={styles.screen}>
+      <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+        <View style={[widthStyle, { paddingTop: isTablet ? spacing.xxl : spacing.md }]}>
+          <ScreenHeader {...header} />
+        </View>
+        {isScrollable ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, styles.scrollContent, widthStyle]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.screen, styles.content, widthStyle]}>{children}</View>
+        )}
+        {!!footer && (
+          <Row gap="sm" style={[styles.footer, widthStyle]}>
+            {footer}
+          </Row>
+        )}
+      </KeyboardAvoidingView>
+    </SafeAreaView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  header: { minHeight: 65, paddingBottom: spacing.sm },
+  narrow: { width: '100%', maxWidth: 760, alignSelf: 'center' },
+  content: { gap: spacing.lg, paddingTop: spacing.sm },
+  scrollContent: { flexGrow: 1, paddingBottom: 40 },
+  footer: { paddingTop: spacing.md, paddingBottom: spacing.xl },
+}));

@@ -1,0 +1,115 @@
+import IconX from '@tabler/icons-react-native/IconX';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { radii, shadows, spacing } from '@/tokens';
+
+import { Appear } from './Appear';
+import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+import { createThemedStyles, useWindowLayout } from './theme';
+
+export interface SheetProps {
+  title: string;
+  subtitle?: string;
+  onClose: () => void;
+  /** Buttons that stay visible below the content and above the keyboard. */
+  footer?: ReactNode;
+  /** Width of the dialog on tablets. */
+  width?: number;
+  /** Takes the full height and does not scroll `children`, which hold their own list. */
+  isFullHeight?: boolean;
+  children?: ReactNode;
+}
+
+/** A bottom sheet on phones and a centered dialog on tablets. It is open while it is mounted. */
+export function Sheet({
+  title,
+  subtitle,
+  onClose,
+  footer,
+  width = 520,
+  isFullHeight,
+  children,
+}: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { isTablet } = useWindowLayout();
+  const insets = useSafeAreaInsets();
+  const frameStyle = isTablet
+    ? [styles.dialog, { width, marginBottom: insets.bottom + spacing.xl }]
+    : [
+        styles.bottomSheet,
+        { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
+      ];
+
+  return (
+    <Overlay label={title} onClose={onClose} hasScrim>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.container, { justifyContent: isTablet ? 'center' : 'flex-end' }]}
+      >
+        <Appear
+          offsetY={isTablet ? 12 : 48}
+          style={[
+            styles.frame,
+            frameStyle,
+            { marginTop: insets.top + spacing.xl },
+            isFullHeight && styles.fullHeight,
+          ]}
+        >
+          <Row gap="sm" style={styles.header}>
+            <Column fill>
+              <Text role="heading" variant="section" numberOfLines={3}>
+                {title}
+              </Text>
+              {!!subtitle && (
+                <Text variant="secondary" color="textSecondary">
+                  {subtitle}
+                </Text>
+              )}
+            </Column>
+            <IconButton icon={IconX} label={t('action.close')} onPress={onClose} />
+          </Row>
+          {isFullHeight ? (
+            <View style={[styles.content, styles.fullHeight]}>{children}</View>
+          ) : (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          )}
+          {!!footer && (
+            <Row gap="sm" align="stretch" style={styles.footer}>
+              {footer}
+            </Row>
+          )}
+        </Appear>
+      </KeyboardAvoidingView>
+    </Overlay>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  container: { flex: 1, pointerEvents: 'box-none' },
+  frame: { flexShrink: 1, backgroundColor: colors.surface, boxShadow: shadows.floating },
+  bottomSheet: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
+  dialog: { alignSelf: 'center', maxWidth: '94%', borderRadius: radii.sheet },
+  fullHeight: { flex: 1 },
+  header: {
+    paddingLeft: spacing.xl,
+    paddingRight: spacing.md,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+  },
+  content: {
+    gap: spacing.lg,
+    paddingHorizontal: spacing.xl,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.xl,
+  },
+  footer: { paddingHorizontal: spacing.xl, paddingTop: spacing.xs, paddingBottom: spacing.xl },
+}));
