@@ -1,0 +1,47 @@
+import type { Adapters } from '@/core/ports/adapters';
+import { createFakeArchives } from '@/test/fakes/archives';
+import { webCryptoRandom } from '@/test/fakes/device';
+
+import type { BrowserStorage } from './browserStorage';
+import { createPreviewClock } from './clock';
+import { previewDateTimePicker } from './dateTimePicker';
+import { createLocalStorage, createPreviewDevice, createPreviewLifecycle } from './device';
+import {
+  createPreviewDocumentPicker,
+  createPreviewPrinting,
+  createPreviewSharing,
+} from './documents';
+import { createPreviewImages } from './images';
+import { createPreviewCurriculumAdapters } from './curriculum';
+import { createPreviewInkAdapters } from './ink';
+import { createPreviewProjectionAdapters } from './projection';
+import { createPreviewSyncAdapters } from './sync';
+import { createPreviewSystemAdapters } from './system';
+import { createPreviewToolsAdapters } from './tools';
+import { createPreviewUnitsAdapters } from './units';
+
+export function createPreviewAdapters({ connection, files }: BrowserStorage): Adapters {
+  const lifecycle = createPreviewLifecycle();
+  const base = { clock: createPreviewClock(lifecycle), files, lifecycle };
+  return {
+    ...base,
+    archives: createFakeArchives(files),
+    dateTimePicker: previewDateTimePicker,
+    device: createPreviewDevice(),
+    documentPicker: createPreviewDocumentPicker(files),
+    haptics: { play: () => undefined },
+    images: createPreviewImages(files),
+    openConnection: () => connection,
+    preferenceStorage: createLocalStorage('preferences'),
+    printing: createPreviewPrinting(files),
+    random: webCryptoRandom,
+    sharing: createPreviewSharing(files),
+    ...createPreviewCurriculumAdapters(base),
+    ...createPreviewInkAdapters(base),
+    ...createPreviewProjectionAdapters(base),
+    ...createPreviewSyncAdapters(base),
+    ...createPreviewSystemAdapters(base),
+    ...createPreviewToolsAdapters(base),
+    ...createPreviewUnitsAdapters(base),
+  };
+}

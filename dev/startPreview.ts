@@ -1,0 +1,41 @@
+import { i18n, selectLanguage } from '@/core/i18n';
+import { openServices } from '@/core/openServices';
+import type { Adapters } from '@/core/ports/adapters';
+
+import { mountConditionsPanel } from './conditionsPanel';
+import { seedDemo } from './demo';
+import { createPreviewAdapters } from './fakes';
+import { setPreviewTime } from './fakes/clock';
+import { eraseBrowserStorage, openBrowserStorage } from './fakes/browserStorage';
+import { previewControls } from './previewControls';
+
+/** Tuesday, three minutes into the demo teacher's class with 2º ESO B. */
+const DEMO_TIME = '2027-01-19T10:23';
+
+/** Removes `seed` from the address, so that a reload keeps the data. */
+function takeSeedParameter(): string | null {
+  const url = new URL(location.href);
+  const seed = url.searchParams.get('seed');
+  url.searchParams.delete('seed');
+  history.replaceState(null, '', url);
+  return seed;
+}
+
+/** Creates the browser fakes. `?seed=empty` is a fresh install; `?seed=demo` adds the demo data. */
+export async function startPreview(): Promise<Adapters> {
+  const seed = takeSeedParameter();
+  if (seed) await eraseBrowserStorage();
+  if (seed === 'demo') setPreviewTime(DEMO_TIME);
+
+  const storage = await openBrowserStorage();
+  const adapters = createPreviewAdapters(storage);
+  if (seed === 'demo') {
+    await i18n.changeLanguage(selectLanguage(adapters.device.getLanguageCodes()));
+    await seedDemo(await openServices(adapters));
+    await storage.flush();
+  }
+
+  window.pautaPreview = previewControls;
+  if (!navigator.webdriver) mountConditionsPanel();
+  return adapters;
+}

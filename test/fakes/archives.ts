@@ -1,0 +1,42 @@
+import { unzipSync, zipSync } from 'fflate';
+
+import type { ArchiveEntry, Archives } from '@/core/ports/documents';
+import type { FileStorage } from '@/core/ports/fileStorage';
+
+function assertUnencoded(uri: string): void {
+  if (uri.includes('%')) throw new Error(`react-native-zip-archive does not decode uri ${uri}`);
+}
+
+/** Real zip files, with the limits of react-native-zip-archive. */
+export function createFakeArchives(files: FileStorage): Archives {
+  return {
+    async createZip(sourceDirectoryUri, zipUri) {
+      assertUnencoded(zipUri);
+      const contents: Record<string, Uint8Array> = {};
+      for (const uri of await files.listFiles(sourceDirectoryUri)) {
+        contents[uri.slice(sourceDirectoryUri.length)] = await files.readBytes(uri);
+      }
+      await files.writeBytes(zipUri, zipSync(contents, { level: 1 }));
+    },
+    async listEntries(zipUri) {
+      assertUnencoded(zipUri);
+      const entries: ArchiveEntry[] = [];
+      unzipSync(await files.readBytes(zipUri), {
+        filter({ name, originalSize }) {
+          entries.push({ path: name, size: originalSize, isDirectory: name.endsWith('/') });
+          return false;
+        },
+      });
+      return entries;
+    },
+    async extractZip(zipUri, outputDirectoryUri) {
+      assertUnencoded(zipUri);
+      for (const [path, bytes] of Object.entries(unzipSync(await files.readBytes(zipUri)))) {
+        if (path.startsWith('/') || path.split('/').includes('..')) {
+          throw new Error(`ERR_UNSAFE_PATH: entry ${path} leaves outputDirectoryUri`);
+        }
+        if (!path.endsWith('/')) await files.writeBytes(`${outputDirectoryUri}${path}`, bytes);
+      }
+    },
+  };
+}
