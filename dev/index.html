@@ -41,6 +41,15 @@
   </head>
   <body>
     <div id="root"></div>
+    <script>
+      // Takes `seed` out of the address before the router reads it, so that a reload keeps the data.
+      {
+        const url = new URL(location.href);
+        document.documentElement.dataset.seed = url.searchParams.get('seed') ?? '';
+        url.searchParams.delete('seed');
+        history.replaceState(null, '', url);
+      }
+    </script>
     <script src="/vendor/sql.js/dist/sql-wasm-browser.js"></script>
     <script src="BUNDLE_URL"></script>
   </body>

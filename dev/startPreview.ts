@@ -12,18 +12,9 @@ import { previewControls } from './previewControls';
 /** Tuesday, three minutes into the demo teacher's class with 2º ESO B. */
 const DEMO_TIME = '2027-01-19T10:23';
 
-/** Removes `seed` from the address, so that a reload keeps the data. */
-function takeSeedParameter(): string | null {
-  const url = new URL(location.href);
-  const seed = url.searchParams.get('seed');
-  url.searchParams.delete('seed');
-  history.replaceState(null, '', url);
-  return seed;
-}
-
 /** Creates the browser fakes. `?seed=empty` is a fresh install; `?seed=demo` adds the demo data. */
 export async function startPreview(): Promise<Adapters> {
-  const seed = takeSeedParameter();
+  const seed = document.documentElement.dataset.seed;
   if (seed) await eraseBrowserStorage();
   if (seed === 'demo') setPreviewTime(DEMO_TIME);
 
