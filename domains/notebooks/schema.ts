@@ -1,1 +1,51 @@
-export {};
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import { syncedColumns } from '@/core/db/columns';
+import { groups } from '@/domains/school/schema';
+import { accentNames } from '@/tokens';
+
+import type { Orientation, Paper } from './paper';
+
+export const notebooks = sqliteTable(
+  'notebooks',
+  {
+    ...syncedColumns,
+    groupId: text().references(() => groups.id),
+    title: text().notNull(),
+    coverColor: text({ enum: accentNames }).notNull(),
+    orientation: text().$type<Orientation>().notNull(),
+    /** Paper chosen at creation. Each page has its own. */
+    paper: text({ mode: 'json' }).$type<Paper>().notNull(),
+    createdAt: integer().notNull(),
+  },
+  (table) => [index('notebooks_group').on(table.groupId)],
+);
+
+/** The `id` of a page is the `surfaceId` of its strokes and images. */
+export const pages = sqliteTable(
+  'pages',
+  {
+    ...syncedColumns,
+    notebookId: text()
+      .notNull()
+      .references(() => notebooks.id),
+    sortKey: text().notNull(),
+    paper: text({ mode: 'json' }).$type<Paper>().notNull(),
+    isBookmarked: integer({ mode: 'boolean' }).notNull().default(false),
+    /** Empty for a bookmark without a name. */
+    bookmarkName: text().notNull().default(''),
+  },
+  (table) => [
+    index('pages_notebook').on(table.notebookId, table.deletedAt, table.sortKey, table.id),
+  ],
+);
+
+/** Where and when each notebook was last open on this device. */
+export const notebookPositions = sqliteTable('local_notebook_positions', {
+  notebookId: text().primaryKey(),
+  pageId: text().notNull(),
+  openedAt: integer().notNull(),
+});
+
+export type Notebook = typeof notebooks.$inferSelect;
+export type Page = typeof pages.$inferSelect;

@@ -1,0 +1,104 @@
+import { and, asc, count, eq, isNull, sql, type SQL } from 'drizzle-orm';
+
+import type { Database } from '@/core/db/database';
+import { listGroups, type GroupDetails } from '@/domains/school/queries';
+
+import { notebookPositions, notebooks, pages, type Notebook, type Page } from './schema';
+
+export interface NotebookSummary extends Notebook {
+  pageCount: number;
+  /** When it was last open on this device, or else created. */
+  lastUsedAt: number;
+  /** Null without a link, or while the linked group is deleted. */
+  group: GroupDetails | null;
+}
+
+export interface Bookmark {
+  page: Page;
+  pageIndex: number;
+}
+
+export function getNotebook({ orm }: Database, notebookId: string): Notebook | null {
+  const isMatch = and(eq(notebooks.id, notebookId), isNull(notebooks.deletedAt));
+  return orm.select().from(notebooks).where(isMatch).get() ?? null;
+}
+
+/** Most recently used first. */
+export function listNotebooks(database: Database): NotebookSummary[] {
+  const groupsById = new Map(listGroups(database).map((group) => [group.id, group]));
+  return database.orm
+    .select({
+      notebook: notebooks,
+      pageCount: count(pages.id),
+      openedAt: notebookPositions.openedAt,
+    })
+    .from(notebooks)
+    .leftJoin(pages, and(eq(pages.notebookId, notebooks.id), isNull(pages.deletedAt)))
+    .leftJoin(notebookPositions, eq(notebookPositions.notebookId, notebooks.id))
+    .where(isNull(notebooks.deletedAt))
+    .groupBy(notebooks.id)
+    .all()
+    .map(({ notebook, pageCount, openedAt }) => ({
+      ...notebook,
+      pageCount,
+      lastUsedAt: openedAt ?? notebook.createdAt,
+      group: groupsById.get(notebook.groupId ?? '') ?? null,
+    }))
+    .sort((first, second) => second.lastUsedAt - first.lastUsedAt);
+}
+
+export function listRecentNotebooks(database: Database, limit: number): NotebookSummary[] {
+  return listNotebooks(database).slice(0, limit);
+}
+
+function isLivePageOf(notebookId: string): SQL | undefined {
+  return and(eq(pages.notebookId, notebookId), isNull(pages.deletedAt));
+}
+
+export function listPages({ orm }: Database, notebookId: string): Page[] {
+  return orm
+    .select()
+    .from(pages)
+    .where(isLivePageOf(notebookId))
+    .orderBy(asc(pages.sortKey), asc(pages.id))
+    .all();
+}
+
+/**
+ * The ids in page order, which is all that opening a notebook needs. SQLite joins them into one
+ * value from the covering index, so no row is mapped in JavaScript.
+ */
+export function listPageIds({ orm }: Database, notebookId: string): string[] {
+  const joinedIds = orm
+    .select({
+      ids: sql<
+        string | null
+      >`group_concat(${pages.id}, ',' order by ${pages.sortKey}, ${pages.id})`,
+    })
+    .from(pages)
+    .where(isLivePageOf(notebookId))
+    .get()?.ids;
+  return joinedIds?.split(',') ?? [];
+}
+
+export function getPage({ orm }: Database, pageId: string): Page | null {
+  return orm.select().from(pages).where(eq(pages.id, pageId)).get() ?? null;
+}
+
+/** In page order. */
+export function listBookmarks(database: Database, notebookId: string): Bookmark[] {
+  const bookmarkedPages = database.orm
+    .select()
+    .from(pages)
+    .where(and(isLivePageOf(notebookId), eq(pages.isBookmarked, true)))
+    .all();
+  const pageIds = bookmarkedPages.length > 0 ? listPageIds(database, notebookId) : [];
+  return bookmarkedPages
+    .map((page) => ({ page, pageIndex: pageIds.indexOf(page.id) }))
+    .sort((first, second) => first.pageIndex - second.pageIndex);
+}
+
+export function getLastPageId({ orm }: Database, notebookId: string): string | null {
+  const isMatch = eq(notebookPositions.notebookId, notebookId);
+  return orm.select().from(notebookPositions).where(isMatch).get()?.pageId ?? null;
+}
