@@ -74,4 +74,48 @@ CREATE TABLE `terms` (
 	FOREIGN KEY (`year_id`) REFERENCES `school_years`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
-CREATE INDEX `terms_year` ON `terms` (`year_id`);
+CREATE INDEX `terms_year` ON `terms` (`year_id`);--> statement-breakpoint
+CREATE TABLE `local_notebook_positions` (
+	`notebook_id` text PRIMARY KEY NOT NULL,
+	`page_id` text NOT NULL,
+	`opened_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `notebooks` (
+	`id` text PRIMARY KEY NOT NULL,
+	`hlc_timestamp` text NOT NULL,
+	`base_hlc_timestamp` text,
+	`deleted_at` integer,
+	`group_id` text,
+	`title` text NOT NULL,
+	`cover_color` text NOT NULL,
+	`orientation` text NOT NULL,
+	`paper` text NOT NULL,
+	`created_at` integer NOT NULL,
+	FOREIGN KEY (`group_id`) REFERENCES `groups`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `notebooks_group` ON `notebooks` (`group_id`);--> statement-breakpoint
+CREATE TABLE `pages` (
+	`id` text PRIMARY KEY NOT NULL,
+	`hlc_timestamp` text NOT NULL,
+	`base_hlc_timestamp` text,
+	`deleted_at` integer,
+	`notebook_id` text NOT NULL,
+	`sort_key` text NOT NULL,
+	`paper` text NOT NULL,
+	`is_bookmarked` integer DEFAULT false NOT NULL,
+	`bookmark_name` text DEFAULT '' NOT NULL,
+	FOREIGN KEY (`notebook_id`) REFERENCES `notebooks`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `pages_notebook` ON `pages` (`notebook_id`,`deleted_at`,`sort_key`,`id`);--> statement-breakpoint
+CREATE TABLE `rubrics` (
+	`id` text PRIMARY KEY NOT NULL,
+	`hlc_timestamp` text NOT NULL,
+	`base_hlc_timestamp` text,
+	`deleted_at` integer,
+	`title` text NOT NULL,
+	`levels` text NOT NULL,
+	`rows` text NOT NULL
+);
