@@ -110,6 +110,51 @@ CREATE TABLE `pages` (
 );
 --> statement-breakpoint
 CREATE INDEX `pages_notebook` ON `pages` (`notebook_id`,`deleted_at`,`sort_key`,`id`);--> statement-breakpoint
+CREATE TABLE `annotations` (
+	`id` text PRIMARY KEY NOT NULL,
+	`hlc_timestamp` text NOT NULL,
+	`base_hlc_timestamp` text,
+	`deleted_at` integer,
+	`material_id` text NOT NULL,
+	`page_index` integer NOT NULL,
+	FOREIGN KEY (`material_id`) REFERENCES `materials`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `annotations_material` ON `annotations` (`material_id`);--> statement-breakpoint
+CREATE TABLE `materials` (
+	`id` text PRIMARY KEY NOT NULL,
+	`hlc_timestamp` text NOT NULL,
+	`base_hlc_timestamp` text,
+	`deleted_at` integer,
+	`unit_id` text NOT NULL,
+	`kind` text NOT NULL,
+	`title` text NOT NULL,
+	`sort_key` text NOT NULL,
+	`file_path` text,
+	`page_runs` text,
+	`url` text,
+	`body` text,
+	`notebook_id` text,
+	FOREIGN KEY (`unit_id`) REFERENCES `units`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`notebook_id`) REFERENCES `notebooks`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `materials_unit` ON `materials` (`unit_id`);--> statement-breakpoint
+CREATE INDEX `materials_notebook` ON `materials` (`notebook_id`);--> statement-breakpoint
+CREATE TABLE `units` (
+	`id` text PRIMARY KEY NOT NULL,
+	`hlc_timestamp` text NOT NULL,
+	`base_hlc_timestamp` text,
+	`deleted_at` integer,
+	`group_id` text NOT NULL,
+	`title` text NOT NULL,
+	`sort_key` text NOT NULL,
+	`criterion_ids` text DEFAULT '[]' NOT NULL,
+	`source_unit_id` text,
+	FOREIGN KEY (`group_id`) REFERENCES `groups`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `units_group` ON `units` (`group_id`);--> statement-breakpoint
 CREATE TABLE `rubrics` (
 	`id` text PRIMARY KEY NOT NULL,
 	`hlc_timestamp` text NOT NULL,
