@@ -1,1 +1,15 @@
-export const timer = {};
+export const timer = {
+  countdown: 'Timer',
+  stopwatch: 'Stopwatch',
+  mode: 'Timer or stopwatch',
+  toggle: { idle: 'Start', running: 'Pause', paused: 'Resume', finished: 'Start again' },
+  reset: 'Reset',
+  addMinute: '+1 min',
+  chooseDuration: 'Choose the duration',
+  duration: 'Duration',
+  minutes_one: '{{count}} minute',
+  minutes_other: '{{count}} minutes',
+  shortMinutes: '{{count}} min',
+  paused: 'Paused',
+  finished: 'Time’s up',
+};

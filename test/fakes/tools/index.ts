@@ -1,7 +1,13 @@
 import type { ToolsAdapters } from '@/core/ports/tools';
 
 import type { TestServices } from '../../createTestServices';
+import { createFakeMicrophone } from './microphone';
 
-export function createFakeToolsAdapters(_services: TestServices): ToolsAdapters {
-  return {};
+export function createFakeToolsAdapters({ files }: TestServices) {
+  const playedSounds: Uint8Array[] = [];
+  const soundPlayer = {
+    playedSounds,
+    play: async (uri: string) => void playedSounds.push(await files.readBytes(uri)),
+  };
+  return { microphone: createFakeMicrophone(), soundPlayer } satisfies ToolsAdapters;
 }
