@@ -164,3 +164,108 @@ CREATE TABLE `rubrics` (
 	`levels` text NOT NULL,
 	`rows` text NOT NULL
 );
+--> statement-breakpoint
+CREATE TABLE `challenge_results` (
+	`id` text PRIMARY KEY NOT NULL,
+	`hlc_timestamp` text NOT NULL,
+	`base_hlc_timestamp` text,
+	`deleted_at` integer,
+	`group_id` text NOT NULL,
+	`kind` text NOT NULL,
+	`target_sec` integer NOT NULL,
+	`score_sec` integer NOT NULL,
+	`is_won` integer NOT NULL,
+	`finished_at` integer NOT NULL,
+	FOREIGN KEY (`group_id`) REFERENCES `groups`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `challenge_results_group` ON `challenge_results` (`group_id`);--> statement-breakpoint
+CREATE TABLE `challenges` (
+	`id` text PRIMARY KEY NOT NULL,
+	`hlc_timestamp` text NOT NULL,
+	`base_hlc_timestamp` text,
+	`deleted_at` integer,
+	`group_id` text NOT NULL,
+	`kind` text NOT NULL,
+	`target_sec` integer NOT NULL,
+	`prize` text NOT NULL,
+	`prize_marble_count` integer NOT NULL,
+	FOREIGN KEY (`group_id`) REFERENCES `groups`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `challenges_group` ON `challenges` (`group_id`);--> statement-breakpoint
+CREATE TABLE `ideas` (
+	`id` text PRIMARY KEY NOT NULL,
+	`hlc_timestamp` text NOT NULL,
+	`base_hlc_timestamp` text,
+	`deleted_at` integer,
+	`text` text NOT NULL,
+	`created_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `marble_jars` (
+	`id` text PRIMARY KEY NOT NULL,
+	`hlc_timestamp` text NOT NULL,
+	`base_hlc_timestamp` text,
+	`deleted_at` integer,
+	`group_id` text NOT NULL,
+	`marble_count` integer NOT NULL,
+	`target` integer NOT NULL,
+	`reward` text NOT NULL,
+	FOREIGN KEY (`group_id`) REFERENCES `groups`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `marble_jars_group` ON `marble_jars` (`group_id`);--> statement-breakpoint
+CREATE TABLE `noise_sessions` (
+	`id` text PRIMARY KEY NOT NULL,
+	`hlc_timestamp` text NOT NULL,
+	`base_hlc_timestamp` text,
+	`deleted_at` integer,
+	`group_id` text NOT NULL,
+	`amber_db` integer NOT NULL,
+	`red_db` integer NOT NULL,
+	`started_at` integer NOT NULL,
+	`duration_sec` integer NOT NULL,
+	`red_seconds` integer NOT NULL,
+	FOREIGN KEY (`group_id`) REFERENCES `groups`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `noise_sessions_group` ON `noise_sessions` (`group_id`,`started_at`);--> statement-breakpoint
+CREATE TABLE `noise_thresholds` (
+	`id` text PRIMARY KEY NOT NULL,
+	`hlc_timestamp` text NOT NULL,
+	`base_hlc_timestamp` text,
+	`deleted_at` integer,
+	`group_id` text NOT NULL,
+	`amber_db` integer NOT NULL,
+	`red_db` integer NOT NULL,
+	FOREIGN KEY (`group_id`) REFERENCES `groups`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `noise_thresholds_group` ON `noise_thresholds` (`group_id`);--> statement-breakpoint
+CREATE TABLE `wheel_items` (
+	`id` text PRIMARY KEY NOT NULL,
+	`hlc_timestamp` text NOT NULL,
+	`base_hlc_timestamp` text,
+	`deleted_at` integer,
+	`group_id` text NOT NULL,
+	`label` text NOT NULL,
+	`sort_key` text NOT NULL,
+	FOREIGN KEY (`group_id`) REFERENCES `groups`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `wheel_items_group` ON `wheel_items` (`group_id`);--> statement-breakpoint
+CREATE TABLE `wheels` (
+	`id` text PRIMARY KEY NOT NULL,
+	`hlc_timestamp` text NOT NULL,
+	`base_hlc_timestamp` text,
+	`deleted_at` integer,
+	`group_id` text NOT NULL,
+	`source` text NOT NULL,
+	`excludes_drawn` integer NOT NULL,
+	`drawn_ids` text NOT NULL,
+	`earned_spin_count` integer NOT NULL,
+	FOREIGN KEY (`group_id`) REFERENCES `groups`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `wheels_group` ON `wheels` (`group_id`);
