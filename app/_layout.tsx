@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { ProjectionServices } from '@/components/projection/ProjectionServices';
 import { AppFrame } from '@/components/shell/AppFrame';
 import { RouteStack } from '@/components/shell/RouteStack';
 
@@ -11,6 +12,7 @@ export default function RootLayout(): ReactElement {
   return (
     <AppFrame>
       <RouteStack />
+      <ProjectionServices />
     </AppFrame>
   );
 }

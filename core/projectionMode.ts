@@ -19,8 +19,10 @@ export const useDisplayStore = create<DisplayState>(() => ({
 }));
 
 function selectProjectionMode(state: DisplayState): ProjectionMode {
-  if (state.isScreenCaptured || state.isMirroringForced) return 'mirrored';
-  return state.isDisplayConnected ? 'externalDisplay' : 'none';
+  if (state.isMirroringForced) return 'mirrored';
+  // AirPlay and casting report a capture even while the display shows its own content.
+  if (state.isDisplayConnected) return 'externalDisplay';
+  return state.isScreenCaptured ? 'mirrored' : 'none';
 }
 
 export function useProjectionMode(): ProjectionMode {

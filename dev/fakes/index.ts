@@ -38,7 +38,7 @@ export function createPreviewAdapters({ connection, files }: BrowserStorage): Ad
     sharing: createPreviewSharing(files),
     ...createPreviewCurriculumAdapters(base),
     ...createPreviewInkAdapters(base),
-    ...createPreviewProjectionAdapters(base),
+    ...createPreviewProjectionAdapters(),
     ...createPreviewSyncAdapters(base),
     ...createPreviewSystemAdapters(base),
     ...createPreviewToolsAdapters(base),

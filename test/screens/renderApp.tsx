@@ -29,7 +29,7 @@ export async function createScreenServices() {
     haptics: { play: jest.fn() },
     ...createFakeCurriculumAdapters(services),
     ...createFakeInkAdapters(services),
-    ...createFakeProjectionAdapters(services),
+    ...createFakeProjectionAdapters(),
     ...createFakeSyncAdapters(services),
     ...createFakeSystemAdapters(services),
     ...createFakeToolsAdapters(services),

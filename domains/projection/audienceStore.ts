@@ -1,0 +1,63 @@
+import { create } from 'zustand';
+
+/** Everything that the class may see. It refers to records by id, and has no room for other text. */
+export type AudienceContent =
+  | { kind: 'material'; materialId: string; pageIndex: number }
+  | { kind: 'notebook'; notebookId: string; pageIndex: number }
+  | {
+      kind: 'tool';
+      tool: 'noise' | 'jar' | 'challenge' | 'wheel' | 'timer';
+      groupId: string | null;
+    };
+
+interface AudienceState {
+  /** What the focused screen offers to project. */
+  offeredContent: AudienceContent | null;
+  /** Set by Project and by Start class. Without it the display shows the neutral screen. */
+  isProjecting: boolean;
+  isBlank: boolean;
+  /** What the display keeps showing while the teacher looks at something else. */
+  frozenContent: AudienceContent | null;
+  /** False fits the whole page; true shows the region that the teacher sees. */
+  isFollowingZoom: boolean;
+}
+
+export const useAudienceStore = create<AudienceState>(() => ({
+  offeredContent: null,
+  isProjecting: false,
+  isBlank: false,
+  frozenContent: null,
+  isFollowingZoom: false,
+}));
+
+/** Null is the neutral screen. */
+export function selectAudienceContent(state: AudienceState): AudienceContent | null {
+  if (!state.isProjecting || state.isBlank) return null;
+  return state.frozenContent ?? state.offeredContent;
+}
+
+export function startProjecting(): void {
+  useAudienceStore.setState({ isProjecting: true, isBlank: false, frozenContent: null });
+}
+
+export function stopProjecting(): void {
+  useAudienceStore.setState({ isProjecting: false, isBlank: false, frozenContent: null });
+}
+
+export function toggleBlank(): void {
+  useAudienceStore.setState(({ isBlank }) => ({ isBlank: !isBlank }));
+}
+
+export function toggleFreeze(): void {
+  useAudienceStore.setState(({ frozenContent, offeredContent }) => ({
+    frozenContent: frozenContent ? null : offeredContent,
+  }));
+}
+
+export function toggleFollowZoom(): void {
+  useAudienceStore.setState(({ isFollowingZoom }) => ({ isFollowingZoom: !isFollowingZoom }));
+}
+
+export function setOfferedContent(offeredContent: AudienceContent | null): void {
+  useAudienceStore.setState({ offeredContent });
+}
