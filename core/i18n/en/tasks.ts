@@ -1,1 +1,32 @@
-export const tasks = {};
+export const tasks = {
+  title: 'Tasks',
+  new: 'New task',
+  edit: 'Edit task',
+  add: 'Add task',
+  quickAdd: 'Add a task',
+  delete: 'Delete task',
+  added: 'Task added',
+  completed: 'Task done',
+  deleted: 'Task deleted',
+  pendingCount_one: '{{count}} pending',
+  pendingCount_other: '{{count}} pending',
+  section: {
+    overdue: 'Overdue',
+    today: 'Today',
+    upcoming: 'Upcoming',
+    noDate: 'No date',
+    done: 'Done',
+  },
+  form: {
+    title: 'Task',
+    titlePlaceholder: 'Mark the exams',
+    dueDate: 'Due',
+    pickDate: 'Pick a date',
+    lesson: 'Lesson',
+    noLesson: 'None',
+  },
+  empty: {
+    title: 'Nothing to do',
+    message: 'Note down what to mark, print or prepare, and see it on Home.',
+  },
+};

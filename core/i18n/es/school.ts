@@ -1,4 +1,46 @@
 import type { school as english } from '../en/school';
 import type { Translation } from '../translation';
 
-export const school: Translation<typeof english> = {};
+export const school: Translation<typeof english> = {
+  level: {
+    'infantil-1': 'Infantil, primer ciclo',
+    'infantil-2': 'Infantil, segundo ciclo',
+    'primaria-1': '1º de Primaria',
+    'primaria-2': '2º de Primaria',
+    'primaria-3': '3º de Primaria',
+    'primaria-4': '4º de Primaria',
+    'primaria-5': '5º de Primaria',
+    'primaria-6': '6º de Primaria',
+    'eso-1': '1º de ESO',
+    'eso-2': '2º de ESO',
+    'eso-3': '3º de ESO',
+    'eso-4': '4º de ESO',
+    'bachillerato-1': '1º de Bachillerato',
+    'bachillerato-2': '2º de Bachillerato',
+    other: 'Otro',
+  },
+  region: {
+    label: 'Comunidad autónoma',
+    hint: 'Determina qué criterios de evaluación oficiales verás.',
+    names: {
+      es: 'Solo currículo estatal',
+      'es-an': 'Andalucía',
+      'es-ar': 'Aragón',
+      'es-as': 'Asturias',
+      'es-ib': 'Baleares',
+      'es-cn': 'Canarias',
+      'es-cb': 'Cantabria',
+      'es-cm': 'Castilla-La Mancha',
+      'es-cl': 'Castilla y León',
+      'es-ct': 'Cataluña',
+      'es-vc': 'Comunidad Valenciana',
+      'es-ex': 'Extremadura',
+      'es-ga': 'Galicia',
+      'es-ri': 'La Rioja',
+      'es-md': 'Madrid',
+      'es-mc': 'Murcia',
+      'es-nc': 'Navarra',
+      'es-pv': 'País Vasco',
+    },
+  },
+};
