@@ -155,6 +155,110 @@ CREATE TABLE `units` (
 );
 --> statement-breakpoint
 CREATE INDEX `units_group` ON `units` (`group_id`);--> statement-breakpoint
+CREATE TABLE `calendar_events` (
+	`id` text PRIMARY KEY NOT NULL,
+	`hlc_timestamp` text NOT NULL,
+	`base_hlc_timestamp` text,
+	`deleted_at` integer,
+	`kind` text NOT NULL,
+	`title` text NOT NULL,
+	`start_date` text NOT NULL,
+	`end_date` text NOT NULL,
+	`start_time` text,
+	`end_time` text,
+	`location` text DEFAULT '' NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `calendar_events_end` ON `calendar_events` (`end_date`);--> statement-breakpoint
+CREATE TABLE `lesson_progress` (
+	`id` text PRIMARY KEY NOT NULL,
+	`hlc_timestamp` text NOT NULL,
+	`base_hlc_timestamp` text,
+	`deleted_at` integer,
+	`lesson_id` text NOT NULL,
+	`status` text NOT NULL,
+	`resume_material_id` text,
+	`resume_page` integer,
+	`note` text DEFAULT '' NOT NULL,
+	FOREIGN KEY (`lesson_id`) REFERENCES `lessons`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `lesson_progress_lesson` ON `lesson_progress` (`lesson_id`);--> statement-breakpoint
+CREATE TABLE `lessons` (
+	`id` text PRIMARY KEY NOT NULL,
+	`hlc_timestamp` text NOT NULL,
+	`base_hlc_timestamp` text,
+	`deleted_at` integer,
+	`group_id` text NOT NULL,
+	`slot_id` text,
+	`date` text,
+	`start_time` text,
+	`end_time` text,
+	`room` text DEFAULT '' NOT NULL,
+	`sort_key` text,
+	`plan` text DEFAULT '' NOT NULL,
+	`homework` text DEFAULT '' NOT NULL,
+	`unit_id` text,
+	`excluded_material_ids` text DEFAULT '[]' NOT NULL,
+	`is_cancelled` integer DEFAULT false NOT NULL,
+	`is_pinned` integer DEFAULT false NOT NULL,
+	FOREIGN KEY (`group_id`) REFERENCES `groups`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`slot_id`) REFERENCES `timetable_slots`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`unit_id`) REFERENCES `units`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `lessons_group_date` ON `lessons` (`group_id`,`date`);--> statement-breakpoint
+CREATE INDEX `lessons_slot` ON `lessons` (`slot_id`);--> statement-breakpoint
+CREATE INDEX `lessons_unit` ON `lessons` (`unit_id`);--> statement-breakpoint
+CREATE TABLE `periods` (
+	`id` text PRIMARY KEY NOT NULL,
+	`hlc_timestamp` text NOT NULL,
+	`base_hlc_timestamp` text,
+	`deleted_at` integer,
+	`year_id` text NOT NULL,
+	`start_time` text NOT NULL,
+	`end_time` text NOT NULL,
+	`is_break` integer DEFAULT false NOT NULL,
+	FOREIGN KEY (`year_id`) REFERENCES `school_years`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `periods_year` ON `periods` (`year_id`);--> statement-breakpoint
+CREATE TABLE `tasks` (
+	`id` text PRIMARY KEY NOT NULL,
+	`hlc_timestamp` text NOT NULL,
+	`base_hlc_timestamp` text,
+	`deleted_at` integer,
+	`title` text NOT NULL,
+	`due_date` text,
+	`lesson_id` text,
+	`created_at` integer NOT NULL,
+	`completed_at` integer,
+	FOREIGN KEY (`lesson_id`) REFERENCES `lessons`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `tasks_lesson` ON `tasks` (`lesson_id`);--> statement-breakpoint
+CREATE INDEX `tasks_completed` ON `tasks` (`completed_at`);--> statement-breakpoint
+CREATE TABLE `timetable_slots` (
+	`id` text PRIMARY KEY NOT NULL,
+	`hlc_timestamp` text NOT NULL,
+	`base_hlc_timestamp` text,
+	`deleted_at` integer,
+	`year_id` text NOT NULL,
+	`kind` text NOT NULL,
+	`group_id` text,
+	`title` text DEFAULT '' NOT NULL,
+	`weekday` integer NOT NULL,
+	`start_time` text NOT NULL,
+	`end_time` text NOT NULL,
+	`room` text DEFAULT '' NOT NULL,
+	`valid_from` text,
+	`valid_until` text,
+	FOREIGN KEY (`year_id`) REFERENCES `school_years`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`group_id`) REFERENCES `groups`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `timetable_slots_year` ON `timetable_slots` (`year_id`);--> statement-breakpoint
+CREATE INDEX `timetable_slots_group` ON `timetable_slots` (`group_id`);--> statement-breakpoint
 CREATE TABLE `rubrics` (
 	`id` text PRIMARY KEY NOT NULL,
 	`hlc_timestamp` text NOT NULL,
