@@ -10,8 +10,11 @@ import {
 export const syncedColumns = {
   id: text().primaryKey(),
   hlcTimestamp: text().notNull(),
-  /** `hlcTimestamp` of the synced version that this edit started from; null for a new row. */
-  baseHlcTimestamp: text(),
+  /**
+   * The `hlcTimestamp` of each version by another device that this one descends from, separated by
+   * spaces. A version that is missing from this history was written concurrently.
+   */
+  baseHlcTimestamps: text(),
   /** Tombstone: time of deletion in milliseconds since the epoch. */
   deletedAt: integer(),
 };

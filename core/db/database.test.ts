@@ -38,14 +38,14 @@ it('advances hlcTimestamp when the wall clock runs backwards', () => {
   expect(getYear().hlcTimestamp > firstTimestamp).toBe(true);
 });
 
-it('keeps the synced version as baseHlcTimestamp across consecutive edits', () => {
+it('adds only the version of another device to baseHlcTimestamps', () => {
   const id = insertYear();
-  const syncedTimestamp = getYear().hlcTimestamp;
-  database.orm.delete(outbox).run();
+  const remoteTimestamp = '01700000000000-0000-0000000000aa';
+  database.orm.update(schoolYears).set({ hlcTimestamp: remoteTimestamp }).run();
   renameYear(id, 'First');
   renameYear(id, 'Second');
 
-  expect(getYear().baseHlcTimestamp).toBe(syncedTimestamp);
+  expect(getYear().baseHlcTimestamps).toBe(remoteTimestamp);
 });
 
 it('rolls back every write when a foreign key fails', () => {

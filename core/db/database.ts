@@ -62,8 +62,19 @@ export function createDatabase({ connection, clock, random }: DatabaseOptions): 
       return lastHlcTimestamp;
     }
 
+    function observeHlcTimestamp(hlcTimestamp: string): void {
+      lastHlcTimestamp ??= getLocalState(orm, LAST_HLC_TIMESTAMP_KEY) ?? hlcTimestamp;
+      if (hlcTimestamp > lastHlcTimestamp) lastHlcTimestamp = hlcTimestamp;
+    }
+
     const createId = random.createUuid;
-    activeTransaction = createTransaction({ orm, nowMs, createId, createHlcTimestamp });
+    activeTransaction = createTransaction({
+      orm,
+      nowMs,
+      createId,
+      createHlcTimestamp,
+      observeHlcTimestamp,
+    });
     const result = work(activeTransaction);
     if (result instanceof Promise) throw new TypeError('runTransaction work must be synchronous');
     if (lastHlcTimestamp) setLocalState(orm, LAST_HLC_TIMESTAMP_KEY, lastHlcTimestamp);

@@ -1,13 +1,14 @@
 import { eq, getTableName, sql, type SQL } from 'drizzle-orm';
 
 import type { SyncedTable } from './columns';
+import { parseHlc } from './hlc';
 import type { Orm } from './orm';
 import { outbox } from './schema';
 
 /** SQLite allows 32,766 parameters in a statement. */
 const INSERT_BATCH_SIZE = 200;
 
-type ManagedColumn = 'id' | 'hlcTimestamp' | 'baseHlcTimestamp' | 'deletedAt';
+type ManagedColumn = 'id' | 'hlcTimestamp' | 'baseHlcTimestamps' | 'deletedAt';
 
 /** The columns of a row that its domain sets. */
 export type RowValues<Table extends SyncedTable> = Omit<Table['$inferInsert'], ManagedColumn>;
@@ -23,6 +24,8 @@ export interface Transaction {
   createId(): string;
   /** Returns a new timestamp, later than every one that this device has issued or received. */
   createHlcTimestamp(): string;
+  /** Records a timestamp of another device, so that later ones of this device follow it. */
+  observeHlcTimestamp(hlcTimestamp: string): void;
   /** Returns the row's `id`, which is random unless given. */
   insert<Table extends SyncedTable>(table: Table, row: NewRow<Table>): string;
   insertMany<Table extends SyncedTable>(table: Table, rows: NewRow<Table>[]): string[];
@@ -39,7 +42,10 @@ export interface Transaction {
   restore(table: SyncedTable, id: string): void;
 }
 
-type TransactionContext = Pick<Transaction, 'orm' | 'nowMs' | 'createId' | 'createHlcTimestamp'>;
+type TransactionContext = Pick<
+  Transaction,
+  'orm' | 'nowMs' | 'createId' | 'createHlcTimestamp' | 'observeHlcTimestamp'
+>;
 
 /** Moves the records to the end of the outbox. */
 export function enqueueRecords(orm: Orm, tableName: string, recordIds: string[]): void {
@@ -47,11 +53,11 @@ export function enqueueRecords(orm: Orm, tableName: string, recordIds: string[])
   orm.run(sql`replace into ${outbox} (table_name, record_id) values ${sql.join(rows, sql`, `)}`);
 }
 
-/** Consecutive edits that have not been synced keep the base of the first one. */
-function selectBaseHlcTimestamp(table: SyncedTable, id: string): SQL {
-  const isPending = sql`exists (select 1 from ${outbox}
-    where ${outbox.tableName} = ${getTableName(table)} and ${outbox.recordId} = ${id})`;
-  return sql`case when ${isPending} then ${table.baseHlcTimestamp} else ${table.hlcTimestamp} end`;
+/** Adds the version being replaced to the row's history, unless the same device wrote it. */
+function selectBaseHlcTimestamps(table: SyncedTable, hlcTimestamp: string): SQL {
+  return sql`case when ${table.hlcTimestamp} like ${`%-${parseHlc(hlcTimestamp).deviceId}`}
+    then ${table.baseHlcTimestamps}
+    else coalesce(${table.baseHlcTimestamps} || ' ', '') || ${table.hlcTimestamp} end`;
 }
 
 export function createTransaction(context: TransactionContext): Transaction {
@@ -62,7 +68,7 @@ export function createTransaction(context: TransactionContext): Transaction {
       ...row,
       id: row.id ?? createId(),
       hlcTimestamp: createHlcTimestamp(),
-      baseHlcTimestamp: null,
+      baseHlcTimestamps: null,
       deletedAt: null,
     }));
     for (let offset = 0; offset < stampedRows.length; offset += INSERT_BATCH_SIZE) {
@@ -78,9 +84,10 @@ export function createTransaction(context: TransactionContext): Transaction {
   }
 
   function updateIfPresent(table: SyncedTable, id: string, changes: object): boolean {
+    const hlcTimestamp = createHlcTimestamp();
     const stamps = {
-      hlcTimestamp: createHlcTimestamp(),
-      baseHlcTimestamp: selectBaseHlcTimestamp(table, id),
+      hlcTimestamp,
+      baseHlcTimestamps: selectBaseHlcTimestamps(table, hlcTimestamp),
     };
     const result = orm
       .update(table)
