@@ -20,7 +20,7 @@ CREATE TABLE `purged_records` (
 CREATE TABLE `groups` (
 	`id` text PRIMARY KEY NOT NULL,
 	`hlc_timestamp` text NOT NULL,
-	`base_hlc_timestamp` text,
+	`base_hlc_timestamps` text,
 	`deleted_at` integer,
 	`subject_id` text NOT NULL,
 	`name` text NOT NULL,
@@ -32,7 +32,7 @@ CREATE INDEX `groups_subject` ON `groups` (`subject_id`);--> statement-breakpoin
 CREATE TABLE `school_years` (
 	`id` text PRIMARY KEY NOT NULL,
 	`hlc_timestamp` text NOT NULL,
-	`base_hlc_timestamp` text,
+	`base_hlc_timestamps` text,
 	`deleted_at` integer,
 	`name` text NOT NULL,
 	`start_date` text NOT NULL,
@@ -43,7 +43,7 @@ CREATE TABLE `school_years` (
 CREATE TABLE `shared_settings` (
 	`id` text PRIMARY KEY NOT NULL,
 	`hlc_timestamp` text NOT NULL,
-	`base_hlc_timestamp` text,
+	`base_hlc_timestamps` text,
 	`deleted_at` integer,
 	`key` text NOT NULL,
 	`value` text NOT NULL
@@ -52,7 +52,7 @@ CREATE TABLE `shared_settings` (
 CREATE TABLE `subjects` (
 	`id` text PRIMARY KEY NOT NULL,
 	`hlc_timestamp` text NOT NULL,
-	`base_hlc_timestamp` text,
+	`base_hlc_timestamps` text,
 	`deleted_at` integer,
 	`year_id` text NOT NULL,
 	`name` text NOT NULL,
@@ -65,7 +65,7 @@ CREATE INDEX `subjects_year` ON `subjects` (`year_id`);--> statement-breakpoint
 CREATE TABLE `terms` (
 	`id` text PRIMARY KEY NOT NULL,
 	`hlc_timestamp` text NOT NULL,
-	`base_hlc_timestamp` text,
+	`base_hlc_timestamps` text,
 	`deleted_at` integer,
 	`year_id` text NOT NULL,
 	`index` integer NOT NULL,
@@ -84,7 +84,7 @@ CREATE TABLE `local_notebook_positions` (
 CREATE TABLE `notebooks` (
 	`id` text PRIMARY KEY NOT NULL,
 	`hlc_timestamp` text NOT NULL,
-	`base_hlc_timestamp` text,
+	`base_hlc_timestamps` text,
 	`deleted_at` integer,
 	`group_id` text,
 	`title` text NOT NULL,
@@ -99,7 +99,7 @@ CREATE INDEX `notebooks_group` ON `notebooks` (`group_id`);--> statement-breakpo
 CREATE TABLE `pages` (
 	`id` text PRIMARY KEY NOT NULL,
 	`hlc_timestamp` text NOT NULL,
-	`base_hlc_timestamp` text,
+	`base_hlc_timestamps` text,
 	`deleted_at` integer,
 	`notebook_id` text NOT NULL,
 	`sort_key` text NOT NULL,
@@ -113,7 +113,7 @@ CREATE INDEX `pages_notebook` ON `pages` (`notebook_id`,`deleted_at`,`sort_key`,
 CREATE TABLE `annotations` (
 	`id` text PRIMARY KEY NOT NULL,
 	`hlc_timestamp` text NOT NULL,
-	`base_hlc_timestamp` text,
+	`base_hlc_timestamps` text,
 	`deleted_at` integer,
 	`material_id` text NOT NULL,
 	`page_index` integer NOT NULL,
@@ -124,7 +124,7 @@ CREATE INDEX `annotations_material` ON `annotations` (`material_id`);--> stateme
 CREATE TABLE `materials` (
 	`id` text PRIMARY KEY NOT NULL,
 	`hlc_timestamp` text NOT NULL,
-	`base_hlc_timestamp` text,
+	`base_hlc_timestamps` text,
 	`deleted_at` integer,
 	`unit_id` text NOT NULL,
 	`kind` text NOT NULL,
@@ -144,7 +144,7 @@ CREATE INDEX `materials_notebook` ON `materials` (`notebook_id`);--> statement-b
 CREATE TABLE `units` (
 	`id` text PRIMARY KEY NOT NULL,
 	`hlc_timestamp` text NOT NULL,
-	`base_hlc_timestamp` text,
+	`base_hlc_timestamps` text,
 	`deleted_at` integer,
 	`group_id` text NOT NULL,
 	`title` text NOT NULL,
@@ -158,7 +158,7 @@ CREATE INDEX `units_group` ON `units` (`group_id`);--> statement-breakpoint
 CREATE TABLE `calendar_events` (
 	`id` text PRIMARY KEY NOT NULL,
 	`hlc_timestamp` text NOT NULL,
-	`base_hlc_timestamp` text,
+	`base_hlc_timestamps` text,
 	`deleted_at` integer,
 	`kind` text NOT NULL,
 	`title` text NOT NULL,
@@ -173,7 +173,7 @@ CREATE INDEX `calendar_events_end` ON `calendar_events` (`end_date`);--> stateme
 CREATE TABLE `lesson_progress` (
 	`id` text PRIMARY KEY NOT NULL,
 	`hlc_timestamp` text NOT NULL,
-	`base_hlc_timestamp` text,
+	`base_hlc_timestamps` text,
 	`deleted_at` integer,
 	`lesson_id` text NOT NULL,
 	`status` text NOT NULL,
@@ -187,7 +187,7 @@ CREATE INDEX `lesson_progress_lesson` ON `lesson_progress` (`lesson_id`);--> sta
 CREATE TABLE `lessons` (
 	`id` text PRIMARY KEY NOT NULL,
 	`hlc_timestamp` text NOT NULL,
-	`base_hlc_timestamp` text,
+	`base_hlc_timestamps` text,
 	`deleted_at` integer,
 	`group_id` text NOT NULL,
 	`slot_id` text,
@@ -213,7 +213,7 @@ CREATE INDEX `lessons_unit` ON `lessons` (`unit_id`);--> statement-breakpoint
 CREATE TABLE `periods` (
 	`id` text PRIMARY KEY NOT NULL,
 	`hlc_timestamp` text NOT NULL,
-	`base_hlc_timestamp` text,
+	`base_hlc_timestamps` text,
 	`deleted_at` integer,
 	`year_id` text NOT NULL,
 	`start_time` text NOT NULL,
@@ -226,7 +226,7 @@ CREATE INDEX `periods_year` ON `periods` (`year_id`);--> statement-breakpoint
 CREATE TABLE `tasks` (
 	`id` text PRIMARY KEY NOT NULL,
 	`hlc_timestamp` text NOT NULL,
-	`base_hlc_timestamp` text,
+	`base_hlc_timestamps` text,
 	`deleted_at` integer,
 	`title` text NOT NULL,
 	`due_date` text,
@@ -241,7 +241,7 @@ CREATE INDEX `tasks_completed` ON `tasks` (`completed_at`);--> statement-breakpo
 CREATE TABLE `timetable_slots` (
 	`id` text PRIMARY KEY NOT NULL,
 	`hlc_timestamp` text NOT NULL,
-	`base_hlc_timestamp` text,
+	`base_hlc_timestamps` text,
 	`deleted_at` integer,
 	`year_id` text NOT NULL,
 	`kind` text NOT NULL,
@@ -262,7 +262,7 @@ CREATE INDEX `timetable_slots_group` ON `timetable_slots` (`group_id`);--> state
 CREATE TABLE `rubrics` (
 	`id` text PRIMARY KEY NOT NULL,
 	`hlc_timestamp` text NOT NULL,
-	`base_hlc_timestamp` text,
+	`base_hlc_timestamps` text,
 	`deleted_at` integer,
 	`title` text NOT NULL,
 	`levels` text NOT NULL,
@@ -272,7 +272,7 @@ CREATE TABLE `rubrics` (
 CREATE TABLE `challenge_results` (
 	`id` text PRIMARY KEY NOT NULL,
 	`hlc_timestamp` text NOT NULL,
-	`base_hlc_timestamp` text,
+	`base_hlc_timestamps` text,
 	`deleted_at` integer,
 	`group_id` text NOT NULL,
 	`kind` text NOT NULL,
@@ -287,7 +287,7 @@ CREATE INDEX `challenge_results_group` ON `challenge_results` (`group_id`);--> s
 CREATE TABLE `challenges` (
 	`id` text PRIMARY KEY NOT NULL,
 	`hlc_timestamp` text NOT NULL,
-	`base_hlc_timestamp` text,
+	`base_hlc_timestamps` text,
 	`deleted_at` integer,
 	`group_id` text NOT NULL,
 	`kind` text NOT NULL,
@@ -301,7 +301,7 @@ CREATE INDEX `challenges_group` ON `challenges` (`group_id`);--> statement-break
 CREATE TABLE `ideas` (
 	`id` text PRIMARY KEY NOT NULL,
 	`hlc_timestamp` text NOT NULL,
-	`base_hlc_timestamp` text,
+	`base_hlc_timestamps` text,
 	`deleted_at` integer,
 	`text` text NOT NULL,
 	`created_at` integer NOT NULL
@@ -310,7 +310,7 @@ CREATE TABLE `ideas` (
 CREATE TABLE `marble_jars` (
 	`id` text PRIMARY KEY NOT NULL,
 	`hlc_timestamp` text NOT NULL,
-	`base_hlc_timestamp` text,
+	`base_hlc_timestamps` text,
 	`deleted_at` integer,
 	`group_id` text NOT NULL,
 	`marble_count` integer NOT NULL,
@@ -323,7 +323,7 @@ CREATE INDEX `marble_jars_group` ON `marble_jars` (`group_id`);--> statement-bre
 CREATE TABLE `noise_sessions` (
 	`id` text PRIMARY KEY NOT NULL,
 	`hlc_timestamp` text NOT NULL,
-	`base_hlc_timestamp` text,
+	`base_hlc_timestamps` text,
 	`deleted_at` integer,
 	`group_id` text NOT NULL,
 	`amber_db` integer NOT NULL,
@@ -338,7 +338,7 @@ CREATE INDEX `noise_sessions_group` ON `noise_sessions` (`group_id`,`started_at`
 CREATE TABLE `noise_thresholds` (
 	`id` text PRIMARY KEY NOT NULL,
 	`hlc_timestamp` text NOT NULL,
-	`base_hlc_timestamp` text,
+	`base_hlc_timestamps` text,
 	`deleted_at` integer,
 	`group_id` text NOT NULL,
 	`amber_db` integer NOT NULL,
@@ -350,7 +350,7 @@ CREATE INDEX `noise_thresholds_group` ON `noise_thresholds` (`group_id`);--> sta
 CREATE TABLE `wheel_items` (
 	`id` text PRIMARY KEY NOT NULL,
 	`hlc_timestamp` text NOT NULL,
-	`base_hlc_timestamp` text,
+	`base_hlc_timestamps` text,
 	`deleted_at` integer,
 	`group_id` text NOT NULL,
 	`label` text NOT NULL,
@@ -362,7 +362,7 @@ CREATE INDEX `wheel_items_group` ON `wheel_items` (`group_id`);--> statement-bre
 CREATE TABLE `wheels` (
 	`id` text PRIMARY KEY NOT NULL,
 	`hlc_timestamp` text NOT NULL,
-	`base_hlc_timestamp` text,
+	`base_hlc_timestamps` text,
 	`deleted_at` integer,
 	`group_id` text NOT NULL,
 	`source` text NOT NULL,
