@@ -1,0 +1,89 @@
+import { and, asc, eq, isNull, max } from 'drizzle-orm';
+import { z } from 'zod';
+
+import type { Database } from '@/core/db/database';
+import { i18n } from '@/core/i18n';
+import { titleSchema } from '@/core/validation';
+
+import { activities, activityTypes, type Activity } from './schema';
+
+const requiredIdSchema = z.string().min(1, { error: () => i18n.t('form.required') });
+
+export const activityFormSchema = z.object({
+  groupId: requiredIdSchema,
+  termId: requiredIdSchema,
+  title: titleSchema,
+  type: z.enum(activityTypes),
+  date: z.iso.date(),
+  guidanceOnly: z.boolean(),
+  criterionIds: z.array(z.string()),
+  rubricId: z.string().nullable(),
+});
+
+export type ActivityValues = z.infer<typeof activityFormSchema>;
+
+type NewActivity = Pick<ActivityValues, 'groupId' | 'termId' | 'title' | 'type' | 'date'> &
+  Partial<
+    Pick<Activity, 'id' | 'guidanceOnly' | 'criterionIds' | 'rubricId' | 'rubricCriterionIds'>
+  >;
+
+/** By date, and within a date in order of creation. */
+export function listActivities({ orm }: Database, groupId: string): Activity[] {
+  return orm
+    .select()
+    .from(activities)
+    .where(and(eq(activities.groupId, groupId), isNull(activities.deletedAt)))
+    .orderBy(asc(activities.date), asc(activities.createdAt), asc(activities.id))
+    .all();
+}
+
+export function getActivity({ orm }: Database, activityId: string): Activity | null {
+  return (
+    orm
+      .select()
+      .from(activities)
+      .where(and(eq(activities.id, activityId), isNull(activities.deletedAt)))
+      .get() ?? null
+  );
+}
+
+/** The criteria linked to the activity itself or to a row of its rubric. */
+export function listLinkedCriterionIds(
+  activity: Pick<Activity, 'criterionIds' | 'rubricCriterionIds'>,
+): string[] {
+  return [...new Set([...activity.criterionIds, ...activity.rubricCriterionIds])];
+}
+
+export function createActivity(database: Database, values: NewActivity): string {
+  return database.runTransaction((transaction) => {
+    const latest = transaction.orm
+      .select({ createdAt: max(activities.createdAt) })
+      .from(activities)
+      .where(eq(activities.groupId, values.groupId))
+      .get();
+    // Strictly increasing, so that activities created in one transaction keep their order.
+    const createdAt = Math.max(transaction.nowMs, (latest?.createdAt ?? 0) + 1);
+    return transaction.insert(activities, {
+      criterionIds: [],
+      rubricCriterionIds: [],
+      ...values,
+      createdAt,
+    });
+  });
+}
+
+export function updateActivity(
+  database: Database,
+  activityId: string,
+  changes: Partial<Omit<NewActivity, 'id'>>,
+): void {
+  database.runTransaction((transaction) => transaction.update(activities, activityId, changes));
+}
+
+export function deleteActivity(database: Database, activityId: string): void {
+  database.runTransaction((transaction) => transaction.softDelete(activities, activityId));
+}
+
+export function restoreActivity(database: Database, activityId: string): void {
+  database.runTransaction((transaction) => transaction.restore(activities, activityId));
+}

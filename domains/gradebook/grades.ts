@@ -1,0 +1,97 @@
+import { and, eq, isNull } from 'drizzle-orm';
+
+import type { Database } from '@/core/db/database';
+import { createDeterministicId } from '@/core/db/ids';
+
+import { MAX_GRADE_TENTHS } from './decimals';
+import { activities, grades } from './schema';
+
+export interface CellAddress {
+  activityId: string;
+  studentId: string;
+}
+
+/** The content of one cell. */
+export type Grade = Pick<
+  typeof grades.$inferSelect,
+  'valueTenths' | 'status' | 'isSubmitted' | 'comment'
+>;
+
+export type GradeChange = CellAddress & Partial<Grade>;
+
+/** One student's cells, by activity id. */
+export type GradesByActivity = ReadonlyMap<string, Grade>;
+
+export const EMPTY_GRADE: Grade = {
+  valueTenths: null,
+  status: null,
+  isSubmitted: false,
+  comment: '',
+};
+
+const gradeColumns = {
+  valueTenths: grades.valueTenths,
+  status: grades.status,
+  isSubmitted: grades.isSubmitted,
+  comment: grades.comment,
+};
+
+function getGradeId({ activityId, studentId }: CellAddress): string {
+  return createDeterministicId('grade', activityId, studentId);
+}
+
+export function getGrade({ orm }: Database, address: CellAddress): Grade {
+  const isCell = and(eq(grades.id, getGradeId(address)), isNull(grades.deletedAt));
+  return orm.select(gradeColumns).from(grades).where(isCell).get() ?? EMPTY_GRADE;
+}
+
+/** The stored cells of the group's activities, including those of withdrawn students. */
+export function listGrades({ orm }: Database, groupId: string): (CellAddress & Grade)[] {
+  return orm
+    .select({ activityId: grades.activityId, studentId: grades.studentId, ...gradeColumns })
+    .from(grades)
+    .innerJoin(activities, eq(activities.id, grades.activityId))
+    .where(
+      and(eq(activities.groupId, groupId), isNull(activities.deletedAt), isNull(grades.deletedAt)),
+    )
+    .all();
+}
+
+/** A value and a status exclude each other: the one that `change` sets clears the other. */
+function applyChange(previous: Grade, change: Partial<Grade>): Grade {
+  const grade = { ...previous, ...change };
+  if (change.status) return { ...grade, valueTenths: null };
+  if (grade.valueTenths === null) return grade;
+  if (
+    !Number.isInteger(grade.valueTenths) ||
+    grade.valueTenths < 0 ||
+    grade.valueTenths > MAX_GRADE_TENTHS
+  ) {
+    throw new RangeError(
+      `valueTenths ${grade.valueTenths} is not an integer from 0 to ${MAX_GRADE_TENTHS}`,
+    );
+  }
+  return { ...grade, status: null };
+}
+
+/** Applies the changes atomically, and returns the changes that undo them. */
+export function updateGrades(database: Database, changes: readonly GradeChange[]): GradeChange[] {
+  return database.runTransaction((transaction) => {
+    const inverseChanges: GradeChange[] = [];
+    for (const { activityId, studentId, ...change } of changes) {
+      const address = { activityId, studentId };
+      const previous = getGrade(database, address);
+      const next = applyChange(previous, change);
+      const changedKeys = (Object.keys(EMPTY_GRADE) as (keyof Grade)[]).filter(
+        (key) => previous[key] !== next[key],
+      );
+      if (changedKeys.length === 0) continue;
+      transaction.upsert(grades, getGradeId(address), { ...address, ...next });
+      inverseChanges.push({
+        ...address,
+        ...Object.fromEntries(changedKeys.map((key) => [key, previous[key]])),
+      });
+    }
+    return inverseChanges.reverse();
+  });
+}
