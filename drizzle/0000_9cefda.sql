@@ -259,6 +259,94 @@ CREATE TABLE `timetable_slots` (
 --> statement-breakpoint
 CREATE INDEX `timetable_slots_year` ON `timetable_slots` (`year_id`);--> statement-breakpoint
 CREATE INDEX `timetable_slots_group` ON `timetable_slots` (`group_id`);--> statement-breakpoint
+CREATE TABLE `activities` (
+	`id` text PRIMARY KEY NOT NULL,
+	`hlc_timestamp` text NOT NULL,
+	`base_hlc_timestamps` text,
+	`deleted_at` integer,
+	`group_id` text NOT NULL,
+	`term_id` text NOT NULL,
+	`title` text NOT NULL,
+	`type` text NOT NULL,
+	`date` text NOT NULL,
+	`created_at` integer NOT NULL,
+	`guidance_only` integer DEFAULT false NOT NULL,
+	`rubric_id` text,
+	`criterion_ids` text NOT NULL,
+	`rubric_criterion_ids` text NOT NULL,
+	FOREIGN KEY (`group_id`) REFERENCES `groups`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`term_id`) REFERENCES `terms`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `activities_group` ON `activities` (`group_id`);--> statement-breakpoint
+CREATE INDEX `activities_term` ON `activities` (`term_id`);--> statement-breakpoint
+CREATE TABLE `assessments` (
+	`id` text PRIMARY KEY NOT NULL,
+	`hlc_timestamp` text NOT NULL,
+	`base_hlc_timestamps` text,
+	`deleted_at` integer,
+	`student_id` text NOT NULL,
+	`period_id` text NOT NULL,
+	`mark` text,
+	`comment` text DEFAULT '' NOT NULL,
+	FOREIGN KEY (`student_id`) REFERENCES `students`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `assessments_student` ON `assessments` (`student_id`);--> statement-breakpoint
+CREATE TABLE `grades` (
+	`id` text PRIMARY KEY NOT NULL,
+	`hlc_timestamp` text NOT NULL,
+	`base_hlc_timestamps` text,
+	`deleted_at` integer,
+	`activity_id` text NOT NULL,
+	`student_id` text NOT NULL,
+	`value_tenths` integer,
+	`status` text,
+	`is_submitted` integer DEFAULT false NOT NULL,
+	`comment` text DEFAULT '' NOT NULL,
+	FOREIGN KEY (`activity_id`) REFERENCES `activities`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`student_id`) REFERENCES `students`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `grades_activity` ON `grades` (`activity_id`);--> statement-breakpoint
+CREATE INDEX `grades_student` ON `grades` (`student_id`);--> statement-breakpoint
+CREATE TABLE `student_notes` (
+	`id` text PRIMARY KEY NOT NULL,
+	`hlc_timestamp` text NOT NULL,
+	`base_hlc_timestamps` text,
+	`deleted_at` integer,
+	`student_id` text NOT NULL,
+	`created_at` integer NOT NULL,
+	`text` text NOT NULL,
+	FOREIGN KEY (`student_id`) REFERENCES `students`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `student_notes_student` ON `student_notes` (`student_id`);--> statement-breakpoint
+CREATE TABLE `students` (
+	`id` text PRIMARY KEY NOT NULL,
+	`hlc_timestamp` text NOT NULL,
+	`base_hlc_timestamps` text,
+	`deleted_at` integer,
+	`group_id` text NOT NULL,
+	`display_name` text NOT NULL,
+	`list_number` integer NOT NULL,
+	`is_withdrawn` integer DEFAULT false NOT NULL,
+	FOREIGN KEY (`group_id`) REFERENCES `groups`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `students_group` ON `students` (`group_id`);--> statement-breakpoint
+CREATE TABLE `type_weights` (
+	`id` text PRIMARY KEY NOT NULL,
+	`hlc_timestamp` text NOT NULL,
+	`base_hlc_timestamps` text,
+	`deleted_at` integer,
+	`group_id` text NOT NULL,
+	`type` text NOT NULL,
+	`weight_tenths` integer NOT NULL,
+	FOREIGN KEY (`group_id`) REFERENCES `groups`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `type_weights_group` ON `type_weights` (`group_id`);--> statement-breakpoint
 CREATE TABLE `rubrics` (
 	`id` text PRIMARY KEY NOT NULL,
 	`hlc_timestamp` text NOT NULL,
