@@ -7,13 +7,6 @@ import { isImage, isStroke, type InkChange, type InkItem, type SurfaceContent } 
 import { strokes, surfaceImages } from './schema';
 import { encodeStroke, type StrokeInput } from './strokeEncoding';
 
-function omitSyncColumns<
-  Row extends typeof strokes.$inferSelect | typeof surfaceImages.$inferSelect,
->(row: Row): Omit<Row, 'hlcTimestamp' | 'baseHlcTimestamp' | 'deletedAt'> {
-  const { hlcTimestamp, baseHlcTimestamp, deletedAt, ...values } = row;
-  return values;
-}
-
 /** Reads a surface without caching it. */
 export function loadSurface({ orm }: Database, surfaceId: string): SurfaceContent {
   const strokeRows = orm
@@ -29,8 +22,8 @@ export function loadSurface({ orm }: Database, surfaceId: string): SurfaceConten
     .orderBy(surfaceImages.stackingIndex, surfaceImages.id)
     .all();
   return {
-    strokes: strokeRows.map(omitSyncColumns),
-    images: imageRows.map((row) => ({ ...omitSyncColumns(row), kind: 'image' })),
+    strokes: strokeRows,
+    images: imageRows.map((row) => ({ ...row, kind: 'image' })),
   };
 }
 
