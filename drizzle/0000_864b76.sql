@@ -75,6 +75,40 @@ CREATE TABLE `terms` (
 );
 --> statement-breakpoint
 CREATE INDEX `terms_year` ON `terms` (`year_id`);--> statement-breakpoint
+CREATE TABLE `strokes` (
+	`id` text PRIMARY KEY NOT NULL,
+	`hlc_timestamp` text NOT NULL,
+	`base_hlc_timestamps` text,
+	`deleted_at` integer,
+	`surface_id` text NOT NULL,
+	`stacking_index` integer NOT NULL,
+	`kind` text NOT NULL,
+	`color` text NOT NULL,
+	`width` real NOT NULL,
+	`points` blob NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `strokes_surface` ON `strokes` (`surface_id`,`stacking_index`);--> statement-breakpoint
+CREATE TABLE `surface_images` (
+	`id` text PRIMARY KEY NOT NULL,
+	`hlc_timestamp` text NOT NULL,
+	`base_hlc_timestamps` text,
+	`deleted_at` integer,
+	`surface_id` text NOT NULL,
+	`stacking_index` integer NOT NULL,
+	`file_path` text NOT NULL,
+	`center_x` real NOT NULL,
+	`center_y` real NOT NULL,
+	`width` real NOT NULL,
+	`height` real NOT NULL,
+	`rotation` real NOT NULL,
+	`crop_x` real NOT NULL,
+	`crop_y` real NOT NULL,
+	`crop_width` real NOT NULL,
+	`crop_height` real NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `surface_images_surface` ON `surface_images` (`surface_id`,`stacking_index`);--> statement-breakpoint
 CREATE TABLE `local_notebook_positions` (
 	`notebook_id` text PRIMARY KEY NOT NULL,
 	`page_id` text NOT NULL,
