@@ -23,9 +23,7 @@ export const activityFormSchema = z.object({
 export type ActivityValues = z.infer<typeof activityFormSchema>;
 
 type NewActivity = Pick<ActivityValues, 'groupId' | 'termId' | 'title' | 'type' | 'date'> &
-  Partial<
-    Pick<Activity, 'id' | 'guidanceOnly' | 'criterionIds' | 'rubricId' | 'rubricCriterionIds'>
-  >;
+  Partial<Pick<Activity, 'id' | 'guidanceOnly' | 'criterionIds' | 'rubricId'>>;
 
 /** By date, and within a date in order of creation. */
 export function listActivities({ orm }: Database, groupId: string): Activity[] {
@@ -47,13 +45,6 @@ export function getActivity({ orm }: Database, activityId: string): Activity | n
   );
 }
 
-/** The criteria linked to the activity itself or to a row of its rubric. */
-export function listLinkedCriterionIds(
-  activity: Pick<Activity, 'criterionIds' | 'rubricCriterionIds'>,
-): string[] {
-  return [...new Set([...activity.criterionIds, ...activity.rubricCriterionIds])];
-}
-
 export function createActivity(database: Database, values: NewActivity): string {
   return database.runTransaction((transaction) => {
     const latest = transaction.orm
@@ -65,7 +56,6 @@ export function createActivity(database: Database, values: NewActivity): string 
     const createdAt = Math.max(transaction.nowMs, (latest?.createdAt ?? 0) + 1);
     return transaction.insert(activities, {
       criterionIds: [],
-      rubricCriterionIds: [],
       ...values,
       createdAt,
     });

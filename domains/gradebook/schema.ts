@@ -55,8 +55,6 @@ export const activities = sqliteTable(
     /** No foreign key: the rubrics domain depends on this one. */
     rubricId: text(),
     criterionIds: text({ mode: 'json' }).$type<string[]>().notNull(),
-    /** The criteria of the rubric's rows. They count as linked, like `criterionIds`. */
-    rubricCriterionIds: text({ mode: 'json' }).$type<string[]>().notNull(),
   },
   (table) => [
     index('activities_group').on(table.groupId),

@@ -1,28 +1,53 @@
 import IconEyeOff from '@tabler/icons-react-native/IconEyeOff';
+import { router, useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
 
-import { Column, EmptyState, useTheme } from '@/components/ui';
-import { useProjectionMode } from '@/core/projectionMode';
+import { MirroringSwitchRow } from '@/components/projection/MirroringSwitchRow';
+import { Column, EmptyState, ListCard, useTheme } from '@/components/ui';
+import { useDisplayStore, useProjectionMode } from '@/core/projectionMode';
+import { useSecureScreen } from '@/core/useSecureScreen';
+import { spacing } from '@/tokens';
+
+function MirroringCover(): ReactElement {
+  const { t } = useTranslation(['gradebook', 'common']);
+  const { colors } = useTheme();
+  const isMirroringForced = useDisplayStore((state) => state.isMirroringForced);
+  return (
+    <Column fill justify="center" style={{ backgroundColor: colors.background }}>
+      <View>
+        <EmptyState
+          icon={IconEyeOff}
+          accent="slate"
+          title={t('masking.coveredTitle')}
+          message={t('masking.coveredMessage')}
+          secondaryAction={{
+            label: t('common:error.goHome'),
+            onPress: () => router.dismissTo('/'),
+          }}
+        />
+      </View>
+      {isMirroringForced && (
+        <View style={styles.switch}>
+          <ListCard>
+            <MirroringSwitchRow />
+          </ListCard>
+        </View>
+      )}
+    </Column>
+  );
+}
 
 /**
  * Wraps a whole screen that shows student data. While the screen is mirrored it unmounts
  * `children`, and with them their sheets, which a cover drawn on top would not hide.
  */
 export function StudentDataGuard({ children }: { children: ReactNode }): ReactElement {
-  const { t } = useTranslation(['gradebook', 'common']);
-  const { colors } = useTheme();
-  if (useProjectionMode() !== 'mirrored') return <>{children}</>;
-  return (
-    <Column fill style={{ backgroundColor: colors.background }}>
-      <EmptyState
-        icon={IconEyeOff}
-        accent="slate"
-        title={t('masking.coveredTitle')}
-        message={t('masking.coveredMessage')}
-        secondaryAction={{ label: t('common:error.goHome'), onPress: () => router.dismissTo('/') }}
-      />
-    </Column>
-  );
+  useSecureScreen(useIsFocused());
+  return useProjectionMode() === 'mirrored' ? <MirroringCover /> : <>{children}</>;
 }
+
+const styles = StyleSheet.create({
+  switch: { width: '100%', maxWidth: 460, alignSelf: 'center', paddingHorizontal: spacing.xl },
+});
