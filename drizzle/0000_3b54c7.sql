@@ -307,7 +307,6 @@ CREATE TABLE `activities` (
 	`guidance_only` integer DEFAULT false NOT NULL,
 	`rubric_id` text,
 	`criterion_ids` text NOT NULL,
-	`rubric_criterion_ids` text NOT NULL,
 	FOREIGN KEY (`group_id`) REFERENCES `groups`(`id`) ON UPDATE no action ON DELETE no action,
 	FOREIGN KEY (`term_id`) REFERENCES `terms`(`id`) ON UPDATE no action ON DELETE no action
 );
