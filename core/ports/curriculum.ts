@@ -1,1 +1,9 @@
-export type CurriculumAdapters = Record<never, never>;
+/** The files that `npm run build:criteria` writes, as installed with the app. */
+export interface CriteriaAssets {
+  /** Resolves to null when this build lacks the file. */
+  readText(fileName: string): Promise<string | null>;
+}
+
+export interface CurriculumAdapters {
+  criteriaAssets: CriteriaAssets;
+}
