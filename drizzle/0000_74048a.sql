@@ -144,6 +144,51 @@ CREATE TABLE `pages` (
 );
 --> statement-breakpoint
 CREATE INDEX `pages_notebook` ON `pages` (`notebook_id`,`deleted_at`,`sort_key`,`id`);--> statement-breakpoint
+CREATE TABLE `local_criteria` (
+	`id` text PRIMARY KEY NOT NULL,
+	`version` text NOT NULL,
+	`block_id` text NOT NULL,
+	`specific_competence_id` text,
+	`position` integer NOT NULL,
+	`code` text NOT NULL,
+	`text` text NOT NULL,
+	`competence_codes` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `local_criteria_block` ON `local_criteria` (`block_id`);--> statement-breakpoint
+CREATE TABLE `local_curriculum_blocks` (
+	`id` text PRIMARY KEY NOT NULL,
+	`scope` text NOT NULL,
+	`version` text NOT NULL,
+	`name` text NOT NULL,
+	`levels` text NOT NULL,
+	`legal_reference` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `group_curricula` (
+	`id` text PRIMARY KEY NOT NULL,
+	`hlc_timestamp` text NOT NULL,
+	`base_hlc_timestamps` text,
+	`deleted_at` integer,
+	`group_id` text NOT NULL,
+	`block_id` text NOT NULL,
+	FOREIGN KEY (`group_id`) REFERENCES `groups`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `group_curricula_group` ON `group_curricula` (`group_id`);--> statement-breakpoint
+CREATE TABLE `local_catalogues` (
+	`scope` text PRIMARY KEY NOT NULL,
+	`version` text NOT NULL,
+	`credits` text NOT NULL,
+	`legal_references` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `local_specific_competences` (
+	`id` text PRIMARY KEY NOT NULL,
+	`code` text NOT NULL,
+	`text` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `annotations` (
 	`id` text PRIMARY KEY NOT NULL,
 	`hlc_timestamp` text NOT NULL,
