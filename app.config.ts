@@ -43,6 +43,11 @@ const config: ExpoConfig = {
     bundleIdentifier: 'es.pauta.app',
     supportsTablet: true,
     infoPlist: {
+      // Link materials may be http:// pages. The app itself makes no request.
+      NSAppTransportSecurity: {
+        NSAllowsArbitraryLoadsInWebContent: true,
+        NSAllowsLocalNetworking: true,
+      },
       LSSupportsOpeningDocumentsInPlace: false,
       UTExportedTypeDeclarations: exportedTypes.map(({ identifier, description, extension }) => ({
         UTTypeIdentifier: identifier,
@@ -91,6 +96,7 @@ const config: ExpoConfig = {
     'expo-router',
     'expo-sqlite',
     'expo-video',
+    ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
     ['expo-localization', { supportedLocales: ['en', 'es'] }],
     [
       'expo-splash-screen',

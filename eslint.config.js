@@ -136,4 +136,18 @@ module.exports = defineConfig([
       ],
     },
   },
+  {
+    files: ['{app,components}/**/*.{ts,tsx}'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: '@/domains/gradebook/presenter',
+          importNames: ['unmaskedPresenter'],
+          message:
+            'Screens show results through useGradePresenter, which masks them while projecting.',
+        },
+      ],
+    },
+  },
 ]);

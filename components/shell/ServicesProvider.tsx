@@ -2,6 +2,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 
 import { reportError } from '@/core/errorReporting';
+import { TEMPORARY_DIRECTORY } from '@/core/files';
 import { i18n, selectLanguage } from '@/core/i18n';
 import { openServices } from '@/core/openServices';
 import type { Adapters } from '@/core/ports/adapters';
@@ -18,6 +19,10 @@ async function startApp(adaptersPromise: Promise<Adapters>): Promise<StartResult
   try {
     const [adapters] = await Promise.all([adaptersPromise, loadFonts()]);
     await i18n.changeLanguage(selectLanguage(adapters.device.getLanguageCodes()));
+    // Exports and staged imports of the previous launch; removing them also frees a full disk.
+    await adapters.files
+      .remove(`${adapters.files.cacheDirectoryUri}${TEMPORARY_DIRECTORY}`)
+      .catch(reportError);
     return { services: await openServices(adapters) };
   } catch (error) {
     reportError(error);

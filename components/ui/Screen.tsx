@@ -23,11 +23,19 @@ interface ScreenHeaderProps {
   /** The small line above the title. */
   context?: string;
   hasBackButton?: boolean;
+  /** A small control right after the title, such as a switcher. */
+  titleAccessory?: ReactNode;
   /** Buttons at the end of the header. A phone fits two icon buttons. */
   actions?: ReactNode;
 }
 
-function ScreenHeader({ title, context, hasBackButton, actions }: ScreenHeaderProps): ReactElement {
+function ScreenHeader({
+  title,
+  context,
+  hasBackButton,
+  titleAccessory,
+  actions,
+}: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   const { isTablet } = useWindowLayout();
   return (
@@ -46,13 +54,17 @@ function ScreenHeader({ title, context, hasBackButton, actions }: ScreenHeaderPr
             {context}
           </Text>
         )}
-        <Text
-          role="heading"
-          variant={hasBackButton && !isTablet ? 'heading' : 'title'}
-          numberOfLines={2}
-        >
-          {title}
-        </Text>
+        <Row>
+          <Text
+            style={{ flexShrink: 1 }}
+            role="heading"
+            variant={hasBackButton && !isTablet ? 'heading' : 'title'}
+            numberOfLines={2}
+          >
+            {title}
+          </Text>
+          {titleAccessory}
+        </Row>
       </Column>
       {!!actions && <Row gap="sm">{actions}</Row>}
     </Row>

@@ -6,7 +6,7 @@ export type AudienceContent =
   | { kind: 'notebook'; notebookId: string; pageIndex: number }
   | {
       kind: 'tool';
-      tool: 'noise' | 'jar' | 'challenge' | 'wheel' | 'timer';
+      tool: 'noise' | 'jar' | 'challenges' | 'wheel' | 'timer';
       groupId: string | null;
     };
 

@@ -1,0 +1,53 @@
+import { lt } from 'drizzle-orm';
+
+import type { SyncedTable } from '@/core/db/columns';
+import type { Database } from '@/core/db/database';
+import { getLocalState, setLocalState } from '@/core/db/localState';
+import { surfaceImages } from '@/domains/ink/schema';
+import { tasks } from '@/domains/planner/schema';
+import { ideas } from '@/domains/tools/schema';
+import { materials } from '@/domains/units/schema';
+
+import { purgeRecord } from './purge';
+import { RETENTION_DAY_COUNT, trashTables } from './repository';
+
+const DAY_MS = 86_400_000;
+const RETENTION_MS = RETENTION_DAY_COUNT * DAY_MS;
+/** A longer gap between two checks cannot be told apart from a clock that was set forward. */
+const MAX_CHECK_GAP_MS = 7 * DAY_MS;
+
+const LAST_CHECK_KEY = 'purgeLastCheckMs';
+const STABLE_SINCE_KEY = 'purgeClockStableSinceMs';
+
+/** Rows with a deterministic id are never listed here: they can be created again. */
+const expiringTables: SyncedTable[] = [
+  ...Object.values(trashTables),
+  materials,
+  surfaceImages,
+  tasks,
+  ideas,
+];
+
+/** Records this check, and returns since when the clock has run without a jump. */
+function updateClockStableSince({ orm }: Database, nowMs: number): number {
+  const gapMs = nowMs - Number(getLocalState(orm, LAST_CHECK_KEY));
+  if (gapMs < 0 || gapMs > MAX_CHECK_GAP_MS) setLocalState(orm, STABLE_SINCE_KEY, String(nowMs));
+  setLocalState(orm, LAST_CHECK_KEY, String(nowMs));
+  return Number(getLocalState(orm, STABLE_SINCE_KEY));
+}
+
+/** Purges what was deleted over 30 days ago. After a jump of the clock it waits 30 days. */
+export function purgeExpiredRecords(database: Database): void {
+  database.runTransaction(({ orm, nowMs }) => {
+    const cutoffMs = nowMs - RETENTION_MS;
+    if (updateClockStableSince(database, nowMs) > cutoffMs) return;
+    for (const table of expiringTables) {
+      const expiredRows = orm
+        .select({ id: table.id })
+        .from(table)
+        .where(lt(table.deletedAt, cutoffMs))
+        .all();
+      for (const { id } of expiredRows) purgeRecord(database, table, String(id));
+    }
+  });
+}

@@ -1,0 +1,63 @@
+import { getTableColumns } from 'drizzle-orm';
+
+import type { Database } from '@/core/db/database';
+import { getLocalState, setLocalState } from '@/core/db/localState';
+import { ATTACHMENT_DIRECTORY, getAttachmentUri } from '@/core/files';
+import type { Services } from '@/core/services';
+
+import { listSyncedTables } from './relations';
+
+type FileServices = Pick<Services, 'database' | 'files'>;
+
+const UNUSED_PATHS_KEY = 'unusedFilePaths';
+
+/** Includes tombstoned rows, which can still be restored. */
+function listReferencedPaths({ orm }: Database): Set<string> {
+  return new Set(
+    listSyncedTables().flatMap((table) => {
+      const { filePath } = getTableColumns(table);
+      return filePath
+        ? orm
+            .selectDistinct({ filePath })
+            .from(table)
+            .all()
+            .map((row) => String(row.filePath))
+        : [];
+    }),
+  );
+}
+
+/** Runs `purge`, then removes the files that only the purged rows referenced. */
+export async function purgeWithFiles(
+  { database, files }: FileServices,
+  purge: () => void,
+): Promise<void> {
+  const previousPaths = listReferencedPaths(database);
+  database.runTransaction(purge);
+  const remainingPaths = listReferencedPaths(database);
+  for (const path of previousPaths) {
+    if (!remainingPaths.has(path)) await files.remove(getAttachmentUri(files, path));
+  }
+}
+
+/**
+ * Removes the attachments that no row referenced at this launch and at the previous one. A file is
+ * written before its row, so one that is unused only now may belong to work in progress.
+ */
+export async function removeUnusedFiles({ database, files }: FileServices): Promise<void> {
+  const uris = await files.listFiles(getAttachmentUri(files, ATTACHMENT_DIRECTORY));
+  const referencedPaths = listReferencedPaths(database);
+  const unusedPaths = uris
+    .map((uri) => uri.slice(uri.lastIndexOf(ATTACHMENT_DIRECTORY)))
+    .filter((path) => !referencedPaths.has(path));
+  const previouslyUnusedPaths: string[] = JSON.parse(
+    getLocalState(database.orm, UNUSED_PATHS_KEY) ?? '[]',
+  );
+
+  for (const path of unusedPaths) {
+    if (previouslyUnusedPaths.includes(path)) await files.remove(getAttachmentUri(files, path));
+  }
+  database.runTransaction(({ orm }) =>
+    setLocalState(orm, UNUSED_PATHS_KEY, JSON.stringify(unusedPaths)),
+  );
+}
