@@ -21,6 +21,7 @@ const DOMAINS = [
   'tools',
   'projection',
   'classMode',
+  'incoming',
   'search',
   'trash',
   'sync',

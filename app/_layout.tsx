@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ProjectionServices } from '@/components/projection/ProjectionServices';
+import { ShowControlsButton } from '@/components/projection/ShowControlsButton';
 import { AppFrame } from '@/components/shell/AppFrame';
 import { RouteStack } from '@/components/shell/RouteStack';
 
@@ -12,6 +13,7 @@ export default function RootLayout(): ReactElement {
   return (
     <AppFrame>
       <RouteStack />
+      <ShowControlsButton />
       <ProjectionServices />
     </AppFrame>
   );

@@ -4,6 +4,7 @@ import { useCallback } from 'react';
 import { useDisplayStore, useProjectionMode } from '@/core/projectionMode';
 import {
   setOfferedContent,
+  suspendProjecting,
   useAudienceStore,
   type AudienceContent,
 } from '@/domains/projection/audienceStore';
@@ -20,12 +21,15 @@ export function useOfferedContent(content: AudienceContent | null): void {
       };
     }, [contentJson]),
   );
+  useFocusEffect(useCallback(() => suspendProjecting, []));
 }
 
 /** True while the class sees this device's own screen and the teacher is projecting. */
 export function useAreControlsHidden(): boolean {
   const isMirrored = useProjectionMode() === 'mirrored';
   const isDisplayConnected = useDisplayStore((state) => state.isDisplayConnected);
-  const isProjecting = useAudienceStore((state) => state.isProjecting);
+  const isProjecting = useAudienceStore(
+    (state) => state.isProjecting && state.offeredContent !== null,
+  );
   return isProjecting && isMirrored && !isDisplayConnected;
 }

@@ -1,7 +1,10 @@
 import { usePathname } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ReturnToClassButton } from '@/components/classMode/ReturnToClassButton';
 import { Column, useWindowLayout } from '@/components/ui';
+import { spacing } from '@/tokens';
 
 import { findAreaName, type AreaName } from './areas';
 import { CreateSheet } from './CreateSheet';
@@ -10,6 +13,7 @@ import { NavigationRail, TabBar } from './NavigationBars';
 /** Surrounds the screens with the rail on tablets and the tab bar on phones. */
 export function NavigationFrame({ children }: { children: ReactNode }): ReactElement {
   const { isTablet } = useWindowLayout();
+  const insets = useSafeAreaInsets();
   const [isCreating, setIsCreating] = useState(false);
   // A detail screen keeps the selection of the area that it was opened from.
   const [selectedArea, setSelectedArea] = useState<AreaName>('home');
@@ -20,7 +24,12 @@ export function NavigationFrame({ children }: { children: ReactNode }): ReactEle
   return (
     <Column fill style={isTablet && { flexDirection: 'row' }}>
       {isTablet && <NavigationRail {...barProps} />}
-      <Column fill>{children}</Column>
+      <Column fill>
+        <Column fill>{children}</Column>
+        <ReturnToClassButton
+          style={{ borderRadius: 0, paddingBottom: isTablet ? insets.bottom : spacing.md }}
+        />
+      </Column>
       {!isTablet && <TabBar {...barProps} />}
       {isCreating && <CreateSheet onClose={() => setIsCreating(false)} />}
     </Column>

@@ -61,3 +61,13 @@ export function toggleFollowZoom(): void {
 export function setOfferedContent(offeredContent: AudienceContent | null): void {
   useAudienceStore.setState({ offeredContent });
 }
+
+/** The next screen may be private, so it is projected only on request. A frozen picture stays. */
+export function suspendProjecting(): void {
+  useAudienceStore.setState(({ frozenContent }) => ({ isProjecting: frozenContent !== null }));
+}
+
+/** Projects again, still blank or frozen if it was. */
+export function resumeProjecting(): void {
+  useAudienceStore.setState({ isProjecting: true });
+}

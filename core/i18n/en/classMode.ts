@@ -1,1 +1,40 @@
-export const classMode = {};
+export const classMode = {
+  returnToClass: 'Back to the class with {{groupName}}',
+  leave: 'Leave without ending the class',
+  timeLeft: '{{minuteCount}} min left · ends {{endTime}}',
+  untitled: 'Class',
+  materials: 'Materials',
+  pageOf: 'Page {{pageNumber}} of {{pageCount}}',
+  previous: 'Previous',
+  next: 'Next',
+  blankPage: 'Blank page',
+  boardTitle: 'Class board',
+  tools: 'Class tools',
+  position: '{{title}}, page {{pageNumber}}',
+  continueFrom: 'Last class stopped at {{position}}.',
+  continue: 'Continue there',
+  empty: {
+    title: 'No materials for this class',
+    message:
+      'Write on a blank page, or choose a unit in the lesson plan to bring its materials here.',
+    openPlan: 'Open the lesson plan',
+  },
+  end: {
+    button: 'End',
+    title: 'End the class',
+    position: 'Next time you can continue from {{position}}.',
+    note: 'Note for next time (optional)',
+    notePlaceholder: 'We got to exercise 4…',
+    confirm: 'End class',
+    done: 'Class ended',
+  },
+  panel: {
+    title: 'Lesson panel',
+    plan: 'Plan',
+    planEmpty: 'No plan yet',
+    homework: 'Homework',
+    homeworkEmpty: 'No homework',
+    tasks: 'Tasks',
+    noLesson: 'No more classes today. During a class, its plan, homework and tasks appear here.',
+  },
+};

@@ -62,6 +62,8 @@ export const common = {
     missingTitle: 'This is no longer here',
     missingMessage: 'It may have been deleted on this or another device.',
     goHome: 'Go to Home',
+    fileTitle: 'This file can’t be opened',
+    fileMessage: 'Save it to this device first, then open it with Pauta again.',
   },
   recovery: {
     startTitle: 'Pauta couldn’t open your data',

@@ -1,4 +1,44 @@
 import type { classMode as english } from '../en/classMode';
 import type { Translation } from '../translation';
 
-export const classMode: Translation<typeof english> = {};
+export const classMode: Translation<typeof english> = {
+  returnToClass: 'Volver a la clase con {{groupName}}',
+  leave: 'Salir sin terminar la clase',
+  timeLeft: 'Quedan {{minuteCount}} min · hasta las {{endTime}}',
+  untitled: 'Clase',
+  materials: 'Materiales',
+  pageOf: 'Página {{pageNumber}} de {{pageCount}}',
+  previous: 'Anterior',
+  next: 'Siguiente',
+  blankPage: 'Página en blanco',
+  boardTitle: 'Pizarra de clase',
+  tools: 'Herramientas de aula',
+  position: '{{title}}, página {{pageNumber}}',
+  continueFrom: 'La última clase se quedó en {{position}}.',
+  continue: 'Seguir ahí',
+  empty: {
+    title: 'Esta clase no tiene materiales',
+    message:
+      'Escribe en una página en blanco, o elige una unidad en la sesión para traer aquí sus materiales.',
+    openPlan: 'Abrir la sesión',
+  },
+  end: {
+    button: 'Terminar',
+    title: 'Terminar la clase',
+    position: 'La próxima vez podrás seguir desde {{position}}.',
+    note: 'Nota para la próxima clase (opcional)',
+    notePlaceholder: 'Llegamos al ejercicio 4…',
+    confirm: 'Terminar clase',
+    done: 'Clase terminada',
+  },
+  panel: {
+    title: 'Panel de la sesión',
+    plan: 'Plan',
+    planEmpty: 'Aún sin plan',
+    homework: 'Deberes',
+    homeworkEmpty: 'Sin deberes',
+    tasks: 'Tareas',
+    noLesson:
+      'Hoy no quedan clases. Durante una clase verás aquí su plan, sus deberes y sus tareas.',
+  },
+};

@@ -65,6 +65,8 @@ export const common: Translation<typeof english> = {
     missingTitle: 'Esto ya no está aquí',
     missingMessage: 'Puede que se haya eliminado en este u otro dispositivo.',
     goHome: 'Ir a Inicio',
+    fileTitle: 'No se puede abrir este archivo',
+    fileMessage: 'Guárdalo primero en este dispositivo y vuelve a abrirlo con Pauta.',
   },
   recovery: {
     startTitle: 'Pauta no ha podido abrir tus datos',

@@ -1,0 +1,5 @@
+import { redirectIncomingUrl } from '@/domains/incoming/redirectIncomingUrl';
+
+export function redirectSystemPath({ path }: { path: string }): string {
+  return redirectIncomingUrl(path);
+}

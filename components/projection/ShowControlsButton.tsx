@@ -1,0 +1,31 @@
+import IconMinimize from '@tabler/icons-react-native/IconMinimize';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '@/components/ui';
+import { stopProjecting } from '@/domains/projection/audienceStore';
+import { spacing } from '@/tokens';
+
+import { useAreControlsHidden } from './useProjection';
+
+/** The one faint control that remains while projecting on a mirrored screen. */
+export function ShowControlsButton(): ReactElement | null {
+  const { t } = useTranslation('projection');
+  const insets = useSafeAreaInsets();
+  if (!useAreControlsHidden()) return null;
+  return (
+    <IconButton
+      variant="outlined"
+      icon={IconMinimize}
+      label={t('showControls')}
+      onPress={stopProjecting}
+      style={{
+        position: 'absolute',
+        right: insets.right + spacing.sm,
+        bottom: insets.bottom + spacing.sm,
+        opacity: 0.45,
+      }}
+    />
+  );
+}
