@@ -538,4 +538,21 @@ CREATE TABLE `wheels` (
 	FOREIGN KEY (`group_id`) REFERENCES `groups`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
-CREATE INDEX `wheels_group` ON `wheels` (`group_id`);
+CREATE INDEX `wheels_group` ON `wheels` (`group_id`);--> statement-breakpoint
+CREATE TABLE `class_boards` (
+	`id` text PRIMARY KEY NOT NULL,
+	`hlc_timestamp` text NOT NULL,
+	`base_hlc_timestamps` text,
+	`deleted_at` integer,
+	`group_id` text NOT NULL,
+	`notebook_id` text,
+	FOREIGN KEY (`group_id`) REFERENCES `groups`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`notebook_id`) REFERENCES `notebooks`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `class_boards_group` ON `class_boards` (`group_id`);--> statement-breakpoint
+CREATE INDEX `class_boards_notebook` ON `class_boards` (`notebook_id`);--> statement-breakpoint
+CREATE TABLE `local_running_class` (
+	`lesson_id` text PRIMARY KEY NOT NULL,
+	`started_at` integer NOT NULL
+);
