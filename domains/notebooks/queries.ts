@@ -1,9 +1,9 @@
-import { and, asc, count, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, asc, count, desc, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 
 import type { Database } from '@/core/db/database';
-import { listGroups, type GroupDetails } from '@/domains/school/queries';
+import { getGroup, listGroups, type GroupDetails } from '@/domains/school/queries';
 
-import { notebookPositions, notebooks, pages, type Notebook, type Page } from './schema';
+import { notebookVisits, notebooks, pages, type Notebook, type Page } from './schema';
 
 export interface NotebookSummary extends Notebook {
   pageCount: number;
@@ -30,11 +30,11 @@ export function listNotebooks(database: Database): NotebookSummary[] {
     .select({
       notebook: notebooks,
       pageCount: count(pages.id),
-      openedAt: notebookPositions.openedAt,
+      openedAt: notebookVisits.openedAt,
     })
     .from(notebooks)
     .leftJoin(pages, and(eq(pages.notebookId, notebooks.id), isNull(pages.deletedAt)))
-    .leftJoin(notebookPositions, eq(notebookPositions.notebookId, notebooks.id))
+    .leftJoin(notebookVisits, eq(notebookVisits.notebookId, notebooks.id))
     .where(isNull(notebooks.deletedAt))
     .groupBy(notebooks.id)
     .all()
@@ -81,6 +81,7 @@ export function listPageIds({ orm }: Database, notebookId: string): string[] {
   return joinedIds?.split(',') ?? [];
 }
 
+/** Includes a deleted page. */
 export function getPage({ orm }: Database, pageId: string): Page | null {
   return orm.select().from(pages).where(eq(pages.id, pageId)).get() ?? null;
 }
@@ -98,7 +99,17 @@ export function listBookmarks(database: Database, notebookId: string): Bookmark[
     .sort((first, second) => first.pageIndex - second.pageIndex);
 }
 
-export function getLastPageId({ orm }: Database, notebookId: string): string | null {
-  const isMatch = eq(notebookPositions.notebookId, notebookId);
-  return orm.select().from(notebookPositions).where(isMatch).get()?.pageId ?? null;
+/** Most recently deleted first. */
+export function listDeletedPages({ orm }: Database, notebookId: string): Page[] {
+  return orm
+    .select()
+    .from(pages)
+    .where(and(eq(pages.notebookId, notebookId), isNotNull(pages.deletedAt)))
+    .orderBy(desc(pages.deletedAt), asc(pages.sortKey))
+    .all();
+}
+
+/** A notebook is read-only while its group's school year is archived. */
+export function isNotebookReadOnly(database: Database, groupId: string | null): boolean {
+  return groupId !== null && (getGroup(database, groupId)?.year.isArchived ?? false);
 }

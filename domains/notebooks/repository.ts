@@ -6,7 +6,7 @@ import { titleSchema } from '@/core/validation';
 import { accentNames } from '@/tokens';
 
 import { DEFAULT_PAPER, orientations, paperSchema } from './paper';
-import { notebookPositions, notebooks, pages } from './schema';
+import { notebooks, pages } from './schema';
 
 export const notebookFormSchema = z.object({
   title: titleSchema,
@@ -53,16 +53,4 @@ export function deleteNotebook(database: Database, notebookId: string): void {
 
 export function restoreNotebook(database: Database, notebookId: string): void {
   database.runTransaction((transaction) => transaction.restore(notebooks, notebookId));
-}
-
-/** Records the page at which the notebook reopens, and makes it the most recent notebook. */
-export function savePosition(database: Database, notebookId: string, pageId: string): void {
-  database.runTransaction(({ orm, nowMs }) => {
-    const position = { pageId, openedAt: nowMs };
-    orm
-      .insert(notebookPositions)
-      .values({ notebookId, ...position })
-      .onConflictDoUpdate({ target: notebookPositions.notebookId, set: position })
-      .run();
-  });
 }

@@ -40,10 +40,9 @@ export const pages = sqliteTable(
   ],
 );
 
-/** Where and when each notebook was last open on this device. */
-export const notebookPositions = sqliteTable('local_notebook_positions', {
+/** When each notebook was last opened on this device. */
+export const notebookVisits = sqliteTable('local_notebook_visits', {
   notebookId: text().primaryKey(),
-  pageId: text().notNull(),
   openedAt: integer().notNull(),
 });
 

@@ -1,0 +1,48 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Svg, { Path, Rect } from 'react-native-svg';
+
+import type { PageSize, Paper } from '@/domains/notebooks/paper';
+import { getPaperGeometry } from '@/domains/notebooks/paperGeometry';
+
+interface PaperProps extends PageSize {
+  paper: Paper;
+}
+
+/** The paper of a page as SVG elements, in page points. */
+export const PaperShapes = memo(function PaperShapes({ paper, ...size }: PaperProps): ReactElement {
+  const { backgroundColor, paths } = getPaperGeometry(paper, size);
+  return (
+    <>
+      <Rect width={size.width} height={size.height} fill={backgroundColor} />
+      {paths.map(({ data, color, width, lineCap }, index) => (
+        <Path
+          key={index}
+          d={data}
+          fill="none"
+          stroke={color}
+          strokeWidth={width}
+          strokeLinecap={lineCap}
+        />
+      ))}
+    </>
+  );
+});
+
+/** The top-left part of a page, which shows the ruling at a legible scale. */
+const SAMPLE_VIEW_BOX = '30 48 105 140';
+
+/** Fills its parent with a detail of the paper. */
+export function PaperSample(props: PaperProps): ReactElement {
+  return (
+    <Svg
+      width="100%"
+      height="100%"
+      viewBox={SAMPLE_VIEW_BOX}
+      preserveAspectRatio="xMinYMin slice"
+      style={StyleSheet.absoluteFill}
+    >
+      <PaperShapes {...props} />
+    </Svg>
+  );
+}
