@@ -109,9 +109,8 @@ CREATE TABLE `surface_images` (
 );
 --> statement-breakpoint
 CREATE INDEX `surface_images_surface` ON `surface_images` (`surface_id`,`stacking_index`);--> statement-breakpoint
-CREATE TABLE `local_notebook_positions` (
+CREATE TABLE `local_notebook_visits` (
 	`notebook_id` text PRIMARY KEY NOT NULL,
-	`page_id` text NOT NULL,
 	`opened_at` integer NOT NULL
 );
 --> statement-breakpoint
