@@ -21,7 +21,7 @@ export interface Jar extends JarSettings {
   marbleCount: number;
 }
 
-export const EMPTY_JAR: Jar = { marbleCount: 0, target: 30, reward: '' };
+const EMPTY_JAR: Jar = { marbleCount: 0, target: 30, reward: '' };
 
 export function getJar({ orm }: Database, groupId: string): Jar {
   const { marbleCount, target, reward } = marbleJars;

@@ -4,7 +4,7 @@ import type { Database } from '@/core/db/database';
 import { createDeterministicId } from '@/core/db/ids';
 import { createLastSortKey } from '@/core/db/sortKeys';
 import { titleSchema } from '@/core/validation';
-import { listStudents } from '@/domains/gradebook/students';
+import { listActiveStudents } from '@/domains/gradebook/students';
 
 import { wheelItems, wheels, type WheelItem } from './schema';
 
@@ -62,7 +62,10 @@ function listAllEntries(
   const rows =
     source === 'prizes'
       ? listWheelItems(database, groupId)
-      : listStudents(database, groupId).map(({ id, displayName }) => ({ id, label: displayName }));
+      : listActiveStudents(database, groupId).map(({ id, displayName }) => ({
+          id,
+          label: displayName,
+        }));
   return rows.map(({ id, label }, colorIndex) => ({ id, label, colorIndex }));
 }
 

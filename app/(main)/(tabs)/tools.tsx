@@ -1,1 +1,1 @@
-export { MissingState as default } from '@/components/ui';
+export { ToolsScreen as default } from '@/components/tools/dashboard/ToolsScreen';

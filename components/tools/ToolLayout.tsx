@@ -1,0 +1,99 @@
+import IconArrowsMaximize from '@tabler/icons-react-native/IconArrowsMaximize';
+import IconArrowsMinimize from '@tabler/icons-react-native/IconArrowsMinimize';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { ProjectButton } from '@/components/projection/ProjectButton';
+import {
+  Column,
+  createThemedStyles,
+  IconButton,
+  Row,
+  Screen,
+  useWindowLayout,
+} from '@/components/ui';
+import { useKeepAwake } from '@/core/useKeepAwake';
+import { formatGroupTitle } from '@/domains/school/labels';
+import type { GroupDetails } from '@/domains/school/queries';
+import type { ProjectableTool } from '@/domains/tools/toolNames';
+import { radii, spacing } from '@/tokens';
+
+import { ToolAudienceView } from './ToolAudienceView';
+
+const PANEL_WIDTH = 330;
+
+interface ToolLayoutProps {
+  tool: ProjectableTool;
+  group: GroupDetails | null;
+  /** The main buttons, which are always visible. */
+  controls: ReactNode;
+  /** The options, beside the tool in landscape and under it in portrait. */
+  children: ReactNode;
+}
+
+/** A tool's screen: what the class sees, with the teacher's controls around it. */
+export function ToolLayout({ tool, group, controls, children }: ToolLayoutProps): ReactElement {
+  const { t } = useTranslation('tools');
+  const styles = useStyles();
+  const { width, height } = useWindowLayout();
+  const [isEnlarged, setIsEnlarged] = useState(false);
+  const groupId = group?.id ?? null;
+  const hasSidePanel = width > height && !isEnlarged;
+  const hasBottomPanel = width <= height && !isEnlarged;
+  useKeepAwake(true);
+
+  const actions = (
+    <>
+      <IconButton
+        icon={isEnlarged ? IconArrowsMinimize : IconArrowsMaximize}
+        label={t(isEnlarged ? 'showOptions' : 'enlarge')}
+        onPress={() => setIsEnlarged(!isEnlarged)}
+      />
+      <ProjectButton content={{ kind: 'tool', tool, groupId }} />
+    </>
+  );
+
+  return (
+    <Screen
+      title={t(`name.${tool}`)}
+      context={group ? formatGroupTitle(group) : undefined}
+      hasBackButton
+      actions={actions}
+      isScrollable={hasBottomPanel}
+      footer={!hasSidePanel && controls}
+    >
+      <Row
+        fill={!hasBottomPanel}
+        gap="lg"
+        align="stretch"
+        style={hasSidePanel && styles.bottomInset}
+      >
+        <View style={[styles.stage, hasBottomPanel && { height: Math.min(width, height * 0.52) }]}>
+          <ToolAudienceView tool={tool} groupId={groupId} />
+        </View>
+        {hasSidePanel && (
+          <Column gap="md" style={{ width: PANEL_WIDTH }}>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.panel}>
+              {children}
+            </ScrollView>
+            <Row gap="sm">{controls}</Row>
+          </Column>
+        )}
+      </Row>
+      {hasBottomPanel && children}
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  stage: {
+    flex: 1,
+    overflow: 'hidden',
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.divider,
+  },
+  panel: { gap: spacing.md, paddingBottom: spacing.sm },
+  bottomInset: { paddingBottom: spacing.xxl },
+}));
