@@ -24,7 +24,7 @@ export function ToolAudienceView({ tool, groupId }: ToolAudienceViewProps): Reac
       {tool === 'noise' && <NoiseStage groupId={groupId} />}
       {tool === 'timer' && <Stage>{({ side }) => <TimerDial size={side * 0.84} />}</Stage>}
       {tool === 'jar' && groupId && <JarStage groupId={groupId} />}
-      {tool === 'challenge' && groupId && <ChallengeStage groupId={groupId} />}
+      {tool === 'challenges' && groupId && <ChallengeStage groupId={groupId} />}
       {tool === 'wheel' && groupId && <WheelStage groupId={groupId} />}
     </View>
   );

@@ -5,13 +5,17 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { ProjectButton } from '@/components/projection/ProjectButton';
+import { TeacherControls } from '@/components/projection/TeacherControls';
+import { useAreControlsHidden } from '@/components/projection/useProjection';
 import {
   Column,
   createThemedStyles,
   IconButton,
   Row,
   Screen,
+  Touchable,
   useWindowLayout,
+  type Action,
 } from '@/components/ui';
 import { useKeepAwake } from '@/core/useKeepAwake';
 import { formatGroupTitle } from '@/domains/school/labels';
@@ -28,12 +32,20 @@ interface ToolLayoutProps {
   group: GroupDetails | null;
   /** The main buttons, which are always visible. */
   controls: ReactNode;
+  /** Runs on a tap on the tool itself, which also works while the controls are hidden. */
+  stageAction?: Action;
   /** The options, beside the tool in landscape and under it in portrait. */
   children: ReactNode;
 }
 
 /** A tool's screen: what the class sees, with the teacher's controls around it. */
-export function ToolLayout({ tool, group, controls, children }: ToolLayoutProps): ReactElement {
+export function ToolLayout({
+  tool,
+  group,
+  controls,
+  stageAction,
+  children,
+}: ToolLayoutProps): ReactElement {
   const { t } = useTranslation('tools');
   const styles = useStyles();
   const { width, height } = useWindowLayout();
@@ -41,7 +53,17 @@ export function ToolLayout({ tool, group, controls, children }: ToolLayoutProps)
   const groupId = group?.id ?? null;
   const hasSidePanel = width > height && !isEnlarged;
   const hasBottomPanel = width <= height && !isEnlarged;
+  const areControlsHidden = useAreControlsHidden();
   useKeepAwake(true);
+
+  const audienceView = <ToolAudienceView tool={tool} groupId={groupId} />;
+  const stage = stageAction ? (
+    <Touchable aria-label={stageAction.label} onPress={stageAction.onPress} style={styles.fill}>
+      {audienceView}
+    </Touchable>
+  ) : (
+    audienceView
+  );
 
   const actions = (
     <>
@@ -55,34 +77,44 @@ export function ToolLayout({ tool, group, controls, children }: ToolLayoutProps)
   );
 
   return (
-    <Screen
-      title={t(`name.${tool}`)}
-      context={group ? formatGroupTitle(group) : undefined}
-      hasBackButton
-      actions={actions}
-      isScrollable={hasBottomPanel}
-      footer={!hasSidePanel && controls}
-    >
-      <Row
-        fill={!hasBottomPanel}
-        gap="lg"
-        align="stretch"
-        style={hasSidePanel && styles.bottomInset}
-      >
-        <View style={[styles.stage, hasBottomPanel && { height: Math.min(width, height * 0.52) }]}>
-          <ToolAudienceView tool={tool} groupId={groupId} />
-        </View>
-        {hasSidePanel && (
-          <Column gap="md" style={{ width: PANEL_WIDTH }}>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.panel}>
-              {children}
-            </ScrollView>
-            <Row gap="sm">{controls}</Row>
-          </Column>
-        )}
-      </Row>
-      {hasBottomPanel && children}
-    </Screen>
+    <>
+      {areControlsHidden && stage}
+      <TeacherControls fill>
+        <Screen
+          title={t(`name.${tool}`)}
+          context={group ? formatGroupTitle(group) : undefined}
+          hasBackButton
+          actions={actions}
+          isScrollable={hasBottomPanel}
+          footer={!hasSidePanel && controls}
+        >
+          <Row
+            fill={!hasBottomPanel}
+            gap="lg"
+            align="stretch"
+            style={hasSidePanel && styles.bottomInset}
+          >
+            <View
+              style={[styles.stage, hasBottomPanel && { height: Math.min(width, height * 0.52) }]}
+            >
+              {!areControlsHidden && stage}
+            </View>
+            {hasSidePanel && (
+              <Column gap="md" style={{ width: PANEL_WIDTH }}>
+                <ScrollView
+                  keyboardShouldPersistTaps="handled"
+                  contentContainerStyle={styles.panel}
+                >
+                  {children}
+                </ScrollView>
+                <Row gap="sm">{controls}</Row>
+              </Column>
+            )}
+          </Row>
+          {hasBottomPanel && children}
+        </Screen>
+      </TeacherControls>
+    </>
   );
 }
 
@@ -94,6 +126,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderWidth: 1,
     borderColor: colors.divider,
   },
+  fill: { flex: 1 },
   panel: { gap: spacing.md, paddingBottom: spacing.sm },
   bottomInset: { paddingBottom: spacing.xxl },
 }));

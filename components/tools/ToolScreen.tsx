@@ -19,7 +19,7 @@ import { WheelScreen } from './wheel/WheelScreen';
 
 const groupScreens = {
   jar: JarScreen,
-  challenge: ChallengeScreen,
+  challenges: ChallengeScreen,
   wheel: WheelScreen,
   history: HistoryScreen,
 };

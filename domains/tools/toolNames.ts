@@ -1,5 +1,5 @@
 /** The tools that have a view without controls for the projector. */
-const projectableTools = ['noise', 'jar', 'challenge', 'wheel', 'timer'] as const;
+const projectableTools = ['noise', 'jar', 'challenges', 'wheel', 'timer'] as const;
 
 export const toolNames = [...projectableTools, 'history', 'ideas'] as const;
 

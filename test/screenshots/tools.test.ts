@@ -27,7 +27,7 @@ defineScreenshots('noise tools', async ({ page, text: { tools, common }, capture
   await setCondition(page, 'room', 'quiet');
   await getText(page, tools.noise.zone.green).waitFor();
 
-  await openTile(tools.name.challenge);
+  await openTile(tools.name.challenges);
   await capture('challenge', 'list');
   await getButton(page, tools.challenge.new).click();
   await capture('challenge', 'form');
@@ -41,7 +41,7 @@ defineScreenshots('noise tools', async ({ page, text: { tools, common }, capture
   await capture('jar', 'default');
   await runCommand(page, 'emitRoomNoise', 180_000);
   await capture('jar', 'full');
-  await openTile(tools.name.challenge);
+  await openTile(tools.name.challenges);
   await capture('challenge', 'won');
 
   await setCondition(page, 'microphone', 'denied');

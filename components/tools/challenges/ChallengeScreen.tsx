@@ -85,7 +85,7 @@ function RunControls({
       {outcome === 'won' && (
         <Button
           fill
-          label={t(`challenge.openPrize.${prizeTool}`)}
+          label={t(prizeTool === 'jar' ? 'challenge.openJar' : 'wheel.spinWheel')}
           onPress={() => openTool(prizeTool, groupId)}
         />
       )}
@@ -109,9 +109,9 @@ export function ChallengeScreen({ group }: { group: GroupDetails }): ReactElemen
     />
   );
   return (
-    <MicrophoneGate title={t('name.challenge')}>
+    <MicrophoneGate title={t('name.challenges')}>
       <>
-        <ToolLayout tool="challenge" group={group} controls={controls}>
+        <ToolLayout tool="challenges" group={group} controls={controls}>
           <BestScores groupId={group.id} />
           {run?.outcome === 'running' ? (
             <Banner message={formatRule(run.challenge.kind)} />

@@ -136,7 +136,7 @@ export function ChallengeTile({ groupId }: GroupProps): ReactElement {
       ? formatGoal(run.challenge)
       : t(`challenge.${run?.outcome ?? 'idleTitle'}`);
   return (
-    <Tile tool="challenge" groupId={groupId} subtitle={status}>
+    <Tile tool="challenges" groupId={groupId} subtitle={status}>
       <Stage>
         {({ side }) => (
           <IconTile icon={IconTrophy} accent="amber" size={Math.min(96, side * 0.8)} />

@@ -55,7 +55,12 @@ export function WheelScreen({ group }: { group: GroupDetails }): ReactElement {
   );
 
   return (
-    <ToolLayout tool="wheel" group={group} controls={controls}>
+    <ToolLayout
+      tool="wheel"
+      group={group}
+      controls={controls}
+      stageAction={{ label: t('wheel.spinWheel'), onPress: () => runAction(startSpin) }}
+    >
       <SegmentedControl
         label={t('wheel.drawFrom')}
         value={source}

@@ -2,7 +2,7 @@ export const tools = {
   name: {
     noise: 'Noise light',
     jar: 'Marble jar',
-    challenge: 'Challenges',
+    challenges: 'Challenges',
     wheel: 'Prize wheel',
     timer: 'Timer',
     history: 'Noise history',
@@ -75,6 +75,7 @@ export const tools = {
   },
   wheel: {
     spin: 'Spin',
+    spinWheel: 'Spin the wheel',
     drawFrom: 'Draw from',
     source: { prizes: 'Prizes', students: 'Students' },
     result: { prizes: 'The prize is', students: 'The wheel picks' },
@@ -138,7 +139,7 @@ export const tools = {
     bestGreen: 'Best: {{time}} in green',
     prizeLine: 'Prize: {{prize}}',
     spinPrize: 'One spin',
-    openPrize: { jar: 'See the jar', wheel: 'Spin the wheel' },
+    openJar: 'See the jar',
     finish: 'Finish',
     new: 'New challenge',
     edit: 'Edit challenge',

@@ -5,7 +5,7 @@ export const tools: Translation<typeof english> = {
   name: {
     noise: 'Semáforo de ruido',
     jar: 'Tarro de canicas',
-    challenge: 'Retos',
+    challenges: 'Retos',
     wheel: 'Ruleta',
     timer: 'Temporizador',
     history: 'Historial de ruido',
@@ -83,6 +83,7 @@ export const tools: Translation<typeof english> = {
   },
   wheel: {
     spin: 'Girar',
+    spinWheel: 'Girar la ruleta',
     drawFrom: 'Sortear entre',
     source: { prizes: 'Premios', students: 'Alumnado' },
     result: { prizes: 'El premio es', students: 'Le toca a' },
@@ -146,7 +147,7 @@ export const tools: Translation<typeof english> = {
     bestGreen: 'Récord: {{time}} en verde',
     prizeLine: 'Premio: {{prize}}',
     spinPrize: 'Una tirada',
-    openPrize: { jar: 'Ver el tarro', wheel: 'Girar la ruleta' },
+    openJar: 'Ver el tarro',
     finish: 'Terminar',
     new: 'Nuevo reto',
     edit: 'Editar reto',
