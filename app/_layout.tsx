@@ -4,6 +4,7 @@ import { ProjectionServices } from '@/components/projection/ProjectionServices';
 import { ShowControlsButton } from '@/components/projection/ShowControlsButton';
 import { AppFrame } from '@/components/shell/AppFrame';
 import { RouteStack } from '@/components/shell/RouteStack';
+import { ToolServices } from '@/components/tools/ToolServices';
 
 export { RenderErrorBoundary as ErrorBoundary } from '@/components/shell/RecoveryScreen';
 
@@ -13,6 +14,7 @@ export default function RootLayout(): ReactElement {
   return (
     <AppFrame>
       <RouteStack />
+      <ToolServices />
       <ShowControlsButton />
       <ProjectionServices />
     </AppFrame>
