@@ -1,0 +1,63 @@
+import { and, count, eq, gt, inArray } from 'drizzle-orm';
+
+import type { Orm } from '@/core/db/orm';
+
+import { getFileKey, getStrokesKey, parseFileName, type SyncFile } from './fileNames';
+import type { SyncRecord } from './recordCodec';
+import { syncFiles } from './schema';
+import { SURFACE_TABLE_NAMES } from './tables';
+
+export function indexFiles(orm: Orm, files: SyncFile[], isVerified: boolean): void {
+  if (files.length === 0) return;
+  orm
+    .insert(syncFiles)
+    .values(files.map((file) => ({ name: file.name, key: getFileKey(file), isVerified })))
+    .onConflictDoUpdate({ target: syncFiles.name, set: { isVerified } })
+    .run();
+}
+
+export function forgetFiles(orm: Orm, names: string[]): void {
+  orm.delete(syncFiles).where(inArray(syncFiles.name, names)).run();
+}
+
+/** After a purge, the database no longer holds the content of the surface's stroke files. */
+export function forgetStrokeFiles(orm: Orm, { tableName, id }: SyncRecord): void {
+  if (!SURFACE_TABLE_NAMES.includes(tableName)) return;
+  orm
+    .delete(syncFiles)
+    .where(eq(syncFiles.key, getStrokesKey(id)))
+    .run();
+}
+
+export function listIndexEntries(
+  orm: Orm,
+  afterName: string,
+  limit: number,
+): { name: string; isVerified: boolean }[] {
+  return orm
+    .select({ name: syncFiles.name, isVerified: syncFiles.isVerified })
+    .from(syncFiles)
+    .where(gt(syncFiles.name, afterName))
+    .orderBy(syncFiles.name)
+    .limit(limit)
+    .all();
+}
+
+export function listVerifiedFiles(orm: Orm, keys: string[]): SyncFile[] {
+  return orm
+    .select({ name: syncFiles.name })
+    .from(syncFiles)
+    .where(and(inArray(syncFiles.key, keys), eq(syncFiles.isVerified, true)))
+    .all()
+    .flatMap(({ name }) => parseFileName(name) ?? []);
+}
+
+export function listKeysWithSeveralFiles(orm: Orm): string[] {
+  return orm
+    .select({ key: syncFiles.key })
+    .from(syncFiles)
+    .groupBy(syncFiles.key)
+    .having(gt(count(), 1))
+    .all()
+    .map(({ key }) => key);
+}

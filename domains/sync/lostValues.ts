@@ -1,0 +1,91 @@
+import { desc, eq, gte, lt } from 'drizzle-orm';
+
+import type { Database } from '@/core/db/database';
+import { parseHlc } from '@/core/db/hlc';
+
+import { listChangedKeys } from './merge';
+import type { RecordValues } from './recordCodec';
+import { hasRow, readRecord } from './recordStorage';
+import { lostValues } from './schema';
+import { findTable, getTable } from './tables';
+
+const RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
+
+export interface LostValue {
+  hlcTimestamp: string;
+  tableName: string;
+  recordId: string;
+  /** When the lost version was written, by the clock of its device. */
+  editedAt: number;
+  values: RecordValues;
+  currentValues: RecordValues;
+  changedKeys: string[];
+}
+
+/** The versions of the last 30 days that differ from their row, newest first. */
+export function listLostValues({ orm }: Database, nowMs: number): LostValue[] {
+  return orm
+    .select()
+    .from(lostValues)
+    .where(gte(lostValues.lostAt, nowMs - RETENTION_MS))
+    .orderBy(desc(lostValues.hlcTimestamp))
+    .all()
+    .flatMap(({ hlcTimestamp, tableName, recordId, values }) => {
+      const currentValues = findTable(tableName) && readRecord(orm, tableName, recordId)?.values;
+      const changedKeys = currentValues ? listChangedKeys(values, currentValues) : [];
+      if (!currentValues || changedKeys.length === 0) return [];
+      const editedAt = parseHlc(hlcTimestamp).timeMs;
+      return { hlcTimestamp, tableName, recordId, editedAt, values, currentValues, changedKeys };
+    });
+}
+
+/** Writes `values` as a new edit. A reference to a row that is gone keeps its current value. */
+function writeValues(
+  database: Database,
+  { tableName, recordId }: LostValue,
+  values: RecordValues,
+): void {
+  const { table, parents } = getTable(tableName);
+  const changes = { ...values };
+  for (const { columnKey, parentTableName } of parents) {
+    const parentId = changes[columnKey];
+    if (typeof parentId === 'string' && !hasRow(database.orm, parentTableName, parentId)) {
+      delete changes[columnKey];
+    }
+  }
+  database.runTransaction((transaction) => transaction.update(table, recordId, changes));
+}
+
+export function dismissLostValue(database: Database, { hlcTimestamp }: LostValue): void {
+  database.runTransaction(({ orm }) =>
+    orm.delete(lostValues).where(eq(lostValues.hlcTimestamp, hlcTimestamp)).run(),
+  );
+}
+
+/** Makes the lost version the current one, and returns a function that undoes this. */
+export function restoreLostValue(database: Database, lostValue: LostValue): () => void {
+  const { orm } = database;
+  const entries = orm
+    .select()
+    .from(lostValues)
+    .where(eq(lostValues.hlcTimestamp, lostValue.hlcTimestamp))
+    .all();
+  database.runTransaction(() => {
+    writeValues(database, lostValue, lostValue.values);
+    dismissLostValue(database, lostValue);
+  });
+  return () =>
+    database.runTransaction(() => {
+      writeValues(database, lostValue, lostValue.currentValues);
+      for (const entry of entries) orm.insert(lostValues).values(entry).onConflictDoNothing().run();
+    });
+}
+
+export function removeExpiredLostValues(database: Database): void {
+  database.runTransaction(({ orm, nowMs }) =>
+    orm
+      .delete(lostValues)
+      .where(lt(lostValues.lostAt, nowMs - RETENTION_MS))
+      .run(),
+  );
+}

@@ -1,0 +1,97 @@
+import { eq } from 'drizzle-orm';
+
+import type { Database } from '@/core/db/database';
+import { parseHlc } from '@/core/db/hlc';
+import type { Transaction } from '@/core/db/transaction';
+
+import { strokes } from '../ink/schema';
+import { purgeRecord } from '../trash/purge';
+import { forgetStrokeFiles } from './fileIndex';
+import type { RecordValues, SyncRecord } from './recordCodec';
+import { hasRow, isPurged, readRecord, writePurgeMarker, writeRow } from './recordStorage';
+import { lostValues } from './schema';
+import { getTable, STROKES_TABLE_NAME, SURFACE_TABLE_NAMES } from './tables';
+
+function isAncestor(earlier: SyncRecord, later: SyncRecord): boolean {
+  const { deviceId } = parseHlc(earlier.hlcTimestamp);
+  return [later.hlcTimestamp, ...later.baseHlcTimestamps].some(
+    (base) => base >= earlier.hlcTimestamp && parseHlc(base).deviceId === deviceId,
+  );
+}
+
+export function listChangedKeys(first: RecordValues, second: RecordValues): string[] {
+  return Object.keys(first).filter(
+    (key) => JSON.stringify(first[key]) !== JSON.stringify(second[key]),
+  );
+}
+
+function keepLostValue({ orm, nowMs }: Transaction, loser: SyncRecord, winner: SyncRecord): void {
+  const { tableName, id: recordId, hlcTimestamp, values } = loser;
+  // A deletion has no content to lose, a purge removes content, and a stroke is never edited.
+  if (!values || values.deletedAt || !winner.values || tableName === STROKES_TABLE_NAME) return;
+  if (isAncestor(loser, winner) || listChangedKeys(values, winner.values).length === 0) return;
+  orm
+    .insert(lostValues)
+    .values({ hlcTimestamp, tableName, recordId, values, lostAt: nowMs })
+    .onConflictDoNothing()
+    .run();
+}
+
+function applyPurge(database: Database, record: SyncRecord): void {
+  const { orm } = database;
+  const { tableName, id } = record;
+  // Rows that the purging device had not seen may still reference this one.
+  if (hasRow(orm, tableName, id)) purgeRecord(database, getTable(tableName).table, id);
+  // Ink does not wait for its page, so it can exist without the row.
+  if (SURFACE_TABLE_NAMES.includes(tableName)) {
+    orm.delete(strokes).where(eq(strokes.surfaceId, id)).run();
+  }
+  writePurgeMarker(orm, record);
+  orm.delete(lostValues).where(eq(lostValues.recordId, id)).run();
+}
+
+/** Returns false, and writes nothing, while a parent of the row has not arrived. */
+function applyRow(transaction: Transaction, record: SyncRecord, values: RecordValues): boolean {
+  const { orm } = transaction;
+  const { table, parents } = getTable(record.tableName);
+  const clearedKeys: Record<string, null> = {};
+  for (const { columnKey, parentTableName, isRequired } of parents) {
+    const parentId = values[columnKey];
+    if (typeof parentId !== 'string' || hasRow(orm, parentTableName, parentId)) continue;
+    if (isRequired || !isPurged(orm, parentTableName, parentId)) return false;
+    clearedKeys[columnKey] = null;
+  }
+  writeRow(orm, record, { ...values, ...clearedKeys });
+  // Clearing a reference changes the content, so it needs a version of its own.
+  if (Object.keys(clearedKeys).length > 0) transaction.update(table, record.id, {});
+  return true;
+}
+
+/**
+ * Keeps the later of `remote` and this device's version, and saves the other one when they are
+ * concurrent. Returns false when `remote` has to wait for a parent.
+ */
+function mergeRecord(database: Database, transaction: Transaction, remote: SyncRecord): boolean {
+  transaction.observeHlcTimestamp(remote.hlcTimestamp);
+  const local = readRecord(database.orm, remote.tableName, remote.id);
+  if (local && local.hlcTimestamp >= remote.hlcTimestamp) {
+    keepLostValue(transaction, remote, local);
+    return true;
+  }
+
+  if (!remote.values) applyPurge(database, remote);
+  // A version from an older app lacks the newer columns, which keep their values.
+  else if (!applyRow(transaction, remote, { ...local?.values, ...remote.values })) return false;
+
+  if (local) keepLostValue(transaction, local, remote);
+  const involvesPurge = remote.values === null || local?.values === null;
+  if (involvesPurge) forgetStrokeFiles(database.orm, remote);
+  return true;
+}
+
+/** Merges the records in one transaction, and returns those that wait for a parent. */
+export function mergeRecords(database: Database, records: SyncRecord[]): SyncRecord[] {
+  return database.runTransaction((transaction) =>
+    records.filter((record) => !mergeRecord(database, transaction, record)),
+  );
+}

@@ -1,0 +1,86 @@
+import { importManifestFile } from './attachments';
+import { indexFiles } from './fileIndex';
+import { getRecordSubject, type SyncFile } from './fileNames';
+import { mergeRecords } from './merge';
+import { decodeRecord, decodeText, type SyncRecord } from './recordCodec';
+import { splitIntoBatches } from './scheduling';
+import { BATCH_SIZE, readVerifiedFile, type Session } from './session';
+import { importStrokeFile } from './strokeFiles';
+import { syncedTables } from './tables';
+
+interface RecordFile {
+  file: SyncFile;
+  record: SyncRecord;
+}
+
+async function readRecordFile(session: Session, file: SyncFile): Promise<RecordFile[]> {
+  const bytes = await readVerifiedFile(session, file);
+  if (!bytes) return [];
+  const record = decodeRecord(decodeText(bytes));
+  if (record && getRecordSubject(record).join() === file.subject.join()) return [{ file, record }];
+  session.damagedNames.add(file.name);
+  return [];
+}
+
+/** Returns the files that wait for a parent. They stay unindexed, so the next run reads them. */
+function mergeRecordFiles({ database }: Session, recordFiles: RecordFile[]): RecordFile[] {
+  return database.runTransaction(({ orm }) => {
+    const waitingRecords = mergeRecords(
+      database,
+      recordFiles.map(({ record }) => record),
+    );
+    const mergedFiles = recordFiles.filter(({ record }) => !waitingRecords.includes(record));
+    indexFiles(
+      orm,
+      mergedFiles.map(({ file }) => file),
+      true,
+    );
+    return recordFiles.filter(({ record }) => waitingRecords.includes(record));
+  });
+}
+
+/** Parents before their children. Files of an unknown table come last. */
+function sortRecordFiles(files: SyncFile[]): SyncFile[] {
+  const filesByTable = new Map(syncedTables.map(({ name }): [string, SyncFile[]] => [name, []]));
+  const unknownFiles: SyncFile[] = [];
+  for (const file of files) (filesByTable.get(file.subject[0] ?? '') ?? unknownFiles).push(file);
+  return [...filesByTable.values(), unknownFiles].flat();
+}
+
+/** Imports `files` and resolves to the number of records that still wait for a parent. */
+export async function pullFiles(session: Session, files: SyncFile[]): Promise<number> {
+  let completedCount = 0;
+  async function completeStep(fileCount: number): Promise<void> {
+    completedCount += fileCount;
+    session.reportProgress({ phase: 'receiving', completedCount, totalCount: files.length });
+    await session.awaitCheckpoint();
+  }
+
+  const purges: RecordFile[] = [];
+  const waitingFiles: RecordFile[] = [];
+  const recordFiles = sortRecordFiles(files.filter(({ kind }) => kind === 'record'));
+  for (const batch of splitIntoBatches(recordFiles, BATCH_SIZE)) {
+    const contents = (await Promise.all(batch.map((file) => readRecordFile(session, file)))).flat();
+    purges.push(...contents.filter(({ record }) => !record.values));
+    waitingFiles.push(
+      ...mergeRecordFiles(
+        session,
+        contents.filter(({ record }) => record.values),
+      ),
+    );
+    await completeStep(batch.length);
+  }
+
+  // Purges go after the rows, children first, so that each finds no row left that references it.
+  let waitingCount = 0;
+  for (const batch of splitIntoBatches([...purges.reverse(), ...waitingFiles], BATCH_SIZE)) {
+    waitingCount += mergeRecordFiles(session, batch).length;
+    await session.awaitCheckpoint();
+  }
+
+  for (const file of files.filter(({ kind }) => kind !== 'record')) {
+    await (file.kind === 'strokes' ? importStrokeFile : importManifestFile)(session, file);
+    await completeStep(1);
+  }
+  return waitingCount;
+}
