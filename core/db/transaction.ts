@@ -1,9 +1,9 @@
-import { eq, getTableName, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableName, sql, type SQL } from 'drizzle-orm';
 
 import type { SyncedTable } from './columns';
 import { parseHlc } from './hlc';
 import type { Orm } from './orm';
-import { outbox } from './schema';
+import { outbox, purgedRecords } from './schema';
 
 /** SQLite allows 32,766 parameters in a statement. */
 const INSERT_BATCH_SIZE = 200;
@@ -115,6 +115,13 @@ export function createTransaction(context: TransactionContext): Transaction {
     },
     upsert(table, id, values) {
       if (updateIfPresent(table, id, { ...values, deletedAt: null })) return;
+      // The new row replaces the marker of a purged one with the same natural key.
+      orm
+        .delete(purgedRecords)
+        .where(
+          and(eq(purgedRecords.tableName, getTableName(table)), eq(purgedRecords.recordId, id)),
+        )
+        .run();
       insertMany(table, [{ ...values, id }]);
     },
     softDelete: (table, id) => update(table, id, { deletedAt: nowMs }),

@@ -39,7 +39,7 @@ export function createPreviewAdapters({ connection, files }: BrowserStorage): Ad
     ...createPreviewCurriculumAdapters(base),
     ...createPreviewInkAdapters(base),
     ...createPreviewProjectionAdapters(),
-    ...createPreviewSyncAdapters(base),
+    ...createPreviewSyncAdapters(),
     ...createPreviewSystemAdapters(base),
     ...createPreviewToolsAdapters(base),
     ...createPreviewUnitsAdapters(base),

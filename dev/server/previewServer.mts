@@ -6,6 +6,7 @@ import sirv from 'sirv';
 
 import type { PrintRequest } from '../../core/ports/documents.ts';
 import { printPdf } from './printPdf.mts';
+import { handleSyncRequest, SYNC_URL_PREFIX } from './syncDirectories.mts';
 
 type RequestHandler = (request: IncomingMessage, response: ServerResponse) => void;
 
@@ -30,6 +31,8 @@ export function startPreviewServer(
     if (staticEntry) {
       request.url = url.slice(staticEntry[0].length);
       sirv(staticEntry[1], { dev: true })(request, response);
+    } else if (url.startsWith(SYNC_URL_PREFIX)) {
+      await handleSyncRequest(request, response);
     } else if (url === '/preview/print' && request.headers['content-type'] === 'application/json') {
       response.end(await printPdf((await json(request)) as PrintRequest));
     } else if (request.headers.accept?.includes('text/html')) {

@@ -1,7 +1,8 @@
-import { desc, eq, gte, lt } from 'drizzle-orm';
+import { and, desc, eq, exists, gte, lt, or } from 'drizzle-orm';
 
 import type { Database } from '@/core/db/database';
 import { parseHlc } from '@/core/db/hlc';
+import { purgedRecords } from '@/core/db/schema';
 
 import { listChangedKeys } from './merge';
 import type { RecordValues } from './recordCodec';
@@ -81,11 +82,21 @@ export function restoreLostValue(database: Database, lostValue: LostValue): () =
     });
 }
 
+/** Also removes the values of purged rows, because a purge leaves no content. */
 export function removeExpiredLostValues(database: Database): void {
-  database.runTransaction(({ orm, nowMs }) =>
+  database.runTransaction(({ orm, nowMs }) => {
+    const purgeMarker = orm
+      .select()
+      .from(purgedRecords)
+      .where(
+        and(
+          eq(purgedRecords.tableName, lostValues.tableName),
+          eq(purgedRecords.recordId, lostValues.recordId),
+        ),
+      );
     orm
       .delete(lostValues)
-      .where(lt(lostValues.lostAt, nowMs - RETENTION_MS))
-      .run(),
-  );
+      .where(or(lt(lostValues.lostAt, nowMs - RETENTION_MS), exists(purgeMarker)))
+      .run();
+  });
 }

@@ -47,7 +47,6 @@ function applyPurge(database: Database, record: SyncRecord): void {
     orm.delete(strokes).where(eq(strokes.surfaceId, id)).run();
   }
   writePurgeMarker(orm, record);
-  orm.delete(lostValues).where(eq(lostValues.recordId, id)).run();
 }
 
 /** Returns false, and writes nothing, while a parent of the row has not arrived. */

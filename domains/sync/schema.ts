@@ -31,18 +31,14 @@ export const syncAttachments = sqliteTable('local_sync_attachments', {
 });
 
 /** Versions that lost to a concurrent edit. */
-export const lostValues = sqliteTable(
-  'local_lost_values',
-  {
-    /** Identifies the version, because a timestamp is issued once. */
-    hlcTimestamp: text().primaryKey(),
-    tableName: text().notNull(),
-    recordId: text().notNull(),
-    values: text({ mode: 'json' }).$type<Record<string, unknown>>().notNull(),
-    lostAt: integer().notNull(),
-  },
-  (table) => [index('local_lost_values_record').on(table.recordId)],
-);
+export const lostValues = sqliteTable('local_lost_values', {
+  /** Identifies the version, because a timestamp is issued once. */
+  hlcTimestamp: text().primaryKey(),
+  tableName: text().notNull(),
+  recordId: text().notNull(),
+  values: text({ mode: 'json' }).$type<Record<string, unknown>>().notNull(),
+  lostAt: integer().notNull(),
+});
 
 /** One row while sync is on. */
 export const syncState = sqliteTable('local_sync_state', {

@@ -1,14 +1,14 @@
-import { getTableColumns, getTableName, is } from 'drizzle-orm';
-import { getTableConfig, SQLiteTable, type SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import { getTableColumns, getTableName } from 'drizzle-orm';
+import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
-import { syncedColumns, type SyncedTable } from '@/core/db/columns';
+import type { SyncedTable } from '@/core/db/columns';
 
 import { strokes } from '../ink/schema';
 import { pages } from '../notebooks/schema';
-import * as schema from '../schema';
+import { listRelations, listSyncedTables } from '../trash/relations';
 import { annotations } from '../units/schema';
 
-export interface ParentReference {
+interface ParentReference {
   columnKey: string;
   parentTableName: string;
   isRequired: boolean;
@@ -22,26 +22,18 @@ export interface TableInfo {
   parents: ParentReference[];
 }
 
-export const allTables = Object.values<unknown>(schema).filter((value) => is(value, SQLiteTable));
-
-function isSyncedTable(table: SQLiteTable): table is SyncedTable {
-  const columns = getTableColumns(table);
-  return Object.keys(syncedColumns).every((key) => key in columns);
-}
+const relations = listRelations();
 
 function describeTable(table: SyncedTable): TableInfo {
   const { id, hlcTimestamp, baseHlcTimestamps, ...valueColumns } =
     getTableColumns<SQLiteTable>(table);
-  const references = getTableConfig(table).foreignKeys.map((foreignKey) => foreignKey.reference());
-  const parents = Object.entries(valueColumns).flatMap(([columnKey, column]) =>
-    references
-      .filter((reference) => reference.columns[0]?.name === column.name)
-      .map((reference) => ({
-        columnKey,
-        parentTableName: getTableName(reference.foreignTable),
-        isRequired: column.notNull,
-      })),
-  );
+  const parents = relations
+    .filter(({ childTable }) => childTable === table)
+    .map(({ propertyName, parentTable, column }) => ({
+      columnKey: propertyName,
+      parentTableName: getTableName(parentTable),
+      isRequired: column.notNull,
+    }));
   return { name: getTableName(table), table, valueColumns, parents };
 }
 
@@ -60,7 +52,7 @@ function sortParentsFirst(tables: TableInfo[]): TableInfo[] {
 }
 
 /** Every table that sync and backup cover, each after the tables that it references. */
-export const syncedTables = sortParentsFirst(allTables.filter(isSyncedTable).map(describeTable));
+export const syncedTables = sortParentsFirst(listSyncedTables().map(describeTable));
 
 const tablesByName = new Map(syncedTables.map((table) => [table.name, table]));
 

@@ -30,7 +30,7 @@ export async function createScreenServices() {
     ...createFakeCurriculumAdapters(services),
     ...createFakeInkAdapters(services),
     ...createFakeProjectionAdapters(),
-    ...createFakeSyncAdapters(services),
+    ...createFakeSyncAdapters(),
     ...createFakeSystemAdapters(services),
     ...createFakeToolsAdapters(services),
     ...createFakeUnitsAdapters(services),
