@@ -12,4 +12,5 @@ export * from './exams/schema';
 export * from './tools/schema';
 export * from './classMode/schema';
 export * from './sync/schema';
+export * from './backup/schema';
 export * from './system/schema';

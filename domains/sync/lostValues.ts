@@ -2,6 +2,7 @@ import { and, desc, eq, exists, gte, lt, or } from 'drizzle-orm';
 
 import type { Database } from '@/core/db/database';
 import { parseHlc } from '@/core/db/hlc';
+import type { Orm } from '@/core/db/orm';
 import { purgedRecords } from '@/core/db/schema';
 
 import { listChangedKeys } from './merge';
@@ -18,9 +19,20 @@ export interface LostValue {
   recordId: string;
   /** When the lost version was written, by the clock of its device. */
   editedAt: number;
+  /** The row's own name, or else those of its parents: a grade's student and activity. */
+  names: string[];
   values: RecordValues;
   currentValues: RecordValues;
   changedKeys: string[];
+}
+
+function listNames(orm: Orm, tableName: string, values: RecordValues): string[] {
+  const name = values.title || values.name || values.displayName;
+  if (typeof name === 'string') return [name];
+  return getTable(tableName).parents.flatMap(({ columnKey, parentTableName, isRequired }) => {
+    const parent = isRequired ? readRecord(orm, parentTableName, String(values[columnKey])) : null;
+    return parent?.values ? listNames(orm, parentTableName, parent.values) : [];
+  });
 }
 
 /** The versions of the last 30 days that differ from their row, newest first. */
@@ -36,7 +48,17 @@ export function listLostValues({ orm }: Database, nowMs: number): LostValue[] {
       const changedKeys = currentValues ? listChangedKeys(values, currentValues) : [];
       if (!currentValues || changedKeys.length === 0) return [];
       const editedAt = parseHlc(hlcTimestamp).timeMs;
-      return { hlcTimestamp, tableName, recordId, editedAt, values, currentValues, changedKeys };
+      const names = listNames(orm, tableName, currentValues);
+      return {
+        hlcTimestamp,
+        tableName,
+        recordId,
+        editedAt,
+        names,
+        values,
+        currentValues,
+        changedKeys,
+      };
     });
 }
 
@@ -57,28 +79,27 @@ function writeValues(
   database.runTransaction((transaction) => transaction.update(table, recordId, changes));
 }
 
-export function dismissLostValue(database: Database, { hlcTimestamp }: LostValue): void {
-  database.runTransaction(({ orm }) =>
-    orm.delete(lostValues).where(eq(lostValues.hlcTimestamp, hlcTimestamp)).run(),
-  );
+/** Removes the value from the list, and returns a function that undoes this. */
+export function dismissLostValue(database: Database, { hlcTimestamp }: LostValue): () => void {
+  const isEntry = eq(lostValues.hlcTimestamp, hlcTimestamp);
+  const entry = database.orm.select().from(lostValues).where(isEntry).get();
+  database.runTransaction(({ orm }) => orm.delete(lostValues).where(isEntry).run());
+  return () =>
+    database.runTransaction(({ orm }) => {
+      if (entry) orm.insert(lostValues).values(entry).onConflictDoNothing().run();
+    });
 }
 
 /** Makes the lost version the current one, and returns a function that undoes this. */
 export function restoreLostValue(database: Database, lostValue: LostValue): () => void {
-  const { orm } = database;
-  const entries = orm
-    .select()
-    .from(lostValues)
-    .where(eq(lostValues.hlcTimestamp, lostValue.hlcTimestamp))
-    .all();
-  database.runTransaction(() => {
+  const undoDismissal = database.runTransaction(() => {
     writeValues(database, lostValue, lostValue.values);
-    dismissLostValue(database, lostValue);
+    return dismissLostValue(database, lostValue);
   });
   return () =>
     database.runTransaction(() => {
       writeValues(database, lostValue, lostValue.currentValues);
-      for (const entry of entries) orm.insert(lostValues).values(entry).onConflictDoNothing().run();
+      undoDismissal();
     });
 }
 

@@ -8,7 +8,14 @@ import { strokes } from '../ink/schema';
 import { purgeRecord } from '../trash/purge';
 import { forgetStrokeFiles } from './fileIndex';
 import type { RecordValues, SyncRecord } from './recordCodec';
-import { hasRow, isPurged, readRecord, writePurgeMarker, writeRow } from './recordStorage';
+import {
+  hasRow,
+  isPurged,
+  isSurfacePurged,
+  readRecord,
+  writePurgeMarker,
+  writeRow,
+} from './recordStorage';
 import { lostValues } from './schema';
 import { getTable, STROKES_TABLE_NAME, SURFACE_TABLE_NAMES } from './tables';
 
@@ -49,10 +56,11 @@ function applyPurge(database: Database, record: SyncRecord): void {
   writePurgeMarker(orm, record);
 }
 
-/** Returns false, and writes nothing, while a parent of the row has not arrived. */
+/** Returns false, and writes nothing, while a parent of the row is missing. */
 function applyRow(transaction: Transaction, record: SyncRecord, values: RecordValues): boolean {
   const { orm } = transaction;
   const { table, parents } = getTable(record.tableName);
+  if (typeof values.surfaceId === 'string' && isSurfacePurged(orm, values.surfaceId)) return false;
   const clearedKeys: Record<string, null> = {};
   for (const { columnKey, parentTableName, isRequired } of parents) {
     const parentId = values[columnKey];

@@ -1,11 +1,11 @@
-import { and, eq, getTableColumns, gt, isNotNull, sql } from 'drizzle-orm';
+import { and, count, eq, getTableColumns, gt, isNotNull, sql } from 'drizzle-orm';
 
 import { parseHlc } from '@/core/db/hlc';
 import type { Orm } from '@/core/db/orm';
 import { purgedRecords } from '@/core/db/schema';
 
 import type { RecordValues, SyncRecord } from './recordCodec';
-import { getTable, syncedTables, type TableInfo } from './tables';
+import { getTable, SURFACE_TABLE_NAMES, syncedTables, type TableInfo } from './tables';
 
 type StoredRow = RecordValues & {
   id: string;
@@ -79,7 +79,11 @@ export function readRecord(orm: Orm, tableName: string, id: string): SyncRecord 
 }
 
 export function isPurged(orm: Orm, tableName: string, id: string): boolean {
-  return readRecord(orm, tableName, id)?.values === null;
+  return !!getStatements(orm, tableName).selectMarker.get({ id }) && !hasRow(orm, tableName, id);
+}
+
+export function isSurfacePurged(orm: Orm, surfaceId: string): boolean {
+  return SURFACE_TABLE_NAMES.some((tableName) => isPurged(orm, tableName, surfaceId));
 }
 
 /** Stores the version as it is: without a new timestamp, and without an outbox entry. */
@@ -99,6 +103,14 @@ export function writeRow(orm: Orm, record: SyncRecord, values: RecordValues): vo
 export function writePurgeMarker(orm: Orm, { tableName, id, hlcTimestamp }: SyncRecord): void {
   getStatements(orm, tableName).deleteMarker.run({ id });
   orm.insert(purgedRecords).values({ tableName, recordId: id, hlcTimestamp }).run();
+}
+
+/** Rows and purge markers. */
+export function countRecords(orm: Orm): number {
+  return [purgedRecords, ...syncedTables.map(({ table }) => table)].reduce(
+    (sum, table) => sum + (orm.select({ rowCount: count() }).from(table).get()?.rowCount ?? 0),
+    0,
+  );
 }
 
 /** Yields every row, parents first, and then every purge marker, at most `batchSize` at a time. */

@@ -13,7 +13,7 @@ import {
   encodeRecord,
   type SyncRecord,
 } from './recordCodec';
-import { isPurged, readRecord } from './recordStorage';
+import { isSurfacePurged, readRecord } from './recordStorage';
 import { splitIntoBatches } from './scheduling';
 import {
   BATCH_SIZE,
@@ -23,7 +23,7 @@ import {
   uploadFiles,
   type Session,
 } from './session';
-import { STROKES_TABLE_NAME, SURFACE_TABLE_NAMES } from './tables';
+import { STROKES_TABLE_NAME } from './tables';
 
 // A line is one operation: a new stroke, or its erasure. `encodeRecord` starts it with these fields.
 const OPERATION_PATTERN = /"id":"([^"]*)","hlcTimestamp":"([^"]*)"/;
@@ -50,10 +50,6 @@ function listStrokeVersions(orm: Orm, surfaceId: string): StrokeVersion[] {
     .where(eq(strokes.surfaceId, surfaceId))
     .orderBy(strokes.hlcTimestamp)
     .all();
-}
-
-function isSurfacePurged(orm: Orm, surfaceId: string): boolean {
-  return SURFACE_TABLE_NAMES.some((tableName) => isPurged(orm, tableName, surfaceId));
 }
 
 /** Resolves to the operations that this device lacks, or to null when one of them is invalid. */
@@ -91,8 +87,7 @@ export async function importStrokeFile(session: Session, file: SyncFile): Promis
   records.sort((first, second) => (first.hlcTimestamp < second.hlcTimestamp ? 1 : -1));
   for (const batch of splitIntoBatches(records, BATCH_SIZE)) {
     await session.awaitCheckpoint();
-    if (isSurfacePurged(database.orm, surfaceId)) return;
-    mergeRecords(database, batch);
+    if (mergeRecords(database, batch).length > 0) return;
   }
   database.runTransaction(({ orm }) => indexFiles(orm, [file], true));
 }

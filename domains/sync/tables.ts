@@ -47,6 +47,8 @@ function sortParentsFirst(tables: TableInfo[]): TableInfo[] {
     for (const { parentTableName } of table.parents) visitTable(parentTableName);
     sortedTables.push(table);
   }
+  // Ink has no foreign key to its surface.
+  for (const { name, valueColumns } of tables) if (!valueColumns.surfaceId) visitTable(name);
   for (const { name } of tables) visitTable(name);
   return sortedTables;
 }

@@ -1,1 +1,47 @@
-export const backup = {};
+export const backup = {
+  title: 'Backup',
+  lastBackup: 'Last backup: {{date}}',
+  noBackup: 'No backup yet',
+  create: {
+    title: 'Everything in one file',
+    message: 'Notebooks, plans, grades and materials. Save it somewhere other than this device.',
+    action: 'Back up now',
+    privacy: 'The file holds student data and isn’t encrypted. Keep it where only you can open it.',
+  },
+  restore: {
+    action: 'Restore from a backup',
+    description: 'You see what the file holds before anything changes.',
+    checking: 'Checking the backup…',
+    restoring: 'Restoring…',
+    title: 'Restore this backup?',
+    createdAt: 'Made on {{date}} at {{time}}',
+    confirm: 'Restore',
+    restored: 'Backup restored',
+    files: 'Attached files',
+    newerWork_one: 'This device has {{count}} change made after the backup',
+    newerWork_other: 'This device has {{count}} changes made after the backup',
+    keepNewer: 'Keep my newer work',
+    keepNewerDescription: 'Adds only what is missing from this device.',
+    revert: 'Go back to the backup',
+    revertDescription: 'Undoes what was added, changed or deleted since then.',
+    revertWarning: 'If you turn on sync later, that work is also undone on your other devices.',
+    revertSyncWarning: 'Sync is on, so this also undoes that work on your other devices.',
+    syncNote: 'If you use sync, newer work on your other devices is kept.',
+  },
+  contents: {
+    school_years: 'School years',
+    groups: 'Groups',
+    notebooks: 'Notebooks',
+    units: 'Units',
+    students: 'Students',
+    grades: 'Grades',
+  },
+  reminder: {
+    message: 'Your work is only on this device, with no backup in the last 30 days.',
+    action: 'Back up',
+  },
+  error: {
+    unreadable: 'This file isn’t a Pauta backup, or it is damaged. Nothing was changed.',
+    newerVersion: 'This backup was made by a newer version of Pauta. Update Pauta to restore it.',
+  },
+};

@@ -1,0 +1,39 @@
+import IconCloud from '@tabler/icons-react-native/IconCloud';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmSheet, IconTile, runAction, runAfterDismissal, SwitchRow } from '@/components/ui';
+import { useSyncController, useSyncSummary } from '@/domains/sync/hooks';
+
+/** Turns sync on or off, after saying what that means for the data. */
+export function SyncSwitchRow(): ReactElement {
+  const { t } = useTranslation('sync');
+  const controller = useSyncController();
+  const summary = useSyncSummary();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const confirmation = summary
+    ? {
+        title: t('toggle.turnOffTitle'),
+        message: t('toggle.turnOffMessage'),
+        confirmLabel: t('toggle.turnOff'),
+        onConfirm: () => runAction(controller.disconnect),
+      }
+    : {
+        title: t('toggle.turnOnTitle'),
+        message: `${t('intro.privacyTitle')}. ${t('intro.privacyMessage')}`,
+        confirmLabel: t('action.choose'),
+        onConfirm: () => runAfterDismissal(() => runAction(controller.connect)),
+      };
+  return (
+    <>
+      <SwitchRow
+        leading={<IconTile icon={IconCloud} />}
+        title={t('toggle.label')}
+        subtitle={summary ? summary.directoryName : t('off')}
+        value={summary !== null}
+        onChange={() => setIsConfirming(true)}
+      />
+      {isConfirming && <ConfirmSheet {...confirmation} onClose={() => setIsConfirming(false)} />}
+    </>
+  );
+}

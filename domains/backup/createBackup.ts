@@ -1,0 +1,81 @@
+import type { JobOptions } from '@/core/async';
+import { toCalendarDate } from '@/core/dates';
+import { createTemporaryDirectoryUri, getAttachmentUri } from '@/core/files';
+
+import { calculateContentHash, createAttachmentManifest } from '../sync/content';
+import { DATA_VERSION, encodeLines, encodeRecord, encodeText } from '../sync/recordCodec';
+import { countRecords, iterateRecords, listReferencedFilePaths } from '../sync/recordStorage';
+import { createCheckpoint } from '../sync/scheduling';
+import {
+  BACKUP_EXTENSION,
+  BACKUP_FORMAT,
+  getPartPath,
+  MANIFEST_PATH,
+  type BackupManifest,
+  type BackupServices,
+} from './format';
+
+const PART_RECORD_COUNT = 500;
+/** Share of the progress bar for the records, and again for the attachments. Zipping has the rest. */
+const PHASE_FRACTION = 0.45;
+
+async function writeContents(
+  services: BackupServices,
+  stagingUri: string,
+  { signal, onProgress }: JobOptions,
+): Promise<void> {
+  const { clock, database, files } = services;
+  const awaitCheckpoint = createCheckpoint(clock, signal);
+  const manifest: BackupManifest = {
+    format: BACKUP_FORMAT,
+    dataVersion: DATA_VERSION,
+    createdAt: clock.now(),
+    partHashes: [],
+    attachments: [],
+  };
+
+  const recordCount = countRecords(database.orm);
+  let writtenCount = 0;
+  for (const records of iterateRecords(database.orm, PART_RECORD_COUNT)) {
+    const bytes = encodeLines(records.map(encodeRecord));
+    await files.writeBytes(`${stagingUri}${getPartPath(manifest.partHashes.length)}`, bytes);
+    manifest.partHashes.push(await calculateContentHash(services, bytes));
+    writtenCount += records.length;
+    onProgress?.((PHASE_FRACTION * writtenCount) / recordCount);
+    await awaitCheckpoint();
+  }
+
+  const filePaths = listReferencedFilePaths(database.orm);
+  for (const [index, filePath] of filePaths.entries()) {
+    const sourceUri = getAttachmentUri(files, filePath);
+    // A row can be waiting for a file that sync has not delivered.
+    if (files.getSize(sourceUri) === null) continue;
+    await files.copy(sourceUri, `${stagingUri}${filePath}`);
+    manifest.attachments.push(
+      await createAttachmentManifest(services, stagingUri, filePath, { signal }),
+    );
+    onProgress?.(PHASE_FRACTION * (1 + (index + 1) / filePaths.length));
+    await awaitCheckpoint();
+  }
+  await files.writeBytes(`${stagingUri}${MANIFEST_PATH}`, encodeText(JSON.stringify(manifest)));
+}
+
+/** Writes the backup to a temporary file and resolves to its URI. Nothing may edit rows meanwhile. */
+export async function createBackup(
+  services: BackupServices,
+  options: JobOptions = {},
+): Promise<string> {
+  const { archives, clock, files } = services;
+  const stagingUri = createTemporaryDirectoryUri(services);
+  const backupUri = `${createTemporaryDirectoryUri(services)}Pauta-${toCalendarDate(clock.now())}.${BACKUP_EXTENSION}`;
+  try {
+    await writeContents(services, stagingUri, options);
+    await archives.createZip(stagingUri, backupUri);
+    return backupUri;
+  } catch (error) {
+    await files.remove(backupUri);
+    throw error;
+  } finally {
+    await files.remove(stagingUri);
+  }
+}

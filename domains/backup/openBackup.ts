@@ -1,0 +1,201 @@
+import { getTableName } from 'drizzle-orm';
+
+import type { JobOptions } from '@/core/async';
+import { isStorageFullError, UserFacingError } from '@/core/errors';
+import { createTemporaryDirectoryUri } from '@/core/files';
+import { i18n } from '@/core/i18n';
+
+import { sharedSettings } from '../school/schema';
+import { calculateContentHash, createAttachmentManifest } from '../sync/content';
+import { getRecordKey } from '../sync/fileNames';
+import {
+  DATA_VERSION,
+  decodeLines,
+  decodeRecord,
+  decodeText,
+  parseJson,
+  type SyncRecord,
+} from '../sync/recordCodec';
+import { iterateRecords } from '../sync/recordStorage';
+import { createCheckpoint } from '../sync/scheduling';
+import { getTable } from '../sync/tables';
+import {
+  backupHeaderSchema,
+  backupManifestSchema,
+  getPartPath,
+  MANIFEST_PATH,
+  type BackupManifest,
+  type BackupServices,
+} from './format';
+
+const t = i18n.getFixedT(null, 'backup');
+
+export const READ_BATCH_SIZE = 500;
+
+/** A backup that is extracted and fully validated. Pass it to `restoreBackup` or `closeBackup`. */
+export interface OpenedBackup {
+  manifest: BackupManifest;
+  temporaryDirectoryUri: string;
+  contentsUri: string;
+  /** The encoded records, because the restoring transaction is synchronous and cannot read files. */
+  parts: Uint8Array[];
+  /** The `hlcTimestamp` of every record, by record key. */
+  versions: Map<string, string>;
+  /** The number of rows that are not deleted, directly or through a parent, by table name. */
+  rowCounts: Record<string, number>;
+  /** Rows that this device has added, changed or deleted since the backup. */
+  newerRecordCount: number;
+}
+
+function assertValid(condition: unknown): asserts condition {
+  if (!condition) throw new UserFacingError(t('error.unreadable'));
+}
+
+export function decodePart(part: Uint8Array): SyncRecord[] {
+  return decodeLines(part).map((line) => {
+    const record = decodeRecord(line);
+    assertValid(record);
+    return record;
+  });
+}
+
+/** The keys of the rows that `record` references. */
+export function listParentKeys(
+  record: SyncRecord,
+  { isRequiredOnly }: { isRequiredOnly: boolean },
+): string[] {
+  return getTable(record.tableName).parents.flatMap(
+    ({ columnKey, parentTableName, isRequired }) => {
+      const parentId = record.values?.[columnKey];
+      const isListed = typeof parentId === 'string' && (isRequired || !isRequiredOnly);
+      return isListed ? getRecordKey(parentTableName, parentId) : [];
+    },
+  );
+}
+
+async function extractArchive(
+  { archives, files }: BackupServices,
+  sourceUri: string,
+  temporaryDirectoryUri: string,
+  contentsUri: string,
+): Promise<void> {
+  // The archive library needs a `file://` URI without percent-encoding.
+  const zipUri = `${temporaryDirectoryUri}backup.zip`;
+  try {
+    await files.copy(sourceUri, zipUri);
+    const entries = await archives.listEntries(zipUri);
+    assertValid(entries.some(({ path }) => path === MANIFEST_PATH));
+    const byteCount = entries.reduce((sum, { size }) => sum + size, 0);
+    if (byteCount > files.getAvailableBytes())
+      throw new UserFacingError(i18n.t('error.storageFull'));
+    await archives.extractZip(zipUri, contentsUri);
+  } catch (error) {
+    assertValid(error instanceof UserFacingError || isStorageFullError(error));
+    throw error;
+  }
+  await files.remove(zipUri);
+}
+
+async function readEntry({ files }: BackupServices, uri: string): Promise<Uint8Array> {
+  assertValid(files.getSize(uri) !== null);
+  return files.readBytes(uri);
+}
+
+async function readManifest(
+  services: BackupServices,
+  contentsUri: string,
+): Promise<BackupManifest> {
+  const json = decodeText(await readEntry(services, `${contentsUri}${MANIFEST_PATH}`));
+  const header = parseJson(json, backupHeaderSchema);
+  if (header && header.dataVersion > DATA_VERSION)
+    throw new UserFacingError(t('error.newerVersion'));
+  const manifest = parseJson(json, backupManifestSchema);
+  assertValid(manifest);
+  return manifest;
+}
+
+async function readRecords(
+  services: BackupServices,
+  contentsUri: string,
+  { partHashes }: BackupManifest,
+  completeStep: () => Promise<void>,
+): Promise<Pick<OpenedBackup, 'parts' | 'versions' | 'rowCounts'>> {
+  const parts: Uint8Array[] = [];
+  const versions = new Map<string, string>();
+  const rowCounts: Record<string, number> = {};
+  const hiddenKeys = new Set<string>();
+  const purgedKeys = new Set<string>();
+  const referencedKeys = new Set<string>();
+
+  for (const [partIndex, contentHash] of partHashes.entries()) {
+    const part = await readEntry(services, `${contentsUri}${getPartPath(partIndex)}`);
+    assertValid((await calculateContentHash(services, part)) === contentHash);
+    parts.push(part);
+    for (const record of decodePart(part)) {
+      const key = getRecordKey(record.tableName, record.id);
+      assertValid(!versions.has(key));
+      versions.set(key, record.hlcTimestamp);
+      for (const parentKey of listParentKeys(record, { isRequiredOnly: false }))
+        referencedKeys.add(parentKey);
+      const hasHiddenParent = listParentKeys(record, { isRequiredOnly: true }).some((parentKey) =>
+        hiddenKeys.has(parentKey),
+      );
+      if (!record.values) purgedKeys.add(key);
+      else if (record.values.deletedAt || hasHiddenParent) hiddenKeys.add(key);
+      else rowCounts[record.tableName] = (rowCounts[record.tableName] ?? 0) + 1;
+    }
+    await completeStep();
+  }
+  for (const key of referencedKeys) assertValid(versions.has(key) && !purgedKeys.has(key));
+  return { parts, versions, rowCounts };
+}
+
+/** A shared setting does not count: onboarding can set the region before a restore. */
+function isNewerWork(record: SyncRecord, versions: Map<string, string>): boolean {
+  const version = versions.get(getRecordKey(record.tableName, record.id));
+  if (record.tableName === getTableName(sharedSettings)) return false;
+  return version ? record.hlcTimestamp > version : !!record.values && !record.values.deletedAt;
+}
+
+/** Validates the whole file without changing any data. Rejects with a `UserFacingError`. */
+export async function openBackup(
+  services: BackupServices,
+  sourceUri: string,
+  { signal, onProgress }: JobOptions = {},
+): Promise<OpenedBackup> {
+  const { clock, database, files } = services;
+  const awaitCheckpoint = createCheckpoint(clock, signal);
+  const temporaryDirectoryUri = createTemporaryDirectoryUri(services);
+  const contentsUri = `${temporaryDirectoryUri}contents/`;
+  try {
+    await extractArchive(services, sourceUri, temporaryDirectoryUri, contentsUri);
+    const manifest = await readManifest(services, contentsUri);
+    let completedCount = 0;
+    function completeStep(): Promise<void> {
+      onProgress?.(++completedCount / (manifest.partHashes.length + manifest.attachments.length));
+      return awaitCheckpoint();
+    }
+
+    const records = await readRecords(services, contentsUri, manifest, completeStep);
+    for (const { filePath, byteCount, chunkHashes } of manifest.attachments) {
+      assertValid(files.getSize(`${contentsUri}${filePath}`) === byteCount);
+      const actual = await createAttachmentManifest(services, contentsUri, filePath, { signal });
+      assertValid(actual.chunkHashes.join() === chunkHashes.join());
+      await completeStep();
+    }
+
+    let newerRecordCount = 0;
+    for (const batch of iterateRecords(database.orm, READ_BATCH_SIZE)) {
+      newerRecordCount += batch.filter((record) => isNewerWork(record, records.versions)).length;
+      await awaitCheckpoint();
+    }
+    return { ...records, manifest, temporaryDirectoryUri, contentsUri, newerRecordCount };
+  } catch (error) {
+    await files.remove(temporaryDirectoryUri);
+    throw error;
+  }
+}
+
+export function closeBackup({ files }: BackupServices, backup: OpenedBackup): Promise<void> {
+  return files.remove(backup.temporaryDirectoryUri);
+}
