@@ -555,3 +555,34 @@ CREATE TABLE `local_running_class` (
 	`lesson_id` text PRIMARY KEY NOT NULL,
 	`started_at` integer NOT NULL
 );
+--> statement-breakpoint
+CREATE TABLE `local_lost_values` (
+	`hlc_timestamp` text PRIMARY KEY NOT NULL,
+	`table_name` text NOT NULL,
+	`record_id` text NOT NULL,
+	`values` text NOT NULL,
+	`lost_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `local_sync_attachments` (
+	`name` text PRIMARY KEY NOT NULL,
+	`manifest` text NOT NULL,
+	`was_referenced` integer DEFAULT false NOT NULL,
+	FOREIGN KEY (`name`) REFERENCES `local_sync_files`(`name`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `local_sync_files` (
+	`name` text PRIMARY KEY NOT NULL,
+	`key` text NOT NULL,
+	`is_verified` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `local_sync_files_key` ON `local_sync_files` (`key`);--> statement-breakpoint
+CREATE TABLE `local_sync_state` (
+	`directory_name` text NOT NULL,
+	`last_sync_at` integer
+);
+--> statement-breakpoint
+CREATE TABLE `local_backup_state` (
+	`last_backup_at` integer NOT NULL
+);
