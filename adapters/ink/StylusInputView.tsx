@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+
+import type { StylusInputViewProps } from '@/core/ports/ink';
+import { NativeStylusInputView } from '@/modules/stylus-input';
+
+export function StylusInputView({
+  onSamples,
+  onDoubleTap,
+  ...props
+}: StylusInputViewProps): ReactElement {
+  return (
+    <NativeStylusInputView
+      onStylusSamples={({ nativeEvent }) => onSamples(nativeEvent.samples)}
+      onStylusDoubleTap={onDoubleTap}
+      {...props}
+    />
+  );
+}

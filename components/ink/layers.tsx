@@ -1,0 +1,129 @@
+import { memo, useMemo, type ReactElement } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import { G, Path } from 'react-native-svg';
+
+import { getAttachmentUri } from '@/core/files';
+import { useServices } from '@/core/services';
+import type { Rect } from '@/domains/ink/geometry';
+import { getImageRect, getImageSourceRect } from '@/domains/ink/imageGeometry';
+import type { Stroke, SurfaceContent, SurfaceImage } from '@/domains/ink/model';
+import type { PageFrame } from '@/domains/ink/pageFrames';
+import { buildInkPaths, PATH_SCALE, type InkPath, type PathDetail } from '@/domains/ink/paths';
+import { findStrokes } from '@/domains/ink/spatialIndex';
+
+import { PageSvg } from './PageSvg';
+
+/** From this many dp per point, the vertices and width steps of normal detail would show. */
+const FINE_DETAIL_MIN_SCALE = 4;
+
+/** Below this scale a page is a thumbnail, which is drawn with as few views as possible. */
+const THUMBNAIL_MAX_SCALE = 0.5;
+
+const MAX_MERGED_STROKE_COUNT = 80;
+
+const InkPathElement = memo(function InkPathElement({ data, color, width, opacity }: InkPath) {
+  return <Path d={data} stroke={color} strokeWidth={width} strokeOpacity={opacity} />;
+});
+
+interface StrokePathsProps {
+  strokes: readonly Stroke[];
+  detail: PathDetail;
+  maxMergeCount?: number;
+}
+
+/** SVG elements in page coordinates. */
+export const StrokePaths = memo(function StrokePaths({
+  strokes,
+  detail,
+  maxMergeCount,
+}: StrokePathsProps) {
+  return (
+    <G transform={`scale(${PATH_SCALE})`} fill="none" strokeLinecap="round" strokeLinejoin="round">
+      {buildInkPaths(strokes, detail, maxMergeCount).map((path, index) => (
+        <InkPathElement key={index} {...path} />
+      ))}
+    </G>
+  );
+});
+
+const InkLayer = memo(function InkLayer({
+  strokes,
+  frame,
+}: {
+  strokes: readonly Stroke[];
+  frame: PageFrame;
+}) {
+  const isFine = frame.scale >= FINE_DETAIL_MIN_SCALE;
+  const visibleStrokes = useMemo(
+    () => (isFine ? findStrokes(strokes, frame.region) : strokes),
+    [isFine, strokes, frame.region],
+  );
+  if (strokes.length === 0) return null;
+  return (
+    <PageSvg frame={frame} testID="committed-ink">
+      <StrokePaths
+        strokes={visibleStrokes}
+        detail={isFine ? 'fine' : 'normal'}
+        maxMergeCount={frame.scale < THUMBNAIL_MAX_SCALE ? Infinity : MAX_MERGED_STROKE_COUNT}
+      />
+    </PageSvg>
+  );
+});
+
+function toAbsoluteStyle({ x, y, width, height }: Rect, scale: number) {
+  return { left: x * scale, top: y * scale, width: width * scale, height: height * scale };
+}
+
+interface PlacedImageProps {
+  image: SurfaceImage;
+  /** In dp per point. */
+  scale: number;
+  /** Shows the parts that cropping hides, dimmed. */
+  isUncropped?: boolean;
+}
+
+export function PlacedImage({ image, scale, isUncropped }: PlacedImageProps): ReactElement {
+  const { files } = useServices();
+  return (
+    <View
+      testID={isUncropped ? undefined : 'ink-image'}
+      style={[
+        styles.absolute,
+        isUncropped ? styles.dimmed : styles.clipped,
+        toAbsoluteStyle(getImageRect(image), scale),
+        { transform: [{ rotate: `${image.rotation}deg` }] },
+      ]}
+    >
+      <Image
+        source={{ uri: files.getSourceUri(getAttachmentUri(files, image.filePath)) }}
+        resizeMode="stretch"
+        fadeDuration={0}
+        style={[styles.absolute, toAbsoluteStyle(getImageSourceRect(image), scale)]}
+      />
+    </View>
+  );
+}
+
+/** The images, then the highlighter, then the pen, in a view of the page's size at `frame.scale`. */
+export function SurfaceLayers({
+  content,
+  frame,
+}: {
+  content: SurfaceContent;
+  frame: PageFrame;
+}): ReactElement {
+  return (
+    <>
+      {content.images.map((image) => (
+        <PlacedImage key={image.id} image={image} scale={frame.scale} />
+      ))}
+      <InkLayer strokes={content.strokes} frame={frame} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  absolute: { position: 'absolute' },
+  clipped: { overflow: 'hidden' },
+  dimmed: { opacity: 0.3 },
+});

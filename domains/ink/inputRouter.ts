@@ -1,0 +1,116 @@
+import type { PlacedPage } from './camera';
+import type { InkEditor } from './editor';
+import { containsPoint, toRect, type Point } from './geometry';
+import { startErasing } from './gestures/eraserGesture';
+import { toPagePoint, type ToolGesture } from './gestures/gesture';
+import { startLaser } from './gestures/laserGesture';
+import { startLasso } from './gestures/lassoGesture';
+import { findGrip, startSelectionDrag } from './gestures/selectionGesture';
+import { startWriting } from './gestures/writingGesture';
+import {
+  INITIAL_INPUT_STATE,
+  reduceInput,
+  type InputAction,
+  type PointerInput,
+} from './palmRejection';
+import { fingerDrawingPreference } from './tools';
+
+export interface InputOptions {
+  isReadOnly: boolean;
+  onPullPastEnd(): void;
+}
+
+export interface InputRouter {
+  /** Throws when the edit that the sample completes cannot be stored. */
+  handleInput(input: PointerInput): void;
+  /** Abandons the gesture in progress. */
+  reset(): void;
+}
+
+/** Passes pointer samples through palm rejection to the current tool or to the viewport. */
+export function createInputRouter(editor: InkEditor, options: InputOptions): InputRouter {
+  const { viewport } = editor;
+  const { preferences } = editor.services;
+  let inputState = INITIAL_INPUT_STATE;
+  let gesture: ToolGesture | null = null;
+
+  function findPageUnder(position: Point): PlacedPage | undefined {
+    const placed = viewport.findPageAt(position);
+    const isOnPage = placed && containsPoint(toRect(placed), toPagePoint(editor, placed, position));
+    return isOnPage ? placed : undefined;
+  }
+
+  function canDraw(input: PointerInput): boolean {
+    if (options.isReadOnly) return false;
+    if (input.device === 'pen' || findGrip(editor, input)) return true;
+    return preferences.get(fingerDrawingPreference) !== false && findPageUnder(input) !== undefined;
+  }
+
+  function startGesture(input: PointerInput): ToolGesture | null {
+    const grip = input.isEraser ? null : findGrip(editor, input);
+    if (grip) return startSelectionDrag(editor, grip, input);
+    const { selection, tool: selectedTool } = editor.state.getState();
+    const tool = input.isEraser ? 'eraser' : selectedTool;
+    if (selection) editor.selectItems([]);
+    // The touch that dismisses a selection leaves no mark.
+    if (selection && tool !== 'lasso') return null;
+    if (tool === 'eraser') return startErasing(editor);
+    const placed = findPageUnder(input);
+    if (!placed) return null;
+    viewport.revealPage(placed.page.id);
+    if (tool === 'lasso') return startLasso(editor, placed);
+    return tool === 'laser' ? startLaser(editor, placed) : startWriting(editor, placed, tool);
+  }
+
+  function disposeGesture(): void {
+    gesture?.dispose();
+    gesture = null;
+  }
+
+  function runInputAction(action: InputAction, input: PointerInput): void {
+    switch (action.type) {
+      case 'strokeStart':
+        gesture = startGesture(input);
+        return gesture?.move(input);
+      case 'strokeMove':
+        return gesture?.move(input);
+      case 'strokeEnd':
+        try {
+          return gesture?.commit();
+        } finally {
+          disposeGesture();
+        }
+      case 'strokeCancel':
+        return disposeGesture();
+      case 'navigationMove':
+        return viewport.move(action.from, action.to, action.scaleFactor);
+      case 'navigationEnd':
+        if (viewport.release()) options.onPullPastEnd();
+        return;
+      case 'navigationCancel':
+        return viewport.stop();
+      case 'tap':
+        return editor.selectItems([]);
+      case 'twoFingerTap':
+        if (!options.isReadOnly) editor.undo();
+    }
+  }
+
+  return {
+    handleInput(input) {
+      const isDown = input.phase === 'down';
+      if (isDown && (input.device === 'pen' || inputState.mode.type === 'idle')) viewport.stop();
+      if (isDown && input.device === 'pen' && preferences.get(fingerDrawingPreference) === null) {
+        preferences.set(fingerDrawingPreference, false).catch(editor.onError);
+      }
+      const { state, actions } = reduceInput(inputState, input, isDown && canDraw(input));
+      inputState = state;
+      for (const action of actions) runInputAction(action, input);
+    },
+    reset() {
+      inputState = INITIAL_INPUT_STATE;
+      disposeGesture();
+      viewport.stop();
+    },
+  };
+}

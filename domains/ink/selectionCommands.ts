@@ -1,0 +1,106 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { InkEditor } from './editor';
+import { getCenter, toRect, type Rect } from './geometry';
+import { getNextStackingIndex, isStroke, type InkItem, type InkPage } from './model';
+import { constrainToPage, getItemsBounds, transformItem, type Transform } from './selection';
+
+const DUPLICATE_OFFSET: Transform = { x: 14, y: 14, scale: 1 };
+
+/** Shared by every canvas, so that items can be pasted into another document. */
+export const inkClipboard = createStore<{ items: readonly InkItem[] }>(() => ({ items: [] }));
+
+function getSelectedItems(editor: InkEditor): readonly InkItem[] {
+  return editor.state.getState().selection?.items ?? [];
+}
+
+/** Commits `items` under new ids in place of `removed`, and selects them. */
+function commitItems(
+  editor: InkEditor,
+  items: readonly InkItem[],
+  removed: readonly InkItem[],
+): void {
+  const added = items.map((item) => ({ ...item, id: editor.services.random.createUuid() }));
+  editor.commitChange({ removed, added });
+  editor.selectItems(added);
+}
+
+/**
+ * Puts transformed copies of `items` wholly on `page`, in place of `removed`. Items that replace
+ * others on the same page keep their stacking order; the rest go on top.
+ */
+export function placeItems(
+  editor: InkEditor,
+  items: readonly InkItem[],
+  page: InkPage,
+  transform: Transform,
+  removed: readonly InkItem[] = [],
+): void {
+  const constrained = constrainToPage(getItemsBounds(items), transform, page);
+  const keepsStacking = removed[0]?.surfaceId === page.id;
+  const firstIndex = getNextStackingIndex(editor.surfaces.getContent(page.id));
+  const placedItems = items.map((item, index) => ({
+    ...transformItem(item, constrained),
+    surfaceId: page.id,
+    stackingIndex: keepsStacking ? item.stackingIndex : firstIndex + index,
+  }));
+  commitItems(editor, placedItems, removed);
+  editor.viewport.revealPage(page.id);
+}
+
+/** Returns the current page and the part of it that is on screen. */
+export function getInsertionTarget({
+  viewport,
+}: InkEditor): { page: InkPage; region: Rect } | null {
+  viewport.stop();
+  const { mountedPages, pageIndex } = viewport.frames.getState();
+  const mounted = mountedPages.find(({ placed }) => placed.index === pageIndex);
+  if (!mounted) return null;
+  const { page } = mounted.placed;
+  return { page, region: mounted.visibleFrame?.region ?? toRect(page) };
+}
+
+export function deleteSelection(editor: InkEditor): void {
+  commitItems(editor, [], getSelectedItems(editor));
+}
+
+export function copySelection(editor: InkEditor): void {
+  inkClipboard.setState({ items: getSelectedItems(editor) });
+  editor.selectItems([]);
+}
+
+export function cutSelection(editor: InkEditor): void {
+  const items = getSelectedItems(editor);
+  deleteSelection(editor);
+  inkClipboard.setState({ items });
+}
+
+export function pasteClipboard(editor: InkEditor): void {
+  const { items } = inkClipboard.getState();
+  const target = getInsertionTarget(editor);
+  if (!target || items.length === 0) return;
+  const from = getCenter(getItemsBounds(items));
+  const to = getCenter(target.region);
+  placeItems(editor, items, target.page, { x: to.x - from.x, y: to.y - from.y, scale: 1 });
+}
+
+export function duplicateSelection(editor: InkEditor): void {
+  const { selection } = editor.state.getState();
+  const placed = selection && editor.viewport.findPageById(selection.surfaceId);
+  if (placed) placeItems(editor, selection.items, placed.page, DUPLICATE_OFFSET);
+}
+
+export function recolorSelection(editor: InkEditor, color: string): void {
+  const items = getSelectedItems(editor);
+  commitItems(
+    editor,
+    items.map((item) => (isStroke(item) ? { ...item, color } : item)),
+    items,
+  );
+}
+
+export function setCropping(editor: InkEditor, isCropping: boolean): void {
+  editor.state.setState(({ selection }) => ({
+    selection: selection && { ...selection, isCropping },
+  }));
+}

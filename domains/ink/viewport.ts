@@ -1,0 +1,239 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
+
+import type { Clock } from '@/core/ports/clock';
+
+import {
+  clampCamera,
+  clampScale,
+  createLayout,
+  findCurrentPage,
+  findNearestPage,
+  getView,
+  getViewCamera,
+  toDocumentPoint,
+  type Camera,
+  type CanvasOptions,
+  type InkView,
+  type PlacedPage,
+} from './camera';
+import { clamp, getCenter, toRect, type Point } from './geometry';
+import {
+  applyResistance,
+  decayOverscroll,
+  decayVelocity,
+  getReleaseVelocity,
+  keepRecentMovements,
+  ZERO,
+  type Movement,
+} from './momentum';
+import { coversCanvas, getMountedPages, getOverscanRect, type MountedPage } from './pageFrames';
+
+/** How far a finger drags past the edge to add or to turn a page. */
+const PULL_DISTANCE_DP = 150;
+const PAGE_TURN_DISTANCE_DP = 70;
+
+interface MotionState {
+  camera: Camera;
+  /** From 0 to 1, at which releasing adds a page. */
+  pullProgress: number;
+}
+
+interface FrameState {
+  mountedPages: readonly MountedPage[];
+  pageIndex: number;
+  zoom: number;
+  /** Where the canvas last came to rest. */
+  view: InkView | null;
+}
+
+/** Scrolling and zoom of a canvas. Positions are in dp from its top left corner. */
+export interface Viewport {
+  /** Changes on every frame of a movement, so no page may render from it. */
+  readonly motion: StoreApi<MotionState>;
+  /** Changes when the canvas settles or nears the edge of what is drawn. */
+  readonly frames: StoreApi<FrameState>;
+  /** Keeps the position when `pageIndex` names the page in view, and otherwise jumps to it. */
+  configure(options: CanvasOptions, initialView?: InkView | null): void;
+  findPageAt(position: Point): PlacedPage | undefined;
+  findPageById(pageId: string): PlacedPage | undefined;
+  /** Makes the page current, scrolling only when it is off screen. */
+  revealPage(pageId: string): void;
+  move(from: Point, to: Point, scaleFactor: number): void;
+  /** Starts the momentum. Returns true when the document was pulled past its end. */
+  release(): boolean;
+  stop(): void;
+  resetZoom(): void;
+}
+
+const EMPTY_OPTIONS: CanvasOptions = {
+  pages: [],
+  layout: 'continuous',
+  pageIndex: 0,
+  size: { width: 0, height: 0 },
+  toolbarInset: 0,
+};
+
+export function createViewport(
+  clock: Clock,
+  requestFrame: (callback: () => void) => void,
+): Viewport {
+  let options = EMPTY_OPTIONS;
+  let layout = createLayout(options);
+  let camera: Camera = { x: 0, y: 0, scale: 1 };
+  let overscroll = ZERO;
+  let overscanRect = toRect(options.size);
+  let movements: Movement[] = [];
+  let animation: { velocity: Point; timeMs: number } | null = null;
+  let isSettled = true;
+
+  const motion = createStore<MotionState>(() => ({ camera, pullProgress: 0 }));
+  const frames = createStore<FrameState>(() => ({
+    mountedPages: [],
+    pageIndex: 0,
+    zoom: 1,
+    view: null,
+  }));
+
+  function findPageById(pageId: string | undefined): PlacedPage | undefined {
+    return layout.placedPages.find(({ page }) => page.id === pageId);
+  }
+
+  function getCurrentView(): InkView | null {
+    const placed = findPageById(options.pages[options.pageIndex]?.id);
+    return placed ? getView(layout, camera, placed) : null;
+  }
+
+  function publishMotion(): void {
+    const x = camera.x + applyResistance(overscroll.x);
+    const y = camera.y + applyResistance(overscroll.y);
+    const pullProgress = clamp(-overscroll.y / PULL_DISTANCE_DP, 0, 1);
+    motion.setState({ camera: { x, y, scale: camera.scale }, pullProgress });
+  }
+
+  function publishFrames(view = frames.getState().view): void {
+    overscanRect = getOverscanRect(layout, camera);
+    const mountedPages = getMountedPages(layout, camera, frames.getState().mountedPages);
+    const zoom = camera.scale / layout.fitScale;
+    frames.setState({ mountedPages, pageIndex: options.pageIndex, zoom, view });
+  }
+
+  function settle(): void {
+    animation = null;
+    overscroll = ZERO;
+    movements = [];
+    isSettled = true;
+    publishMotion();
+    publishFrames(getCurrentView());
+  }
+
+  function setPageIndex(pageIndex: number): void {
+    if (pageIndex === options.pageIndex) return;
+    options = { ...options, pageIndex };
+    frames.setState({ pageIndex });
+  }
+
+  function moveCamera(target: Camera): void {
+    const previousY = camera.y;
+    camera = clampCamera(layout, target);
+    isSettled = false;
+    if (camera.y !== previousY) setPageIndex(findCurrentPage(layout, camera)?.index ?? 0);
+    publishMotion();
+    if (!coversCanvas(overscanRect, layout, camera)) publishFrames();
+  }
+
+  function advanceAnimation(current: NonNullable<typeof animation>): void {
+    if (current !== animation) return;
+    const timeMs = clock.monotonicNow();
+    const elapsedMs = timeMs - current.timeMs;
+    const x = camera.x + current.velocity.x * elapsedMs;
+    const y = camera.y + current.velocity.y * elapsedMs;
+    overscroll = decayOverscroll(overscroll, elapsedMs);
+    moveCamera({ x, y, scale: camera.scale });
+    const freeVelocity = {
+      x: camera.x === x ? current.velocity.x : 0,
+      y: camera.y === y ? current.velocity.y : 0,
+    };
+    const velocity = decayVelocity(freeVelocity, elapsedMs);
+    if (velocity === ZERO && overscroll === ZERO) settle();
+    else startAnimation(velocity, timeMs);
+  }
+
+  function startAnimation(velocity: Point, timeMs: number): void {
+    const next = { velocity, timeMs };
+    animation = next;
+    requestFrame(() => advanceAnimation(next));
+  }
+
+  function configure(requested: CanvasOptions, initialView?: InkView | null): void {
+    const pageIndex = clamp(requested.pageIndex, 0, requested.pages.length - 1);
+    if (shallow(options, { ...requested, pageIndex })) return;
+    const view = getCurrentView() ?? initialView;
+    options = { ...requested, pageIndex };
+    layout = createLayout(options);
+    const placed = findPageById(options.pages[pageIndex]?.id);
+    if (!placed) return settle();
+    const pageId = placed.page.id;
+    if (view?.pageId === pageId) {
+      camera = getViewCamera(layout, view, placed);
+    } else {
+      camera = getViewCamera(layout, { pageId, x: placed.width / 2, y: 0, zoom: 1 }, placed);
+    }
+    // A new `pages` array in the middle of a scroll must not interrupt it.
+    if (isSettled || view?.pageId !== pageId) return settle();
+    publishMotion();
+    publishFrames();
+  }
+
+  function move(from: Point, to: Point, scaleFactor: number): void {
+    animation = null;
+    const timeMs = clock.monotonicNow();
+    const scale = clampScale(layout, camera.scale * scaleFactor);
+    const anchor = toDocumentPoint(camera, from);
+    const x = to.x - anchor.x * scale + overscroll.x;
+    const y = to.y - anchor.y * scale + overscroll.y;
+    const clamped = clampCamera(layout, { x, y, scale });
+    const isPinch = scaleFactor !== 1;
+    if (isPinch) overscroll = ZERO;
+    else if (layout.isContinuous) overscroll = { x: 0, y: y - clamped.y };
+    else overscroll = { x: x - clamped.x, y: 0 };
+    const movement = { x: to.x - from.x, y: to.y - from.y, timeMs };
+    movements = isPinch ? [] : [...keepRecentMovements(movements, timeMs), movement];
+    moveCamera(clamped);
+  }
+
+  return {
+    motion,
+    frames,
+    configure,
+    move,
+    findPageById,
+    findPageAt: (position) => findNearestPage(layout, toDocumentPoint(camera, position).y),
+    revealPage(pageId) {
+      const { mountedPages } = frames.getState();
+      const mounted = mountedPages.find(({ placed }) => placed.page.id === pageId);
+      if (mounted?.visibleFrame) return setPageIndex(mounted.placed.index);
+      const pageIndex = options.pages.findIndex(({ id }) => id === pageId);
+      if (pageIndex >= 0) configure({ ...options, pageIndex });
+    },
+    release() {
+      if (isSettled) return false;
+      const isPulled = motion.getState().pullProgress === 1;
+      const pageStep =
+        Math.abs(overscroll.x) >= PAGE_TURN_DISTANCE_DP ? -Math.sign(overscroll.x) : 0;
+      const timeMs = clock.monotonicNow();
+      startAnimation(getReleaseVelocity(movements, timeMs), timeMs);
+      movements = [];
+      if (pageStep !== 0) configure({ ...options, pageIndex: options.pageIndex + pageStep });
+      return isPulled;
+    },
+    stop() {
+      if (!isSettled) settle();
+    },
+    resetZoom() {
+      const center = getCenter(toRect(options.size));
+      move(center, center, layout.fitScale / camera.scale);
+      settle();
+    },
+  };
+}
