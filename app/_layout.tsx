@@ -4,7 +4,9 @@ import { ProjectionServices } from '@/components/projection/ProjectionServices';
 import { ShowControlsButton } from '@/components/projection/ShowControlsButton';
 import { AppFrame } from '@/components/shell/AppFrame';
 import { RouteStack } from '@/components/shell/RouteStack';
+import { SyncServices } from '@/components/sync/SyncServices';
 import { ToolServices } from '@/components/tools/ToolServices';
+import { MaintenanceServices } from '@/components/trash/MaintenanceServices';
 
 export { RenderErrorBoundary as ErrorBoundary } from '@/components/shell/RecoveryScreen';
 
@@ -17,6 +19,8 @@ export default function RootLayout(): ReactElement {
       <ToolServices />
       <ShowControlsButton />
       <ProjectionServices />
+      <SyncServices />
+      <MaintenanceServices />
     </AppFrame>
   );
 }

@@ -17,6 +17,8 @@ import { ClassClock } from './ClassClock';
 import { ReturnToClassButton } from './ReturnToClassButton';
 import { useRunningClass } from './useRunningClass';
 
+export const LESSON_PANEL_WIDTH = 300;
+
 function PanelSection({ title, children }: { title: string; children: ReactNode }): ReactElement {
   return (
     <Column gap="xs">
@@ -106,7 +108,7 @@ export function LessonPanel({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   panel: {
-    width: 300,
+    width: LESSON_PANEL_WIDTH,
     backgroundColor: colors.surface,
     borderLeftWidth: 1,
     borderColor: colors.divider,

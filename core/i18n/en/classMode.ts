@@ -17,6 +17,7 @@ export const classMode = {
     title: 'No materials for this class',
     message:
       'Write on a blank page, or choose a unit in the lesson plan to bring its materials here.',
+    write: 'Write on a blank page',
     openPlan: 'Open the lesson plan',
   },
   end: {

@@ -71,6 +71,14 @@ export const common = {
     message:
       'Your work is safe and nothing has been deleted. Try again, or close and reopen Pauta.',
   },
+  create: {
+    task: 'Task',
+    notebook: 'Notebook',
+    material: 'Material',
+    meeting: 'Meeting',
+    activity: 'Activity',
+    idea: 'Idea',
+  },
   navigation: {
     home: 'Home',
     timetable: 'Timetable',

@@ -20,6 +20,7 @@ export const classMode: Translation<typeof english> = {
     title: 'Esta clase no tiene materiales',
     message:
       'Escribe en una página en blanco, o elige una unidad en la sesión para traer aquí sus materiales.',
+    write: 'Escribir en una página en blanco',
     openPlan: 'Abrir la sesión',
   },
   end: {

@@ -74,6 +74,14 @@ export const common: Translation<typeof english> = {
     message:
       'Tu trabajo está a salvo y no se ha borrado nada. Reinténtalo, o cierra Pauta y vuelve a abrirla.',
   },
+  create: {
+    task: 'Tarea',
+    notebook: 'Cuaderno',
+    material: 'Material',
+    meeting: 'Reunión',
+    activity: 'Actividad',
+    idea: 'Idea',
+  },
   navigation: {
     home: 'Inicio',
     timetable: 'Horario',
