@@ -1,10 +1,13 @@
 import { and, asc, eq, isNull, max } from 'drizzle-orm';
 import { z } from 'zod';
 
+import type { CalendarDate } from '@/core/dates';
 import type { Database } from '@/core/db/database';
 import { i18n } from '@/core/i18n';
 import { titleSchema } from '@/core/validation';
 
+import { findTermForDate } from '../school/queries';
+import type { Term } from '../school/schema';
 import { activities, activityTypes, type Activity } from './schema';
 
 const requiredIdSchema = z.string().min(1, { error: () => i18n.t('form.required') });
@@ -24,6 +27,18 @@ export type ActivityValues = z.infer<typeof activityFormSchema>;
 
 type NewActivity = Pick<ActivityValues, 'groupId' | 'termId' | 'title' | 'type' | 'date'> &
   Partial<Pick<Activity, 'id' | 'guidanceOnly' | 'criterionIds' | 'rubricId'>>;
+
+/** The term and date of a new activity: today, or the nearest day of the term `termId`. */
+export function proposeSchedule(
+  terms: Term[],
+  today: CalendarDate,
+  termId?: string,
+): Pick<ActivityValues, 'termId' | 'date'> {
+  const currentTerm = findTermForDate(terms, today);
+  const term = terms.find(({ id }) => id === termId) ?? currentTerm;
+  if (!term || term === currentTerm) return { termId: term?.id ?? '', date: today };
+  return { termId: term.id, date: today < term.startDate ? term.startDate : term.endDate };
+}
 
 /** By date, and within a date in order of creation. */
 export function listActivities({ orm }: Database, groupId: string): Activity[] {

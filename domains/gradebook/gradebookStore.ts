@@ -13,8 +13,8 @@ export interface GradebookStore {
   /** Null when the group is deleted or unknown. */
   getGradebook(): Gradebook | null;
   subscribe(listener: () => void): () => void;
-  /** Saves the changes as one undoable edit. Returns false when they changed nothing. */
-  editGrades(changes: readonly GradeChange[]): boolean;
+  /** Saves the changes as one undoable edit. Returns its undo, or null when nothing changed. */
+  editGrades(changes: readonly GradeChange[]): (() => void) | null;
   canUndo(): boolean;
   /** Reverts the latest edit, and returns its first cell. */
   undoEdit(): CellAddress | null;
@@ -36,7 +36,7 @@ function refreshCells(
 
 function createGradebookStore(database: Database, groupId: string): GradebookStore {
   const listeners = new Set<() => void>();
-  const undoStack: GradeChange[][] = [];
+  let undoStack: GradeChange[][] = [];
   let cache: { gradebook: Gradebook | null; tableNames: string[]; revision: number } | undefined;
   let isEditing = false;
 
@@ -70,6 +70,13 @@ function createGradebookStore(database: Database, groupId: string): GradebookSto
     }
   }
 
+  function revertEdit(inverseChanges: GradeChange[]): void {
+    if (!undoStack.includes(inverseChanges)) return;
+    writeGrades(inverseChanges);
+    undoStack = undoStack.filter((edit) => edit !== inverseChanges);
+    notifyListeners();
+  }
+
   database.subscribe(notifyListeners);
 
   return {
@@ -80,18 +87,16 @@ function createGradebookStore(database: Database, groupId: string): GradebookSto
     },
     editGrades(changes) {
       const inverseChanges = writeGrades(changes);
-      if (inverseChanges.length === 0) return false;
+      if (inverseChanges.length === 0) return null;
       undoStack.push(inverseChanges);
       if (undoStack.length > MAX_UNDO_COUNT) undoStack.shift();
       notifyListeners();
-      return true;
+      return () => revertEdit(inverseChanges);
     },
     canUndo: () => undoStack.length > 0,
     undoEdit() {
       const inverseChanges = undoStack.at(-1) ?? [];
-      writeGrades(inverseChanges);
-      undoStack.pop();
-      notifyListeners();
+      revertEdit(inverseChanges);
       const firstChange = inverseChanges.at(-1);
       return firstChange
         ? { activityId: firstChange.activityId, studentId: firstChange.studentId }

@@ -86,8 +86,3 @@ const maskedPresenter: GradePresenter = {
 export function useGradePresenter(): GradePresenter {
   return useProjectionMode() === 'none' ? unmaskedPresenter : maskedPresenter;
 }
-
-/** Formats a weight in tenths of a percent as a number, without the sign. Weights are not masked. */
-export function formatWeight(weightTenths: number): string {
-  return formatDecimal(weightTenths / 10);
-}

@@ -113,6 +113,8 @@ export const gradebook = {
     separator: 'Decimal point',
     quickValue: 'Give {{value}} and move on',
     submitted: 'Submitted',
+    rubric: 'Rubric',
+    undone: 'Undone',
     comment: 'Comment',
     close: 'Close keypad',
     idleTitle: 'Tap a cell to grade',

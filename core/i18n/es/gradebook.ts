@@ -122,6 +122,8 @@ export const gradebook: Translation<typeof english> = {
     separator: 'Coma decimal',
     quickValue: 'Poner un {{value}} y seguir',
     submitted: 'Entregado',
+    rubric: 'Rúbrica',
+    undone: 'Deshecho',
     comment: 'Comentario',
     close: 'Cerrar el teclado',
     idleTitle: 'Toca una casilla',

@@ -1,0 +1,237 @@
+import IconArrowBackUp from '@tabler/icons-react-native/IconArrowBackUp';
+import IconChevronDown from '@tabler/icons-react-native/IconChevronDown';
+import IconHandClick from '@tabler/icons-react-native/IconHandClick';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import {
+  Appear,
+  Button,
+  Card,
+  Column,
+  createThemedStyles,
+  IconButton,
+  IconIllustration,
+  Row,
+  runAction,
+  Text,
+  useOverlayStore,
+  useWindowLayout,
+} from '@/components/ui';
+import { joinDetails } from '@/core/text';
+import { isInvalidDraft } from '@/domains/gradebook/entry';
+import { getPeriodActivities, getRecordGrade, YEAR_PERIOD } from '@/domains/gradebook/gradebook';
+import { useGradePresenter } from '@/domains/gradebook/presenter';
+import type { Activity, Student } from '@/domains/gradebook/schema';
+import { radii, shadows, spacing } from '@/tokens';
+
+import { CommentSheet } from '../CommentSheet';
+import { useRecord, useStructure } from '../GradebookProvider';
+import { useEntry, useEntryState } from './EntryProvider';
+import { HardwareKeyboardInput } from './HardwareKeyboardInput';
+import { DigitKeys, NextKeys, ShortcutKeys } from './KeypadKeys';
+import { useUndo } from './useUndo';
+
+/** Below this window height the keys take their minimum size. */
+const TALL_WINDOW_HEIGHT = 800;
+
+interface Selection {
+  student: Student;
+  activity: Activity;
+}
+
+function useSelection(): Selection | null {
+  const structure = useStructure();
+  const cell = useEntryState((state) => state.cell);
+  const student = [...structure.students, ...structure.withdrawnStudents].find(
+    ({ id }) => id === cell?.studentId,
+  );
+  const activity = getPeriodActivities(structure, YEAR_PERIOD).find(
+    ({ id }) => id === cell?.activityId,
+  );
+  return student && activity ? { student, activity } : null;
+}
+
+/** `panel` stands beside the grid; `stacked` and `split` dock under a phone's or a tablet's content. */
+type KeypadLayout = 'panel' | 'stacked' | 'split';
+
+function Keypad({ student, activity, layout }: Selection & { layout: KeypadLayout }): ReactElement {
+  const { t } = useTranslation('gradebook');
+  const styles = useStyles();
+  const entry = useEntry();
+  const { presentGrade, presentText } = useGradePresenter();
+  const { students } = useStructure();
+  const { height } = useWindowLayout();
+  const draft = useEntryState((state) => state.draft);
+  const hasOverlay = useOverlayStore(({ overlayIds }) => overlayIds.length > 0);
+  const [isCommenting, setIsCommenting] = useState(false);
+  const savedGrade = getRecordGrade(useRecord(student.id), activity.id);
+  const grade = presentGrade(savedGrade);
+  const isInvalid = isInvalidDraft(draft);
+  const position = students.indexOf(student) + 1;
+  const draftColor = isInvalid ? 'error' : 'primaryText';
+
+  const value = (
+    <Text
+      variant="monoLarge"
+      color={draft === null ? 'textPrimary' : draftColor}
+      aria-live="polite"
+      numberOfLines={1}
+    >
+      {draft === null ? grade.text : presentText(draft || ' ')}
+    </Text>
+  );
+  const display = (
+    <Column gap="xs">
+      <Row gap="sm">
+        <Column fill>
+          <Text variant="secondary" color="textSecondary" numberOfLines={1}>
+            {joinDetails(
+              position > 0 && t('entry.position', { position, total: students.length }),
+              activity.title,
+            )}
+          </Text>
+          <Text variant="section" numberOfLines={1}>
+            {student.displayName}
+          </Text>
+        </Column>
+        {layout !== 'panel' && value}
+        {layout !== 'panel' && (
+          <IconButton
+            icon={IconChevronDown}
+            label={t('entry.close')}
+            onPress={() => runAction(entry.closeEntry)}
+            style={styles.close}
+          />
+        )}
+      </Row>
+      {layout === 'panel' && value}
+      <Text
+        role={isInvalid ? 'alert' : undefined}
+        variant="caption"
+        color={isInvalid ? 'error' : 'textSecondary'}
+        numberOfLines={2}
+        style={layout === 'panel' ? styles.panelMessage : styles.message}
+      >
+        {isInvalid ? t('entry.invalid') : grade.comment}
+      </Text>
+    </Column>
+  );
+  const shortcutKeys = <ShortcutKeys activity={activity} studentId={student.id} grade={grade} />;
+  const digitKeys = (
+    <DigitKeys
+      grade={grade}
+      rowHeight={height < TALL_WINDOW_HEIGHT ? 44 : 50}
+      onComment={() => entry.commitDraft() && setIsCommenting(true)}
+    />
+  );
+
+  return (
+    <>
+      {layout === 'split' ? (
+        <Row align="stretch" gap="xl">
+          <Column fill justify="space-between">
+            {display}
+            <Column style={styles.stack}>
+              {shortcutKeys}
+              <NextKeys />
+            </Column>
+          </Column>
+          <Column fill>{digitKeys}</Column>
+        </Row>
+      ) : (
+        <Column style={styles.stack}>
+          {display}
+          {shortcutKeys}
+          {digitKeys}
+          <NextKeys />
+        </Column>
+      )}
+      {!hasOverlay && <HardwareKeyboardInput />}
+      {isCommenting && (
+        <CommentSheet
+          title={student.displayName}
+          subtitle={activity.title}
+          label={t('entry.comment')}
+          initialText={savedGrade.comment}
+          onSave={(comment) => entry.editCell({ comment })}
+          onClose={() => setIsCommenting(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function IdlePanel(): ReactElement {
+  const { t } = useTranslation(['gradebook', 'common']);
+  const { canUndo, undoEdit } = useUndo();
+  return (
+    <Card align="center" justify="center" gap="sm" style={useStyles().idle}>
+      <IconIllustration icon={IconHandClick} />
+      <Text variant="section" align="center">
+        {t('entry.idleTitle')}
+      </Text>
+      <Text variant="secondary" color="textSecondary" align="center">
+        {t('entry.idleMessage')}
+      </Text>
+      {canUndo && (
+        <Button
+          variant="secondary"
+          isCompact
+          icon={IconArrowBackUp}
+          label={t('common:action.undo')}
+          onPress={() => runAction(undoEdit)}
+        />
+      )}
+    </Card>
+  );
+}
+
+/** The keypad as a card beside the grid. */
+export function KeypadPanel(): ReactElement {
+  const selection = useSelection();
+  return selection ? (
+    <Card>
+      <Keypad {...selection} layout="panel" />
+    </Card>
+  ) : (
+    <IdlePanel />
+  );
+}
+
+/** The keypad along the bottom of the screen, while a cell is selected. */
+export function KeypadDock(): ReactElement | null {
+  const styles = useStyles();
+  const selection = useSelection();
+  const { width, height, isTablet } = useWindowLayout();
+  if (!selection) return null;
+  return (
+    <Appear offsetY={32} style={styles.dock}>
+      <SafeAreaView edges={['bottom', 'left', 'right']} style={styles.dockContent}>
+        <Keypad {...selection} layout={isTablet || width > height ? 'split' : 'stacked'} />
+      </SafeAreaView>
+    </Appear>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  stack: { gap: 6 },
+  close: { marginRight: -spacing.sm },
+  message: { minHeight: 16 },
+  panelMessage: { minHeight: 32 },
+  idle: { flexGrow: 3 },
+  dock: {
+    backgroundColor: colors.surface,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    boxShadow: shadows.floating,
+  },
+  dockContent: {
+    width: '100%',
+    maxWidth: 820,
+    alignSelf: 'center',
+    padding: spacing.lg,
+    paddingTop: spacing.md,
+  },
+}));

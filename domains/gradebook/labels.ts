@@ -1,0 +1,53 @@
+import { i18n } from '@/core/i18n';
+import { formatDecimal } from '@/core/i18n/format';
+import { joinDetails } from '@/core/text';
+
+import type { Term } from '../school/schema';
+import { YEAR_PERIOD } from './gradebook';
+import type { Activity } from './schema';
+import type { Weights } from './weights';
+
+const t = i18n.getFixedT(null, 'gradebook');
+
+export interface Period {
+  id: string;
+  /** Term 2, or Year. */
+  name: string;
+  /** Heading of the period's average: T2, or Final. */
+  shortName: string;
+}
+
+const getYearPeriod = (): Period => ({
+  id: YEAR_PERIOD,
+  name: t('period.year'),
+  shortName: t('period.final'),
+});
+
+/** The terms, then the year. */
+export function listPeriods(terms: readonly Term[]): Period[] {
+  const termPeriods = terms.map(({ id, index }) => ({
+    id,
+    name: i18n.t('term', { index }),
+    shortName: t('period.termShort', { index }),
+  }));
+  return [...termPeriods, getYearPeriod()];
+}
+
+export function getPeriod(terms: readonly Term[], periodId: string): Period {
+  return listPeriods(terms).find(({ id }) => id === periodId) ?? getYearPeriod();
+}
+
+export function formatPercent(percent: number): string {
+  return t('value.percent', { value: formatDecimal(percent) });
+}
+
+export function formatWeight(weightTenths: number): string {
+  return formatPercent(weightTenths / 10);
+}
+
+/** Exam · 60%, or Guidance only. */
+export function formatActivityKind({ type, guidanceOnly }: Activity, weights: Weights): string {
+  return guidanceOnly
+    ? t('activity.guidanceOnly')
+    : joinDetails(t(`type.${type}`), formatWeight(weights[type]));
+}

@@ -1,0 +1,196 @@
+import type { CalendarDate } from '@/core/dates';
+import { i18n } from '@/core/i18n';
+import { formatDate } from '@/core/i18n/format';
+import { html, type Html } from '@/core/print/html';
+import { A4_LANDSCAPE, A4_PORTRAIT, type PrintDocument } from '@/core/print/pdf';
+import { joinDetails } from '@/core/text';
+
+import {
+  getAverage,
+  getPeriodActivities,
+  getRecordGrade,
+  YEAR_PERIOD,
+  type GradebookStructure,
+} from './gradebook';
+import { formatActivityKind, formatPercent, getPeriod, listPeriods } from './labels';
+import type { Meeting, MeetingRow } from './meeting';
+import { unmaskedPresenter, type PresentedValue } from './presenter';
+
+const t = i18n.getFixedT(null, 'gradebook');
+const { presentAverage, presentGrade, presentMark } = unmaskedPresenter;
+
+// prettier-ignore
+const styles = html`<style>
+header { margin-bottom: 14pt; padding-bottom: 9pt; border-bottom: 1.5pt solid #1D61E7; }
+h2 { margin: 16pt 0 5pt; font-size: 11.5pt; break-after: avoid; page-break-after: avoid; }
+p { margin: 0; white-space: pre-wrap; }
+table { table-layout: fixed; font-size: 9.5pt; }
+th { padding: 5pt 6pt; background: #EEF0F4; font-size: 8pt; text-align: left; text-transform: uppercase; }
+td { padding: 4pt 6pt; border-bottom: 0.5pt solid #D5D9E0; vertical-align: top; }
+section + section { break-before: page; page-break-before: always; }
+.secondary { color: #5F6673; font-size: 9pt; }
+.number { width: 54pt; text-align: center; font-variant-numeric: tabular-nums; white-space: nowrap; }
+.wide { width: 76pt; }
+.failing { color: #C81E1E; }
+.tiles { display: flex; gap: 8pt; margin-bottom: 12pt; }
+.tile { flex: 1 1 auto; padding: 7pt 10pt; border-radius: 7pt; background: #F5F6F8; }
+.tile b { display: block; font-size: 15pt; white-space: nowrap; }
+.notes { margin-top: 8pt; }
+</style>`;
+
+function renderValue({ text, isFailing }: PresentedValue): Html {
+  return isFailing ? html`<span class="failing">▼ ${text}</span>` : html`${text}`;
+}
+
+function renderMark({ mark, isProposed }: MeetingRow): Html {
+  return html`${renderValue(presentMark(mark))}${isProposed && '*'}`;
+}
+
+function renderTile(label: string, value: Html | string | number): Html {
+  return html`<div class="tile"><span class="secondary">${label}</span><b>${value}</b></div>`;
+}
+
+function renderHeader(title: string, details: string): Html {
+  return html`<header>
+    <h1>${title}</h1>
+    <p class="secondary">${details}</p>
+  </header>`;
+}
+
+function renderNotes(rows: readonly MeetingRow[]): Html {
+  const hasProposedMark = rows.some(({ isProposed }) => isProposed);
+  return html`<p class="secondary notes">
+    ${t('report.flagNote')} ${hasProposedMark && t('report.proposedNote')}
+  </p>`;
+}
+
+function describePeriod({ group, terms }: GradebookStructure, periodId: string): string {
+  return joinDetails(
+    group.subject.name,
+    group.name,
+    getPeriod(terms, periodId).name,
+    group.year.name,
+  );
+}
+
+export function buildGroupReport(meeting: Meeting, today: CalendarDate): PrintDocument {
+  const { structure, periodId, rows, statistics } = meeting;
+  const periods = listPeriods(structure.terms);
+  const passRate =
+    statistics.passPercent === null
+      ? presentAverage(null).text
+      : formatPercent(statistics.passPercent);
+  const renderRow = (row: MeetingRow): Html =>
+    html`<tr>
+      <td class="secondary">${row.student.listNumber}</td>
+      <td>${row.student.displayName}</td>
+      ${periods.map(({ id }) => html`<td class="number">${renderValue(presentAverage(getAverage(row.record, id)))}</td>`)}
+      <td class="number">${row.missingActivities.length || ''}</td>
+      <td class="number"><b>${renderMark(row)}</b></td>
+      <td><p>${row.comment}</p></td>
+    </tr>`;
+  const body = html`${renderHeader(t('meeting.title'), joinDetails(describePeriod(structure, periodId), formatDate(today, 'long')))}
+    <div class="tiles">
+      ${renderTile(t('summary.passCount', statistics), passRate)}
+      ${renderTile(t('summary.groupAverage'), renderValue(presentAverage(meeting.groupAverage)))}
+      ${statistics.distribution.map(({ mark, studentCount }) => renderTile(mark, studentCount))}
+    </div>
+    <table>
+      <thead>
+        <tr>
+          <th style="width: 30pt">#</th>
+          <th style="width: 165pt">${t('grid.student')}</th>
+          ${periods.map(({ shortName }) => html`<th class="number">${shortName}</th>`)}
+          <th class="number wide">${t('meeting.missing')}</th>
+          <th class="number wide">${t('meeting.mark')}</th>
+          <th>${t('entry.comment')}</th>
+        </tr>
+      </thead>
+      <tbody>
+        ${rows.map(renderRow)}
+      </tbody>
+    </table>
+    ${renderNotes(rows)}`;
+  const title = joinDetails(
+    t('report.group'),
+    structure.group.name,
+    getPeriod(structure.terms, periodId).name,
+  );
+  return { title, pageSize: A4_LANDSCAPE, styles, body };
+}
+
+function renderTermGrades(
+  structure: GradebookStructure,
+  termId: string,
+  { record }: MeetingRow,
+): Html {
+  const activities = getPeriodActivities(structure, termId);
+  if (activities.length === 0) return html``;
+  const activityRows = activities.map((activity) => {
+    const grade = presentGrade(getRecordGrade(record, activity.id));
+    const text =
+      grade.fraction === null && grade.isSubmitted && !grade.status
+        ? t('entry.submitted')
+        : grade.label;
+    return html`<tr class="${activity.guidanceOnly && 'secondary'}">
+      <td>${activity.title}</td>
+      <td>${formatActivityKind(activity, structure.weights)}</td>
+      <td>${formatDate(activity.date, 'short')}</td>
+      <td class="number">
+        ${renderValue({ ...grade, text, isFailing: grade.isFailing && !activity.guidanceOnly })}
+      </td>
+    </tr>`;
+  });
+  return html`<h2>${getPeriod(structure.terms, termId).name}</h2>
+    <table>
+      <thead>
+        <tr>
+          <th>${t('report.activity')}</th>
+          <th style="width: 125pt">${t('activity.type')}</th>
+          <th class="wide">${t('activity.date')}</th>
+          <th class="number wide">${t('activity.fillGrade')}</th>
+        </tr>
+      </thead>
+      <tbody>
+        ${activityRows}
+      </tbody>
+    </table>`;
+}
+
+/** One section per row. A section holds only that student's data, and no group statistics. */
+export function buildStudentReports(
+  structure: GradebookStructure,
+  periodId: string,
+  rows: readonly MeetingRow[],
+  today: CalendarDate,
+): PrintDocument {
+  const terms = structure.terms.filter(({ id }) => periodId === YEAR_PERIOD || id === periodId);
+  const sections = rows.map(
+    (row) =>
+      html`<section>
+        ${renderHeader(row.student.displayName, joinDetails(describePeriod(structure, periodId), formatDate(today, 'long')))}
+        <div class="tiles">
+          ${listPeriods(structure.terms).map(({ id, name }) => renderTile(name, renderValue(presentAverage(getAverage(row.record, id)))))}
+          ${renderTile(t('meeting.officialMark'), renderMark(row))}
+        </div>
+        ${
+          row.comment !== '' &&
+          html`<h2>${t('entry.comment')}</h2>
+            <p>${row.comment}</p>`
+        }
+        ${
+          row.missingActivities.length > 0 &&
+          html`<h2>${t('meeting.missingWork')}</h2>
+            <p>${joinDetails(...row.missingActivities.map(({ title }) => title))}</p>`
+        }
+        ${terms.map(({ id }) => renderTermGrades(structure, id, row))} ${renderNotes([row])}
+      </section>`,
+  );
+  const subject = rows.length === 1 ? rows[0]?.student.displayName : structure.group.name;
+  const title = joinDetails(
+    t('report.student'),
+    subject,
+    getPeriod(structure.terms, periodId).name,
+  );
+  return { title, pageSize: A4_PORTRAIT, styles, body: html`${sections}` };
+}
