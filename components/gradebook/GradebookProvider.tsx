@@ -1,11 +1,4 @@
-import {
-  createContext,
-  use,
-  useState,
-  useSyncExternalStore,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { createContext, use, useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
 
 import { MissingState } from '@/components/ui';
 import { toCalendarDate, type CalendarDate } from '@/core/dates';
@@ -81,11 +74,11 @@ export function useToday(): CalendarDate {
   return toCalendarDate(useServices().clock.now());
 }
 
-/** The selected period: `initialPeriodId` when it is one of this group, or else the current term. */
-export function usePeriodSelection(initialPeriodId?: string): [string, (periodId: string) => void] {
+/** `requestedPeriodId` when it is a period of this group, or else the current term. */
+export function usePeriodId(requestedPeriodId = ''): string {
   const { terms, activitiesByPeriod } = useStructure();
-  const today = useToday();
-  const [periodId, setPeriodId] = useState(initialPeriodId);
-  const isKnown = periodId !== undefined && activitiesByPeriod.has(periodId);
-  return [isKnown ? periodId : (findTermForDate(terms, today)?.id ?? YEAR_PERIOD), setPeriodId];
+  const currentTerm = findTermForDate(terms, useToday());
+  return activitiesByPeriod.has(requestedPeriodId)
+    ? requestedPeriodId
+    : (currentTerm?.id ?? YEAR_PERIOD);
 }

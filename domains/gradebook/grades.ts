@@ -36,7 +36,7 @@ const gradeColumns = {
   comment: grades.comment,
 };
 
-function getGradeId({ activityId, studentId }: CellAddress): string {
+export function getGradeId({ activityId, studentId }: CellAddress): string {
   return createDeterministicId('grade', activityId, studentId);
 }
 

@@ -4,7 +4,9 @@ import { joinDetails } from '@/core/text';
 
 import type { Term } from '../school/schema';
 import { YEAR_PERIOD } from './gradebook';
+import { EMPTY_TEXT } from './presenter';
 import type { Activity } from './schema';
+import type { GroupStatistics } from './statistics';
 import type { Weights } from './weights';
 
 const t = i18n.getFixedT(null, 'gradebook');
@@ -37,8 +39,12 @@ export function getPeriod(terms: readonly Term[], periodId: string): Period {
   return listPeriods(terms).find(({ id }) => id === periodId) ?? getYearPeriod();
 }
 
-export function formatPercent(percent: number): string {
+function formatPercent(percent: number): string {
   return t('value.percent', { value: formatDecimal(percent) });
+}
+
+export function formatPassRate({ passPercent }: GroupStatistics): string {
+  return passPercent === null ? EMPTY_TEXT : formatPercent(passPercent);
 }
 
 export function formatWeight(weightTenths: number): string {

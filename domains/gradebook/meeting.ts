@@ -8,7 +8,6 @@ import {
   getRecord,
   getRecordGrade,
   type Gradebook,
-  type GradebookStructure,
   type StudentRecord,
 } from './gradebook';
 import type { Grade } from './grades';
@@ -28,7 +27,6 @@ export interface MeetingRow {
 }
 
 export interface Meeting {
-  structure: GradebookStructure;
   periodId: string;
   rows: MeetingRow[];
   /** Counts each student's `mark`. */
@@ -48,7 +46,7 @@ function isMissing(activity: Activity, grade: Grade, today: CalendarDate): boole
   );
 }
 
-interface MeetingSource {
+export interface MeetingSource {
   gradebook: Gradebook;
   assessments: readonly Assessment[];
   periodId: string;
@@ -85,7 +83,6 @@ export function buildMeeting(source: MeetingSource): Meeting {
   const { structure } = source.gradebook;
   const rows = structure.students.map((student) => buildMeetingRow(source, student));
   return {
-    structure,
     periodId: source.periodId,
     rows,
     statistics: calculateStatistics(

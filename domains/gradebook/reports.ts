@@ -1,4 +1,3 @@
-import type { CalendarDate } from '@/core/dates';
 import { i18n } from '@/core/i18n';
 import { formatDate } from '@/core/i18n/format';
 import { html, type Html } from '@/core/print/html';
@@ -12,9 +11,10 @@ import {
   YEAR_PERIOD,
   type GradebookStructure,
 } from './gradebook';
-import { formatActivityKind, formatPercent, getPeriod, listPeriods } from './labels';
-import type { Meeting, MeetingRow } from './meeting';
+import { formatActivityKind, formatPassRate, getPeriod, listPeriods } from './labels';
+import { buildMeeting, buildMeetingRow, type MeetingRow, type MeetingSource } from './meeting';
 import { unmaskedPresenter, type PresentedValue } from './presenter';
+import type { Student } from './schema';
 
 const t = i18n.getFixedT(null, 'gradebook');
 const { presentAverage, presentGrade, presentMark } = unmaskedPresenter;
@@ -64,22 +64,24 @@ function renderNotes(rows: readonly MeetingRow[]): Html {
   </p>`;
 }
 
-function describePeriod({ group, terms }: GradebookStructure, periodId: string): string {
+function describeSource({ gradebook, periodId, today }: MeetingSource): string {
+  const { group, terms } = gradebook.structure;
   return joinDetails(
     group.subject.name,
     group.name,
     getPeriod(terms, periodId).name,
     group.year.name,
+    formatDate(today, 'long'),
   );
 }
 
-export function buildGroupReport(meeting: Meeting, today: CalendarDate): PrintDocument {
-  const { structure, periodId, rows, statistics } = meeting;
+export function buildGroupReport(source: MeetingSource): PrintDocument {
+  const {
+    gradebook: { structure },
+    periodId,
+  } = source;
+  const { rows, statistics, groupAverage } = buildMeeting(source);
   const periods = listPeriods(structure.terms);
-  const passRate =
-    statistics.passPercent === null
-      ? presentAverage(null).text
-      : formatPercent(statistics.passPercent);
   const renderRow = (row: MeetingRow): Html =>
     html`<tr>
       <td class="secondary">${row.student.listNumber}</td>
@@ -89,10 +91,10 @@ export function buildGroupReport(meeting: Meeting, today: CalendarDate): PrintDo
       <td class="number"><b>${renderMark(row)}</b></td>
       <td><p>${row.comment}</p></td>
     </tr>`;
-  const body = html`${renderHeader(t('meeting.title'), joinDetails(describePeriod(structure, periodId), formatDate(today, 'long')))}
+  const body = html`${renderHeader(t('meeting.title'), describeSource(source))}
     <div class="tiles">
-      ${renderTile(t('summary.passCount', statistics), passRate)}
-      ${renderTile(t('summary.groupAverage'), renderValue(presentAverage(meeting.groupAverage)))}
+      ${renderTile(t('summary.passCount', statistics), formatPassRate(statistics))}
+      ${renderTile(t('summary.groupAverage'), renderValue(presentAverage(groupAverage)))}
       ${statistics.distribution.map(({ mark, studentCount }) => renderTile(mark, studentCount))}
     </div>
     <table>
@@ -157,18 +159,21 @@ function renderTermGrades(
     </table>`;
 }
 
-/** One section per row. A section holds only that student's data, and no group statistics. */
+/** One section per student. A section holds only that student's data, and no group statistics. */
 export function buildStudentReports(
-  structure: GradebookStructure,
-  periodId: string,
-  rows: readonly MeetingRow[],
-  today: CalendarDate,
+  source: MeetingSource,
+  students: readonly Student[],
 ): PrintDocument {
+  const {
+    gradebook: { structure },
+    periodId,
+  } = source;
+  const rows = students.map((student) => buildMeetingRow(source, student));
   const terms = structure.terms.filter(({ id }) => periodId === YEAR_PERIOD || id === periodId);
   const sections = rows.map(
     (row) =>
       html`<section>
-        ${renderHeader(row.student.displayName, joinDetails(describePeriod(structure, periodId), formatDate(today, 'long')))}
+        ${renderHeader(row.student.displayName, describeSource(source))}
         <div class="tiles">
           ${listPeriods(structure.terms).map(({ id, name }) => renderTile(name, renderValue(presentAverage(getAverage(row.record, id)))))}
           ${renderTile(t('meeting.officialMark'), renderMark(row))}

@@ -7,6 +7,7 @@ import { i18n } from '@/core/i18n';
 import { compareText, normalizeText } from '@/core/text';
 import { MAX_TITLE_LENGTH } from '@/core/validation';
 
+import { listGroups, type GroupDetails } from '../school/queries';
 import { students, type Student } from './schema';
 
 const t = i18n.getFixedT(null, 'gradebook');
@@ -59,6 +60,17 @@ export function listStudents({ orm }: Database, groupId: string): Student[] {
 
 export function listActiveStudents(database: Database, groupId: string): Student[] {
   return listStudents(database, groupId).filter((student) => !student.isWithdrawn);
+}
+
+/** The groups, of every year, whose list can be copied. */
+export function listGroupsWithStudents(database: Database): GroupDetails[] {
+  const isActive = and(isNull(students.deletedAt), eq(students.isWithdrawn, false));
+  const rows = database.orm
+    .selectDistinct({ groupId: students.groupId })
+    .from(students)
+    .where(isActive)
+    .all();
+  return listGroups(database).filter(({ id }) => rows.some(({ groupId }) => groupId === id));
 }
 
 export function getStudent({ orm }: Database, studentId: string): Student | null {

@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Column, Row, Text, useWindowLayout } from '@/components/ui';
+import { formatPassRate } from '@/domains/gradebook/labels';
+import type { Meeting } from '@/domains/gradebook/meeting';
+import { useGradePresenter } from '@/domains/gradebook/presenter';
+
+import { DistributionChart } from '../values/ColumnChart';
+
+function Figure({
+  title,
+  value,
+  detail,
+}: {
+  title: string;
+  value: string;
+  detail: string;
+}): ReactElement {
+  return (
+    <Column fill>
+      <Text variant="overline" color="textSecondary">
+        {title}
+      </Text>
+      <Text variant="monoLarge" numberOfLines={1}>
+        {value}
+      </Text>
+      <Text variant="secondary" color="textSecondary">
+        {detail}
+      </Text>
+    </Column>
+  );
+}
+
+/** The pass rate, the group's average and the distribution of the marks. */
+export function MeetingSummary({
+  meeting: { statistics, groupAverage, rows },
+}: {
+  meeting: Meeting;
+}): ReactElement {
+  const { t } = useTranslation('gradebook');
+  const { isTablet } = useWindowLayout();
+  const { presentText, presentAverage } = useGradePresenter();
+  const Layout = isTablet ? Row : Column;
+  return (
+    <Layout gap="lg">
+      <Row fill={isTablet} gap="lg" align="flex-start">
+        <Figure
+          title={t('summary.passRate')}
+          value={presentText(formatPassRate(statistics))}
+          detail={presentText(
+            statistics.gradedCount === 0
+              ? t('summary.noGrades')
+              : t('summary.passCount', statistics),
+          )}
+        />
+        <Figure
+          title={t('summary.groupAverage')}
+          value={presentAverage(groupAverage).text}
+          detail={t('students.count', { count: rows.length })}
+        />
+      </Row>
+      <Column fill={isTablet} style={styles.chart}>
+        <DistributionChart statistics={statistics} />
+      </Column>
+    </Layout>
+  );
+}
+
+const styles = StyleSheet.create({ chart: { height: 92 } });

@@ -1,0 +1,209 @@
+import IconChevronDown from '@tabler/icons-react-native/IconChevronDown';
+import IconChevronUp from '@tabler/icons-react-native/IconChevronUp';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Banner,
+  Card,
+  Column,
+  IconButton,
+  MenuButton,
+  MissingState,
+  navigateBack,
+  Row,
+  Screen,
+  Section,
+  useTheme,
+  useWindowLayout,
+} from '@/components/ui';
+import { useLiveQuery } from '@/core/db/useLiveQuery';
+import { joinDetails } from '@/core/text';
+import { calculateOutcomeGrade } from '@/domains/gradebook/attainment';
+import { getAverage } from '@/domains/gradebook/gradebook';
+import { listPeriods } from '@/domains/gradebook/labels';
+import { useGradePresenter } from '@/domains/gradebook/presenter';
+import type { Student } from '@/domains/gradebook/schema';
+import { getStudent } from '@/domains/gradebook/students';
+
+import { OutcomeChart } from '../attainment/OutcomeChart';
+import { useOutcomes } from '../attainment/useOutcomes';
+import { EntryProvider } from '../entry/EntryProvider';
+import { KeypadDock } from '../entry/Keypad';
+import {
+  GradebookProvider,
+  useIsReadOnly,
+  usePeriodId,
+  useRecord,
+  useStructure,
+} from '../GradebookProvider';
+import { useIsWide } from '../layout';
+import { useReportMenus } from '../meeting/useReportMenus';
+import { Notices } from '../Notices';
+import { PeriodControl } from '../PeriodControl';
+import { ColumnChart } from '../values/ColumnChart';
+import { StudentGrades } from './StudentGrades';
+import { StudentNotes } from './StudentNotes';
+import { useStudentMenu } from './useStudentMenu';
+
+function TermProgress({ studentId }: { studentId: string }): ReactElement {
+  const { t } = useTranslation('gradebook');
+  const { presentAverage } = useGradePresenter();
+  const record = useRecord(studentId);
+  const columns = listPeriods(useStructure().terms).map(({ id, shortName }) => ({
+    ...presentAverage(getAverage(record, id)),
+    label: shortName,
+  }));
+  return (
+    <Section title={t('student.progress')}>
+      <Card style={{ height: 170 }}>
+        <ColumnChart columns={columns} />
+      </Card>
+    </Section>
+  );
+}
+
+function StudentOutcomes({
+  studentId,
+  periodId,
+}: {
+  studentId: string;
+  periodId: string;
+}): ReactElement | null {
+  const { t } = useTranslation('gradebook');
+  const { outcomes } = useOutcomes(periodId);
+  const { grades } = useRecord(studentId);
+  if (outcomes.criteria.length === 0) return null;
+  return (
+    <Section title={t('attainment.title')}>
+      <Card>
+        <OutcomeChart
+          outcomes={outcomes}
+          kinds={['criteria', 'specificCompetences', 'keyCompetences']}
+          calculateGrade={(outcome) => calculateOutcomeGrade(outcome, grades)}
+        />
+      </Card>
+    </Section>
+  );
+}
+
+function StudentActions({
+  student,
+  periodId,
+}: {
+  student: Student;
+  periodId: string;
+}): ReactElement {
+  const { t } = useTranslation(['gradebook', 'common']);
+  const { isTablet } = useWindowLayout();
+  const { students } = useStructure();
+  const isReadOnly = useIsReadOnly();
+  const { items, sheet } = useStudentMenu(student, navigateBack);
+  const reportItems = useReportMenus(periodId).listStudentItems(student);
+  const index = students.findIndex(({ id }) => id === student.id);
+
+  function createStep(offset: number): { disabled: boolean; onPress: () => void } {
+    const target = index === -1 ? undefined : students[index + offset];
+    return { disabled: !target, onPress: () => router.setParams({ id: target?.id }) };
+  }
+
+  const previousStep = { ...createStep(-1), icon: IconChevronUp, label: t('student.previous') };
+  return (
+    <>
+      {isTablet && <IconButton variant="outlined" {...previousStep} />}
+      <IconButton
+        variant="outlined"
+        icon={IconChevronDown}
+        label={t('student.next')}
+        {...createStep(1)}
+      />
+      <MenuButton
+        variant="outlined"
+        label={t('common:action.more')}
+        title={student.displayName}
+        items={[!isTablet && previousStep, ...reportItems, ...(isReadOnly ? [] : items)]}
+      />
+      {sheet}
+    </>
+  );
+}
+
+function StudentPage({
+  student,
+  requestedPeriodId,
+}: {
+  student: Student;
+  requestedPeriodId?: string;
+}): ReactElement {
+  const { t } = useTranslation('gradebook');
+  const { colors } = useTheme();
+  const { group } = useStructure();
+  const isWide = useIsWide();
+  const periodId = usePeriodId(requestedPeriodId);
+  const grades = (
+    <Section title={t('student.grades')}>
+      <PeriodControl periodId={periodId} onChange={(id) => router.setParams({ periodId: id })} />
+      <StudentGrades student={student} periodId={periodId} />
+    </Section>
+  );
+  const progress = <TermProgress studentId={student.id} />;
+  const notes = <StudentNotes student={student} />;
+  const outcomes = <StudentOutcomes studentId={student.id} periodId={periodId} />;
+
+  return (
+    <EntryProvider periodId={periodId} studentId={student.id}>
+      <Column fill style={{ backgroundColor: colors.background }}>
+        <Screen
+          title={student.displayName}
+          context={joinDetails(
+            t('students.listNumber', { number: student.listNumber }),
+            group.name,
+            group.subject.name,
+          )}
+          hasBackButton
+          actions={<StudentActions student={student} periodId={periodId} />}
+        >
+          <Notices />
+          {student.isWithdrawn && <Banner tone="neutral" message={t('students.withdrawnNotice')} />}
+          {isWide ? (
+            <Row align="flex-start" gap="xxl">
+              <Column fill gap="lg">
+                {grades}
+                {notes}
+              </Column>
+              <Column fill gap="lg">
+                {progress}
+                {outcomes}
+              </Column>
+            </Row>
+          ) : (
+            <>
+              {grades}
+              {progress}
+              {notes}
+              {outcomes}
+            </>
+          )}
+        </Screen>
+        <KeypadDock />
+      </Column>
+    </EntryProvider>
+  );
+}
+
+export function StudentScreen({
+  studentId,
+  periodId,
+}: {
+  studentId: string;
+  periodId?: string;
+}): ReactElement {
+  const student = useLiveQuery(getStudent, studentId);
+  if (!student) return <MissingState />;
+  return (
+    <GradebookProvider groupId={student.groupId}>
+      <StudentPage student={student} requestedPeriodId={periodId} />
+    </GradebookProvider>
+  );
+}
