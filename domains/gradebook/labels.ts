@@ -43,6 +43,12 @@ function formatPercent(percent: number): string {
   return t('value.percent', { value: formatDecimal(percent) });
 }
 
+export function formatPassCount({ passCount, gradedCount }: GroupStatistics): string {
+  return gradedCount === 0
+    ? t('summary.noGrades')
+    : t('summary.passCount', { passCount, gradedCount });
+}
+
 export function formatPassRate({ passPercent }: GroupStatistics): string {
   return passPercent === null ? EMPTY_TEXT : formatPercent(passPercent);
 }

@@ -11,7 +11,13 @@ import {
   YEAR_PERIOD,
   type GradebookStructure,
 } from './gradebook';
-import { formatActivityKind, formatPassRate, getPeriod, listPeriods } from './labels';
+import {
+  formatActivityKind,
+  formatPassCount,
+  formatPassRate,
+  getPeriod,
+  listPeriods,
+} from './labels';
 import { buildMeeting, buildMeetingRow, type MeetingRow, type MeetingSource } from './meeting';
 import { unmaskedPresenter, type PresentedValue } from './presenter';
 import type { Student } from './schema';
@@ -93,7 +99,7 @@ export function buildGroupReport(source: MeetingSource): PrintDocument {
     </tr>`;
   const body = html`${renderHeader(t('meeting.title'), describeSource(source))}
     <div class="tiles">
-      ${renderTile(t('summary.passCount', statistics), formatPassRate(statistics))}
+      ${renderTile(formatPassCount(statistics), formatPassRate(statistics))}
       ${renderTile(t('summary.groupAverage'), renderValue(presentAverage(groupAverage)))}
       ${statistics.distribution.map(({ mark, studentCount }) => renderTile(mark, studentCount))}
     </div>

@@ -2,7 +2,8 @@ import { i18n } from '@/core/i18n';
 import { sync as english } from '@/core/i18n/en/sync';
 import { formatDate } from '@/core/i18n/format';
 
-import { formatWeight, type GradePresenter } from '../gradebook/presenter';
+import { formatWeight } from '../gradebook/labels';
+import { type GradePresenter } from '../gradebook/presenter';
 import type { Grade } from '../gradebook/grades';
 import type { LostValue } from './lostValues';
 import type { RecordValues } from './recordCodec';
@@ -23,7 +24,7 @@ function formatField(key: FieldKey, values: RecordValues, presenter: GradePresen
   const value = values[key];
   if (key === 'valueTenths')
     return presenter.presentGrade(values as Pick<Grade, 'valueTenths'>).text;
-  if (key === 'weightTenths') return `${formatWeight(Number(value))}%`;
+  if (key === 'weightTenths') return formatWeight(Number(value));
   if (key === 'completedAt' || typeof value === 'boolean')
     return t(value ? 'lostValues.yes' : 'lostValues.no');
   const text = String(value ?? '');

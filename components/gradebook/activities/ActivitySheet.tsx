@@ -100,7 +100,7 @@ function ActivityForm({
   const database = useDatabase();
   const terms = useLiveQuery(listTerms, yearId);
   const schedule = proposeSchedule(terms, useToday(), initialValues?.termId);
-  const { control, handleSubmit, formState, setValue } = useForm({
+  const { control, handleSubmit, formState, setValue } = useForm<ActivityValues>({
     resolver: zodResolver(activityFormSchema),
     defaultValues: activity ?? {
       groupId: groups.length === 1 ? groups[0]?.id : '',

@@ -44,9 +44,13 @@ export function WeightsSheet({
   const { accents } = useTheme();
   const database = useDatabase();
   const savedWeights = useLiveQuery(getWeights, groupId);
-  const savedTexts = Object.fromEntries(
-    activityTypes.map((type) => [type, formatDecimal(savedWeights[type] / 10)]),
-  );
+  const formatField = (type: ActivityType): string => formatDecimal(savedWeights[type] / 10);
+  const savedTexts = {
+    exam: formatField('exam'),
+    dailyWork: formatField('dailyWork'),
+    submission: formatField('submission'),
+    project: formatField('project'),
+  };
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(weightsFormSchema),
     defaultValues: { weights: savedTexts },

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Card, Row, Text } from '@/components/ui';
 import { getAverage, getRecord } from '@/domains/gradebook/gradebook';
+import { formatPassCount } from '@/domains/gradebook/labels';
 import { getMarkScale } from '@/domains/gradebook/marks';
 import { useGradePresenter } from '@/domains/gradebook/presenter';
 import { calculateStatistics } from '@/domains/gradebook/statistics';
@@ -26,11 +27,7 @@ export function GroupSummary({ periodId }: { periodId: string }): ReactElement {
           {t('summary.group')}
         </Text>
         <Text variant="secondary" color="textSecondary">
-          {presentText(
-            statistics.gradedCount === 0
-              ? t('summary.noGrades')
-              : t('summary.passCount', statistics),
-          )}
+          {presentText(formatPassCount(statistics))}
         </Text>
       </Row>
       <DistributionChart statistics={statistics} />
