@@ -1,5 +1,37 @@
-import type { SystemAdapters } from '@/core/ports/system';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
 
+import type { Runtime, SystemAdapters, TaskWidget } from '@/core/ports/system';
+
+import { createAndroidWidget } from './androidWidget';
+import { authenticator, secureStorage } from './security';
+import { voiceActions } from './voiceActions';
+
+const runtime: Runtime = {
+  appVersion: Constants.expoConfig?.version ?? '',
+  systemName: `${Platform.OS} ${Platform.Version}`,
+  subscribeToUncaughtErrors(listener) {
+    const defaultHandler = ErrorUtils.getGlobalHandler();
+    ErrorUtils.setGlobalHandler((error, isFatal) => {
+      listener(error);
+      defaultHandler(error, isFatal);
+    });
+    return () => ErrorUtils.setGlobalHandler(defaultHandler);
+  },
+};
+
+const iosWidget: TaskWidget = {
+  async publish(timeline) {
+    // Importing the module registers SwiftUI views and a WidgetKit layout, which exist only on iOS.
+    const { iosTaskWidget } = await import('./iosWidget');
+    iosTaskWidget.updateTimeline(
+      timeline.map(({ startMs, content }) => ({ date: new Date(startMs), props: content })),
+    );
+  },
+};
+
+/** Called while index.ts loads, which is when Android's headless widget task must be registered. */
 export function createSystemAdapters(): SystemAdapters {
-  return {};
+  const taskWidget = Platform.OS === 'android' ? createAndroidWidget() : iosWidget;
+  return { authenticator, runtime, secureStorage, taskWidget, voiceActions };
 }

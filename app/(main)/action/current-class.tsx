@@ -1,0 +1,1 @@
+export { CurrentClassScreen as default } from '@/components/system/CurrentClassScreen';

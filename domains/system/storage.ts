@@ -1,0 +1,69 @@
+import { sql } from 'drizzle-orm';
+
+import type { Database } from '@/core/db/database';
+import { ATTACHMENT_DIRECTORY } from '@/core/files';
+import type { Services } from '@/core/services';
+import { getLockController, type LockServices } from '@/domains/lock/lockController';
+import { getSyncController, type SyncControllerServices } from '@/domains/sync/controller';
+import { stopNoiseSession } from '@/domains/tools/noiseSession';
+
+/** The open database, which is emptied instead, and the app's own fonts and catalogues. */
+const RETAINED_FILE_PATTERN = /\/(SQLite\/|ExponentAsset-)/;
+
+export interface StorageUsage {
+  databaseBytes: number;
+  attachmentBytes: number;
+  availableBytes: number;
+}
+
+export async function measureStorage({
+  database,
+  files,
+}: Pick<Services, 'database' | 'files'>): Promise<StorageUsage> {
+  const attachmentUris = await files.listFiles(
+    `${files.documentDirectoryUri}${ATTACHMENT_DIRECTORY}`,
+  );
+  const { size } = database.orm.get<{ size: number }>(
+    sql`select page_count * page_size as size from pragma_page_count(), pragma_page_size()`,
+  );
+  return {
+    databaseBytes: size,
+    attachmentBytes: attachmentUris.reduce((sum, uri) => sum + (files.getSize(uri) ?? 0), 0),
+    availableBytes: files.getAvailableBytes(),
+  };
+}
+
+/** Deletes rows without tombstones or outbox entries, so there is nothing to propagate. */
+function deleteAllRows(database: Database): void {
+  database.runTransaction(({ orm }) => {
+    orm.run(sql`pragma defer_foreign_keys = on`);
+    const tables = orm.all<{ name: string }>(
+      sql`select name from pragma_table_list where schema = 'main' and type in ('table', 'virtual') and name not glob 'sqlite_*' and name != '__drizzle_migrations'`,
+    );
+    for (const { name } of tables) orm.run(sql`delete from ${sql.identifier(name)}`);
+  });
+}
+
+/** Rewrites the database file and its log, whose free pages still hold the deleted content. */
+function compactDatabase({ orm }: Database): void {
+  orm.run(sql`vacuum`);
+  orm.all(sql`pragma wal_checkpoint(truncate)`);
+}
+
+/** Returns this device to a fresh installation. The sync directory and other devices keep their data. */
+export async function eraseAllData(
+  services: LockServices & SyncControllerServices & Pick<Services, 'files' | 'preferences'>,
+): Promise<void> {
+  const { database, files, preferences } = services;
+  stopNoiseSession();
+  await getSyncController(services).disconnect();
+  deleteAllRows(database);
+  for (const directoryUri of [files.documentDirectoryUri, files.cacheDirectoryUri]) {
+    for (const uri of await files.listFiles(directoryUri)) {
+      if (!RETAINED_FILE_PATTERN.test(uri)) await files.remove(uri);
+    }
+  }
+  compactDatabase(database);
+  await getLockController(services).reset();
+  await preferences.clear();
+}
