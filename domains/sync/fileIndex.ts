@@ -2,8 +2,7 @@ import { and, count, eq, gt, inArray } from 'drizzle-orm';
 
 import type { Orm } from '@/core/db/orm';
 
-import { getFileKey, getStrokesKey, parseFileName, type SyncFile } from './fileNames';
-import type { SyncRecord } from './recordCodec';
+import { getFileKey, getRecordKey, getStrokesKey, parseFileName, type SyncFile } from './fileNames';
 import { syncFiles } from './schema';
 import { SURFACE_TABLE_NAMES } from './tables';
 
@@ -20,13 +19,21 @@ export function forgetFiles(orm: Orm, names: string[]): void {
   orm.delete(syncFiles).where(inArray(syncFiles.name, names)).run();
 }
 
-/** After a purge, the database no longer holds the content of the surface's stroke files. */
-export function forgetStrokeFiles(orm: Orm, { tableName, id }: SyncRecord): void {
-  if (!SURFACE_TABLE_NAMES.includes(tableName)) return;
-  orm
-    .delete(syncFiles)
-    .where(eq(syncFiles.key, getStrokesKey(id)))
-    .run();
+function forgetKeys(orm: Orm, keys: string[]): void {
+  orm.delete(syncFiles).where(inArray(syncFiles.key, keys)).run();
+}
+
+/** After a purge, the database no longer holds the content of a surface's stroke files. */
+export function forgetStrokeFiles(orm: Orm, tableName: string, ids: string[]): void {
+  if (SURFACE_TABLE_NAMES.includes(tableName)) forgetKeys(orm, ids.map(getStrokesKey));
+}
+
+export function forgetRecordFiles(orm: Orm, tableName: string, ids: string[]): void {
+  forgetKeys(
+    orm,
+    ids.map((id) => getRecordKey(tableName, id)),
+  );
+  forgetStrokeFiles(orm, tableName, ids);
 }
 
 export function listIndexEntries(

@@ -1,12 +1,9 @@
-import { eq } from 'drizzle-orm';
-
 import type { Database } from '@/core/db/database';
 import { parseHlc } from '@/core/db/hlc';
 import type { Transaction } from '@/core/db/transaction';
 
-import { strokes } from '../ink/schema';
-import { purgeRecord } from '../trash/purge';
-import { forgetStrokeFiles } from './fileIndex';
+import { deleteRowTree } from '../trash/purge';
+import { forgetRecordFiles, forgetStrokeFiles } from './fileIndex';
 import type { RecordValues, SyncRecord } from './recordCodec';
 import {
   hasRow,
@@ -17,7 +14,7 @@ import {
   writeRow,
 } from './recordStorage';
 import { lostValues } from './schema';
-import { getTable, STROKES_TABLE_NAME, SURFACE_TABLE_NAMES } from './tables';
+import { getTable, STROKES_TABLE_NAME } from './tables';
 
 function isAncestor(earlier: SyncRecord, later: SyncRecord): boolean {
   const { deviceId } = parseHlc(earlier.hlcTimestamp);
@@ -44,15 +41,15 @@ function keepLostValue({ orm, nowMs }: Transaction, loser: SyncRecord, winner: S
     .run();
 }
 
-function applyPurge(database: Database, record: SyncRecord): void {
-  const { orm } = database;
-  const { tableName, id } = record;
-  // Rows that the purging device had not seen may still reference this one.
-  if (hasRow(orm, tableName, id)) purgeRecord(database, getTable(tableName).table, id);
-  // Ink does not wait for its page, so it can exist without the row.
-  if (SURFACE_TABLE_NAMES.includes(tableName)) {
-    orm.delete(strokes).where(eq(strokes.surfaceId, id)).run();
-  }
+/**
+ * Descendants that remain get no marker: a move to another parent may still be on its way. Their
+ * files are forgotten instead, so they are read again and wait for a parent.
+ */
+function applyPurge(transaction: Transaction, record: SyncRecord): void {
+  const { orm } = transaction;
+  deleteRowTree(transaction, getTable(record.tableName).table, [record.id], (tableName, ids) =>
+    forgetRecordFiles(orm, tableName, ids),
+  );
   writePurgeMarker(orm, record);
 }
 
@@ -78,27 +75,26 @@ function applyRow(transaction: Transaction, record: SyncRecord, values: RecordVa
  * Keeps the later of `remote` and this device's version, and saves the other one when they are
  * concurrent. Returns false when `remote` has to wait for a parent.
  */
-function mergeRecord(database: Database, transaction: Transaction, remote: SyncRecord): boolean {
+function mergeRecord(transaction: Transaction, remote: SyncRecord): boolean {
   transaction.observeHlcTimestamp(remote.hlcTimestamp);
-  const local = readRecord(database.orm, remote.tableName, remote.id);
+  const local = readRecord(transaction.orm, remote.tableName, remote.id);
   if (local && local.hlcTimestamp >= remote.hlcTimestamp) {
     keepLostValue(transaction, remote, local);
     return true;
   }
 
-  if (!remote.values) applyPurge(database, remote);
+  if (!remote.values) applyPurge(transaction, remote);
   // A version from an older app lacks the newer columns, which keep their values.
   else if (!applyRow(transaction, remote, { ...local?.values, ...remote.values })) return false;
 
   if (local) keepLostValue(transaction, local, remote);
-  const involvesPurge = remote.values === null || local?.values === null;
-  if (involvesPurge) forgetStrokeFiles(database.orm, remote);
+  if (local?.values === null) forgetStrokeFiles(transaction.orm, local.tableName, [local.id]);
   return true;
 }
 
 /** Merges the records in one transaction, and returns those that wait for a parent. */
 export function mergeRecords(database: Database, records: SyncRecord[]): SyncRecord[] {
   return database.runTransaction((transaction) =>
-    records.filter((record) => !mergeRecord(database, transaction, record)),
+    records.filter((record) => !mergeRecord(transaction, record)),
   );
 }

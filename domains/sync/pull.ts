@@ -1,12 +1,15 @@
+import type { Orm } from '@/core/db/orm';
+
 import { importManifestFile } from './attachments';
 import { indexFiles } from './fileIndex';
-import { getRecordSubject, type SyncFile } from './fileNames';
+import { getFileKey, getRecordKey, getRecordSubject, type SyncFile } from './fileNames';
 import { mergeRecords } from './merge';
 import { decodeRecord, decodeText, type SyncRecord } from './recordCodec';
+import { hasRow, isPurged, isSurfacePurged } from './recordStorage';
 import { splitIntoBatches } from './scheduling';
-import { BATCH_SIZE, readVerifiedFile, type Session } from './session';
+import { BATCH_SIZE, readVerifiedFile, removeFiles, type Session } from './session';
 import { importStrokeFile } from './strokeFiles';
-import { syncedTables } from './tables';
+import { getTable, syncedTables } from './tables';
 
 interface RecordFile {
   file: SyncFile;
@@ -47,6 +50,30 @@ function sortRecordFiles(files: SyncFile[]): SyncFile[] {
   return [...filesByTable.values(), unknownFiles].flat();
 }
 
+/**
+ * The waiting files whose parent is purged, directly or through other waiting records. Removing them
+ * is safe: a device that still has the parent notices and writes them again.
+ */
+function selectOrphans(orm: Orm, waitingFiles: RecordFile[]): SyncFile[] {
+  const orphanKeys = new Set<string>();
+  function isOrphan({ tableName, values }: SyncRecord): boolean {
+    if (typeof values?.surfaceId === 'string') return isSurfacePurged(orm, values.surfaceId);
+    return getTable(tableName).parents.some(({ columnKey, parentTableName, isRequired }) => {
+      const parentId = String(values?.[columnKey]);
+      if (!isRequired || hasRow(orm, parentTableName, parentId)) return false;
+      return (
+        isPurged(orm, parentTableName, parentId) ||
+        orphanKeys.has(getRecordKey(parentTableName, parentId))
+      );
+    });
+  }
+  return waitingFiles.flatMap(({ file, record }) => {
+    if (!isOrphan(record)) return [];
+    orphanKeys.add(getFileKey(file));
+    return file;
+  });
+}
+
 /** Imports `files` and resolves to the number of records that still wait for a parent. */
 export async function pullFiles(session: Session, files: SyncFile[]): Promise<number> {
   let completedCount = 0;
@@ -72,15 +99,17 @@ export async function pullFiles(session: Session, files: SyncFile[]): Promise<nu
   }
 
   // Purges go after the rows, children first, so that each finds no row left that references it.
-  let waitingCount = 0;
+  const unmergedFiles: RecordFile[] = [];
   for (const batch of splitIntoBatches([...purges.reverse(), ...waitingFiles], BATCH_SIZE)) {
-    waitingCount += mergeRecordFiles(session, batch).length;
+    unmergedFiles.push(...mergeRecordFiles(session, batch));
     await session.awaitCheckpoint();
   }
+  const orphanFiles = selectOrphans(session.database.orm, unmergedFiles);
+  await removeFiles(session, orphanFiles);
 
   for (const file of files.filter(({ kind }) => kind !== 'record')) {
     await (file.kind === 'strokes' ? importStrokeFile : importManifestFile)(session, file);
     await completeStep(1);
   }
-  return waitingCount;
+  return unmergedFiles.length - orphanFiles.length;
 }

@@ -53,7 +53,9 @@ async function pushRecords(session: Session, entries: OutboxEntry[]): Promise<nu
   );
   await uploadFiles(session, uploads, () => {
     dequeueEntries(orm, entries);
-    for (const record of records) if (!record.values) forgetStrokeFiles(orm, record);
+    for (const { tableName, id, values } of records) {
+      if (!values) forgetStrokeFiles(orm, tableName, [id]);
+    }
   });
   return entries.length;
 }

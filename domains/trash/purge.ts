@@ -16,14 +16,17 @@ const BATCH_SIZE = 500;
 /** Tables whose ids are the `surfaceId` of ink, which has no foreign key. */
 const surfaceTables: SyncedTable[] = [pages, annotations];
 
-function purgeRows(
+let relations: Relation[] | undefined;
+
+/** Deletes rows and their descendants, clears optional references, and reports each deleted batch. */
+export function deleteRowTree(
   transaction: Transaction,
-  relations: Relation[],
   table: SyncedTable,
   allIds: string[],
+  onDeleted: (tableName: string, ids: string[]) => void,
 ): void {
   const { orm } = transaction;
-  const tableName = getTableName(table);
+  relations ??= listRelations();
 
   for (let offset = 0; offset < allIds.length; offset += BATCH_SIZE) {
     const ids = allIds.slice(offset, offset + BATCH_SIZE);
@@ -38,28 +41,22 @@ function purgeRows(
     for (const { childTable, parentTable, column, propertyName } of relations) {
       if (parentTable !== table) continue;
       const childIds = listChildIds(childTable, column);
-      if (column.notNull) purgeRows(transaction, relations, childTable, childIds);
+      if (column.notNull) deleteRowTree(transaction, childTable, childIds, onDeleted);
       else for (const id of childIds) transaction.update(childTable, id, { [propertyName]: null });
     }
     if (surfaceTables.includes(table)) {
-      purgeRows(
+      deleteRowTree(
         transaction,
-        relations,
         surfaceImages,
         listChildIds(surfaceImages, surfaceImages.surfaceId),
+        onDeleted,
       );
       // Strokes need no marker of their own: sync drops them by the marker of their surface.
       orm.delete(strokes).where(inArray(strokes.surfaceId, ids)).run();
     }
 
-    const hlcTimestamp = transaction.createHlcTimestamp();
     orm.delete(table).where(inArray(table.id, ids)).run();
-    orm
-      .insert(purgedRecords)
-      .values(ids.map((recordId) => ({ tableName, recordId, hlcTimestamp })))
-      .onConflictDoNothing()
-      .run();
-    enqueueRecords(orm, tableName, ids);
+    onDeleted(getTableName(table), ids);
   }
 }
 
@@ -68,5 +65,15 @@ function purgeRows(
  * in `purged_records`, so that a stale device cannot bring them back.
  */
 export function purgeRecord(database: Database, table: SyncedTable, id: string): void {
-  database.runTransaction((transaction) => purgeRows(transaction, listRelations(), table, [id]));
+  database.runTransaction((transaction) =>
+    deleteRowTree(transaction, table, [id], (tableName, ids) => {
+      const hlcTimestamp = transaction.createHlcTimestamp();
+      transaction.orm
+        .insert(purgedRecords)
+        .values(ids.map((recordId) => ({ tableName, recordId, hlcTimestamp })))
+        .onConflictDoNothing()
+        .run();
+      enqueueRecords(transaction.orm, tableName, ids);
+    }),
+  );
 }

@@ -15,7 +15,7 @@ export interface Relation {
 
 export function listSyncedTables(): SyncedTable[] {
   return (Object.values(schema) as unknown[]).filter(
-    (value): value is SyncedTable => is(value, SQLiteTable) && 'hlcTimestamp' in value,
+    (value): value is SyncedTable => is(value, SQLiteTable) && 'baseHlcTimestamps' in value,
   );
 }
 
