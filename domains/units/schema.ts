@@ -14,7 +14,7 @@ export const materialKinds = [
   'video',
 ] as const;
 
-/** Consecutive PDF pages of one displayed size, in points. */
+/** Consecutive pages of one displayed size, in points. */
 export interface PageRun {
   width: number;
   height: number;
@@ -49,7 +49,7 @@ export const materials = sqliteTable(
     sortKey: text().notNull(),
     /** Set for the kinds `pdf`, `slides`, `image` and `video`. */
     filePath: text(),
-    /** Set for a `pdf` that can be annotated. */
+    /** Set for what can be annotated: an `image`, and a `pdf` within the size limit. */
     pageRuns: text({ mode: 'json' }).$type<PageRun[]>(),
     /** Set for a `link`. */
     url: text(),
@@ -64,7 +64,7 @@ export const materials = sqliteTable(
   ],
 );
 
-/** One annotated PDF page. Its `id` is the `surfaceId` of the page's ink. */
+/** One annotated page. Its `id` is the `surfaceId` of the page's ink. */
 export const annotations = sqliteTable(
   'annotations',
   {

@@ -1,7 +1,24 @@
 import type { UnitsAdapters } from '@/core/ports/units';
 
+import { createPreviewSharing } from '../documents';
 import type { PreviewBase } from '../previewBase';
+import { PdfView } from './PdfView';
+import { VideoView } from './VideoView';
+import { SlideHost, WebPageView } from './webViews';
 
-export function createPreviewUnitsAdapters(_base: PreviewBase): UnitsAdapters {
-  return {};
+/** The system viewer is a download, and sharing text copies it to the clipboard. */
+export function createPreviewUnitsAdapters({ files }: PreviewBase): UnitsAdapters {
+  return {
+    viewers: {
+      PdfView,
+      SlideHost,
+      VideoView,
+      WebPageView,
+      async previewFile(uri) {
+        await createPreviewSharing(files).shareFile(uri, 'application/octet-stream');
+        return true;
+      },
+      shareText: (text) => navigator.clipboard.writeText(text),
+    },
+  };
 }

@@ -1,0 +1,91 @@
+import { Asset } from 'expo-asset';
+import { File } from 'expo-file-system';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
+import { WebView } from 'react-native-webview';
+
+import slideViewerAssetId from '@/assets/generated/slideViewer.html';
+import type { SlideHostProps, WebPageViewProps } from '@/core/ports/units';
+
+/** A URL outside `originWhitelist` would be passed to other apps instead of being refused. */
+const ALL_ORIGINS = ['*'];
+
+export function WebPageView({
+  url,
+  label,
+  isUrlAllowed,
+  onLoad,
+  onError,
+}: WebPageViewProps): ReactElement {
+  return (
+    <WebView
+      aria-label={label}
+      source={{ uri: url }}
+      originWhitelist={ALL_ORIGINS}
+      onShouldStartLoadWithRequest={(request) =>
+        request.isTopFrame === false || isUrlAllowed(request.url)
+      }
+      setSupportMultipleWindows={false}
+      allowsBackForwardNavigationGestures
+      allowsInlineMediaPlayback
+      allowsFullscreenVideo
+      onLoad={({ nativeEvent }) => onLoad(nativeEvent.url)}
+      onError={onError}
+      onRenderProcessGone={onError}
+      onContentProcessDidTerminate={onError}
+    />
+  );
+}
+
+async function readSlideViewerHtml(): Promise<string> {
+  const asset = await Asset.fromModule(slideViewerAssetId).downloadAsync();
+  return new File(asset.localUri ?? asset.uri).text();
+}
+
+export function SlideHost({
+  ref,
+  label,
+  onLoad,
+  onMessage,
+  onError,
+}: SlideHostProps): ReactElement | null {
+  const webViewRef = useRef<WebView>(null);
+  const [source, setSource] = useState<{ html: string }>();
+  const reportError = useEffectEvent(onError);
+
+  useEffect(() => {
+    readSlideViewerHtml().then(
+      (html) => setSource({ html }),
+      () => reportError(),
+    );
+  }, []);
+  useImperativeHandle(ref, () => ({
+    postMessage: (message) => webViewRef.current?.postMessage(message),
+  }));
+
+  if (!source) return null;
+  return (
+    <WebView
+      ref={webViewRef}
+      aria-label={label}
+      source={source}
+      originWhitelist={ALL_ORIGINS}
+      onShouldStartLoadWithRequest={({ url }) => url === 'about:blank'}
+      setSupportMultipleWindows={false}
+      scrollEnabled={false}
+      textZoom={100}
+      onLoad={onLoad}
+      onMessage={({ nativeEvent }) => onMessage(nativeEvent.data)}
+      onError={onError}
+      onRenderProcessGone={onError}
+      onContentProcessDidTerminate={onError}
+      style={{ backgroundColor: 'transparent' }}
+    />
+  );
+}
