@@ -2,7 +2,7 @@ import { and, asc, eq, inArray, isNull, ne, or, type SQL } from 'drizzle-orm';
 
 import type { Database } from '@/core/db/database';
 import { notebooks } from '@/domains/notebooks/schema';
-import { getGroup, type GroupDetails } from '@/domains/school/queries';
+import { getGroup, listGroups, type GroupDetails } from '@/domains/school/queries';
 
 import { materials, units, type Material, type Unit } from './schema';
 
@@ -17,6 +17,10 @@ export interface MaterialDetails extends Material {
 
 export interface UnitSummary extends Unit {
   materials: Material[];
+}
+
+export interface GroupWithUnits extends GroupDetails {
+  units: Unit[];
 }
 
 export function listUnits({ orm }: Database, groupId: string): Unit[] {
@@ -71,5 +75,13 @@ export function listUnitSummaries(database: Database, groupId: string): UnitSumm
   return groupUnits.map((unit) => ({
     ...unit,
     materials: groupMaterials.filter(({ unitId }) => unitId === unit.id),
+  }));
+}
+
+/** The groups of one year or, without `yearId`, of every year. */
+export function listGroupsWithUnits(database: Database, yearId?: string): GroupWithUnits[] {
+  return listGroups(database, yearId).map((group) => ({
+    ...group,
+    units: listUnits(database, group.id),
   }));
 }

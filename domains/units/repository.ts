@@ -1,6 +1,7 @@
 import type { Database } from '@/core/db/database';
 import { createLastSortKey, createSortKeyAt } from '@/core/db/sortKeys';
 import type { RowValues } from '@/core/db/transaction';
+import { getNotebook } from '@/domains/notebooks/queries';
 import { notebooks } from '@/domains/notebooks/schema';
 
 import { listMaterials, listUnits } from './queries';
@@ -52,6 +53,16 @@ export function addNoteMaterial(
   note: { title: string; body: string },
 ): string {
   return addMaterial(database, unitId, { kind: 'note', ...note });
+}
+
+export function addNotebookMaterial(
+  database: Database,
+  unitId: string,
+  notebookId: string,
+): string {
+  const notebook = getNotebook(database, notebookId);
+  if (!notebook) throw new RangeError(`no live notebook has notebookId ${notebookId}`);
+  return addMaterial(database, unitId, { kind: 'notebook', title: notebook.title, notebookId });
 }
 
 export function updateMaterial(

@@ -18,7 +18,6 @@ export const units = {
   criterionCount_one: '{{count}} criterion',
   criterionCount_other: '{{count}} criteria',
   deleted: '“{{title}}” deleted',
-  group: 'Group',
   list: {
     title: 'Units',
     add: 'Add unit',
@@ -26,7 +25,6 @@ export const units = {
     titlePlaceholder: 'Linear equations',
     emptyTitle: 'No units yet',
     emptyMessage: 'A unit keeps the materials of one topic in the order that you teach them.',
-    reuse: 'Copy or import a unit',
   },
   unit: {
     label: 'Unit',
@@ -41,12 +39,10 @@ export const units = {
   },
   material: {
     moveToUnit: 'Move to another unit',
-    move: 'Move',
     moved: 'Moved to “{{title}}”',
     noOtherUnits: 'Create another unit first.',
     remove: 'Remove from unit',
     removed: '“{{title}}” removed. It is still in Notebooks.',
-    copyLink: 'Share link',
   },
   add: {
     title: 'Add material',
@@ -119,7 +115,7 @@ export const units = {
     pdfTooLarge: 'This PDF is over the limit of {{limit}}.',
     damagedImage: 'This image can’t be read.',
     unsupported: 'Add a PDF, a presentation, an image or a video. Export other documents as PDF.',
-    imageMissing: 'An image of this material isn’t on this device yet. Try again after syncing.',
+    fileMissing: 'A file of this material isn’t on this device yet. Try again after syncing.',
   },
   copy: {
     fromGroup: 'Copy from another group or year',
@@ -133,7 +129,7 @@ export const units = {
     includeAnnotations: 'Include my ink on PDFs',
     includeAnnotationsHint: 'And on images. Notebooks always keep theirs.',
     criteriaDropped: 'The links to criteria are left out, because this group is at another level.',
-    copied: '“{{title}}” copied',
+    copied: '“{{title}}” copied to {{group}}',
     emptyTitle: 'Nothing to copy yet',
     emptyMessage: 'The units of your other groups and earlier years will appear here.',
   },
@@ -162,9 +158,10 @@ export const units = {
   nextYear: {
     title: 'Start next year from this one',
     subtitle: 'Units and materials are copied. Students and grades are not.',
-    name: 'Name',
-    startDate: 'First day',
-    endDate: 'Last day',
+    newYear:
+      'Creates {{name}}, from {{startDate}} to {{endDate}}. You can change the dates afterwards.',
+    existingYear: 'Adds the groups to {{name}}, which you have already created.',
+    alreadyCopied: 'Already in {{name}}',
     chooseGroups: 'Choose at least one group.',
     submit: 'Start the year',
     copying: 'Copying your units…',

@@ -21,7 +21,6 @@ export const units: Translation<typeof english> = {
   criterionCount_one: '{{count}} criterio',
   criterionCount_other: '{{count}} criterios',
   deleted: 'Se ha eliminado «{{title}}»',
-  group: 'Grupo',
   list: {
     title: 'Unidades',
     add: 'Añadir unidad',
@@ -29,7 +28,6 @@ export const units: Translation<typeof english> = {
     titlePlaceholder: 'Ecuaciones de primer grado',
     emptyTitle: 'Aún no hay unidades',
     emptyMessage: 'Una unidad guarda los materiales de un tema en el orden en que los das.',
-    reuse: 'Copiar o importar una unidad',
   },
   unit: {
     label: 'Unidad',
@@ -43,12 +41,10 @@ export const units: Translation<typeof english> = {
   },
   material: {
     moveToUnit: 'Mover a otra unidad',
-    move: 'Mover',
     moved: 'Movido a «{{title}}»',
     noOtherUnits: 'Crea antes otra unidad.',
     remove: 'Quitar de la unidad',
     removed: 'Se ha quitado «{{title}}». Sigue en Cuadernos.',
-    copyLink: 'Compartir enlace',
   },
   add: {
     title: 'Añadir material',
@@ -123,8 +119,8 @@ export const units: Translation<typeof english> = {
     damagedImage: 'No se puede leer esta imagen.',
     unsupported:
       'Añade un PDF, una presentación, una imagen o un vídeo. Exporta a PDF los demás documentos.',
-    imageMissing:
-      'Una imagen de este material aún no está en este dispositivo. Prueba después de sincronizar.',
+    fileMissing:
+      'Un archivo de este material aún no está en este dispositivo. Prueba después de sincronizar.',
   },
   copy: {
     fromGroup: 'Copiar de otro grupo o curso',
@@ -138,7 +134,7 @@ export const units: Translation<typeof english> = {
     includeAnnotations: 'Incluir mis anotaciones en los PDF',
     includeAnnotationsHint: 'Y en las imágenes. Los cuadernos siempre conservan lo escrito.',
     criteriaDropped: 'Los criterios vinculados no se incluyen, porque este grupo es de otro nivel.',
-    copied: 'Se ha copiado «{{title}}»',
+    copied: 'Se ha copiado «{{title}}» a {{group}}',
     emptyTitle: 'Aún no hay nada que copiar',
     emptyMessage: 'Aquí aparecerán las unidades de tus otros grupos y de cursos anteriores.',
   },
@@ -168,9 +164,10 @@ export const units: Translation<typeof english> = {
   nextYear: {
     title: 'Empezar el próximo curso a partir de este',
     subtitle: 'Se copian las unidades y sus materiales. Los alumnos y las notas, no.',
-    name: 'Nombre',
-    startDate: 'Primer día',
-    endDate: 'Último día',
+    newYear:
+      'Crea el curso {{name}}, del {{startDate}} al {{endDate}}. Después podrás cambiar las fechas.',
+    existingYear: 'Añade los grupos al curso {{name}}, que ya has creado.',
+    alreadyCopied: 'Ya está en {{name}}',
     chooseGroups: 'Elige al menos un grupo.',
     submit: 'Empezar el curso',
     copying: 'Copiando tus unidades…',

@@ -1,0 +1,23 @@
+import { useEffect } from 'react';
+import { create } from 'zustand';
+
+import type { Playback } from '@/core/ports/units';
+
+/** Where the teacher is within a material that has no pages. The projector's view follows it. */
+interface ViewState {
+  scrollFraction?: number;
+  url?: string;
+  playback?: Playback;
+}
+
+const useViewStateStore = create<Record<string, ViewState | undefined>>(() => ({}));
+
+export function useViewState(materialId: string): ViewState {
+  return useViewStateStore((state) => state[materialId]) ?? {};
+}
+
+/** Returns a function that publishes the state, which is cleared when the caller unmounts. */
+export function useViewStatePublisher(materialId: string): (viewState: ViewState) => void {
+  useEffect(() => () => useViewStateStore.setState({ [materialId]: undefined }), [materialId]);
+  return (viewState) => useViewStateStore.setState({ [materialId]: viewState });
+}

@@ -1,0 +1,20 @@
+import type { Material } from '@/domains/units/schema';
+
+export interface PageViewProps {
+  material: Material;
+  pageIndex: number;
+}
+
+export interface PaneProps extends PageViewProps {
+  onPageIndexChange: (pageIndex: number) => void;
+  /** Called when the count is known, and whenever it changes. It is 1 without pages. */
+  onPageCountChange: (pageCount: number) => void;
+  /** `single` by default. */
+  layout?: 'single' | 'continuous';
+  isReadOnly?: boolean;
+}
+
+export interface FileProps {
+  /** A file that exists. */
+  uri: string;
+}

@@ -1,0 +1,132 @@
+import IconFiles from '@tabler/icons-react-native/IconFiles';
+import IconPlus from '@tabler/icons-react-native/IconPlus';
+import IconShare2 from '@tabler/icons-react-native/IconShare2';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { CriteriaField } from '@/components/curriculum/CriteriaField';
+import {
+  Banner,
+  Button,
+  Card,
+  Column,
+  EmptyState,
+  IconButton,
+  MenuButton,
+  MissingState,
+  navigateBack,
+  runAction,
+  Screen,
+  Section,
+  Text,
+  useWindowLayout,
+} from '@/components/ui';
+import { useLiveQuery } from '@/core/db/useLiveQuery';
+import { useDatabase } from '@/core/services';
+import { formatGroupTitle } from '@/domains/school/labels';
+import { getUnit, listMaterials, type UnitDetails } from '@/domains/units/queries';
+import { updateUnit } from '@/domains/units/repository';
+import { MIN_TARGET_SIZE } from '@/tokens';
+
+import { AddMaterialSheet } from './AddMaterialSheet';
+import { MaterialList } from './MaterialList';
+import { useUnitMenu } from './useUnitMenu';
+
+const TWO_COLUMN_MIN_WIDTH = 1000;
+
+function UnitContent({ unit }: { unit: UnitDetails }): ReactElement {
+  const { t } = useTranslation(['units', 'common']);
+  const database = useDatabase();
+  const { isTablet, width } = useWindowLayout();
+  const materials = useLiveQuery(listMaterials, unit.id);
+  const menu = useUnitMenu(unit, { onDeleted: navigateBack });
+  const [isAdding, setIsAdding] = useState(false);
+  const isReadOnly = unit.group.year.isArchived;
+  const hasTwoColumns = width >= TWO_COLUMN_MIN_WIDTH;
+  const addAction = isReadOnly
+    ? undefined
+    : { label: t('add.title'), onPress: () => setIsAdding(true) };
+
+  const actions = (
+    <>
+      {isTablet && (
+        <IconButton
+          variant="outlined"
+          icon={IconShare2}
+          label={t('file.share')}
+          onPress={menu.openShareSheet}
+        />
+      )}
+      <MenuButton
+        variant="outlined"
+        label={t('common:action.more')}
+        title={unit.title}
+        items={menu.items}
+      />
+      {isTablet && addAction && <Button icon={IconPlus} {...addAction} />}
+    </>
+  );
+
+  return (
+    <Screen
+      title={unit.title}
+      context={formatGroupTitle(unit.group)}
+      hasBackButton
+      actions={actions}
+      footer={
+        !isTablet &&
+        materials.length > 0 &&
+        addAction && <Button fill icon={IconPlus} {...addAction} />
+      }
+    >
+      {isReadOnly && <Banner tone="neutral" message={t('unit.archived')} />}
+      <Column gap="xl" style={hasTwoColumns && styles.columns}>
+        <Column fill={hasTwoColumns}>
+          <Section title={t('unit.materials')}>
+            {materials.length === 0 ? (
+              <Card>
+                <EmptyState
+                  icon={IconFiles}
+                  accent={unit.group.subject.color}
+                  title={t('unit.emptyTitle')}
+                  message={t('unit.emptyMessage')}
+                  action={addAction}
+                />
+              </Card>
+            ) : (
+              <MaterialList materials={materials} isReadOnly={isReadOnly} />
+            )}
+            {materials.length > 1 && (
+              <Text variant="secondary" color="textSecondary" align="center">
+                {t('unit.orderHint')}
+              </Text>
+            )}
+          </Section>
+        </Column>
+        <Card style={hasTwoColumns && styles.sideCard}>
+          <CriteriaField
+            groupId={unit.groupId}
+            value={unit.criterionIds}
+            disabled={isReadOnly}
+            onChange={(criterionIds) =>
+              runAction(() => updateUnit(database, unit.id, { criterionIds }))
+            }
+          />
+        </Card>
+      </Column>
+      {isAdding && <AddMaterialSheet unitId={unit.id} onClose={() => setIsAdding(false)} />}
+      {menu.sheet}
+    </Screen>
+  );
+}
+
+export function UnitScreen({ unitId }: { unitId: string }): ReactElement {
+  const unit = useLiveQuery(getUnit, unitId);
+  return unit ? <UnitContent unit={unit} /> : <MissingState />;
+}
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', alignItems: 'flex-start' },
+  sideCard: { width: 380, marginTop: MIN_TARGET_SIZE },
+});

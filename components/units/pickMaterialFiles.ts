@@ -1,0 +1,49 @@
+import { runJob, showToast } from '@/components/ui';
+import { UserFacingError } from '@/core/errors';
+import { i18n } from '@/core/i18n';
+import { formatDate } from '@/core/i18n/format';
+import type { PickedFile } from '@/core/ports/documents';
+import type { Services } from '@/core/services';
+import { addFileMaterials } from '@/domains/units/addFiles';
+import { listPickerMimeTypes, type FileKind } from '@/domains/units/fileFormats';
+
+/** `photo` is an image from the photo library. */
+export type FileSource = FileKind | 'photo';
+
+async function pickSourceFiles(
+  { clock, documentPicker, images }: Services,
+  source: FileSource,
+): Promise<Pick<PickedFile, 'uri' | 'name'>[]> {
+  if (source !== 'photo') {
+    return documentPicker.pickFiles({
+      mimeTypes: listPickerMimeTypes(source),
+      allowsMultiple: true,
+    });
+  }
+  const result = await images.pickImage('library');
+  if (result.status === 'permissionDenied') {
+    throw new UserFacingError(i18n.t('units:add.photosDenied'));
+  }
+  const name = `${i18n.t('units:kind.photo')} ${formatDate(clock.now(), 'dateTime')}.jpg`;
+  return result.status === 'picked' ? [{ uri: result.uri, name }] : [];
+}
+
+/** Opens the picker, adds its files and reports the outcome. Resolves to the number added. */
+export async function pickMaterialFiles(
+  services: Services,
+  unitId: string,
+  source: FileSource,
+): Promise<number> {
+  const pickedFiles = await pickSourceFiles(services, source);
+  if (pickedFiles.length === 0) return 0;
+  const result = await runJob(i18n.t('units:add.adding'), (options) =>
+    addFileMaterials(services, unitId, pickedFiles, options),
+  );
+  await Promise.all(pickedFiles.map(({ uri }) => services.files.remove(uri)));
+  if (!result) return 0;
+  const count = result.materialIds.length;
+  const lines = result.rejections.map(({ fileName, message }) => `${fileName}: ${message}`);
+  if (count > 0) lines.unshift(i18n.t('units:add.added', { count }));
+  showToast({ message: lines.join('\n'), isError: result.rejections.length > 0 });
+  return count;
+}
