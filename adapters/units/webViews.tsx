@@ -8,10 +8,13 @@ import {
   useState,
   type ReactElement,
 } from 'react';
-import { WebView } from 'react-native-webview';
+import { WebView as GenericWebView } from 'react-native-webview';
 
 import slideViewerAssetId from '@/assets/generated/slideViewer.html';
 import type { SlideHostProps, WebPageViewProps } from '@/core/ports/units';
+
+/** The library's default type argument makes every prop `never`. */
+const WebView = GenericWebView<object>;
 
 /** A URL outside `originWhitelist` would be passed to other apps instead of being refused. */
 const ALL_ORIGINS = ['*'];
@@ -55,7 +58,7 @@ export function SlideHost({
   onMessage,
   onError,
 }: SlideHostProps): ReactElement | null {
-  const webViewRef = useRef<WebView>(null);
+  const webViewRef = useRef<GenericWebView<object>>(null);
   const [source, setSource] = useState<{ html: string }>();
   const reportError = useEffectEvent(onError);
 

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { ProjectButton } from '@/components/projection/ProjectButton';
+import { TeacherControls } from '@/components/projection/TeacherControls';
 import {
   Column,
   createThemedStyles,
@@ -59,7 +60,7 @@ function MaterialViewer({ material }: { material: MaterialDetails }): ReactEleme
 
   return (
     <SafeAreaView style={styles.screen}>
-      <Row gap="sm" style={styles.header}>
+      <TeacherControls gap="sm" align="center" style={styles.header}>
         <IconButton icon={IconChevronLeft} label={t('action.back')} onPress={navigateBack} />
         {isTablet && <MaterialIcon kind={material.kind} size={36} />}
         <Column fill>
@@ -78,7 +79,7 @@ function MaterialViewer({ material }: { material: MaterialDetails }): ReactEleme
           <ProjectButton content={{ kind: 'material', materialId, pageIndex }} />
           <MenuButton label={t('action.more')} title={material.title} items={menu.items} />
         </Row>
-      </Row>
+      </TeacherControls>
       <View style={styles.content}>
         <MaterialPane
           material={material}
@@ -89,7 +90,9 @@ function MaterialViewer({ material }: { material: MaterialDetails }): ReactEleme
           onPageCountChange={setPageCount}
         />
       </View>
-      {!isTablet && pageNavigator && <View style={styles.footer}>{pageNavigator}</View>}
+      {!isTablet && pageNavigator && (
+        <TeacherControls style={styles.footer}>{pageNavigator}</TeacherControls>
+      )}
       {menu.sheet}
     </SafeAreaView>
   );
@@ -104,7 +107,12 @@ export function MaterialScreen({ materialId }: { materialId: string }): ReactEle
 
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.surface },
-  header: { padding: spacing.sm, borderBottomWidth: 1, borderColor: colors.divider },
+  header: {
+    flexDirection: 'row',
+    padding: spacing.sm,
+    borderBottomWidth: 1,
+    borderColor: colors.divider,
+  },
   content: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
   footer: { padding: spacing.sm, borderTopWidth: 1, borderColor: colors.divider },
 }));

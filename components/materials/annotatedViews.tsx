@@ -8,6 +8,7 @@ import {
   useInkEditor,
   useVisibleRegion,
 } from '@/components/ink';
+import { useAreControlsHidden } from '@/components/projection/useProjection';
 import type { PdfProblem } from '@/core/ports/units';
 import type { InkPage } from '@/domains/ink/model';
 import { useAudienceStore } from '@/domains/projection/audienceStore';
@@ -28,6 +29,7 @@ function useInkPages(material: Material): InkPage[] {
 export function AnnotatedPane(props: PaneProps & FileProps): ReactElement {
   const { material, uri, isReadOnly, layout = 'single' } = props;
   const pages = useInkPages(material);
+  const hasToolbar = !useAreControlsHidden() && !isReadOnly;
   const [failure, setFailure] = useState<{ problem?: PdfProblem } | null>(null);
   const findPageIndex = (surfaceId: string): number =>
     pages.findIndex(({ id }) => id === surfaceId);
@@ -46,7 +48,7 @@ export function AnnotatedPane(props: PaneProps & FileProps): ReactElement {
         pageIndex={Math.min(props.pageIndex, pages.length - 1)}
         onPageIndexChange={props.onPageIndexChange}
         isReadOnly={isReadOnly}
-        hasToolbar={!isReadOnly}
+        hasToolbar={hasToolbar}
         renderBackground={(page, { scale }) => (
           <PageBackground
             material={material}
@@ -58,7 +60,7 @@ export function AnnotatedPane(props: PaneProps & FileProps): ReactElement {
           />
         )}
       />
-      {!isReadOnly && <InkToolbar editor={editor} hasHistoryButtons />}
+      {hasToolbar && <InkToolbar editor={editor} hasHistoryButtons />}
     </View>
   );
 }

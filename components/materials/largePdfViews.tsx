@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { TeacherControls } from '@/components/projection/TeacherControls';
 import { Banner, Column } from '@/components/ui';
 import type { PdfProblem } from '@/core/ports/units';
 import { useServices } from '@/core/services';
@@ -21,7 +22,9 @@ export function LargePdfPane(props: PaneProps & FileProps): ReactElement {
   if (problem) return <UnreadableState material={material} uri={uri} problem={problem} />;
   return (
     <Column fill gap="md" style={{ padding: spacing.md }}>
-      <Banner message={t('viewer.viewOnly', { limit: `${MAX_ANNOTATED_PDF_MEGABYTES} MB` })} />
+      <TeacherControls>
+        <Banner message={t('viewer.viewOnly', { limit: `${MAX_ANNOTATED_PDF_MEGABYTES} MB` })} />
+      </TeacherControls>
       <SizedView>
         {({ width, height }) => (
           <viewers.PdfView

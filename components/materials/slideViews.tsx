@@ -2,7 +2,8 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, Column, EmptyState, Row, runAction, Text } from '@/components/ui';
+import { TeacherControls } from '@/components/projection/TeacherControls';
+import { Badge, Column, EmptyState, runAction, Text } from '@/components/ui';
 import type { SlideHostHandle } from '@/core/ports/units';
 import { useServices } from '@/core/services';
 import type { SlideCommand, SlideEvent } from '@/domains/units/slideMessages';
@@ -81,12 +82,12 @@ export function SlidesPane(props: PaneProps & FileProps): ReactElement {
   }
   return (
     <Column fill gap="md" style={styles.pane}>
-      <Row gap="sm" justify="center" wrap>
+      <TeacherControls gap="sm" align="center" justify="center" wrap style={styles.notice}>
         <Badge label={t('viewer.simplified')} tone="primary" />
         <Text variant="secondary" color="textSecondary" align="center" style={styles.hint}>
           {t('viewer.simplifiedHint')}
         </Text>
-      </Row>
+      </TeacherControls>
       <SlideDeck {...props} onOpened={props.onPageCountChange} onError={() => setHasFailed(true)} />
     </Column>
   );
@@ -102,6 +103,7 @@ export function SlidesPageView(props: PageViewProps & FileProps): ReactElement {
 
 const styles = StyleSheet.create({
   pane: { padding: spacing.md },
+  notice: { flexDirection: 'row' },
   deck: { flex: 1 },
   hint: { flexShrink: 1 },
 });

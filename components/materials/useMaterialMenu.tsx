@@ -10,7 +10,9 @@ import { useTranslation } from 'react-i18next';
 
 import { ExportSheet } from '@/components/notebooks/ExportSheet';
 import { PromptSheet, showToast, type MenuItems } from '@/components/ui';
+import { useLiveQuery } from '@/core/db/useLiveQuery';
 import { useServices } from '@/core/services';
+import { getNotebook } from '@/domains/notebooks/queries';
 import { deleteMaterial, renameMaterial, restoreMaterial } from '@/domains/units/repository';
 import type { Material } from '@/domains/units/schema';
 
@@ -43,6 +45,7 @@ export function useMaterialMenu(material: Material, options: MaterialMenuOptions
   const { database } = services;
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
   const { id, kind, title, url, notebookId, pageRuns } = material;
+  const notebook = useLiveQuery(getNotebook, notebookId ?? '');
   const isEditable = kind === 'link' || kind === 'note';
   const openEditor = isEditable && !options.isReadOnly ? () => setSheetName('edit') : undefined;
   const slidesUri = kind === 'slides' && findFileUri(services, material);
@@ -116,7 +119,7 @@ export function useMaterialMenu(material: Material, options: MaterialMenuOptions
       />
     ),
     move: <MoveMaterialSheet material={material} onClose={onClose} />,
-    exportNotebook: notebookId && <ExportSheet notebookId={notebookId} onClose={onClose} />,
+    exportNotebook: notebook && <ExportSheet notebook={notebook} onClose={onClose} />,
   };
 
   return {

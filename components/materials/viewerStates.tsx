@@ -1,6 +1,6 @@
 import IconCloudDown from '@tabler/icons-react-native/IconCloudDown';
 import IconLock from '@tabler/icons-react-native/IconLock';
-import { useReducer, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -13,6 +13,7 @@ import {
 } from '@/components/ui';
 import type { PdfProblem } from '@/core/ports/units';
 import { useServices } from '@/core/services';
+import { useAttachmentState } from '@/domains/sync/hooks';
 import type { Material } from '@/domains/units/schema';
 
 import { findFileUri, openExternally } from './materialActions';
@@ -63,8 +64,8 @@ interface FileGuardProps {
 
 /** Renders its content only when the material's file is on this device. */
 export function FileGuard({ material, children }: FileGuardProps): ReactNode {
-  const { t } = useTranslation(['units', 'common']);
-  const [, checkAgain] = useReducer((checkCount: number) => checkCount + 1, 0);
+  const { t } = useTranslation('units');
+  const isWaiting = useAttachmentState(material.filePath) === 'waiting';
   const uri = findFileUri(useServices(), material);
   if (uri) return children(uri);
   return (
@@ -72,9 +73,8 @@ export function FileGuard({ material, children }: FileGuardProps): ReactNode {
       <EmptyState
         icon={IconCloudDown}
         accent="slate"
-        title={t('viewer.missingTitle')}
-        message={t('viewer.missingMessage')}
-        action={{ label: t('common:action.retry'), onPress: checkAgain }}
+        title={t(isWaiting ? 'viewer.waitingTitle' : 'viewer.missingTitle')}
+        message={t(isWaiting ? 'viewer.waitingMessage' : 'viewer.missingMessage')}
       />
     </StateFrame>
   );

@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { describeMaterial, openMaterial } from '@/components/materials/materialActions';
 import { MaterialIcon } from '@/components/materials/MaterialIcon';
@@ -6,6 +7,7 @@ import { useMaterialMenu } from '@/components/materials/useMaterialMenu';
 import type { MenuItems } from '@/components/ui';
 import { ReorderableList } from '@/components/ui/ReorderableList';
 import { useDatabase, useServices } from '@/core/services';
+import { useAttachmentState } from '@/domains/sync/hooks';
 import { reorderMaterial } from '@/domains/units/repository';
 import type { Material } from '@/domains/units/schema';
 
@@ -26,12 +28,14 @@ function MaterialCard({
   dragHandle,
 }: MaterialCardProps): ReactElement {
   const services = useServices();
+  const { t } = useTranslation('units');
+  const isWaiting = useAttachmentState(material.filePath) === 'waiting';
   const menu = useMaterialMenu(material, { isReadOnly, extraItems: moveItems });
   return (
     <>
       <ItemCard
         title={material.title}
-        subtitle={describeMaterial(services, material)}
+        subtitle={isWaiting ? t('viewer.waitingTitle') : describeMaterial(services, material)}
         leading={<MaterialIcon kind={material.kind} size={44} />}
         onPress={() => openMaterial(material)}
         menuItems={menu.items}

@@ -1,3 +1,164 @@
+import { ATTACHMENT_DIRECTORY, getAttachmentUri } from '@/core/files';
 import type { Services } from '@/core/services';
+import { addStrokes } from '@/domains/ink/repository';
+import { ensureAnnotation } from '@/domains/units/annotations';
+import { readPageRuns } from '@/domains/units/pdfPages';
+import { addMaterial, createUnit, type NewMaterial } from '@/domains/units/repository';
 
-export async function seedUnits(_services: Services): Promise<void> {}
+import { createDemoCriterionIds } from './criterionIds';
+import { createPageWriter } from './handwriting/pageWriter';
+import { createDemoId, demoGroupIds } from './ids';
+import { selectText } from './selectText';
+import { createBalanceSlides, createWorksheet } from './unitPdfs';
+
+interface DemoUnit {
+  name: string;
+  group: keyof typeof demoGroupIds;
+  title: string;
+  criterionCodes: string[];
+  materials: NewMaterial[];
+}
+
+function defineNote(name: string, title: string, lines: string[]): NewMaterial {
+  return { id: createDemoId(`material:${name}`), kind: 'note', title, body: lines.join('\n') };
+}
+
+function defineNotebook(name: string): NewMaterial {
+  const notebookId = createDemoId(`notebook:${name}`);
+  return { id: createDemoId(`material:${name}`), kind: 'notebook', title: name, notebookId };
+}
+
+async function storePdf(
+  files: Services['files'],
+  name: string,
+  title: string,
+  bytes: Uint8Array,
+): Promise<NewMaterial> {
+  const id = createDemoId(`material:${name}`);
+  const filePath = `${ATTACHMENT_DIRECTORY}${id}.pdf`;
+  const uri = getAttachmentUri(files, filePath);
+  await files.writeBytes(uri, bytes);
+  return { id, kind: 'pdf', title, filePath, pageRuns: await readPageRuns(files, uri) };
+}
+
+async function listDemoUnits(files: Services['files']): Promise<DemoUnit[]> {
+  const slidesTitle = selectText('The balance method', 'El método de la balanza');
+  const worksheetTitle = selectText('Practice sheet', 'Ficha de ejercicios');
+  const exercises = [
+    '1/2 + 1/3 =',
+    '3/4 - 2/5 =',
+    '2/3 · 9/8 =',
+    '5/6 : 1/4 =',
+    '2 - 3/7 =',
+    '(1/2 + 1/4) · 8 =',
+  ];
+  return [
+    {
+      name: 'integers',
+      group: 'eso2B',
+      title: selectText('Integers', 'Números enteros'),
+      criterionCodes: ['1.1'],
+      materials: [
+        defineNote('signRules', selectText('Rules of signs', 'Regla de los signos'), [
+          '| × | + | − |',
+          '| - | - | - |',
+          '| **+** | + | − |',
+          '| **−** | − | + |',
+        ]),
+      ],
+    },
+    {
+      name: 'fractions',
+      group: 'eso2B',
+      title: selectText('Fractions', 'Fracciones'),
+      criterionCodes: ['1.1', '1.3'],
+      materials: [
+        defineNotebook('fractions'),
+        await storePdf(
+          files,
+          'practiceSheet',
+          worksheetTitle,
+          await createWorksheet(worksheetTitle, exercises),
+        ),
+      ],
+    },
+    {
+      name: 'linearEquations',
+      group: 'eso2B',
+      title: selectText('Linear equations', 'Ecuaciones de primer grado'),
+      criterionCodes: ['1.1', '1.2', '2.1'],
+      materials: [
+        defineNote('warmUp', selectText('Warm-up', 'Para empezar'), [
+          selectText('# Think of a number', '# Piensa un número'),
+          selectText('Work these out **in your head**.', 'Resuélvelos **de cabeza**.'),
+          '',
+          selectText('1. I add 7 and get 12.', '1. Le sumo 7 y obtengo 12.'),
+          selectText('2. I double it and get 18.', '2. Lo duplico y obtengo 18.'),
+          selectText('3. I triple it, add 5 and get 20.', '3. Lo triplico, sumo 5 y obtengo 20.'),
+          '',
+          selectText('> How did you undo each step?', '> ¿Cómo has deshecho cada paso?'),
+        ]),
+        await storePdf(files, 'balanceMethod', slidesTitle, await createBalanceSlides()),
+        defineNotebook('equations'),
+      ],
+    },
+    {
+      name: 'proportionality',
+      group: 'eso2B',
+      title: selectText('Proportionality', 'Proporcionalidad'),
+      criterionCodes: [],
+      materials: [],
+    },
+    {
+      name: 'trigonometry',
+      group: 'eso4C',
+      title: selectText('Trigonometry', 'Trigonometría'),
+      criterionCodes: ['1.1', '1.2'],
+      materials: [defineNotebook('trigonometry')],
+    },
+    {
+      name: 'matter',
+      group: 'eso3A',
+      title: selectText('Properties of matter', 'Propiedades de la materia'),
+      criterionCodes: ['1.1', '2.1'],
+      materials: [
+        defineNote('labRules', selectText('Lab rules', 'Normas del laboratorio'), [
+          selectText('- Goggles on before you start', '- Ponte las gafas antes de empezar'),
+          selectText('- Read the scale at eye level', '- Lee la escala a la altura de los ojos'),
+        ]),
+        defineNotebook('labNotes'),
+      ],
+    },
+    {
+      name: 'kinematics',
+      group: 'bachillerato1A',
+      title: selectText('Kinematics', 'Cinemática'),
+      criterionCodes: ['1.2'],
+      materials: [defineNotebook('kinematics')],
+    },
+  ];
+}
+
+export async function seedUnits({
+  database,
+  files,
+}: Pick<Services, 'database' | 'files'>): Promise<void> {
+  const demoUnits = await listDemoUnits(files);
+  const writer = createPageWriter(5);
+  writer.writeText('- 5', [378, 304], { color: 'red', size: 28 });
+  writer.writeText('- 5', [520, 304], { color: 'red', size: 28 });
+  writer.writeText('3x = 15', [352, 378], { color: 'blue', size: 36 });
+  database.runTransaction((transaction) => {
+    for (const { name, group, title, criterionCodes, materials } of demoUnits) {
+      const unitId = createUnit(database, {
+        id: createDemoId(`unit:${name}`),
+        groupId: demoGroupIds[group],
+        title,
+        criterionIds: createDemoCriterionIds(group, ...criterionCodes),
+      });
+      for (const material of materials) addMaterial(database, unitId, material);
+    }
+    const surfaceId = ensureAnnotation(transaction, createDemoId('material:balanceMethod'), 3);
+    addStrokes(database, surfaceId, writer.strokes);
+  });
+}

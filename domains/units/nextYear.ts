@@ -1,8 +1,9 @@
 import type { Database } from '@/core/db/database';
 import { toLocalDate } from '@/core/dates';
 import { listGroups, listYears, type GroupDetails } from '@/domains/school/queries';
-import { createYear, proposeYear } from '@/domains/school/repository';
-import { groups, subjects, type SchoolYear } from '@/domains/school/schema';
+import { createGroup, createSubject, createYear, listSubjects } from '@/domains/school/repository';
+import { proposeYear } from '@/domains/school/yearProposal';
+import type { SchoolYear } from '@/domains/school/schema';
 
 import { copyUnit, type CopyOptions } from './copying';
 import { listUnits } from './queries';
@@ -45,14 +46,14 @@ export function startNextYear(
   groupIds: string[],
   options: CopyOptions,
 ): string {
-  return database.runTransaction((transaction) => {
+  return database.runTransaction(() => {
     const yearId = plan.existingYear?.id ?? createYear(database, plan.proposedYear);
     for (const source of plan.sourceGroups.filter(({ id }) => groupIds.includes(id))) {
       const subjectId =
         listSubjects(database, yearId).find(({ name }) => name === source.subject.name)?.id ??
-        transaction.insert(subjects, { ...source.subject, id: undefined, yearId });
+        createSubject(database, yearId, source.subject);
       const { name, curriculumLevel } = source;
-      const id = transaction.insert(groups, { subjectId, name, curriculumLevel });
+      const id = createGroup(database, subjectId, { name, curriculumLevel });
       for (const unit of listUnits(database, source.id)) {
         copyUnit(database, unit.id, { id, curriculumLevel }, options);
       }

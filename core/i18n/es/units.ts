@@ -108,7 +108,10 @@ export const units: Translation<typeof english> = {
       'Para mostrarla en el modo clase y escribir en ella, expórtala a PDF y añade ese archivo.',
     noApp: 'Ninguna app de este dispositivo puede abrir este archivo.',
     missingTitle: 'Este archivo no está en este dispositivo',
-    missingMessage: 'Si lo añadiste en otro dispositivo, llegará con la próxima sincronización.',
+    missingMessage:
+      'Activa la sincronización para traerlo de tu otro dispositivo, o añádelo otra vez.',
+    waitingTitle: 'Esperando su archivo',
+    waitingMessage: 'Llega con la sincronización. Abre Pauta en el dispositivo que lo añadió.',
     unreadableTitle: 'No se puede abrir este archivo',
     unreadableMessage: 'Puede estar dañado o tener un formato que este dispositivo no muestra.',
   },
