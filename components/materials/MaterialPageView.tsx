@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { NotebookPageView } from '@/components/notebooks/NotebookPageView';
 import { useServices } from '@/core/services';
 
-import { AnnotatedPageView } from './annotatedViews';
 import { LargePdfPageView } from './largePdfViews';
 import { LinkPageView } from './linkViews';
 import { findFileUri } from './materialActions';
@@ -19,9 +17,7 @@ function PageContent(props: PageViewProps): ReactElement {
   const uri = findFileUri(useServices(), material);
   if (kind === 'note') return <NotePageView material={material} />;
   if (url) return <LinkPageView material={material} url={url} />;
-  if (notebookId) return <NotebookPageView notebookId={notebookId} pageIndex={pageIndex} />;
   if (!uri) return <TitleCard material={material} />;
-  if (pageRuns) return <AnnotatedPageView {...props} uri={uri} />;
   if (kind === 'pdf') return <LargePdfPageView {...props} uri={uri} />;
   if (kind === 'slides') return <SlidesPageView {...props} uri={uri} />;
   return <VideoPageView {...props} uri={uri} />;
