@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
+import { useAreControlsHidden } from '@/components/projection/useProjection';
 import { useTheme } from '@/components/ui';
 import type { CanvasOptions, InkView } from '@/domains/ink/camera';
 import type { InkEditor } from '@/domains/ink/editor';
@@ -72,7 +73,8 @@ export function InkCanvas<Page extends InkPage>({
   const reportPageIndex = useStableCallback((index: number) => {
     if (index !== pageIndex) props.onPageIndexChange(index);
   });
-  const toolbarInset = hasToolbar ? TOOLBAR_INSET : 0;
+  const areControlsHidden = useAreControlsHidden();
+  const toolbarInset = hasToolbar && !areControlsHidden ? TOOLBAR_INSET : 0;
 
   useLayoutEffect(
     () => viewport.motion.subscribe((state) => camera.set(state.camera)),
@@ -128,7 +130,7 @@ export function InkCanvas<Page extends InkPage>({
       </View>
       <CanvasInput editor={editor} isReadOnly={isReadOnly} onPullPastEnd={onPullPastEnd} />
       {props.onPullPastEnd && <PullIndicator editor={editor} />}
-      <ZoomBadge editor={editor} />
+      {!areControlsHidden && <ZoomBadge editor={editor} />}
       {size && !isReadOnly && <SelectionMenu editor={editor} size={size} />}
       <UnsavedInkBanner editor={editor} />
     </View>

@@ -1,11 +1,11 @@
-import { memo, useMemo, type ReactNode } from 'react';
+import { memo, use, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { toRect, type Rect } from '@/domains/ink/geometry';
 import type { InkPage } from '@/domains/ink/model';
 import type { PageFrame } from '@/domains/ink/pageFrames';
 
-import { useSurfaceContent } from './hooks';
+import { InkFreezeContext, useFreezable, useSurfaceContent } from './hooks';
 import { SurfaceLayers } from './layers';
 import { LiveLayer } from './LiveLayer';
 
@@ -30,7 +30,8 @@ function PageView<Page extends InkPage>({
   region,
   isLive,
 }: InkPageViewProps<Page>): ReactNode {
-  const content = useSurfaceContent(page.id);
+  const content = useFreezable(page.id, useSurfaceContent(page.id));
+  const isFrozen = use(InkFreezeContext);
   const frame = useMemo(() => {
     const shownRegion = region ?? toRect({ width: page.width, height: page.height });
     return { region: shownRegion, scale: width / shownRegion.width };
@@ -48,7 +49,7 @@ function PageView<Page extends InkPage>({
       <View style={[styles.page, pageStyle]}>
         {renderBackground?.(page, frame)}
         <SurfaceLayers content={content} frame={frame} />
-        {isLive && <LiveLayer surfaceId={page.id} frame={frame} />}
+        {isLive && !isFrozen && <LiveLayer surfaceId={page.id} frame={frame} />}
       </View>
     </View>
   );

@@ -11,6 +11,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { useAreControlsHidden } from '@/components/projection/useProjection';
 import { IconButton, Popover, useMenuAnchor, usePreference, type Icon } from '@/components/ui';
 import type { InkEditor } from '@/domains/ink/editor';
 import {
@@ -55,7 +56,8 @@ export function InkToolbar({
   editor,
   hasImageTool = true,
   hasHistoryButtons = false,
-}: InkToolbarProps): ReactElement {
+}: InkToolbarProps): ReactElement | null {
+  const isHidden = useAreControlsHidden();
   const { t } = useTranslation('ink');
   const insets = useSafeAreaInsets();
   const [width, setWidth] = useState<number | null>(null);
@@ -112,6 +114,7 @@ export function InkToolbar({
     );
   }
 
+  if (isHidden) return null;
   return (
     <View style={styles.area} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       <ToolbarSurface aria-label={t('toolbar')} style={width === null && styles.unmeasured}>

@@ -1,4 +1,4 @@
-export { useHasUnsavedInk, useInkEditor, useVisibleRegion } from './hooks';
+export { InkFreezeContext, useHasUnsavedInk, useInkEditor, useVisibleRegion } from './hooks';
 export { InkCanvas } from './InkCanvas';
 export { InkHistoryButtons } from './InkHistoryButtons';
 export { InkPageView } from './InkPageView';

@@ -1,3 +1,4 @@
+import IconPhoto from '@tabler/icons-react-native/IconPhoto';
 import { memo, useMemo, type ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { G, Path } from 'react-native-svg';
@@ -10,6 +11,8 @@ import type { Stroke, SurfaceContent, SurfaceImage } from '@/domains/ink/model';
 import type { PageFrame } from '@/domains/ink/pageFrames';
 import { buildInkPaths, PATH_SCALE, type InkPath, type PathDetail } from '@/domains/ink/paths';
 import { findStrokes } from '@/domains/ink/spatialIndex';
+import { useAttachmentState } from '@/domains/sync/hooks';
+import { palettes } from '@/tokens';
 
 import { PageSvg } from './PageSvg';
 
@@ -84,6 +87,7 @@ interface PlacedImageProps {
 
 export function PlacedImage({ image, scale, isUncropped }: PlacedImageProps): ReactElement {
   const { files } = useServices();
+  const isPresent = useAttachmentState(image.filePath) === 'present';
   return (
     <View
       testID={isUncropped ? undefined : 'ink-image'}
@@ -94,12 +98,18 @@ export function PlacedImage({ image, scale, isUncropped }: PlacedImageProps): Re
         { transform: [{ rotate: `${image.rotation}deg` }] },
       ]}
     >
-      <Image
-        source={{ uri: files.getSourceUri(getAttachmentUri(files, image.filePath)) }}
-        resizeMode="stretch"
-        fadeDuration={0}
-        style={[styles.absolute, toAbsoluteStyle(getImageSourceRect(image), scale)]}
-      />
+      {isPresent ? (
+        <Image
+          source={{ uri: files.getSourceUri(getAttachmentUri(files, image.filePath)) }}
+          resizeMode="stretch"
+          fadeDuration={0}
+          style={[styles.absolute, toAbsoluteStyle(getImageSourceRect(image), scale)]}
+        />
+      ) : (
+        <View style={styles.placeholder}>
+          <IconPhoto size={Math.min(32, image.height * scale)} color={palettes.light.outline} />
+        </View>
+      )}
     </View>
   );
 }
@@ -125,5 +135,11 @@ export function SurfaceLayers({
 const styles = StyleSheet.create({
   absolute: { position: 'absolute' },
   clipped: { overflow: 'hidden' },
+  placeholder: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: palettes.light.surfaceVariant,
+  },
   dimmed: { opacity: 0.3 },
 });
