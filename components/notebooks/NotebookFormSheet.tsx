@@ -12,12 +12,10 @@ import {
   NotebookCover,
   Row,
   SegmentedControl,
-  SelectField,
   useWindowLayout,
 } from '@/components/ui';
 import { useLiveQuery } from '@/core/db/useLiveQuery';
 import { useDatabase } from '@/core/services';
-import { joinDetails } from '@/core/text';
 import { orientations } from '@/domains/notebooks/paper';
 import {
   createNotebook,
@@ -26,12 +24,11 @@ import {
   updateNotebook,
 } from '@/domains/notebooks/repository';
 import type { Notebook } from '@/domains/notebooks/schema';
-import { listGroups } from '@/domains/school/queries';
+import { getGroup } from '@/domains/school/queries';
 
 import { openNotebook } from './navigation';
+import { OptionalGroupField } from './OptionalGroupField';
 import { PaperPicker } from './PaperPicker';
-
-const NO_GROUP = '';
 
 interface NotebookFormSheetProps {
   /** The notebook to edit. Without it the sheet creates one. */
@@ -52,7 +49,6 @@ export function NotebookFormSheet({
   const { t } = useTranslation(['notebooks', 'common']);
   const database = useDatabase();
   const { isTablet } = useWindowLayout();
-  const groups = useLiveQuery(listGroups).filter((group) => !group.year.isArchived);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(notebookFormSchema),
     defaultValues: notebook ?? { ...DEFAULT_NOTEBOOK_VALUES, groupId: groupId ?? null },
@@ -61,14 +57,7 @@ export function NotebookFormSheet({
     control,
     name: ['title', 'coverColor', 'groupId', 'paper'],
   });
-  const groupName = groups.find((group) => group.id === selectedGroupId)?.name;
-  const groupOptions = [
-    { value: NO_GROUP, label: t('notebook.noGroup') },
-    ...groups.map((group) => ({
-      value: group.id,
-      label: joinDetails(group.name, group.subject.name),
-    })),
-  ];
+  const groupName = useLiveQuery(getGroup, selectedGroupId ?? '')?.name;
 
   const saveNotebook = handleSubmit(({ orientation, paper, ...details }) => {
     if (notebook) {
@@ -105,20 +94,13 @@ export function NotebookFormSheet({
             placeholder={t('notebook.titlePlaceholder')}
             returnKeyType="done"
           />
-          {groups.length > 0 && (
-            <Controller
-              control={control}
-              name="groupId"
-              render={({ field }) => (
-                <SelectField
-                  label={t('notebook.group')}
-                  options={groupOptions}
-                  value={field.value ?? NO_GROUP}
-                  onChange={(value) => field.onChange(value || null)}
-                />
-              )}
-            />
-          )}
+          <Controller
+            control={control}
+            name="groupId"
+            render={({ field }) => (
+              <OptionalGroupField value={field.value} onChange={field.onChange} />
+            )}
+          />
         </Column>
       </Row>
       <Controller

@@ -3,6 +3,7 @@ import { throwIfAborted, UserFacingError } from '@/core/errors';
 import { createExportUri, getAttachmentUri } from '@/core/files';
 import { i18n } from '@/core/i18n';
 import { renderPdf } from '@/core/print/pdf';
+import { loadPdfLib } from '@/core/print/pdfLib';
 import type { Services } from '@/core/services';
 import type { SurfaceContent } from '@/domains/ink/model';
 import { loadSurface } from '@/domains/ink/repository';
@@ -103,8 +104,7 @@ export async function exportNotebookPdf(
   { notebook, pageIds, hasPaper }: ExportRequest,
   { signal, onProgress }: JobOptions = {},
 ): Promise<string> {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- loaded on first use
-  const pdfLib: typeof import('@cantoo/pdf-lib') = require('@cantoo/pdf-lib');
+  const pdfLib = loadPdfLib();
   const selectedIds = new Set(pageIds);
   const pages = listPages(services.database, notebook.id)
     .map((page, index) => ({ ...page, number: index + 1 }))

@@ -1,5 +1,7 @@
 import type { PDFDocument } from '@cantoo/pdf-lib';
 
+import type { PdfLib } from '@/core/print/pdfLib';
+
 export interface OutlineEntry {
   title: string;
   /** Index among the pages of the PDF. */
@@ -8,7 +10,7 @@ export interface OutlineEntry {
 
 /** Adds a flat document outline (ISO 32000-1, 12.3.3), which pdf-lib has no function for. */
 export function addOutline(
-  { PDFHexString, PDFName }: typeof import('@cantoo/pdf-lib'),
+  { PDFHexString, PDFName }: PdfLib,
   pdf: PDFDocument,
   entries: OutlineEntry[],
 ): void {

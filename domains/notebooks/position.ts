@@ -3,10 +3,14 @@ import { z } from 'zod';
 import type { Database } from '@/core/db/database';
 import { getLocalState, setLocalState } from '@/core/db/localState';
 import { isStorageFullError } from '@/core/errors';
+import { definePreference } from '@/core/preferences';
+import { inkViewSchema } from '@/domains/ink/camera';
 
 import { notebookVisits } from './schema';
 
-const positionSchema = z.object({ pageId: z.string() });
+export const thumbnailsPreference = definePreference('notebookThumbnails', z.boolean(), true);
+
+const positionSchema = z.object({ pageId: z.string(), view: inkViewSchema.optional() });
 
 /** The page, scroll offset and zoom at which a notebook reopens on this device. */
 export type NotebookPosition = z.infer<typeof positionSchema>;

@@ -1,7 +1,10 @@
-import { eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 
 import type { Database } from '@/core/db/database';
 import { compareText } from '@/core/text';
+import { MAX_TITLE_LENGTH } from '@/core/validation';
+import { activities, type Activity } from '@/domains/gradebook/schema';
+import { getGroup, type GroupDetails } from '@/domains/school/queries';
 
 import { rubrics, type Rubric, type RubricContent } from './schema';
 
@@ -32,4 +35,37 @@ export function listRubricCriterionIds({ orm }: Database): Record<string, string
 
 export function createRubric(database: Database, content: RubricContent & { id?: string }): string {
   return database.runTransaction((transaction) => transaction.insert(rubrics, content));
+}
+
+export function duplicateRubric(
+  database: Database,
+  { levels, rows }: Rubric,
+  title: string,
+): string {
+  return createRubric(database, { title: title.slice(0, MAX_TITLE_LENGTH), levels, rows });
+}
+
+/** Removes the rubric from the list. Its activities keep using it. */
+export function deleteRubric(database: Database, rubricId: string): void {
+  database.runTransaction((transaction) => transaction.softDelete(rubrics, rubricId));
+}
+
+export function restoreRubric(database: Database, rubricId: string): void {
+  database.runTransaction((transaction) => transaction.restore(rubrics, rubricId));
+}
+
+export function listRubricActivities(
+  database: Database,
+  rubricId: string,
+): (Activity & { group: GroupDetails })[] {
+  return database.orm
+    .select()
+    .from(activities)
+    .where(and(eq(activities.rubricId, rubricId), isNull(activities.deletedAt)))
+    .orderBy(activities.date)
+    .all()
+    .flatMap((activity) => {
+      const group = getGroup(database, activity.groupId);
+      return group ? { ...activity, group } : [];
+    });
 }

@@ -1,6 +1,7 @@
-import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { syncedColumns } from '@/core/db/columns';
+import { activities, students } from '@/domains/gradebook/schema';
 
 export interface RubricLevel {
   label: string;
@@ -17,12 +18,38 @@ export interface RubricRow {
   descriptors: string[];
 }
 
+/** A rubric with scores is never changed: an edit tombstones it and inserts a new version. */
 export const rubrics = sqliteTable('rubrics', {
   ...syncedColumns,
   title: text().notNull(),
   levels: text({ mode: 'json' }).$type<RubricLevel[]>().notNull(),
   rows: text({ mode: 'json' }).$type<RubricRow[]>().notNull(),
 });
+
+/** The index of the level selected in each row of a rubric, or null. */
+export type Selections = (number | null)[];
+
+export const rubricScores = sqliteTable(
+  'rubric_scores',
+  {
+    ...syncedColumns,
+    activityId: text()
+      .notNull()
+      .references(() => activities.id),
+    studentId: text()
+      .notNull()
+      .references(() => students.id),
+    rubricId: text()
+      .notNull()
+      .references(() => rubrics.id),
+    selections: text({ mode: 'json' }).$type<Selections>().notNull(),
+  },
+  (table) => [
+    index('rubric_scores_activity').on(table.activityId),
+    index('rubric_scores_student').on(table.studentId),
+    index('rubric_scores_rubric').on(table.rubricId),
+  ],
+);
 
 export type Rubric = typeof rubrics.$inferSelect;
 export type RubricContent = Pick<Rubric, 'title' | 'levels' | 'rows'>;

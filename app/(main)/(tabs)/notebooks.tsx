@@ -1,1 +1,1 @@
-export { MissingState as default } from '@/components/ui';
+export { LibraryScreen as default } from '@/components/notebooks/LibraryScreen';

@@ -1,0 +1,1 @@
+export { RubricListScreen as default } from '@/components/rubrics/RubricListScreen';

@@ -1,0 +1,189 @@
+import IconChecks from '@tabler/icons-react-native/IconChecks';
+import IconFilePlus from '@tabler/icons-react-native/IconFilePlus';
+import IconShare2 from '@tabler/icons-react-native/IconShare2';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  Column,
+  IconButton,
+  Row,
+  runAction,
+  SegmentedControl,
+  Sheet,
+  Text,
+  useTheme,
+  type MenuItem,
+} from '@/components/ui';
+
+import { ExportSheet } from '../ExportSheet';
+import type { NotebookSession } from '../useNotebookSession';
+import { PageGrid } from './PageGrid';
+import { BookmarkList, DeletedPageList } from './pageLists';
+import { usePageMenu } from './usePageMenu';
+
+export type OverviewTab = 'pages' | 'bookmarks' | 'deleted';
+
+function SelectionActions({
+  items,
+  disabled,
+}: {
+  items: MenuItem[];
+  disabled: boolean;
+}): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Row justify="space-evenly">
+      {items.map(
+        ({ label, icon, isDestructive, onPress }) =>
+          icon && (
+            <IconButton
+              key={label}
+              icon={icon}
+              label={label}
+              iconColor={isDestructive ? colors.error : undefined}
+              disabled={disabled}
+              onPress={() => runAction(onPress)}
+            />
+          ),
+      )}
+    </Row>
+  );
+}
+
+interface PageOverviewSheetProps {
+  session: NotebookSession;
+  currentPageId: string | undefined;
+  initialTab: OverviewTab;
+  onShowPage: (pageId: string) => void;
+  onClose: () => void;
+}
+
+export function PageOverviewSheet({
+  session,
+  currentPageId,
+  initialTab,
+  onShowPage,
+  onClose,
+}: PageOverviewSheetProps): ReactElement {
+  const { t } = useTranslation(['notebooks', 'common']);
+  const { notebook, pageIds, actions, isReadOnly } = session;
+  const menu = usePageMenu(session);
+  const [tab, setTab] = useState(initialTab);
+  const [selection, setSelection] = useState<string[] | null>(null);
+  const [isExporting, setIsExporting] = useState(false);
+  const selectedIds = selection && pageIds.filter((pageId) => selection.includes(pageId));
+
+  function pressPage(pageId: string): void {
+    if (selectedIds) {
+      setSelection(
+        selectedIds.includes(pageId)
+          ? selectedIds.filter((id) => id !== pageId)
+          : [...selectedIds, pageId],
+      );
+      return;
+    }
+    onShowPage(pageId);
+    onClose();
+  }
+
+  const tabs = (
+    <SegmentedControl<OverviewTab>
+      label={t('library.view')}
+      options={[
+        { value: 'pages', label: t('page.pages') },
+        { value: 'bookmarks', label: t('bookmark.title') },
+        ...(isReadOnly ? [] : [{ value: 'deleted' as const, label: t('page.deletedTab') }]),
+      ]}
+      value={tab}
+      onChange={setTab}
+    />
+  );
+  const selectionHeader = selectedIds && (
+    <Row gap="md">
+      <Text variant="bodyStrong" aria-live="polite" style={{ flex: 1 }}>
+        {t('page.selectedCount', { count: selectedIds.length })}
+      </Text>
+      <Button
+        variant="text"
+        isCompact
+        label={t('page.selectAll')}
+        onPress={() => setSelection(pageIds)}
+      />
+      <Button
+        variant="tonal"
+        isCompact
+        label={t('common:action.done')}
+        onPress={() => setSelection(null)}
+      />
+    </Row>
+  );
+  const footer = selectedIds ? (
+    <Column fill>
+      <SelectionActions
+        disabled={selectedIds.length === 0}
+        items={[
+          { label: t('export.title'), icon: IconShare2, onPress: () => setIsExporting(true) },
+          ...(isReadOnly ? [] : menu.getSelectionItems(selectedIds)),
+        ]}
+      />
+    </Column>
+  ) : (
+    <>
+      <Button
+        fill
+        variant="secondary"
+        icon={IconChecks}
+        label={t('page.select')}
+        onPress={() => setSelection([])}
+      />
+      {!isReadOnly && (
+        <Button
+          fill
+          icon={IconFilePlus}
+          label={t('page.add')}
+          onPress={() => actions.insertPage(pageIds.length)}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Sheet
+      title={notebook.title}
+      subtitle={
+        tab === 'pages' && !isReadOnly && !selectedIds
+          ? t('page.reorderHint')
+          : t('pageCount', { count: pageIds.length })
+      }
+      width={960}
+      isFullHeight
+      footer={tab === 'pages' && footer}
+      onClose={onClose}
+    >
+      {selectionHeader ?? tabs}
+      {tab === 'pages' && (
+        <PageGrid
+          session={session}
+          menu={menu}
+          currentPageId={currentPageId}
+          selectedIds={selectedIds}
+          onPressPage={pressPage}
+        />
+      )}
+      {tab === 'bookmarks' && (
+        <BookmarkList session={session} menu={menu} onPressPage={pressPage} />
+      )}
+      {tab === 'deleted' && <DeletedPageList session={session} />}
+      {menu.sheet}
+      {isExporting && (
+        <ExportSheet
+          notebook={notebook}
+          selectedPageIds={selectedIds ?? []}
+          onClose={() => setIsExporting(false)}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,104 @@
+import IconChecklist from '@tabler/icons-react-native/IconChecklist';
+import IconPencil from '@tabler/icons-react-native/IconPencil';
+import IconPlus from '@tabler/icons-react-native/IconPlus';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActivitySheet } from '@/components/gradebook/activities/ActivitySheet';
+import {
+  Banner,
+  Button,
+  IconButton,
+  IconTile,
+  ListCard,
+  ListRow,
+  MissingState,
+  navigateBack,
+  Screen,
+  Section,
+  Text,
+} from '@/components/ui';
+import { useLiveQuery } from '@/core/db/useLiveQuery';
+import { formatDate } from '@/core/i18n/format';
+import { joinDetails } from '@/core/text';
+import { getRubric, listRubricActivities } from '@/domains/rubrics/repository';
+import { formatGroupTitle } from '@/domains/school/labels';
+
+import { RubricSheet } from './form/RubricSheet';
+import { formatRubricSize } from './labels';
+import { RubricGrid } from './RubricGrid';
+import { RubricMenu } from './RubricMenu';
+
+function openScoring(activityId: string): void {
+  router.push(`/scoring/${activityId}`);
+}
+
+export function RubricScreen({ rubricId }: { rubricId: string }): ReactElement {
+  const { t } = useTranslation('rubrics');
+  const rubric = useLiveQuery(getRubric, rubricId);
+  const activities = useLiveQuery(listRubricActivities, rubricId);
+  const [openSheet, setOpenSheet] = useState<'rubric' | 'activity' | null>(null);
+  const isListed = rubric?.deletedAt === null;
+  if (!rubric || (!isListed && activities.length === 0)) return <MissingState />;
+
+  const actions = (
+    <>
+      {isListed && (
+        <IconButton
+          variant="outlined"
+          icon={IconPencil}
+          label={t('edit')}
+          onPress={() => setOpenSheet('rubric')}
+        />
+      )}
+      <RubricMenu variant="outlined" rubric={rubric} onDeleted={navigateBack} />
+    </>
+  );
+  return (
+    <Screen title={rubric.title} context={formatRubricSize(rubric)} hasBackButton actions={actions}>
+      {!isListed && <Banner message={t('retired')} />}
+      <RubricGrid rubric={rubric} />
+      <Section title={t('activities')}>
+        {activities.length === 0 ? (
+          <Text color="textSecondary">{t('noActivities')}</Text>
+        ) : (
+          <ListCard>
+            {activities.map(({ id, title, date, group }) => (
+              <ListRow
+                key={id}
+                title={title}
+                subtitle={joinDetails(formatGroupTitle(group), formatDate(date, 'medium'))}
+                leading={<IconTile icon={IconChecklist} accent={group.subject.color} />}
+                onPress={() => openScoring(id)}
+              />
+            ))}
+          </ListCard>
+        )}
+        {isListed && (
+          <Button
+            variant="tonal"
+            icon={IconPlus}
+            label={t('createActivity')}
+            onPress={() => setOpenSheet('activity')}
+          />
+        )}
+      </Section>
+      {openSheet === 'rubric' && (
+        <RubricSheet
+          rubric={rubric}
+          groupId={activities.at(-1)?.groupId}
+          onSaved={(id) => router.setParams({ id })}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+      {openSheet === 'activity' && (
+        <ActivitySheet
+          initialValues={{ title: rubric.title, type: 'project', rubricId }}
+          onCreated={(activityId, values) => values.rubricId && openScoring(activityId)}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+    </Screen>
+  );
+}

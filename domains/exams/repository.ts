@@ -1,0 +1,154 @@
+import { and, asc, desc, eq, isNull } from 'drizzle-orm';
+
+import type { Database } from '@/core/db/database';
+import { createLastSortKey, createSortKeyAt } from '@/core/db/sortKeys';
+import { MAX_TITLE_LENGTH } from '@/core/validation';
+import { getActivity, type ActivityValues } from '@/domains/gradebook/activities';
+import type { Activity } from '@/domains/gradebook/schema';
+import { toHundredths } from '@/domains/rubrics/decimalText';
+import { findTermForDate, getGroup, listTerms, type GroupDetails } from '@/domains/school/queries';
+
+import type { ExamValues } from './forms';
+import { examQuestions, exams, type Exam, type Question, type QuestionContent } from './schema';
+
+export interface ExamDetails extends Exam {
+  /** Null without a link, or while the linked record is deleted. */
+  group: GroupDetails | null;
+  activity: Activity | null;
+  questions: Question[];
+  totalPoints: number;
+}
+
+function listQuestions({ orm }: Database, examId: string): Question[] {
+  return orm
+    .select()
+    .from(examQuestions)
+    .where(and(eq(examQuestions.examId, examId), isNull(examQuestions.deletedAt)))
+    .orderBy(asc(examQuestions.sortKey), asc(examQuestions.id))
+    .all();
+}
+
+function loadDetails(database: Database, exam: Exam): ExamDetails {
+  const questions = listQuestions(database, exam.id);
+  return {
+    ...exam,
+    group: exam.groupId ? getGroup(database, exam.groupId) : null,
+    activity: exam.activityId ? getActivity(database, exam.activityId) : null,
+    questions,
+    totalPoints: questions.reduce((sum, { points }) => sum + toHundredths(points), 0) / 100,
+  };
+}
+
+/** Newest first. */
+export function listExams(database: Database): ExamDetails[] {
+  return database.orm
+    .select()
+    .from(exams)
+    .where(isNull(exams.deletedAt))
+    .orderBy(desc(exams.createdAt))
+    .all()
+    .map((exam) => loadDetails(database, exam));
+}
+
+export function getExam(database: Database, examId: string): ExamDetails | null {
+  const exam = database.orm
+    .select()
+    .from(exams)
+    .where(and(eq(exams.id, examId), isNull(exams.deletedAt)))
+    .get();
+  return exam ? loadDetails(database, exam) : null;
+}
+
+export function createExam(database: Database, values: ExamValues & { id?: string }): string {
+  return database.runTransaction((transaction) =>
+    transaction.insert(exams, { ...values, createdAt: transaction.nowMs }),
+  );
+}
+
+export function updateExam(
+  database: Database,
+  examId: string,
+  changes: Partial<ExamValues & Pick<Exam, 'activityId'>>,
+): void {
+  database.runTransaction((transaction) => transaction.update(exams, examId, changes));
+}
+
+export function deleteExam(database: Database, examId: string): void {
+  database.runTransaction((transaction) => transaction.softDelete(exams, examId));
+}
+
+export function restoreExam(database: Database, examId: string): void {
+  database.runTransaction((transaction) => transaction.restore(exams, examId));
+}
+
+/** The copy has no date and no activity, and no group when the original's year is archived. */
+export function duplicateExam(database: Database, exam: ExamDetails, title: string): string {
+  return database.runTransaction((transaction) => {
+    const examId = createExam(database, {
+      title: title.slice(0, MAX_TITLE_LENGTH),
+      heading: exam.heading,
+      instructions: exam.instructions,
+      groupId: exam.group?.year.isArchived ? null : exam.groupId,
+      date: null,
+    });
+    transaction.insertMany(
+      examQuestions,
+      exam.questions.map((question) => ({ ...question, id: transaction.createId(), examId })),
+    );
+    return examId;
+  });
+}
+
+export function addQuestion(database: Database, examId: string, content: QuestionContent): string {
+  const sortKey = createLastSortKey(listQuestions(database, examId));
+  return database.runTransaction((transaction) =>
+    transaction.insert(examQuestions, { ...content, examId, sortKey }),
+  );
+}
+
+export function updateQuestion(
+  database: Database,
+  questionId: string,
+  content: QuestionContent,
+): void {
+  database.runTransaction((transaction) => transaction.update(examQuestions, questionId, content));
+}
+
+export function duplicateQuestion(database: Database, question: Question): void {
+  const siblings = listQuestions(database, question.examId);
+  const sortKey = createSortKeyAt(siblings, siblings.findIndex(({ id }) => id === question.id) + 1);
+  database.runTransaction((transaction) =>
+    transaction.insert(examQuestions, { ...question, id: transaction.createId(), sortKey }),
+  );
+}
+
+/** `toIndex` is the index of the question after the move. */
+export function moveQuestion(database: Database, question: Question, toIndex: number): void {
+  const siblings = listQuestions(database, question.examId).filter(({ id }) => id !== question.id);
+  database.runTransaction((transaction) =>
+    transaction.update(examQuestions, question.id, { sortKey: createSortKeyAt(siblings, toIndex) }),
+  );
+}
+
+export function deleteQuestion(database: Database, questionId: string): void {
+  database.runTransaction((transaction) => transaction.softDelete(examQuestions, questionId));
+}
+
+export function restoreQuestion(database: Database, questionId: string): void {
+  database.runTransaction((transaction) => transaction.restore(examQuestions, questionId));
+}
+
+/** The initial values of the exam's gradebook activity, with the criteria of all its questions. */
+export function proposeActivity(
+  database: Database,
+  { title, date, group, questions }: ExamDetails,
+): Partial<ActivityValues> {
+  const term = date && group && findTermForDate(listTerms(database, group.year.id), date);
+  return {
+    title,
+    type: 'exam',
+    criterionIds: [...new Set(questions.flatMap((question) => question.criterionIds))],
+    ...(date && { date }),
+    ...(term && { termId: term.id }),
+  };
+}
