@@ -424,6 +424,23 @@ CREATE TABLE `type_weights` (
 );
 --> statement-breakpoint
 CREATE INDEX `type_weights_group` ON `type_weights` (`group_id`);--> statement-breakpoint
+CREATE TABLE `rubric_scores` (
+	`id` text PRIMARY KEY NOT NULL,
+	`hlc_timestamp` text NOT NULL,
+	`base_hlc_timestamps` text,
+	`deleted_at` integer,
+	`activity_id` text NOT NULL,
+	`student_id` text NOT NULL,
+	`rubric_id` text NOT NULL,
+	`selections` text NOT NULL,
+	FOREIGN KEY (`activity_id`) REFERENCES `activities`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`student_id`) REFERENCES `students`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`rubric_id`) REFERENCES `rubrics`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `rubric_scores_activity` ON `rubric_scores` (`activity_id`);--> statement-breakpoint
+CREATE INDEX `rubric_scores_student` ON `rubric_scores` (`student_id`);--> statement-breakpoint
+CREATE INDEX `rubric_scores_rubric` ON `rubric_scores` (`rubric_id`);--> statement-breakpoint
 CREATE TABLE `rubrics` (
 	`id` text PRIMARY KEY NOT NULL,
 	`hlc_timestamp` text NOT NULL,
@@ -434,6 +451,40 @@ CREATE TABLE `rubrics` (
 	`rows` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `exam_questions` (
+	`id` text PRIMARY KEY NOT NULL,
+	`hlc_timestamp` text NOT NULL,
+	`base_hlc_timestamps` text,
+	`deleted_at` integer,
+	`exam_id` text NOT NULL,
+	`sort_key` text NOT NULL,
+	`text` text NOT NULL,
+	`points` real NOT NULL,
+	`answer` text NOT NULL,
+	`file_path` text,
+	`criterion_ids` text NOT NULL,
+	FOREIGN KEY (`exam_id`) REFERENCES `exams`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `exam_questions_exam` ON `exam_questions` (`exam_id`);--> statement-breakpoint
+CREATE TABLE `exams` (
+	`id` text PRIMARY KEY NOT NULL,
+	`hlc_timestamp` text NOT NULL,
+	`base_hlc_timestamps` text,
+	`deleted_at` integer,
+	`group_id` text,
+	`activity_id` text,
+	`title` text NOT NULL,
+	`heading` text NOT NULL,
+	`date` text,
+	`instructions` text NOT NULL,
+	`created_at` integer NOT NULL,
+	FOREIGN KEY (`group_id`) REFERENCES `groups`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`activity_id`) REFERENCES `activities`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `exams_group` ON `exams` (`group_id`);--> statement-breakpoint
+CREATE INDEX `exams_activity` ON `exams` (`activity_id`);--> statement-breakpoint
 CREATE TABLE `challenge_results` (
 	`id` text PRIMARY KEY NOT NULL,
 	`hlc_timestamp` text NOT NULL,
