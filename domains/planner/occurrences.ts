@@ -1,4 +1,4 @@
-import { and, between, eq, inArray, isNull, type SQL } from 'drizzle-orm';
+import { and, between, eq, inArray, isNull, max, min, type SQL } from 'drizzle-orm';
 
 import { toCalendarDate, toTimeOfDay, type CalendarDate } from '@/core/dates';
 import type { Database } from '@/core/db/database';
@@ -55,7 +55,7 @@ export function createLessonId(slotId: string, date: CalendarDate): string {
   return createDeterministicId('lesson', slotId, date);
 }
 
-export function selectLessonRows({ orm }: Database, condition: SQL | undefined): LessonRow[] {
+function selectLessonRows({ orm }: Database, condition: SQL | undefined): LessonRow[] {
   return orm
     .select({ lesson: lessons, progress: lessonProgress })
     .from(lessons)
@@ -173,12 +173,21 @@ export function listOccurrences(database: Database, range: DateRange): Occurrenc
   );
 }
 
-/** The group's whole year, including cancelled classes and rows on days off. */
+/** Includes cancelled classes, rows on days off and rows outside the dates of the group's year. */
 export function listGroupOccurrences(database: Database, groupId: string): Occurrence[] {
   const group = getGroup(database, groupId);
-  return group
-    ? buildOccurrences(database, loadSchoolCalendar(database, group.year), group.year, [group])
-    : [];
+  if (!group) return [];
+  const stored = database.orm
+    .select({ firstDate: min(lessons.date), lastDate: max(lessons.date) })
+    .from(lessons)
+    .where(eq(lessons.groupId, groupId))
+    .get();
+  const { startDate, endDate } = group.year;
+  const range = {
+    startDate: stored?.firstDate && stored.firstDate < startDate ? stored.firstDate : startDate,
+    endDate: stored?.lastDate && stored.lastDate > endDate ? stored.lastDate : endDate,
+  };
+  return buildOccurrences(database, loadSchoolCalendar(database, range), range, [group]);
 }
 
 /** Finds an occurrence by its `key` or by the id of its lesson row. */

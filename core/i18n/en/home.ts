@@ -1,1 +1,27 @@
-export const home = {};
+export const home = {
+  title: 'Today',
+  now: 'Now',
+  next: 'Next',
+  minutesLeft: '{{count}} min left',
+  startsInMinutes: 'in {{count}} min',
+  startsInHours: 'in {{hours}} h {{minutes}} min',
+  laterToday: 'Later today',
+  earlierToday: 'Earlier today',
+  pendingTasks: 'Pending tasks',
+  allTasks: 'All tasks',
+  moreTasks_one: '{{count}} more task',
+  moreTasks_other: '{{count}} more tasks',
+  recentNotebooks: 'Recent notebooks',
+  allNotebooks: 'All notebooks',
+  nextClass: 'Next class',
+  state: {
+    finishedTitle: 'That’s all for today',
+    finishedMessage_one: 'You had {{count}} class.',
+    finishedMessage_other: 'You had {{count}} classes.',
+    freeTitle: 'No classes today',
+    freeMessage: 'Your timetable is clear.',
+    beforeYear: '{{name}} starts on {{date}}.',
+    afterYearTitle: 'The school year is over',
+    afterYearMessage: 'Archive {{name}}, or start the next year from it.',
+  },
+};

@@ -1,0 +1,174 @@
+import type { CalendarDate } from '@/core/dates';
+import type { Database } from '@/core/db/database';
+import { i18n } from '@/core/i18n';
+import { formatDate } from '@/core/i18n/format';
+import type { SchoolYear, Term } from '@/domains/school/schema';
+
+import {
+  areOverlapping,
+  compareStartTimes,
+  containsDate,
+  getWeekday,
+  isWeekend,
+  listDates,
+  type DateRange,
+  type TimeRange,
+} from './dateRanges';
+import { buildOccurrences, type Occurrence } from './occurrences';
+import { listPeriods } from './periods';
+import type { CalendarEvent, Period, TimetableSlot } from './schema';
+import {
+  findDayOff,
+  findSlotsOn,
+  loadSchoolCalendar,
+  type DayOff,
+  type SchoolCalendar,
+} from './schoolCalendar';
+import { formatSlotTitle } from './timetable';
+
+type AgendaSource =
+  | { type: 'class'; occurrence: Occurrence }
+  | { type: 'slot'; slot: TimetableSlot }
+  | { type: 'meeting'; event: CalendarEvent };
+
+/** Anything with a time of day: a class, a slot without a group, or a meeting. */
+export type AgendaItem = AgendaSource & TimeRange & { key: string; title: string; room: string };
+
+/** An all-day label: the start or end of a term, or an `event` of kind `termDate`. */
+export interface DayMarker {
+  title: string;
+  event?: CalendarEvent;
+}
+
+export interface AgendaDay {
+  date: CalendarDate;
+  weekday: number;
+  dayOff: DayOff | null;
+  /** True in an archived year. */
+  isReadOnly: boolean;
+  markers: DayMarker[];
+  /** Chronological, including cancelled classes. */
+  items: AgendaItem[];
+}
+
+export interface Agenda {
+  days: AgendaDay[];
+  /** A year that overlaps the range, preferring an unarchived one. */
+  year: SchoolYear | null;
+  terms: Term[];
+  periods: Period[];
+}
+
+function listMarkers({ years, events }: SchoolCalendar, date: CalendarDate): DayMarker[] {
+  const terms = years.flatMap((year) => year.terms);
+  return [
+    ...terms
+      .filter((term) => term.startDate === date)
+      .map(({ index }) => ({ title: i18n.t('planner:termStarts', { index }) })),
+    ...terms
+      .filter((term) => term.endDate === date)
+      .map(({ index }) => ({ title: i18n.t('planner:termEnds', { index }) })),
+    ...events
+      .filter((event) => event.kind === 'termDate' && event.startDate === date)
+      .map((event) => ({ title: event.title, event })),
+  ];
+}
+
+function listItems(
+  calendar: SchoolCalendar,
+  occurrences: Occurrence[],
+  date: CalendarDate,
+  weekday: number,
+): AgendaItem[] {
+  const classItems = occurrences
+    .filter((occurrence) => occurrence.date === date && !occurrence.isOnDayOff)
+    .map((occurrence): AgendaItem => {
+      const { key, startTime, endTime, room, group } = occurrence;
+      return { type: 'class', occurrence, key, title: group.name, startTime, endTime, room };
+    });
+  const slotItems = findSlotsOn(calendar, date, weekday)
+    .filter((slot) => slot.kind !== 'class')
+    .map((slot): AgendaItem => {
+      const { id, startTime, endTime, room } = slot;
+      return {
+        type: 'slot',
+        slot,
+        key: id,
+        title: formatSlotTitle(slot),
+        startTime,
+        endTime,
+        room,
+      };
+    });
+  const meetingItems = calendar.events.flatMap((event): AgendaItem[] => {
+    const { id, title, startDate, startTime, endTime, location } = event;
+    return startDate === date && startTime && endTime
+      ? [{ type: 'meeting', event, key: id, title, startTime, endTime, room: location }]
+      : [];
+  });
+  return [...classItems, ...slotItems, ...meetingItems].sort(compareStartTimes);
+}
+
+export function getAgenda(database: Database, range: DateRange): Agenda {
+  const calendar = loadSchoolCalendar(database, range);
+  const occurrences = buildOccurrences(database, calendar, range);
+  const days = listDates(range).map((date) => {
+    const weekday = getWeekday(date);
+    const runningYears = calendar.years.filter(({ year }) => containsDate(year, date));
+    return {
+      date,
+      weekday,
+      dayOff: findDayOff(calendar, date),
+      isReadOnly: runningYears.length > 0 && runningYears.every(({ year }) => year.isArchived),
+      markers: listMarkers(calendar, date),
+      items: listItems(calendar, occurrences, date, weekday),
+    };
+  });
+  const entry = calendar.years.find(({ year }) => !year.isArchived) ?? calendar.years[0];
+  return {
+    days,
+    year: entry?.year ?? null,
+    terms: entry?.terms ?? [],
+    periods: entry ? listPeriods(database, entry.year.id) : [],
+  };
+}
+
+export function isCancelledItem(item: AgendaItem): boolean {
+  return item.type === 'class' && item.occurrence.isCancelled;
+}
+
+export function hasOverlap(item: AgendaItem, day: AgendaDay): boolean {
+  return (
+    !isCancelledItem(item) &&
+    day.items.some(
+      (other) => other !== item && !isCancelledItem(other) && areOverlapping(item, other),
+    )
+  );
+}
+
+/** A Saturday or a Sunday is shown only when it has something, or is `requiredDate`. */
+export function selectVisibleDays(days: AgendaDay[], requiredDate?: CalendarDate): AgendaDay[] {
+  return days.filter(
+    ({ date, weekday, items, markers }) =>
+      !isWeekend(weekday) || items.length + markers.length > 0 || date === requiredDate,
+  );
+}
+
+export function formatDayOff(dayOff: DayOff): string {
+  return dayOff.reason === 'holiday'
+    ? dayOff.event.title
+    : i18n.t(`planner:dayOff.${dayOff.reason}`);
+}
+
+/** 18–22 January, or 28 Dec – 1 Jan. */
+export function formatDaysRange(days: AgendaDay[]): string {
+  const [first, last] = [days[0]?.date, days.at(-1)?.date];
+  if (!first || !last) return '';
+  if (first.slice(0, 7) !== last.slice(0, 7))
+    return `${formatDate(first, 'short')} – ${formatDate(last, 'short')}`;
+  return `${Number(first.slice(-2))}–${formatDate(last, 'dayMonth')}`;
+}
+
+export function formatTimeRange({ startTime, endTime }: TimeRange): string {
+  return `${startTime}–${endTime}`;
+}

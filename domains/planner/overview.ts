@@ -1,0 +1,63 @@
+import { and, count, desc, eq, isNull, lte } from 'drizzle-orm';
+
+import { addCalendarDays, type CalendarDate } from '@/core/dates';
+import type { Database } from '@/core/db/database';
+import { getCurrentYear } from '@/domains/school/queries';
+import { listUnits } from '@/domains/units/queries';
+import { units, type Unit } from '@/domains/units/schema';
+
+import { listOccurrences, type Occurrence } from './occurrences';
+import { lessons } from './schema';
+
+const SEARCH_STEP_DAY_COUNT = 7;
+
+/** The first class of the current year after `today`. */
+export function findNextClassAfter(database: Database, today: CalendarDate): Occurrence | null {
+  const year = getCurrentYear(database, today);
+  if (!year) return null;
+  let startDate = today < year.startDate ? year.startDate : addCalendarDays(today, 1);
+  while (startDate <= year.endDate) {
+    const endDate = addCalendarDays(startDate, SEARCH_STEP_DAY_COUNT - 1);
+    const occurrence = listOccurrences(database, { startDate, endDate }).find(
+      ({ group }) => group.year.id === year.id,
+    );
+    if (occurrence) return occurrence;
+    startDate = addCalendarDays(endDate, 1);
+  }
+  return null;
+}
+
+export interface UnitProgress {
+  /** The unit of the group's latest lesson that has one. */
+  currentUnit: Unit | null;
+  /** Position of `currentUnit` from 1, or 0 without one. */
+  unitNumber: number;
+  unitCount: number;
+}
+
+export function getUnitProgress(
+  database: Database,
+  groupId: string,
+  date: CalendarDate,
+): UnitProgress {
+  const groupUnits = listUnits(database, groupId);
+  const latest = database.orm
+    .select({ unitId: units.id })
+    .from(lessons)
+    .innerJoin(units, and(eq(units.id, lessons.unitId), isNull(units.deletedAt)))
+    .where(and(eq(lessons.groupId, groupId), lte(lessons.date, date), isNull(lessons.deletedAt)))
+    .orderBy(desc(lessons.date), desc(lessons.startTime))
+    .limit(1)
+    .get();
+  const unitIndex = groupUnits.findIndex(({ id }) => id === latest?.unitId);
+  return {
+    currentUnit: groupUnits[unitIndex] ?? null,
+    unitNumber: unitIndex + 1,
+    unitCount: groupUnits.length,
+  };
+}
+
+export function countLessons({ orm }: Database, groupId: string): number {
+  const isMatch = and(eq(lessons.groupId, groupId), isNull(lessons.deletedAt));
+  return orm.select({ rowCount: count() }).from(lessons).where(isMatch).get()?.rowCount ?? 0;
+}
