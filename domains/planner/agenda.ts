@@ -1,4 +1,4 @@
-import type { CalendarDate } from '@/core/dates';
+import { addCalendarDays, toLocalDate, type CalendarDate } from '@/core/dates';
 import type { Database } from '@/core/db/database';
 import { i18n } from '@/core/i18n';
 import { formatDate } from '@/core/i18n/format';
@@ -171,4 +171,22 @@ export function formatDaysRange(days: AgendaDay[]): string {
 
 export function formatTimeRange({ startTime, endTime }: TimeRange): string {
   return `${startTime}–${endTime}`;
+}
+
+const REFERENCE_MONDAY = '2026-01-05';
+
+/** Names an ISO weekday. */
+export function formatWeekday(weekday: number, style: 'weekday' | 'weekdayShort'): string {
+  return formatDate(addCalendarDays(REFERENCE_MONDAY, weekday - 1), style);
+}
+
+export function getHolidayEvent({ dayOff }: AgendaDay): CalendarEvent | undefined {
+  return dayOff?.reason === 'holiday' ? dayOff.event : undefined;
+}
+
+export type ItemTiming = 'past' | 'now' | 'future';
+
+export function getItemTiming(item: AgendaItem, { date }: AgendaDay, nowMs: number): ItemTiming {
+  if (toLocalDate(date, item.endTime).getTime() <= nowMs) return 'past';
+  return toLocalDate(date, item.startTime).getTime() <= nowMs ? 'now' : 'future';
 }

@@ -97,3 +97,9 @@ export function getDurationMinutes({ startTime, endTime }: TimeRange): number {
 export function countMinutesUntil(date: CalendarDate, time: TimeOfDay, nowMs: number): number {
   return differenceInMinutes(toLocalDate(date, time), nowMs, { roundingMethod: 'ceil' });
 }
+
+/** The date of `range` that is nearest to `date`. */
+export function clampDate(range: DateRange, date: CalendarDate): CalendarDate {
+  if (date < range.startDate) return range.startDate;
+  return date > range.endDate ? range.endDate : date;
+}

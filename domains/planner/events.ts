@@ -2,13 +2,14 @@ import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 
 import type { Database } from '@/core/db/database';
+import type { RowValues } from '@/core/db/transaction';
 import { i18n } from '@/core/i18n';
 import { titleSchema } from '@/core/validation';
 
 import type { DateRange } from './dateRanges';
 import { hasPlanContent } from './lessons';
 import { listOccurrences, type Occurrence } from './occurrences';
-import { calendarEvents, eventKinds, type CalendarEvent } from './schema';
+import { calendarEvents, eventKinds } from './schema';
 import { isMovable, shiftPlans, sumShiftResults, type ShiftResult } from './shifting';
 import { createLessonScopes, runUndoable, type Undoable } from './undo';
 import { timeRangeShape, validateTimeRange } from './validation';
@@ -47,7 +48,7 @@ function toColumns({
   startTime,
   endTime,
   location,
-}: EventValues): Omit<CalendarEvent, 'id' | 'hlcTimestamp' | 'baseHlcTimestamp' | 'deletedAt'> {
+}: EventValues): RowValues<typeof calendarEvents> {
   return {
     kind,
     title,

@@ -2,12 +2,13 @@ import { and, count, desc, eq, isNull, lte } from 'drizzle-orm';
 
 import { addCalendarDays, type CalendarDate } from '@/core/dates';
 import type { Database } from '@/core/db/database';
-import { getCurrentYear } from '@/domains/school/queries';
+import { getCurrentYear, listGroups, type GroupDetails } from '@/domains/school/queries';
 import { listUnits } from '@/domains/units/queries';
 import { units, type Unit } from '@/domains/units/schema';
 
 import { listOccurrences, type Occurrence } from './occurrences';
 import { lessons } from './schema';
+import { listUnscheduledLessons } from './shifting';
 
 const SEARCH_STEP_DAY_COUNT = 7;
 
@@ -60,4 +61,14 @@ export function getUnitProgress(
 export function countLessons({ orm }: Database, groupId: string): number {
   const isMatch = and(eq(lessons.groupId, groupId), isNull(lessons.deletedAt));
   return orm.select({ rowCount: count() }).from(lessons).where(isMatch).get()?.rowCount ?? 0;
+}
+
+/** The groups that have plans for which the year has no class left. */
+export function listOverflowingGroups(
+  database: Database,
+  yearId: string,
+): { group: GroupDetails; planCount: number }[] {
+  return listGroups(database, yearId)
+    .map((group) => ({ group, planCount: listUnscheduledLessons(database, group.id).length }))
+    .filter(({ planCount }) => planCount > 0);
 }

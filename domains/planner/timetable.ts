@@ -10,7 +10,15 @@ import { listGroups } from '@/domains/school/queries';
 import { areOverlapping } from './dateRanges';
 import { insertLesson, updateLesson } from './lessons';
 import type { Occurrence } from './occurrences';
-import { lessons, slotKinds, timetableSlots, type Lesson, type TimetableSlot } from './schema';
+import { savePeriods, type PeriodTimes } from './periods';
+import {
+  lessons,
+  periods,
+  slotKinds,
+  timetableSlots,
+  type Lesson,
+  type TimetableSlot,
+} from './schema';
 import { isSlotValid, listSlots } from './schoolCalendar';
 import {
   isAvailable,
@@ -214,11 +222,12 @@ function migratePlans(
 export function saveTimetable(
   database: Database,
   yearId: string,
-  drafts: SlotDraft[],
+  draft: { slots: SlotDraft[]; periods: PeriodTimes[] },
   fromDate: CalendarDate | null,
 ): Undoable<ShiftResult> {
   const groupIds = listGroups(database, yearId).map(({ id }) => id);
   const scopes = [
+    { table: periods, condition: eq(periods.yearId, yearId) },
     { table: timetableSlots, condition: eq(timetableSlots.yearId, yearId) },
     ...createLessonScopes(database, groupIds),
   ];
@@ -229,7 +238,8 @@ export function saveTimetable(
       groupId,
       occurrences: listOccurrencesFrom(database, groupId, startDateTime),
     }));
-    replaceSlots(database, yearId, drafts, fromDate);
+    savePeriods(database, yearId, draft.periods);
+    replaceSlots(database, yearId, draft.slots, fromDate);
     const slots = listSlots(database, yearId);
     const results = oldSchedules.flatMap(({ groupId, occurrences }) => {
       removeObsoleteLessons(database, occurrences, slots);

@@ -17,12 +17,7 @@ export interface Undoable<Result> {
   undo: () => void;
 }
 
-type StoredRow = {
-  id: string;
-  hlcTimestamp: string;
-  baseHlcTimestamp: string | null;
-  deletedAt: number | null;
-};
+type StoredRow = { id: string; hlcTimestamp: string; deletedAt: number | null };
 
 function readScope({ orm }: Database, { table, condition }: UndoScope): StoredRow[] {
   return orm.select().from(table).where(condition).all() as StoredRow[];

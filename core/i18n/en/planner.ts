@@ -76,6 +76,7 @@ export const planner = {
     slotType: 'Group or activity',
     removeSlot: 'Remove from timetable',
     saved: 'Timetable saved',
+    roomFor: 'Usual room of {{name}}',
   },
   change: {
     title: 'When does it change?',

@@ -79,6 +79,7 @@ export const planner: Translation<typeof english> = {
     slotType: 'Grupo o actividad',
     removeSlot: 'Quitar del horario',
     saved: 'Horario guardado',
+    roomFor: 'Aula habitual de {{name}}',
   },
   change: {
     title: '¿Desde cuándo cambia?',

@@ -1,0 +1,167 @@
+import IconAlertTriangle from '@tabler/icons-react-native/IconAlertTriangle';
+import IconCheck from '@tabler/icons-react-native/IconCheck';
+import IconPin from '@tabler/icons-react-native/IconPin';
+import IconPlayerPlay from '@tabler/icons-react-native/IconPlayerPlay';
+import { useId, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Defs, Pattern, Rect } from 'react-native-svg';
+
+import {
+  formatItemLabel,
+  getItemAccent,
+  getItemStatus,
+  getItemSummary,
+} from '@/components/calendar/agendaPresentation';
+import { OptionalTouchable } from '@/components/calendar/OptionalTouchable';
+import { createThemedStyles, Row, Text, useTheme, type Icon } from '@/components/ui';
+import {
+  formatDayOff,
+  hasOverlap,
+  type AgendaDay,
+  type AgendaItem,
+  type ItemTiming,
+} from '@/domains/planner/agenda';
+import type { DayOff } from '@/domains/planner/schoolCalendar';
+import { applyOpacity, radii, shadows, spacing, TINT_OPACITY, typography } from '@/tokens';
+
+const VERTICAL_PADDING = 8;
+
+function selectIcon(item: AgendaItem, day: AgendaDay): Icon | null {
+  const status = getItemStatus(item);
+  if (status === 'done') return IconCheck;
+  if (status === 'inProgress') return IconPlayerPlay;
+  if (hasOverlap(item, day)) return IconAlertTriangle;
+  return item.type === 'class' && item.occurrence.lesson?.isPinned ? IconPin : null;
+}
+
+interface GridBlockProps {
+  item: AgendaItem;
+  day: AgendaDay;
+  timing: ItemTiming;
+  height: number;
+  onPress: (() => void) | undefined;
+}
+
+export function GridBlock({ item, day, timing, height, onPress }: GridBlockProps): ReactElement {
+  const { t } = useTranslation('planner');
+  const styles = useStyles();
+  const { accents, colors } = useTheme();
+  const status = getItemStatus(item);
+  const isCancelled = status === 'cancelled';
+  const isNow = timing === 'now' && item.type === 'class' && !isCancelled;
+  const accent = accents[getItemAccent(item)];
+  const StatusIcon = selectIcon(item, day);
+  const iconColor = StatusIcon === IconAlertTriangle ? colors.error : accent;
+  const hasStatusText = isCancelled || (status === 'noPlan' && timing !== 'past');
+  const summary = hasStatusText ? t(`status.${status}`) : getItemSummary(item);
+  const lineCount = Math.floor(
+    (height - VERTICAL_PADDING - typography.bodyStrong.lineHeight) /
+      typography.secondary.lineHeight,
+  );
+  const hasRoomLine = !!item.room && !isCancelled && lineCount > (summary ? 1 : 0);
+  const detailColor = isNow ? 'onPrimary' : 'textSecondary';
+
+  return (
+    <OptionalTouchable
+      label={formatItemLabel(item, day)}
+      onPress={onPress}
+      style={[
+        styles.block,
+        { backgroundColor: applyOpacity(accent, TINT_OPACITY) },
+        isNow && styles.current,
+        isCancelled && styles.cancelled,
+      ]}
+    >
+      <View style={[styles.content, lineCount < 1 && styles.centeredContent]}>
+        <Row gap="xs">
+          <Text
+            variant="labelStrong"
+            color={isNow ? 'onPrimary' : 'textPrimary'}
+            numberOfLines={1}
+            style={[styles.title, isCancelled && styles.cancelledTitle]}
+          >
+            {item.title}
+          </Text>
+          {StatusIcon && <StatusIcon size={16} color={isNow ? colors.onPrimary : iconColor} />}
+        </Row>
+        {!!summary && lineCount > 0 && (
+          <Text
+            variant="secondary"
+            color={hasStatusText || isNow ? detailColor : 'textPrimary'}
+            numberOfLines={lineCount - Number(hasRoomLine)}
+          >
+            {summary}
+          </Text>
+        )}
+        {hasRoomLine && (
+          <Text variant="secondary" color={detailColor} numberOfLines={1}>
+            {item.room}
+          </Text>
+        )}
+      </View>
+    </OptionalTouchable>
+  );
+}
+
+/** The hatched column of a day without classes. */
+export function DayOffBlock({
+  dayOff,
+  onPress,
+}: {
+  dayOff: DayOff;
+  onPress: (() => void) | undefined;
+}): ReactElement {
+  const { t } = useTranslation('planner');
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const patternId = useId();
+  return (
+    <OptionalTouchable onPress={onPress} style={styles.dayOff}>
+      <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
+        <Defs>
+          <Pattern
+            id={patternId}
+            width={16}
+            height={16}
+            patternUnits="userSpaceOnUse"
+            patternTransform="rotate(45)"
+          >
+            <Rect width={8} height={16} fill={colors.surfaceVariant} opacity={0.7} />
+          </Pattern>
+        </Defs>
+        <Rect width="100%" height="100%" fill={`url(#${patternId})`} />
+      </Svg>
+      <Text variant="bodyStrong" align="center" style={styles.dayOffText}>
+        {t('dayOff.title')}
+      </Text>
+      <Text variant="secondary" color="textSecondary" align="center" style={styles.dayOffText}>
+        {formatDayOff(dayOff)}
+      </Text>
+    </OptionalTouchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  block: { flex: 1, borderRadius: radii.input },
+  content: { flex: 1, paddingHorizontal: 11, paddingTop: VERTICAL_PADDING, overflow: 'hidden' },
+  centeredContent: { paddingTop: 0, justifyContent: 'center' },
+  current: { backgroundColor: colors.primary, boxShadow: shadows.primary },
+  cancelled: {
+    backgroundColor: colors.surface,
+    borderWidth: 1.5,
+    borderStyle: 'dashed',
+    borderColor: colors.outline,
+  },
+  title: { flex: 1, fontSize: 14 },
+  cancelledTitle: { textDecorationLine: 'line-through' },
+  dayOff: {
+    flex: 1,
+    margin: 3,
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radii.input,
+    backgroundColor: colors.background,
+  },
+  dayOffText: { paddingHorizontal: spacing.sm },
+}));
