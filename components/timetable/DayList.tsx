@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AgendaRow } from '@/components/calendar/AgendaRow';
 import { DayNotices } from '@/components/calendar/DayNotices';
 import type { AgendaNavigation } from '@/components/calendar/useAgendaNavigation';
-import { EmptyState, ListCard, Section, type Action } from '@/components/ui';
+import { EmptyState, ListCard, Section } from '@/components/ui';
 import { formatDate } from '@/core/i18n/format';
 import { getItemTiming, type AgendaDay } from '@/domains/planner/agenda';
 
@@ -13,14 +13,13 @@ interface DayListProps {
   day: AgendaDay;
   nowMs: number;
   navigation: AgendaNavigation;
-  action?: Action;
 }
 
-export function DayList({ day, nowMs, navigation, action }: DayListProps): ReactElement {
+export function DayList({ day, nowMs, navigation }: DayListProps): ReactElement {
   const { t } = useTranslation('planner');
   const isEmpty = day.items.length + day.markers.length === 0 && !day.dayOff;
   return (
-    <Section title={formatDate(day.date, 'full')} action={action}>
+    <Section title={formatDate(day.date, 'full')}>
       <DayNotices day={day} navigation={navigation} hasDayOffRow />
       {day.items.length > 0 && (
         <ListCard>

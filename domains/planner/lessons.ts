@@ -43,8 +43,14 @@ export function getPlanSummary(lesson: Pick<Lesson, 'plan'> | null): string {
   return lesson?.plan.trim().split('\n', 1)[0] ?? '';
 }
 
+export function getUnscheduledLesson({ orm }: Database, lessonId: string): Lesson | null {
+  const isMatch = and(eq(lessons.id, lessonId), isNull(lessons.date), isNull(lessons.deletedAt));
+  return orm.select().from(lessons).where(isMatch).get() ?? null;
+}
+
 /** Returns the id of the occurrence's lesson row, creating the row when there is none. */
 export function ensureLesson(database: Database, keyOrLessonId: string): string {
+  if (getUnscheduledLesson(database, keyOrLessonId)) return keyOrLessonId;
   const occurrence = getOccurrence(database, keyOrLessonId);
   if (!occurrence) throw new RangeError(`no occurrence has key or lesson id ${keyOrLessonId}`);
   return occurrence.lesson?.id ?? insertLesson(database, occurrence);

@@ -1,4 +1,4 @@
-import { and, count, desc, eq, isNull, lte } from 'drizzle-orm';
+import { and, count, desc, eq, inArray, isNull, lte } from 'drizzle-orm';
 
 import { addCalendarDays, type CalendarDate } from '@/core/dates';
 import type { Database } from '@/core/db/database';
@@ -58,8 +58,8 @@ export function getUnitProgress(
   };
 }
 
-export function countLessons({ orm }: Database, groupId: string): number {
-  const isMatch = and(eq(lessons.groupId, groupId), isNull(lessons.deletedAt));
+export function countLessons({ orm }: Database, groupIds: string[]): number {
+  const isMatch = and(inArray(lessons.groupId, groupIds), isNull(lessons.deletedAt));
   return orm.select({ rowCount: count() }).from(lessons).where(isMatch).get()?.rowCount ?? 0;
 }
 

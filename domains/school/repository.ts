@@ -12,6 +12,7 @@ import { accentNames } from '@/tokens';
 import { curriculumLevels } from './curriculumLevels';
 import { listGroups, listTerms, listYears, type GroupDetails } from './queries';
 import { groups, schoolYears, subjects, terms, type SchoolYear, type Subject } from './schema';
+import { proposeTerms } from './yearProposal';
 
 const TERM_COUNT = 3;
 const MAX_YEAR_DAY_COUNT = 550;
@@ -179,4 +180,21 @@ export function listYearSummaries(database: Database): YearSummary[] {
     ...year,
     subjects: listSubjects(database, year.id),
   }));
+}
+
+/** The stored year as form values. */
+export function getYearValues(
+  database: Database,
+  { id, name, startDate, endDate }: SchoolYear,
+): YearValues {
+  const termDates = listTerms(database, id).map((term) => ({
+    startDate: term.startDate,
+    endDate: term.endDate,
+  }));
+  return {
+    name,
+    startDate,
+    endDate,
+    terms: termDates.length === TERM_COUNT ? termDates : proposeTerms(startDate, endDate),
+  };
 }

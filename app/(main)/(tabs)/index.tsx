@@ -1,1 +1,1 @@
-export { MissingState as default } from '@/components/ui';
+export { HomeScreen as default } from '@/components/home/HomeScreen';

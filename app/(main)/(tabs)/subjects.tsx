@@ -1,1 +1,1 @@
-export { MissingState as default } from '@/components/ui';
+export { SubjectsScreen as default } from '@/components/school/SubjectsScreen';

@@ -9,8 +9,6 @@ export const home = {
   earlierToday: 'Earlier today',
   pendingTasks: 'Pending tasks',
   allTasks: 'All tasks',
-  moreTasks_one: '{{count}} more task',
-  moreTasks_other: '{{count}} more tasks',
   recentNotebooks: 'Recent notebooks',
   allNotebooks: 'All notebooks',
   nextClass: 'Next class',

@@ -187,6 +187,7 @@ export const planner = {
     cancelledNotice: 'This class is cancelled.',
     dayOffNotice: 'There are no classes on this day.',
     restore: 'Restore',
+    laterClasses: 'Show later classes',
   },
   copy: {
     action: 'Copy plan to another group',

@@ -85,7 +85,6 @@ export const school = {
     archivedToast: '{{name}} archived',
     archivedNotice: 'This school year is archived, so it is read-only.',
     startNext: 'Start next year from this one',
-    switch: 'Switch school year',
     manage: 'Manage school years',
   },
   subject: {
@@ -137,6 +136,7 @@ export const school = {
     notebooks: 'Notebooks',
     newNotebook: 'New notebook',
     noNotebooks: 'Notebooks that belong to this group appear here.',
+    openGradebook: 'Open gradebook',
   },
   deletion: {
     title: 'Delete {{name}}?',

@@ -12,8 +12,6 @@ export const home: Translation<typeof english> = {
   earlierToday: 'Hoy, antes',
   pendingTasks: 'Tareas pendientes',
   allTasks: 'Ver todas',
-  moreTasks_one: '{{count}} tarea más',
-  moreTasks_other: '{{count}} tareas más',
   recentNotebooks: 'Cuadernos recientes',
   allNotebooks: 'Ver todos',
   nextClass: 'Próxima clase',

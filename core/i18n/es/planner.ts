@@ -192,6 +192,7 @@ export const planner: Translation<typeof english> = {
     cancelledNotice: 'Esta clase está cancelada.',
     dayOffNotice: 'Este día no hay clase.',
     restore: 'Recuperar',
+    laterClasses: 'Ver clases posteriores',
   },
   copy: {
     action: 'Copiar el plan a otro grupo',

@@ -89,7 +89,6 @@ export const school: Translation<typeof english> = {
     archivedToast: 'Curso {{name}} archivado',
     archivedNotice: 'Este curso está archivado: solo se puede consultar.',
     startNext: 'Empezar el próximo curso a partir de este',
-    switch: 'Cambiar de curso',
     manage: 'Gestionar cursos',
   },
   subject: {
@@ -141,6 +140,7 @@ export const school: Translation<typeof english> = {
     notebooks: 'Cuadernos',
     newNotebook: 'Nuevo cuaderno',
     noNotebooks: 'Aquí aparecen los cuadernos de este grupo.',
+    openGradebook: 'Abrir cuaderno de notas',
   },
   deletion: {
     title: '¿Eliminar {{name}}?',

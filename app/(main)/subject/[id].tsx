@@ -1,0 +1,9 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { SubjectScreen } from '@/components/school/SubjectScreen';
+
+export default function SubjectRoute(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <SubjectScreen subjectId={id} />;
+}

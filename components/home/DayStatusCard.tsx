@@ -1,0 +1,109 @@
+import IconBeach from '@tabler/icons-react-native/IconBeach';
+import IconCalendarEvent from '@tabler/icons-react-native/IconCalendarEvent';
+import IconCoffee from '@tabler/icons-react-native/IconCoffee';
+import IconConfetti from '@tabler/icons-react-native/IconConfetti';
+import IconSunset2 from '@tabler/icons-react-native/IconSunset2';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { openLesson } from '@/components/lessons/navigation';
+import { getSubjectIcon } from '@/components/school/subjectIcons';
+import { Column, IconTile, ListCard, ListRow, Row, Text, type Icon } from '@/components/ui';
+import { useLiveQuery } from '@/core/db/useLiveQuery';
+import { i18n } from '@/core/i18n';
+import { formatDate, formatRelativeDate } from '@/core/i18n/format';
+import { joinDetails } from '@/core/text';
+import { formatDayOff, isCancelledItem, type AgendaDay } from '@/domains/planner/agenda';
+import { getPlanSummary } from '@/domains/planner/lessons';
+import { findNextClassAfter } from '@/domains/planner/overview';
+import type { SchoolYear } from '@/domains/school/schema';
+import { spacing, type AccentName } from '@/tokens';
+
+function describeDay(
+  day: AgendaDay,
+  year: SchoolYear,
+): { icon: Icon; accent: AccentName; title: string; message: string } {
+  const classCount = day.items.filter(
+    (item) => item.type === 'class' && !isCancelledItem(item),
+  ).length;
+  const { name } = year;
+  if (classCount > 0) {
+    return {
+      icon: IconSunset2,
+      accent: 'violet',
+      title: i18n.t('home:state.finishedTitle'),
+      message: i18n.t('home:state.finishedMessage', { count: classCount }),
+    };
+  }
+  if (day.date > year.endDate) {
+    return {
+      icon: IconConfetti,
+      accent: 'rose',
+      title: i18n.t('home:state.afterYearTitle'),
+      message: i18n.t('home:state.afterYearMessage', { name }),
+    };
+  }
+  const title = i18n.t('home:state.freeTitle');
+  if (day.date < year.startDate) {
+    return {
+      icon: IconCalendarEvent,
+      accent: 'blue',
+      title,
+      message: i18n.t('home:state.beforeYear', {
+        name,
+        date: formatDate(year.startDate, 'dayMonth'),
+      }),
+    };
+  }
+  if (day.dayOff)
+    return { icon: IconBeach, accent: 'amber', title, message: formatDayOff(day.dayOff) };
+  return { icon: IconCoffee, accent: 'cyan', title, message: i18n.t('home:state.freeMessage') };
+}
+
+/** Stands in for the current class when the day has none left. */
+export function DayStatusCard({
+  day,
+  year,
+  nowMs,
+}: {
+  day: AgendaDay;
+  year: SchoolYear;
+  nowMs: number;
+}): ReactElement {
+  const { t } = useTranslation(['home', 'planner', 'school']);
+  const next = useLiveQuery(findNextClassAfter, day.date);
+  const { icon, accent, title, message } = describeDay(day, year);
+  return (
+    <ListCard>
+      <Row gap="lg" style={{ padding: spacing.lg, paddingVertical: spacing.xl }}>
+        <IconTile icon={icon} accent={accent} size={56} isFilled />
+        <Column fill>
+          <Text role="heading" variant="heading">
+            {title}
+          </Text>
+          <Text color="textSecondary">{message}</Text>
+        </Column>
+      </Row>
+      {next && (
+        <ListRow
+          title={joinDetails(t('nextClass'), formatRelativeDate(next.date, nowMs), next.startTime)}
+          subtitle={joinDetails(
+            next.group.name,
+            getPlanSummary(next.lesson) || t('planner:status.noPlan'),
+          )}
+          leading={
+            <IconTile
+              icon={getSubjectIcon(next.group.subject.icon)}
+              accent={next.group.subject.color}
+            />
+          }
+          onPress={() => openLesson(next.key)}
+        />
+      )}
+      {day.date > year.endDate && (
+        <ListRow title={t('school:year.manage')} onPress={() => router.push('/years')} />
+      )}
+    </ListCard>
+  );
+}

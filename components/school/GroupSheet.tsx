@@ -1,0 +1,80 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FormSheet, FormTextField, SelectField } from '@/components/ui';
+import { useDatabase } from '@/core/services';
+import { curriculumLevels, inferCurriculumLevel } from '@/domains/school/curriculumLevels';
+import { formatCurriculumLevel } from '@/domains/school/labels';
+import { createGroup, groupSchema, updateGroup } from '@/domains/school/repository';
+import type { Group } from '@/domains/school/schema';
+
+interface GroupSheetProps {
+  subjectId: string;
+  /** The group to edit. Without it the sheet creates one. */
+  group?: Group;
+  onClose: () => void;
+}
+
+export function GroupSheet({ subjectId, group, onClose }: GroupSheetProps): ReactElement {
+  const { t } = useTranslation(['school', 'common']);
+  const database = useDatabase();
+  const { control, handleSubmit, formState, getValues, setValue } = useForm({
+    resolver: zodResolver(groupSchema),
+    defaultValues: { name: group?.name ?? '', curriculumLevel: group?.curriculumLevel },
+  });
+  const saveGroup = handleSubmit((values) => {
+    if (group) updateGroup(database, group.id, values);
+    else createGroup(database, subjectId, values);
+    onClose();
+  });
+
+  /** The level of a new group follows its name, unless another level was chosen. */
+  function changeName(name: string): void {
+    const previous = getValues();
+    const level = inferCurriculumLevel(name);
+    const isLevelInferred =
+      !previous.curriculumLevel || previous.curriculumLevel === inferCurriculumLevel(previous.name);
+    setValue('name', name, { shouldDirty: true, shouldValidate: formState.isSubmitted });
+    if (!group && level && isLevelInferred)
+      setValue('curriculumLevel', level, { shouldValidate: true });
+  }
+
+  return (
+    <FormSheet
+      title={t(group ? 'group.edit' : 'group.new')}
+      submitLabel={group ? undefined : t('common:action.create')}
+      width={440}
+      isDirty={formState.isDirty}
+      onSubmit={saveGroup}
+      onClose={onClose}
+    >
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('group.name')}
+        placeholder={t('group.namePlaceholder')}
+        autoFocus={!group}
+        onChangeText={changeName}
+      />
+      <Controller
+        control={control}
+        name="curriculumLevel"
+        render={({ field, fieldState }) => (
+          <SelectField
+            label={t('group.level')}
+            hint={t('group.levelHint')}
+            options={curriculumLevels.map((value) => ({
+              value,
+              label: formatCurriculumLevel(value),
+            }))}
+            value={field.value ?? null}
+            error={fieldState.error?.message}
+            onChange={field.onChange}
+          />
+        )}
+      />
+    </FormSheet>
+  );
+}

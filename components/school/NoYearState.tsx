@@ -1,0 +1,34 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CoversIllustration, EmptyState } from '@/components/ui';
+import { useLiveQuery } from '@/core/db/useLiveQuery';
+import { useCurrentMinute } from '@/core/useCurrentMinute';
+import { listYears } from '@/domains/school/queries';
+import { proposeNextYear } from '@/domains/school/yearProposal';
+
+import { YearSheet } from './YearSheet';
+
+/** Shown where a screen needs a school year and every year is archived, or there is none. */
+export function NoYearState(): ReactElement {
+  const { t } = useTranslation('school');
+  const [isCreating, setIsCreating] = useState(false);
+  const years = useLiveQuery(listYears);
+  const { name } = proposeNextYear(useCurrentMinute(), years);
+  const isFirst = years.length === 0;
+  return (
+    <>
+      <EmptyState
+        illustration={<CoversIllustration title={name} />}
+        title={t(isFirst ? 'year.emptyTitle' : 'year.allArchivedTitle')}
+        message={t(isFirst ? 'year.emptyMessage' : 'year.allArchivedMessage')}
+        action={{ label: t('year.create'), onPress: () => setIsCreating(true) }}
+        secondaryAction={
+          isFirst ? undefined : { label: t('year.manage'), onPress: () => router.push('/years') }
+        }
+      />
+      {isCreating && <YearSheet onClose={() => setIsCreating(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,127 @@
+import IconPlus from '@tabler/icons-react-native/IconPlus';
+import IconUsers from '@tabler/icons-react-native/IconUsers';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  IconTile,
+  ListCard,
+  ListRow,
+  MissingState,
+  Screen,
+  Text,
+  useWindowLayout,
+} from '@/components/ui';
+import { useLiveQuery } from '@/core/db/useLiveQuery';
+import { joinDetails } from '@/core/text';
+import { formatCurriculumLevel } from '@/domains/school/labels';
+import type { GroupDetails } from '@/domains/school/queries';
+import { getSubject } from '@/domains/school/repository';
+import { listUnits } from '@/domains/units/queries';
+
+import { ArchivedBanner } from './ArchivedBanner';
+import { CardGrid } from './CardGrid';
+import { countActiveStudents } from './groupCounts';
+import { GroupSheet } from './GroupSheet';
+import { RecordMenu } from './RecordMenu';
+import { getSubjectIcon } from './subjectIcons';
+import { SubjectSheet } from './SubjectSheet';
+
+/** The width of the group's icon, so that the unit titles line up with its name. */
+const UNIT_NUMBER_STYLE = { width: 40 };
+
+function GroupCard({ group }: { group: GroupDetails }): ReactElement {
+  const { t } = useTranslation('school');
+  const units = useLiveQuery(listUnits, group.id);
+  const studentCount = useLiveQuery(countActiveStudents, [group.id]);
+  const subtitle = joinDetails(
+    formatCurriculumLevel(group.curriculumLevel),
+    studentCount > 0 && t('count.students', { count: studentCount }),
+    units.length === 0 ? t('group.noUnits') : t('count.units', { count: units.length }),
+  );
+  return (
+    <ListCard>
+      <ListRow
+        title={group.name}
+        subtitle={subtitle}
+        leading={
+          <IconTile
+            icon={getSubjectIcon(group.subject.icon)}
+            accent={group.subject.color}
+            isFilled
+          />
+        }
+        onPress={() => router.push(`/group/${group.id}`)}
+      />
+      {units.map((unit, index) => (
+        <ListRow
+          key={unit.id}
+          title={unit.title}
+          leading={
+            <Text variant="mono" color="textSecondary" align="center" style={UNIT_NUMBER_STYLE}>
+              {index + 1}
+            </Text>
+          }
+          onPress={() => router.push(`/unit/${unit.id}`)}
+        />
+      ))}
+    </ListCard>
+  );
+}
+
+export function SubjectScreen({ subjectId }: { subjectId: string }): ReactElement {
+  const { t } = useTranslation('school');
+  const { isTablet } = useWindowLayout();
+  const subject = useLiveQuery(getSubject, subjectId);
+  const [isAddingGroup, setIsAddingGroup] = useState(false);
+  if (!subject) return <MissingState />;
+
+  const { year, groups } = subject;
+  const addAction = {
+    icon: IconPlus,
+    label: t('group.new'),
+    onPress: () => setIsAddingGroup(true),
+  };
+  const actions = !year.isArchived && (
+    <>
+      {isTablet ? <Button {...addAction} /> : <IconButton variant="primary" {...addAction} />}
+      <RecordMenu
+        kind="subject"
+        record={subject}
+        groups={groups}
+        renderEditSheet={(onClose) => (
+          <SubjectSheet yearId={year.id} subject={subject} onClose={onClose} />
+        )}
+      />
+    </>
+  );
+  return (
+    <Screen hasBackButton title={subject.name} context={year.name} actions={actions}>
+      <ArchivedBanner year={year} />
+      {groups.length === 0 ? (
+        <EmptyState
+          icon={IconUsers}
+          accent={subject.color}
+          title={t('group.emptyTitle')}
+          message={t('group.emptyMessage')}
+          action={
+            year.isArchived ? undefined : { label: t('group.add'), onPress: addAction.onPress }
+          }
+        />
+      ) : (
+        <CardGrid>
+          {groups.map((group) => (
+            <GroupCard key={group.id} group={group} />
+          ))}
+        </CardGrid>
+      )}
+      {isAddingGroup && (
+        <GroupSheet subjectId={subjectId} onClose={() => setIsAddingGroup(false)} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,97 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import {
+  AccentPicker,
+  Field,
+  FormSheet,
+  FormTextField,
+  IconTile,
+  Row,
+  Touchable,
+} from '@/components/ui';
+import { useLiveQuery } from '@/core/db/useLiveQuery';
+import { useDatabase } from '@/core/services';
+import {
+  createSubject,
+  listSubjects,
+  subjectSchema,
+  updateSubject,
+} from '@/domains/school/repository';
+import type { Subject } from '@/domains/school/schema';
+import { accentNames, MIN_TARGET_SIZE } from '@/tokens';
+
+import { getSubjectIcon, subjectIconNames } from './subjectIcons';
+
+interface SubjectSheetProps {
+  yearId: string;
+  /** The subject to edit. Without it the sheet creates one and opens it. */
+  subject?: Subject;
+  onClose: () => void;
+}
+
+export function SubjectSheet({ yearId, subject, onClose }: SubjectSheetProps): ReactElement {
+  const { t } = useTranslation(['school', 'common']);
+  const database = useDatabase();
+  const usedColors = useLiveQuery(listSubjects, yearId).map(({ color }) => color);
+  const { control, handleSubmit, formState, setValue } = useForm({
+    resolver: zodResolver(subjectSchema),
+    defaultValues: {
+      name: subject?.name ?? '',
+      color: subject?.color ?? accentNames.find((name) => !usedColors.includes(name)) ?? 'blue',
+      icon: subject?.icon ?? 'book',
+    },
+  });
+  const [color, icon] = useWatch({ control, name: ['color', 'icon'] });
+  const saveSubject = handleSubmit((values) => {
+    if (subject) updateSubject(database, subject.id, values);
+    else router.push(`/subject/${createSubject(database, yearId, values)}`);
+    onClose();
+  });
+  return (
+    <FormSheet
+      title={t(subject ? 'subject.edit' : 'subject.new')}
+      submitLabel={subject ? undefined : t('common:action.create')}
+      width={440}
+      isDirty={formState.isDirty}
+      onSubmit={saveSubject}
+      onClose={onClose}
+    >
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('subject.name')}
+        placeholder={t('subject.namePlaceholder')}
+        autoFocus={!subject}
+      />
+      <AccentPicker
+        label={t('subject.color')}
+        value={color}
+        onChange={(value) => setValue('color', value, { shouldDirty: true })}
+      />
+      <Field label={t('subject.icon')}>
+        <Row role="radiogroup" aria-label={t('subject.icon')} gap="xs" wrap>
+          {subjectIconNames.map((name) => (
+            <Touchable
+              key={name}
+              role="radio"
+              aria-label={t(`icon.${name}`)}
+              aria-checked={name === icon}
+              onPress={() => setValue('icon', name, { shouldDirty: true })}
+            >
+              <IconTile
+                icon={getSubjectIcon(name)}
+                accent={name === icon ? color : 'slate'}
+                isFilled={name === icon}
+                size={MIN_TARGET_SIZE}
+              />
+            </Touchable>
+          ))}
+        </Row>
+      </Field>
+    </FormSheet>
+  );
+}
