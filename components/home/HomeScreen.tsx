@@ -3,11 +3,14 @@ import { Redirect, router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BackupReminder } from '@/components/backup/BackupReminder';
 import { NoSubjectsState } from '@/components/school/NoSubjectsState';
 import { NotebookShelf } from '@/components/school/NotebookShelf';
 import { NoYearState } from '@/components/school/NoYearState';
 import { SubjectCard } from '@/components/school/SubjectCard';
 import { openArea } from '@/components/shell/areas';
+import { SyncBanner } from '@/components/sync/SyncBanner';
+import { SyncStatus } from '@/components/sync/SyncStatus';
 import { IconButton, Screen, Section, usePreference } from '@/components/ui';
 import { Columns } from '@/components/ui/Columns';
 import { toCalendarDate } from '@/core/dates';
@@ -101,14 +104,19 @@ function Home(): ReactElement {
         term && t('common:term', { index: term.index }),
       )}
       actions={
-        <IconButton
-          variant="outlined"
-          icon={IconSearch}
-          label={t('common:action.search')}
-          onPress={() => router.push('/search')}
-        />
+        <>
+          <SyncStatus />
+          <IconButton
+            variant="outlined"
+            icon={IconSearch}
+            label={t('common:action.search')}
+            onPress={() => router.push('/search')}
+          />
+        </>
       }
     >
+      <SyncBanner />
+      <BackupReminder />
       {renderContent()}
     </Screen>
   );

@@ -7,7 +7,12 @@ import { FormSheet, FormTextField, SelectField } from '@/components/ui';
 import { useDatabase } from '@/core/services';
 import { curriculumLevels, inferCurriculumLevel } from '@/domains/school/curriculumLevels';
 import { formatCurriculumLevel } from '@/domains/school/labels';
-import { createGroup, groupSchema, updateGroup } from '@/domains/school/repository';
+import {
+  createGroup,
+  groupSchema,
+  updateGroup,
+  type GroupValues,
+} from '@/domains/school/repository';
 import type { Group } from '@/domains/school/schema';
 
 interface GroupSheetProps {
@@ -20,7 +25,7 @@ interface GroupSheetProps {
 export function GroupSheet({ subjectId, group, onClose }: GroupSheetProps): ReactElement {
   const { t } = useTranslation(['school', 'common']);
   const database = useDatabase();
-  const { control, handleSubmit, formState, getValues, setValue } = useForm({
+  const { control, handleSubmit, formState, getValues, setValue } = useForm<GroupValues>({
     resolver: zodResolver(groupSchema),
     defaultValues: { name: group?.name ?? '', curriculumLevel: group?.curriculumLevel },
   });

@@ -20,7 +20,6 @@ import {
   Screen,
   showToast,
 } from '@/components/ui';
-import { NextYearSheet } from '@/components/units/NextYearSheet';
 import { toCalendarDate } from '@/core/dates';
 import { useLiveQuery } from '@/core/db/useLiveQuery';
 import { formatDate } from '@/core/i18n/format';
@@ -69,7 +68,6 @@ function YearRow({ year, isCurrent }: { year: YearSummary; isCurrent: boolean })
           icon: IconCalendarWeek,
           onPress: () => router.dismissTo(`/timetable?date=${year.startDate}`),
         },
-        { label: t('year.startNext'), icon: IconCopy, onPress: () => setOpenSheet('nextYear') },
         isArchived
           ? {
               label: t('year.unarchive'),
@@ -114,7 +112,6 @@ function YearRow({ year, isCurrent }: { year: YearSummary; isCurrent: boolean })
         onPress={() => router.push(`/year/${id}`)}
       />
       {openSheet === 'edit' && <YearSheet year={year} onClose={closeSheet} />}
-      {openSheet === 'nextYear' && <NextYearSheet yearId={id} onClose={closeSheet} />}
       {openSheet === 'delete' && (
         <DeleteRecordSheet
           kind="year"

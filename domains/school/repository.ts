@@ -58,7 +58,7 @@ export const groupSchema = z.object({
 
 export type YearValues = z.infer<typeof yearSchema>;
 type SubjectValues = z.infer<typeof subjectSchema>;
-type GroupValues = z.infer<typeof groupSchema>;
+export type GroupValues = z.infer<typeof groupSchema>;
 
 function saveTerms(database: Database, yearId: string, termDates: YearValues['terms']): void {
   const storedTerms = listTerms(database, yearId);
