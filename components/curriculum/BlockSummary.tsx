@@ -24,6 +24,11 @@ export function BlockSummary({ block, onChange }: BlockSummaryProps): ReactEleme
         <Text variant="secondary" color="textSecondary">
           {formatBlockDetails(block)}
         </Text>
+        {block.isIncomplete && (
+          <Text variant="secondary" color="warning">
+            {t('subject.incomplete')}
+          </Text>
+        )}
       </Column>
       {onChange && (
         <Button variant="tonal" isCompact label={t('subject.change')} onPress={onChange} />

@@ -24,6 +24,8 @@ export interface BlockDraft {
   /** Levels of one stage, in ascending order. */
   levels: CurriculumLevel[];
   legalReference: string;
+  /** True when criteria of the legal text were left out because their source is damaged. */
+  isIncomplete: boolean;
   competences: { code: string; text: string }[];
   criteria: CriterionDraft[];
 }
@@ -46,6 +48,7 @@ export interface CatalogueFile {
     name: string;
     levels: CurriculumLevel[];
     legalReference: string;
+    isIncomplete: boolean;
   })[];
   specificCompetences: { id: string; blockId: string; code: string; text: string }[];
   criteria: (BlockKey & {
@@ -78,14 +81,14 @@ export function getBlockName({ subject, variant }: BlockDraft): string {
 }
 
 function appendBlock(file: CatalogueFile, draft: BlockDraft): void {
-  const { subject, levels, legalReference } = draft;
+  const { subject, levels, legalReference, isIncomplete } = draft;
   const stage = getStage(levels);
   const level = [stage, ...getLevelYears(levels)].join('-');
   const key = { scope: file.scope, stage, level, subject };
   const name = getBlockName(draft);
   const blockId = createBlockId(file.scope, level, name);
   if (file.blocks.some(({ id }) => id === blockId)) throw new Error(`blockId ${blockId} repeats`);
-  file.blocks.push({ id: blockId, ...key, name, levels, legalReference });
+  file.blocks.push({ id: blockId, ...key, name, levels, legalReference, isIncomplete });
 
   const competences = draft.competences.map((competence) => ({
     id: `${blockId}:ce${competence.code}`,

@@ -22,6 +22,7 @@ export const curriculumBlocks = sqliteTable('local_curriculum_blocks', {
   name: text().notNull(),
   levels: text({ mode: 'json' }).$type<CurriculumLevel[]>().notNull(),
   legalReference: text().notNull(),
+  isIncomplete: integer({ mode: 'boolean' }).notNull(),
 });
 
 export const specificCompetences = sqliteTable('local_specific_competences', {

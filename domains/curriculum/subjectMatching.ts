@@ -39,8 +39,6 @@ const SYNONYM_PATTERNS: Record<string, RegExp> = {
 };
 
 const ABBREVIATIONS: Record<string, string> = {
-  ef: 'fisica',
-  pe: 'fisica',
   fyq: 'fisica quimica',
   byg: 'biologia geologia',
   gyh: 'geografia historia',
@@ -51,11 +49,15 @@ const ABBREVIATIONS: Record<string, string> = {
   spanish: 'lengua castellana literatura',
 };
 
+const PHYSICAL_EDUCATION_PATTERN =
+  /^(ef|pe|e\.? ?f\.?|(ed\.?|educacion?) fisica|physical education)$/;
 const FOREIGN_LANGUAGES = ['ingles', 'frances', 'aleman'];
 const MIN_SIMILARITY = 0.5;
 
 function listConcepts(name: string): Set<string> {
   const normalizedName = normalizeText(name);
+  // Its words would otherwise make it a kind of physics.
+  if (PHYSICAL_EDUCATION_PATTERN.test(normalizedName)) return new Set(['educacionFisica']);
   const concepts = new Set(
     (ABBREVIATIONS[normalizedName] ?? normalizedName)
       .split(/[^a-z]+/)

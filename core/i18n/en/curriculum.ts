@@ -37,6 +37,7 @@ export const curriculum = {
     hint: 'Choose the official subject whose criteria you assess.',
     search: 'Search subjects',
     noResults: 'No subject has that name.',
+    incomplete: 'Some criteria of this subject are missing. Check the gazette.',
     change: 'Change',
     choose: 'Choose subject',
     unmatched: 'Choose this group’s official subject to see which criteria your units cover.',

@@ -40,6 +40,7 @@ export const curriculum: Translation<typeof english> = {
     hint: 'Elige la materia oficial cuyos criterios evalúas.',
     search: 'Buscar materias',
     noResults: 'Ninguna materia tiene ese nombre.',
+    incomplete: 'Faltan algunos criterios de esta materia. Consulta el boletín.',
     change: 'Cambiar',
     choose: 'Elegir materia',
     unmatched: 'Elige la materia oficial de este grupo para ver qué criterios cubren tus unidades.',

@@ -76,7 +76,14 @@ function createBlock(
   content: Content,
   variant: string | null = null,
 ): BlockDraft {
-  return { subject, variant, levels, legalReference: 'Decreto de ejemplo 1/2022', ...content };
+  return {
+    subject,
+    variant,
+    levels,
+    legalReference: 'Decreto de ejemplo 1/2022',
+    isIncomplete: false,
+    ...content,
+  };
 }
 
 const CREDITS = ['Invented test catalogue'];
