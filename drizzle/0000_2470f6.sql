@@ -161,7 +161,8 @@ CREATE TABLE `local_curriculum_blocks` (
 	`version` text NOT NULL,
 	`name` text NOT NULL,
 	`levels` text NOT NULL,
-	`legal_reference` text NOT NULL
+	`legal_reference` text NOT NULL,
+	`is_incomplete` integer NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `group_curricula` (
