@@ -3,12 +3,15 @@ import IconShieldLock from '@tabler/icons-react-native/IconShieldLock';
 import IconUserOff from '@tabler/icons-react-native/IconUserOff';
 import IconWifiOff from '@tabler/icons-react-native/IconWifiOff';
 import { Redirect } from 'expo-router';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler } from 'react-native';
 
+import { RestoreBackupButton } from '@/components/backup/RestoreBackupButton';
 import { RegionField } from '@/components/school/RegionField';
 import { useYearForm, YearFields } from '@/components/school/YearFields';
+import { SyncIntroduction } from '@/components/sync/SyncIntroduction';
+import { SyncOnboardingStep } from '@/components/sync/SyncOnboardingStep';
 import {
   Button,
   Column,
@@ -26,6 +29,7 @@ import { listYears } from '@/domains/school/queries';
 import { createYear, getYearValues, updateYear } from '@/domains/school/repository';
 import { proposeNextYear } from '@/domains/school/yearProposal';
 import { onboardingCompletedPreference } from '@/domains/settings/preferences';
+import { useSyncController } from '@/domains/sync/hooks';
 
 import { StepFrame, type StepPosition } from './StepFrame';
 
@@ -40,14 +44,25 @@ interface StepProps {
   onNext: () => void;
 }
 
-function WelcomeStep({ onNext }: Pick<StepProps, 'onNext'>): ReactElement {
+type OnboardingPath = 'new' | 'existing';
+
+function WelcomeStep({ onStart }: { onStart: (path: OnboardingPath) => void }): ReactElement {
   const { t } = useTranslation('onboarding');
   return (
     <StepFrame
       illustration={<CoversIllustration title="Pauta" />}
       title={t('welcome.title')}
       message={t('welcome.message')}
-      footer={<Button label={t('welcome.start')} onPress={onNext} />}
+      footer={
+        <>
+          <Button label={t('welcome.start')} onPress={() => onStart('new')} />
+          <Button
+            variant="text"
+            label={t('welcome.existing')}
+            onPress={() => onStart('existing')}
+          />
+        </>
+      }
     >
       <ListCard>
         {PROMISES.map(({ name, icon, accent }) => (
@@ -109,28 +124,73 @@ function YearStep({ position, onNext }: StepProps): ReactElement {
   );
 }
 
-const STEPS = [WelcomeStep, RegionStep, YearStep];
+function SyncStep({ position, onNext }: StepProps): ReactElement {
+  return (
+    <StepFrame position={position}>
+      <SyncOnboardingStep onDone={onNext} />
+    </StepFrame>
+  );
+}
+
+/** Brings existing data by sync or from a backup, without creating a second copy of the year. */
+function ExistingDataStep({ position, onNext }: StepProps): ReactElement {
+  const { t } = useTranslation('sync');
+  const controller = useSyncController();
+  async function connectDirectory(): Promise<void> {
+    if (await controller.connect()) onNext();
+  }
+  const footer = (
+    <>
+      <Button label={t('action.choose')} onPress={() => runAction(connectDirectory)} />
+      <RestoreBackupButton onRestored={onNext} />
+    </>
+  );
+  return (
+    <StepFrame position={position} footer={footer}>
+      <SyncIntroduction />
+    </StepFrame>
+  );
+}
+
+const stepsByPath: Record<OnboardingPath, ComponentType<StepProps>[]> = {
+  new: [RegionStep, YearStep, SyncStep],
+  existing: [ExistingDataStep],
+};
 
 export function OnboardingScreen(): ReactElement {
   const [isCompleted, setIsCompleted] = usePreference(onboardingCompletedPreference);
-  const [stepIndex, setStepIndex] = useState(0);
+  const [path, setPath] = useState<OnboardingPath>('new');
+  /** 0 is the welcome screen. */
+  const [stepNumber, setStepNumber] = useState(0);
 
   useEffect(() => {
-    if (stepIndex === 0) return;
+    if (stepNumber === 0) return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setStepIndex(stepIndex - 1);
+      setStepNumber(stepNumber - 1);
       return true;
     });
     return () => subscription.remove();
-  }, [stepIndex]);
+  }, [stepNumber]);
 
-  const Step = STEPS[stepIndex];
-  if (isCompleted || !Step) return <Redirect href="/" />;
-  const lastIndex = STEPS.length - 1;
+  function startPath(chosenPath: OnboardingPath): void {
+    setPath(chosenPath);
+    setStepNumber(1);
+  }
+
+  if (isCompleted) return <Redirect href="/" />;
+  const steps = stepsByPath[path];
+  const Step = steps[stepNumber - 1];
+  if (!Step) return <WelcomeStep onStart={startPath} />;
   return (
     <Step
-      position={{ number: stepIndex, total: lastIndex, onBack: () => setStepIndex(stepIndex - 1) }}
-      onNext={() => (stepIndex === lastIndex ? setIsCompleted(true) : setStepIndex(stepIndex + 1))}
+      position={{
+        number: stepNumber,
+        total: steps.length,
+        onBack: () => setStepNumber(stepNumber - 1),
+      }}
+      onNext={() =>
+        stepNumber === steps.length ? setIsCompleted(true) : setStepNumber(stepNumber + 1)
+      }
     />
   );
 }

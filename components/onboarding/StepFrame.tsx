@@ -28,7 +28,7 @@ interface StepFrameProps {
   illustration?: ReactNode;
   title?: string;
   message?: string;
-  footer: ReactNode;
+  footer?: ReactNode;
   children: ReactNode;
 }
 

@@ -22,8 +22,4 @@ export const onboarding = {
     message: 'These are the usual dates. Adjust them to your school.',
     skip: 'Skip for now',
   },
-  sync: {
-    title: 'Use it on more devices',
-    finish: 'Go to Home',
-  },
 };

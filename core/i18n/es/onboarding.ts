@@ -25,8 +25,4 @@ export const onboarding: Translation<typeof english> = {
     message: 'Estas son las fechas habituales. Ajústalas a tu centro.',
     skip: 'Ahora no',
   },
-  sync: {
-    title: 'Úsala en más dispositivos',
-    finish: 'Ir a Inicio',
-  },
 };

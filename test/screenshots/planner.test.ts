@@ -1,0 +1,80 @@
+import { demoGroupIds, demoSubjectIds, demoYearId } from '@/dev/demo/ids';
+
+import { getButton, installApp, restartApp, selectMenuItem, setCondition } from '../e2e/preview';
+import { defineScreenshots } from './defineScreenshots';
+
+defineScreenshots('onboarding', async ({ page, text, capture }) => {
+  await installApp(page, 'empty');
+  await capture('onboarding', 'welcome');
+  await getButton(page, text.onboarding.welcome.existing).click();
+  await capture('onboarding', 'existing');
+  await getButton(page, text.common.action.back).click();
+  await getButton(page, text.onboarding.welcome.start).click();
+  await capture('onboarding', 'region');
+  await getButton(page, text.common.action.continue).click();
+  await capture('onboarding', 'year');
+  await getButton(page, text.onboarding.year.skip).click();
+  await capture('onboarding', 'sync');
+  await getButton(page, text.sync.action.notNow).click();
+  await capture('home', 'empty');
+  await getButton(page, text.school.year.create).click();
+  await getButton(page, text.common.action.create).click();
+  await getButton(page, text.school.subject.add).click();
+  await page.getByLabel(text.school.subject.name).fill('Lengua Castellana y Literatura');
+  await capture('subject', 'form');
+  await getButton(page, text.common.action.create).click();
+  await capture('subject', 'empty');
+  await restartApp(page, '/');
+  await capture('home', 'no-timetable');
+  await getButton(page, text.planner.setup.action).click();
+  await capture('timetable-editor', 'periods');
+});
+
+defineScreenshots('timetable', async ({ page, text, capture }) => {
+  const { planner } = text;
+  await installApp(page, 'demo');
+  await capture('home', 'default');
+  await getButton(page, planner.lesson.title).click();
+  await capture('lesson', 'default');
+  await getButton(page, planner.lesson.options).click();
+  await capture('lesson', 'menu');
+  await selectMenuItem(page, planner.copy.action);
+  await capture('lesson', 'copy');
+  await restartApp(page, '/timetable');
+  await capture('timetable', 'week');
+  await page.getByRole('radio', { name: planner.view.month, exact: true }).click();
+  await capture('timetable', 'month');
+  await getButton(page, planner.event.addToCalendar).click();
+  await selectMenuItem(page, planner.event.add.holiday);
+  await capture('timetable', 'holiday-form');
+  await restartApp(page, `/timetable-editor/${demoYearId}`);
+  await capture('timetable-editor', 'default');
+  await getButton(page, planner.editor.otherTime).click();
+  await capture('timetable-editor', 'slot');
+  await getButton(page, text.common.action.done).click();
+  await getButton(page, text.common.action.save).click();
+  await capture('timetable-editor', 'change-date');
+});
+
+defineScreenshots('school', async ({ page, text, capture }) => {
+  await installApp(page, 'demo', '/subjects');
+  await capture('subjects', 'default');
+  await getButton(page, text.school.year.listTitle).click();
+  await capture('years', 'default');
+  await getButton(page, text.common.action.moreFor.replace('{{name}}', '2026–27')).click();
+  await selectMenuItem(page, text.common.action.delete);
+  await capture('years', 'delete');
+  await restartApp(page, `/subject/${demoSubjectIds.mathematics}`);
+  await capture('subject', 'default');
+  await restartApp(page, `/group/${demoGroupIds.eso2B}`);
+  await capture('group', 'default');
+  await restartApp(page, '/tasks');
+  await capture('tasks', 'default');
+  await getButton(page, text.tasks.new).click();
+  await capture('tasks', 'form');
+  await restartApp(page, '/');
+  await setCondition(page, 'clock', '2027-01-19T18:00');
+  await capture('home', 'finished');
+  await setCondition(page, 'clock', '2027-01-22T09:00');
+  await capture('home', 'day-off');
+});
