@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { NotebookPageView } from '@/components/notebooks/NotebookPageView';
 import { useServices } from '@/core/services';
 
+import { AnnotatedPageView } from './annotatedViews';
 import { LargePdfPageView } from './largePdfViews';
 import { LinkPageView } from './linkViews';
 import { findFileUri } from './materialActions';
@@ -17,7 +19,9 @@ function PageContent(props: PageViewProps): ReactElement {
   const uri = findFileUri(useServices(), material);
   if (kind === 'note') return <NotePageView material={material} />;
   if (url) return <LinkPageView material={material} url={url} />;
+  if (notebookId) return <NotebookPageView notebookId={notebookId} pageIndex={pageIndex} />;
   if (!uri) return <TitleCard material={material} />;
+  if (pageRuns) return <AnnotatedPageView {...props} uri={uri} />;
   if (kind === 'pdf') return <LargePdfPageView {...props} uri={uri} />;
   if (kind === 'slides') return <SlidesPageView {...props} uri={uri} />;
   return <VideoPageView {...props} uri={uri} />;

@@ -1,11 +1,13 @@
 import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
 
+import { NotebookPane } from '@/components/notebooks/NotebookPane';
 import type { Database } from '@/core/db/database';
 import { useLiveQuery } from '@/core/db/useLiveQuery';
 import { listPageIds } from '@/domains/notebooks/queries';
 import { countPages } from '@/domains/units/pdfPages';
 import type { Material } from '@/domains/units/schema';
 
+import { AnnotatedPane } from './annotatedViews';
 import { LargePdfPane } from './largePdfViews';
 import { LinkPane } from './linkViews';
 import { NotePane } from './noteViews';
@@ -26,6 +28,7 @@ function getPageCount(
 
 function FilePane(props: PaneProps & FileProps): ReactElement {
   const { kind, pageRuns } = props.material;
+  if (pageRuns) return <AnnotatedPane {...props} />;
   if (kind === 'pdf') return <LargePdfPane {...props} />;
   return kind === 'slides' ? <SlidesPane {...props} /> : <VideoPane {...props} />;
 }
@@ -42,6 +45,15 @@ function PaneContent(props: PaneProps): ReactNode {
 
   if (kind === 'note') return <NotePane material={material} />;
   if (url) return <LinkPane key={url} material={material} url={url} />;
+  if (notebookId) {
+    return (
+      <NotebookPane
+        notebookId={notebookId}
+        pageIndex={pageIndex}
+        onPageIndexChange={onPageIndexChange}
+      />
+    );
+  }
   return <FileGuard material={material}>{(uri) => <FilePane {...props} uri={uri} />}</FileGuard>;
 }
 

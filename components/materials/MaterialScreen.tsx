@@ -84,7 +84,7 @@ function MaterialViewer({ material }: { material: MaterialDetails }): ReactEleme
         <MaterialPane
           material={material}
           pageIndex={pageIndex}
-          layout="continuous"
+
           isReadOnly={isReadOnly}
           onPageIndexChange={changePage}
           onPageCountChange={setPageCount}

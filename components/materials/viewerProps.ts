@@ -9,8 +9,7 @@ export interface PaneProps extends PageViewProps {
   onPageIndexChange: (pageIndex: number) => void;
   /** Called when the count is known, and whenever it changes. It is 1 without pages. */
   onPageCountChange: (pageCount: number) => void;
-  /** `single` by default. */
-  layout?: 'single' | 'continuous';
+
   isReadOnly?: boolean;
 }
 

@@ -1,0 +1,54 @@
+import { getYear } from '@/domains/school/repository';
+import { listGroups } from '@/domains/school/queries';
+import { createFilledUnitFixture, describeContents } from '@/test/fixtures/units';
+
+import { planNextYear, startNextYear } from './nextYear';
+import { listUnits } from './queries';
+
+async function createYearFixture() {
+  const fixture = await createFilledUnitFixture();
+  const { database, yearId } = fixture;
+  function copyGroups(...groups: { id: string }[]): string {
+    const groupIds = groups.map(({ id }) => id);
+    return startNextYear(database, planNextYear(database, yearId)!, groupIds, {
+      includesAnnotations: false,
+    });
+  }
+  return { ...fixture, copyGroups };
+}
+
+describe('startNextYear', () => {
+  it('creates the following year with only the chosen groups, under one subject', async () => {
+    const { database, copyGroups, group, otherLevelGroup } = await createYearFixture();
+
+    const nextYearId = copyGroups(group, otherLevelGroup);
+
+    const nextGroups = listGroups(database, nextYearId);
+    expect(getYear(database, nextYearId)?.name).toBe('2027–28');
+    expect(nextGroups.map(({ name }) => name)).toEqual(['2º A', '4º A']);
+    expect(new Set(nextGroups.map(({ subjectId }) => subjectId)).size).toBe(1);
+  });
+
+  it('copies the units with their materials and criteria', async () => {
+    const { services, database, copyGroups, group, unitId } = await createYearFixture();
+
+    const [copy] = listUnits(database, listGroups(database, copyGroups(group))[0]!.id);
+
+    expect(copy?.criterionIds).toEqual(['criterion-1']);
+    expect(describeContents(services, copy!.id)).toEqual(describeContents(services, unitId));
+  });
+
+  it('adds to the next year when it exists', async () => {
+    const { copyGroups, group, otherLevelGroup } = await createYearFixture();
+    expect(copyGroups(otherLevelGroup)).toBe(copyGroups(group));
+  });
+
+  it('marks the groups that the next year already has', async () => {
+    const { database, copyGroups, group, yearId } = await createYearFixture();
+
+    copyGroups(group);
+
+    const { sourceGroups } = planNextYear(database, yearId)!;
+    expect(sourceGroups.filter(({ isCopied }) => isCopied).map(({ id }) => id)).toEqual([group.id]);
+  });
+});
