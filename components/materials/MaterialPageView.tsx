@@ -14,12 +14,19 @@ import { VideoPageView } from './videoViews';
 import type { PageViewProps } from './viewerProps';
 
 function PageContent(props: PageViewProps): ReactElement {
-  const { material, pageIndex } = props;
+  const { material, pageIndex, isFollowingZoom } = props;
   const { kind, notebookId, pageRuns, url } = material;
   const uri = findFileUri(useServices(), material);
   if (kind === 'note') return <NotePageView material={material} />;
   if (url) return <LinkPageView material={material} url={url} />;
-  if (notebookId) return <NotebookPageView notebookId={notebookId} pageIndex={pageIndex} />;
+  if (notebookId)
+    return (
+      <NotebookPageView
+        notebookId={notebookId}
+        pageIndex={pageIndex}
+        isFollowingZoom={isFollowingZoom}
+      />
+    );
   if (!uri) return <TitleCard material={material} />;
   if (pageRuns) return <AnnotatedPageView {...props} uri={uri} />;
   if (kind === 'pdf') return <LargePdfPageView {...props} uri={uri} />;

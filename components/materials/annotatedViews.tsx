@@ -11,7 +11,7 @@ import {
 
 import type { PdfProblem } from '@/core/ports/units';
 import type { InkPage } from '@/domains/ink/model';
-import { useAudienceStore } from '@/domains/projection/audienceStore';
+
 import { ensureAnnotation, listInkPages } from '@/domains/units/annotations';
 import type { Material } from '@/domains/units/schema';
 
@@ -70,9 +70,9 @@ export function AnnotatedPageView(props: PageViewProps & FileProps): ReactElemen
   const page = useInkPages(props.material)[props.pageIndex];
   const [hasFailed, setHasFailed] = useState(false);
   const visibleRegion = useVisibleRegion(page?.id ?? '');
-  const isFollowingZoom = useAudienceStore((state) => state.isFollowingZoom);
+
   if (!page || hasFailed) return <TitleCard material={props.material} />;
-  const region = (isFollowingZoom && visibleRegion) || undefined;
+  const region = (props.isFollowingZoom && visibleRegion) || undefined;
   const aspectRatio = (region ?? page).width / (region ?? page).height;
   return (
     <SizedView>

@@ -3,9 +3,11 @@ import type { Material } from '@/domains/units/schema';
 export interface PageViewProps {
   material: Material;
   pageIndex: number;
+  /** Shows the region that the teacher has zoomed to, instead of the whole page. */
+  isFollowingZoom?: boolean;
 }
 
-export interface PaneProps extends PageViewProps {
+export interface PaneProps extends Omit<PageViewProps, 'isFollowingZoom'> {
   onPageIndexChange: (pageIndex: number) => void;
   /** Called when the count is known, and whenever it changes. It is 1 without pages. */
   onPageCountChange: (pageCount: number) => void;
