@@ -19,6 +19,7 @@ import {
   listZeroWeightActivities,
   YEAR_PERIOD,
 } from '@/domains/gradebook/gradebook';
+import { listPeriods } from '@/domains/gradebook/labels';
 import { spacing } from '@/tokens';
 
 import { ActivityList } from './activities/ActivityList';
@@ -82,14 +83,21 @@ function ViewContent({ view, periodId, onAddActivity }: ViewContentProps): React
   const { isTablet } = useWindowLayout();
   const structure = useStructure();
   const isReadOnly = useIsReadOnly();
+  const action = isReadOnly ? undefined : { label: t('activity.new'), onPress: onAddActivity };
 
   if (structure.students.length === 0) return <NoStudentsState />;
-  if (view === 'criteria') return <AttainmentView periodId={periodId} kinds={['criteria']} />;
+  if (view === 'criteria')
+    return <AttainmentView periodId={periodId} emptyAction={action} kinds={['criteria']} />;
   if (view === 'competences')
-    return <AttainmentView periodId={periodId} kinds={['specificCompetences', 'keyCompetences']} />;
+    return (
+      <AttainmentView
+        periodId={periodId}
+        emptyAction={action}
+        kinds={['specificCompetences', 'keyCompetences']}
+      />
+    );
   if (view === 'students') return <StudentAverages periodId={periodId} />;
   if (getPeriodActivities(structure, periodId).length === 0) {
-    const action = isReadOnly ? undefined : { label: t('activity.new'), onPress: onAddActivity };
     return (
       <ScrollView contentContainerStyle={{ flexGrow: 1 }}>
         <EmptyState
@@ -104,16 +112,25 @@ function ViewContent({ view, periodId, onAddActivity }: ViewContentProps): React
   }
   if (!isTablet) return <ActivityList periodId={periodId} />;
 
-  const isYear = periodId === YEAR_PERIOD;
+  if (periodId === YEAR_PERIOD) {
+    const summaries = listPeriods(structure.terms).map(({ id, name }) => (
+      <GroupSummary key={id} periodId={id} title={name} />
+    ));
+    return (
+      <WithSidePanel panel={summaries}>
+        <YearGrid />
+      </WithSidePanel>
+    );
+  }
   const panel = (
     <>
-      {!isYear && !isReadOnly && <KeypadPanel />}
-      <GroupSummary periodId={periodId} />
+      {!isReadOnly && <KeypadPanel />}
+      <GroupSummary periodId={periodId} title={t('summary.group')} />
     </>
   );
   return (
     <WithSidePanel panel={panel}>
-      {isYear ? <YearGrid /> : <ActivityGrid periodId={periodId} />}
+      <ActivityGrid periodId={periodId} />
     </WithSidePanel>
   );
 }

@@ -32,6 +32,7 @@ export interface EntryState {
 
 /** The selection and the typing of grades, shared by the keypad and the hardware keyboard. */
 export interface GradeEntry {
+  scope: EntryScope;
   state: StoreApi<EntryState>;
   /** Saves the draft and selects `cell`. An invalid draft keeps the selection. */
   selectCell(cell: CellAddress): void;
@@ -142,6 +143,7 @@ export function createGradeEntry(store: GradebookStore, scope: EntryScope): Grad
   }
 
   return {
+    scope,
     state,
     selectCell,
     setDraft,

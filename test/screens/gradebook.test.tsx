@@ -1,3 +1,5 @@
+import '@shopify/flash-list/jestSetup';
+
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 

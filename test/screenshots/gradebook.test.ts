@@ -46,6 +46,7 @@ defineScreenshots('gradebook', async ({ page, isPhone, text: { gradebook, common
   await capture('grade-entry', 'invalid');
   await setCondition(page, 'display', 'connected');
   await capture('grade-entry', 'masked');
+  await setCondition(page, 'display', 'disconnected');
   await setCondition(page, 'screenCapture', 'on');
   await capture('gradebook', 'mirrored');
 });

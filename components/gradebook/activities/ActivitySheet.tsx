@@ -6,6 +6,7 @@ import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { CriteriaField } from '@/components/curriculum/CriteriaField';
+import { RubricField } from '@/components/rubrics/RubricField';
 import {
   Banner,
   ChipGroup,
@@ -219,6 +220,13 @@ function ActivityForm({
           )}
         />
       )}
+      <Controller
+        control={control}
+        name="rubricId"
+        render={({ field }) => (
+          <RubricField groupId={groupId || null} value={field.value} onChange={field.onChange} />
+        )}
+      />
       <ListCard>
         <Controller
           control={control}

@@ -2,7 +2,16 @@ import IconTargetArrow from '@tabler/icons-react-native/IconTargetArrow';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, Column, EmptyState, LoadingState, Sheet, Text } from '@/components/ui';
+import {
+  Button,
+  Card,
+  Column,
+  EmptyState,
+  LoadingState,
+  Sheet,
+  Text,
+  type Action,
+} from '@/components/ui';
 import { calculateOutcomeGrade, type Outcome } from '@/domains/gradebook/attainment';
 import { calculateMeanOfAverages } from '@/domains/gradebook/averages';
 import { getRecord } from '@/domains/gradebook/gradebook';
@@ -16,14 +25,18 @@ import { HeatMap } from './HeatMap';
 import { OutcomeChart, type OutcomeKind } from './OutcomeChart';
 import { useOutcomes } from './useOutcomes';
 
+interface AttainmentViewProps {
+  periodId: string;
+  kinds: readonly OutcomeKind[];
+  emptyAction?: Action;
+}
+
 /** The Criteria or the Competences tab: a heat map, the group's chart and each student's. */
 export function AttainmentView({
   periodId,
   kinds,
-}: {
-  periodId: string;
-  kinds: readonly OutcomeKind[];
-}): ReactElement {
+  emptyAction,
+}: AttainmentViewProps): ReactElement {
   const { t } = useTranslation('gradebook');
   const gradebook = useGradebook();
   const { students, terms } = gradebook.structure;
@@ -39,6 +52,7 @@ export function AttainmentView({
         accent="violet"
         title={t('attainment.emptyTitle')}
         message={t('attainment.emptyMessage')}
+        action={emptyAction}
       />
     );
   }

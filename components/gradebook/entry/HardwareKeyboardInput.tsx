@@ -48,6 +48,7 @@ export function HardwareKeyboardInput(): ReactElement {
       onKeyPress={({ nativeEvent }) => runAction(() => pressKey(nativeEvent.key))}
       onSubmitEditing={() => runAction(entry.selectNext)}
       submitBehavior="submit"
+      blurOnSubmit={false}
       showSoftInputOnFocus={false}
       autoCorrect={false}
       autoComplete="off"

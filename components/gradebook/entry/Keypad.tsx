@@ -1,6 +1,6 @@
 import IconArrowBackUp from '@tabler/icons-react-native/IconArrowBackUp';
-import IconChevronDown from '@tabler/icons-react-native/IconChevronDown';
 import IconHandClick from '@tabler/icons-react-native/IconHandClick';
+import IconX from '@tabler/icons-react-native/IconX';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -69,7 +69,14 @@ function Keypad({ student, activity, layout }: Selection & { layout: KeypadLayou
   const savedGrade = getRecordGrade(useRecord(student.id), activity.id);
   const grade = presentGrade(savedGrade);
   const isInvalid = isInvalidDraft(draft);
-  const position = students.indexOf(student) + 1;
+  const position = t('entry.position', {
+    position: students.indexOf(student) + 1,
+    total: students.length,
+  });
+  // The title is what Next changes.
+  const [context, title] = entry.scope.studentId
+    ? [student.displayName, activity.title]
+    : [joinDetails(position, activity.title), student.displayName];
   const draftColor = isInvalid ? 'error' : 'primaryText';
 
   const value = (
@@ -87,19 +94,16 @@ function Keypad({ student, activity, layout }: Selection & { layout: KeypadLayou
       <Row gap="sm">
         <Column fill>
           <Text variant="secondary" color="textSecondary" numberOfLines={1}>
-            {joinDetails(
-              position > 0 && t('entry.position', { position, total: students.length }),
-              activity.title,
-            )}
+            {context}
           </Text>
           <Text variant="section" numberOfLines={1}>
-            {student.displayName}
+            {title}
           </Text>
         </Column>
         {layout !== 'panel' && value}
         {layout !== 'panel' && (
           <IconButton
-            icon={IconChevronDown}
+            icon={IconX}
             label={t('entry.close')}
             onPress={() => runAction(entry.closeEntry)}
             style={styles.close}
@@ -233,5 +237,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignSelf: 'center',
     padding: spacing.lg,
     paddingTop: spacing.md,
+    paddingBottom: spacing.xxl,
   },
 }));

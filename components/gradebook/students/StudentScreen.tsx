@@ -1,5 +1,5 @@
-import IconChevronDown from '@tabler/icons-react-native/IconChevronDown';
-import IconChevronUp from '@tabler/icons-react-native/IconChevronUp';
+import IconArrowDown from '@tabler/icons-react-native/IconArrowDown';
+import IconArrowUp from '@tabler/icons-react-native/IconArrowUp';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -108,13 +108,13 @@ function StudentActions({
     return { disabled: !target, onPress: () => router.setParams({ id: target?.id }) };
   }
 
-  const previousStep = { ...createStep(-1), icon: IconChevronUp, label: t('student.previous') };
+  const previousStep = { ...createStep(-1), icon: IconArrowUp, label: t('student.previous') };
   return (
     <>
       {isTablet && <IconButton variant="outlined" {...previousStep} />}
       <IconButton
         variant="outlined"
-        icon={IconChevronDown}
+        icon={IconArrowDown}
         label={t('student.next')}
         {...createStep(1)}
       />

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card, Row, Text } from '@/components/ui';
@@ -13,8 +12,13 @@ import { useGradebook } from '../GradebookProvider';
 import { DistributionChart } from './ColumnChart';
 
 /** How many students pass the period, and the distribution of their averages. */
-export function GroupSummary({ periodId }: { periodId: string }): ReactElement {
-  const { t } = useTranslation('gradebook');
+export function GroupSummary({
+  periodId,
+  title,
+}: {
+  periodId: string;
+  title: string;
+}): ReactElement {
   const { presentText } = useGradePresenter();
   const gradebook = useGradebook();
   const { students, group } = gradebook.structure;
@@ -24,7 +28,7 @@ export function GroupSummary({ periodId }: { periodId: string }): ReactElement {
     <Card gap="sm" style={styles.card}>
       <Row justify="space-between" gap="sm" wrap>
         <Text variant="overline" color="textSecondary">
-          {t('summary.group')}
+          {title}
         </Text>
         <Text variant="secondary" color="textSecondary">
           {presentText(formatPassCount(statistics))}
