@@ -6,13 +6,13 @@ export interface MarbleLayout {
 
 const ROW_HEIGHT_RATIO = Math.sqrt(3) / 2;
 
-/** Alternates rows of `columnCount` and `columnCount - 1` marbles, each filled from its middle. */
+/** Shifts every second row by half a marble, and fills each row from its middle. */
 function packMarbles(marbleCount: number, columnCount: number, width: number): MarbleLayout {
   const diameter = width / columnCount;
   const centers: MarbleLayout['centers'] = [];
   for (let rowIndex = 0; centers.length < marbleCount; rowIndex++) {
     const offset = rowIndex % 2;
-    const row = Array.from({ length: columnCount - offset }, (_, columnIndex) => ({
+    const row = Array.from({ length: Math.floor(columnCount - offset / 2) }, (_, columnIndex) => ({
       x: diameter * (columnIndex + 0.5 + offset / 2),
       y: diameter * (0.5 + rowIndex * ROW_HEIGHT_RATIO),
     }));
@@ -27,7 +27,7 @@ function packMarbles(marbleCount: number, columnCount: number, width: number): M
 
 /** Returns the largest marbles of which `target` fit in a box, so that a full jar looks full. */
 export function calculateMarbleLayout(target: number, width: number, height: number): MarbleLayout {
-  for (let columnCount = 2; ; columnCount++) {
+  for (let columnCount = 2; ; columnCount += 0.5) {
     const layout = packMarbles(target, columnCount, width);
     if (layout.centers.every(({ y }) => y + layout.diameter / 2 <= height)) return layout;
   }

@@ -164,13 +164,7 @@ export function HistoryTile({ groupId }: GroupProps): ReactElement {
         isEmpty ? t('history.emptyTitle') : t('history.chartTitle', { count: sessions.length })
       }
     >
-      <Column justify="center" style={styles.card}>
-        {isEmpty ? (
-          <Text color="textSecondary">{t('history.emptyMessage')}</Text>
-        ) : (
-          <RedTimeChart sessions={sessions} height={84} />
-        )}
-      </Column>
+      <RedTimeChart sessions={sessions} height={84} />
     </Tile>
   );
 }

@@ -12,7 +12,6 @@ import {
   EmptyState,
   IconButton,
   ListRow,
-  Row,
   runAction,
   Screen,
   showToast,
@@ -85,23 +84,14 @@ function TrendCard({ sessions }: { sessions: NoiseSession[] }): ReactElement {
   const { t } = useTranslation('tools');
   const { isTablet } = useWindowLayout();
   const charted = sessions.slice(0, CHARTED_SESSION_COUNT);
-  const endSessions = charted.length > 1 ? [charted.at(-1), charted[0]] : charted;
+  const dates = charted.map(({ startedAt }) => formatDate(startedAt, 'short'));
   return (
     <Card gap="md" style={styles.trend}>
       <Text variant="section">{t('history.chartTitle', { count: charted.length })}</Text>
       <RedTimeChart sessions={charted} height={isTablet ? 170 : 120} hasValues={isTablet} />
-      <Row justify={charted.length > 1 ? 'space-between' : 'center'}>
-        {endSessions.map(
-          (session) =>
-            session && (
-              <Text key={session.id} variant="caption" color="textSecondary">
-                {formatDate(session.startedAt, 'short')}
-              </Text>
-            ),
-        )}
-      </Row>
+
       <Text variant="secondary" color="textSecondary">
-        {t('history.legend')}
+        {joinDetails([...new Set([dates.at(-1), dates[0]])].join(' – '), t('history.legend'))}
       </Text>
     </Card>
   );

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Column, Row, Text } from '@/components/ui';
+import { Column, Row, Text, useTheme } from '@/components/ui';
 import { rateNoiseSession } from '@/domains/tools/noiseRepository';
 import type { NoiseSession } from '@/domains/tools/schema';
 
@@ -17,9 +17,10 @@ interface RedTimeChartProps {
   hasValues?: boolean;
 }
 
-/** One bar per session, oldest first, as tall as its seconds in red. */
+/** One bar per session, oldest first, as tall as its seconds in red, then the unused slots. */
 export function RedTimeChart({ sessions, height, hasValues }: RedTimeChartProps): ReactElement {
   const { t } = useTranslation('tools');
+  const { colors } = useTheme();
   const charted = sessions.slice(0, CHARTED_SESSION_COUNT).reverse();
   const values = charted.map(({ redSeconds }) => redSeconds);
   const maxRedSeconds = Math.max(60, ...values);
@@ -46,6 +47,11 @@ export function RedTimeChart({ sessions, height, hasValues }: RedTimeChartProps)
               },
             ]}
           />
+        </Column>
+      ))}
+      {Array.from({ length: CHARTED_SESSION_COUNT - charted.length }, (_, index) => (
+        <Column key={index} fill align="center">
+          <View style={[styles.bar, { height, backgroundColor: colors.background }]} />
         </Column>
       ))}
     </Row>

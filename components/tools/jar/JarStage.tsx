@@ -3,21 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useLiveQuery } from '@/core/db/useLiveQuery';
-import { getJar, isJarFull, type Jar } from '@/domains/tools/jar';
+import { getJar, isJarFull } from '@/domains/tools/jar';
 import { QUIET_MINUTE_MS } from '@/domains/tools/noiseMeasurement';
 import { useNoiseStore } from '@/domains/tools/noiseSession';
 
-import { Celebration } from '../Celebration';
+import { Confetti } from '../Celebration';
 import { useHasSession } from '../noise/ListenButton';
-import { Stage, StageText, type StageSize } from '../Stage';
+import { Stage, StageText } from '../Stage';
 import { MarbleJar } from './MarbleJar';
-
-export function JarCelebration({ jar, size }: { jar: Jar; size: StageSize }): ReactElement {
-  const { t } = useTranslation('tools');
-  return (
-    <Celebration size={size} caption={t('jar.full')} title={jar.reward || t('jar.wellDone')} />
-  );
-}
 
 function NextMarbleCountdown({ fontSize }: { fontSize: number }): ReactElement {
   const { t } = useTranslation('tools');
@@ -34,6 +27,8 @@ function NextMarbleCountdown({ fontSize }: { fontSize: number }): ReactElement {
 export function JarStage({ groupId }: { groupId: string }): ReactElement {
   const { t } = useTranslation('tools');
   const jar = useLiveQuery(getJar, groupId);
+  const isFull = isJarFull(jar);
+  const reward = jar.reward || (isFull ? t('jar.wellDone') : '');
   const hasSession = useHasSession(groupId);
   return (
     <Stage>
@@ -44,23 +39,29 @@ export function JarStage({ groupId }: { groupId: string }): ReactElement {
             <View style={{ flexDirection: 'row', alignItems: 'center', gap: jarHeight * 0.05 }}>
               <MarbleJar jar={jar} height={jarHeight} />
               <View style={{ width: jarHeight * 0.58, gap: jarHeight * 0.04 }}>
-                <View>
-                  <StageText testID="marble-count" size={jarHeight * 0.27}>
-                    {jar.marbleCount}
+                {isFull ? (
+                  <StageText role="status" size={jarHeight * 0.12} color="success">
+                    {t('jar.full')}
                   </StageText>
-                  <StageText size={jarHeight * 0.058} color="textSecondary">
-                    {t('jar.ofTarget', { count: jar.target })}
-                  </StageText>
-                </View>
-                {!!jar.reward && (
-                  <StageText size={jarHeight * 0.062} color="primaryText" numberOfLines={5}>
-                    {jar.reward}
+                ) : (
+                  <View>
+                    <StageText testID="marble-count" size={jarHeight * 0.27}>
+                      {jar.marbleCount}
+                    </StageText>
+                    <StageText size={jarHeight * 0.058} color="textSecondary">
+                      {t('jar.ofTarget', { count: jar.target })}
+                    </StageText>
+                  </View>
+                )}
+                {!!reward && (
+                  <StageText size={jarHeight * 0.062} color="primaryText" numberOfLines={6}>
+                    {reward}
                   </StageText>
                 )}
-                {hasSession && <NextMarbleCountdown fontSize={jarHeight * 0.042} />}
+                {hasSession && !isFull && <NextMarbleCountdown fontSize={jarHeight * 0.042} />}
               </View>
             </View>
-            {isJarFull(jar) && <JarCelebration jar={jar} size={size} />}
+            {isFull && <Confetti size={size} />}
           </>
         );
       }}

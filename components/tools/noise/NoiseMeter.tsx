@@ -12,13 +12,11 @@ import { TrafficLight } from './TrafficLight';
 
 /** The only component that renders when the level changes. */
 function LevelReadout({ size }: { size: number }): ReactElement {
-  const levelDb = useNoiseStore((state) =>
-    state.status === 'listening' ? Math.round(state.measurement.levelDb) : null,
-  );
+  const levelDb = useNoiseStore((state) => Math.round(state.measurement.levelDb));
   return (
     <Row align="baseline" style={{ gap: size * 0.08 }}>
       <StageText testID="noise-level" size={size} color="onPrimary" style={styles.digits}>
-        {levelDb === null ? '––' : `≈${levelDb}`}
+        ≈{levelDb}
       </StageText>
       <StageText size={size * 0.3} color="onPrimary">
         dB
@@ -27,23 +25,37 @@ function LevelReadout({ size }: { size: number }): ReactElement {
   );
 }
 
-/** The light beside the level and the zone in words, as large as fits the box. */
+/** The light with the level and the zone in words, as large as fits the box. */
 export function NoiseMeter({ width, height }: { width: number; height: number }): ReactElement {
   const { t } = useTranslation('tools');
   const zone = useNoiseStore(selectLiveZone);
   const isPaused = useNoiseStore((state) => state.status === 'paused');
-  const lightHeight = Math.min(height, width * 0.86);
-  const textWidth = Math.min(width - lightHeight * 0.47, lightHeight * 0.95);
+  const isStacked = height > 1.3 * width;
+  const lightHeight = isStacked ? height * 0.68 : Math.min(height, width * 0.86);
+  const textWidth = isStacked
+    ? height * 0.5
+    : Math.min(width - lightHeight * 0.47, lightHeight * 0.95);
   return (
-    <Row style={{ gap: lightHeight * 0.09 }}>
+    <View
+      style={{
+        flexDirection: isStacked ? 'column' : 'row',
+        alignItems: 'center',
+        gap: lightHeight * (isStacked ? 0.03 : 0.09),
+      }}
+    >
       <TrafficLight zone={zone} height={lightHeight} />
-      <View style={{ width: textWidth }}>
-        <LevelReadout size={textWidth * 0.34} />
-        <StageText aria-live="polite" size={textWidth * 0.115} color="onPrimary" align="left">
+      <View style={{ width: textWidth, alignItems: isStacked ? 'center' : 'flex-start' }}>
+        {zone && <LevelReadout size={textWidth * 0.33} />}
+        <StageText
+          aria-live="polite"
+          size={textWidth * (zone ? 0.115 : 0.14)}
+          color="onPrimary"
+          align={isStacked ? 'center' : 'left'}
+        >
           {t(`noise.zone.${zone ?? (isPaused ? 'paused' : 'off')}`)}
         </StageText>
       </View>
-    </Row>
+    </View>
   );
 }
 

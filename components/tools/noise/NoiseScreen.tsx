@@ -84,38 +84,45 @@ function ThresholdFields({ groupId }: { groupId: string }): ReactElement {
   );
 }
 
-export function NoiseScreen({ group }: { group: GroupDetails | null }): ReactElement {
+function NoiseTool({ group }: { group: GroupDetails | null }): ReactElement {
   const { t } = useTranslation('tools');
-  const services = useServices();
   const groupId = group?.id ?? null;
   const [sensitivityDb, setSensitivityDb] = usePreference(sensitivityPreference);
   const hasSession = useHasSession(groupId);
   const isOff = useNoiseStore((state) => state.status === 'off');
   useJarReset(groupId);
   return (
+    <ToolLayout tool="noise" group={group} controls={<ListenButton groupId={groupId} />}>
+      {!isOff && !hasSession && <Banner tone="warning" message={t('noise.otherGroup')} />}
+      <SessionStatistics />
+      <Card gap="md">
+        {groupId && <ThresholdFields groupId={groupId} />}
+        <Field label={t('noise.sensitivity')} hint={t('noise.sensitivityHint')}>
+          <Stepper
+            label={t('noise.sensitivity')}
+            value={sensitivityDb}
+            min={-MAX_SENSITIVITY_DB}
+            max={MAX_SENSITIVITY_DB}
+            step={2}
+            formatValue={(value) => `${value > 0 ? '+' : ''}${formatDecibels(value)}`}
+            onChange={setSensitivityDb}
+          />
+        </Field>
+      </Card>
+      {!groupId && <Banner message={t('noise.noGroup')} />}
+    </ToolLayout>
+  );
+}
+
+export function NoiseScreen({ group }: { group: GroupDetails | null }): ReactElement {
+  const { t } = useTranslation('tools');
+  const services = useServices();
+  return (
     <MicrophoneGate
       title={t('name.noise')}
-      onGrant={() => startNoiseSession(services, groupId, showError)}
+      onGrant={() => startNoiseSession(services, group?.id ?? null, showError)}
     >
-      <ToolLayout tool="noise" group={group} controls={<ListenButton groupId={groupId} />}>
-        {!isOff && !hasSession && <Banner tone="warning" message={t('noise.otherGroup')} />}
-        <SessionStatistics />
-        <Card gap="md">
-          {groupId && <ThresholdFields groupId={groupId} />}
-          <Field label={t('noise.sensitivity')} hint={t('noise.sensitivityHint')}>
-            <Stepper
-              label={t('noise.sensitivity')}
-              value={sensitivityDb}
-              min={-MAX_SENSITIVITY_DB}
-              max={MAX_SENSITIVITY_DB}
-              step={2}
-              formatValue={(value) => `${value > 0 ? '+' : ''}${formatDecibels(value)}`}
-              onChange={setSensitivityDb}
-            />
-          </Field>
-        </Card>
-        {!groupId && <Banner message={t('noise.noGroup')} />}
-      </ToolLayout>
+      <NoiseTool group={group} />
     </MicrophoneGate>
   );
 }

@@ -6,12 +6,13 @@ import { Column, Row } from '@/components/ui';
 import { useLiveQuery } from '@/core/db/useLiveQuery';
 import { getJar, isJarFull } from '@/domains/tools/jar';
 
-import { JarCelebration } from '../jar/JarStage';
+import { Celebration } from '../Celebration';
 import { MarbleJar } from '../jar/MarbleJar';
 import { Stage, StageText, type StageSize } from '../Stage';
 import { NoiseBackground, NoiseMeter } from './NoiseMeter';
 
 function CornerJar({ groupId, size }: { groupId: string; size: StageSize }): ReactElement {
+  const { t } = useTranslation('tools');
   const jar = useLiveQuery(getJar, groupId);
   const { side } = size;
   return (
@@ -22,7 +23,9 @@ function CornerJar({ groupId, size }: { groupId: string; size: StageSize }): Rea
         </StageText>
         <MarbleJar jar={jar} height={side * 0.17} />
       </Row>
-      {isJarFull(jar) && <JarCelebration jar={jar} size={size} />}
+      {isJarFull(jar) && (
+        <Celebration size={size} caption={t('jar.full')} title={jar.reward || t('jar.wellDone')} />
+      )}
     </>
   );
 }

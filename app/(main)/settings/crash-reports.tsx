@@ -1,0 +1,1 @@
+export { CrashReportsScreen as default } from '@/components/settings/CrashReportsScreen';
