@@ -12,7 +12,7 @@ export const settings: Translation<typeof english> = {
     light: 'Claro',
     dark: 'Oscuro',
   },
-  trash: { title: 'Eliminado recientemente', description: 'Se guarda 30 días' },
+  trash: { title: 'Papelera', description: 'Se guarda 30 días' },
   storage: { title: 'Espacio usado', details: '{{fileSize}} en archivos · {{freeSize}} libres' },
   crashReports: {
     title: 'Informes de errores',
@@ -32,7 +32,7 @@ export const settings: Translation<typeof english> = {
     title: 'Borrar todos los datos',
     description: 'Solo en este dispositivo',
     message:
-      'Se borrarán todos los cursos, cuadernos, notas, archivos y ajustes de este dispositivo, también lo eliminado recientemente.',
+      'Se borrarán todos los cursos, cuadernos, notas, archivos y ajustes de este dispositivo, incluida la Papelera.',
     withoutSync:
       'La sincronización está desactivada. Si no tienes una copia de seguridad, esta es la única.',
     withSync:
