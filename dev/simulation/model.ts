@@ -51,6 +51,16 @@ export function takeSnapshot(connection: SqliteConnection): Snapshot {
   return snapshot;
 }
 
+/** Describes each row whose version is not the same in every snapshot. */
+export function findDifferences(snapshots: Snapshot[]): string[] {
+  const keys = new Set(snapshots.flatMap((snapshot) => [...snapshot.keys()]));
+  return [...keys].flatMap((key) => {
+    const versions = snapshots.map((snapshot) => snapshot.get(key));
+    if (new Set(versions.map((version) => JSON.stringify(version))).size === 1) return [];
+    return `${key} differs: ${versions.map((version) => version?.hlcTimestamp ?? 'absent').join(', ')}`;
+  });
+}
+
 interface Write extends Version {
   /** The timestamps of the versions that this write knowingly replaced, directly or not. */
   ancestors: Set<string>;

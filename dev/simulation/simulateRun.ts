@@ -8,7 +8,7 @@ import { createFakeCloud, type FakeCloud } from '@/test/fakes/sync/cloud';
 
 import { CrashError, createSimulatedDevice, type SimulatedDevice } from './device';
 import { applyRandomEdit, attachFile, createInitialData } from './edits';
-import { createModel, takeSnapshot, type Model } from './model';
+import { createModel, findDifferences, takeSnapshot, type Model } from './model';
 import { createSeededRandom, type SeededRandom } from './random';
 
 const DEVICE_COUNT = 3;
@@ -19,7 +19,7 @@ const DAY_MS = 86_400_000;
 const MAX_CLOCK_JUMP_MS = DAY_MS;
 
 interface RunResult {
-  isDiverged: boolean;
+  divergences: string[];
   lostWrites: string[];
 }
 
@@ -191,8 +191,7 @@ export async function simulateRun(seed: number): Promise<RunResult> {
   );
   for (const device of devices) lostWrites.push(...(await findLostAttachments(world, device)));
   return {
-    isDiverged:
-      !isSettled || snapshots.some((snapshot) => !isDeepStrictEqual(snapshot, snapshots[0])),
+    divergences: [...(isSettled ? [] : ['sync never became idle']), ...findDifferences(snapshots)],
     lostWrites: [...new Set(lostWrites)],
   };
 }

@@ -14,10 +14,9 @@ export async function simulateRuns(
 ): Promise<SimulationSummary> {
   const summary = { runCount, divergedRunCount: 0, lostWriteCount: 0 };
   for (let seed = firstSeed; seed < firstSeed + runCount; seed++) {
-    const { isDiverged, lostWrites } = await simulateRun(seed);
-    if (isDiverged) onProblem?.(`seed ${seed}: the devices did not converge`);
-    for (const lostWrite of lostWrites) onProblem?.(`seed ${seed}: ${lostWrite}`);
-    summary.divergedRunCount += Number(isDiverged);
+    const { divergences, lostWrites } = await simulateRun(seed);
+    for (const problem of [...divergences, ...lostWrites]) onProblem?.(`seed ${seed}: ${problem}`);
+    summary.divergedRunCount += Number(divergences.length > 0);
     summary.lostWriteCount += lostWrites.length;
   }
   return summary;

@@ -61,6 +61,11 @@ function enqueueSelection(orm: Orm, selection: SQL): void {
   orm.run(sql`insert or ignore into ${outbox} (table_name, record_id) ${selection}`);
 }
 
+/** An entry that is already queued keeps its position. */
+export function enqueueIfAbsent(orm: Orm, tableName: string, recordId: string): void {
+  enqueueSelection(orm, sql`values (${tableName}, ${recordId})`);
+}
+
 /** One stroke stands for its surface, because the whole surface is compared with its file. */
 export function enqueueSurface(orm: Orm, surfaceId: string): void {
   enqueueSelection(

@@ -101,7 +101,11 @@ export async function pullFiles(session: Session, files: SyncFile[]): Promise<nu
   // Purges go after the rows, children first, so that each finds no row left that references it.
   const unmergedFiles: RecordFile[] = [];
   for (const batch of splitIntoBatches([...purges.reverse(), ...waitingFiles], BATCH_SIZE)) {
-    unmergedFiles.push(...mergeRecordFiles(session, batch));
+    // One at a time, because a purge makes the index forget files merged before it.
+    session.database.runTransaction(() => {
+      for (const recordFile of batch)
+        unmergedFiles.push(...mergeRecordFiles(session, [recordFile]));
+    });
     await session.awaitCheckpoint();
   }
   const orphanFiles = selectOrphans(session.database.orm, unmergedFiles);

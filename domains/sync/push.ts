@@ -1,5 +1,4 @@
 import type { Orm } from '@/core/db/orm';
-import { enqueueRecords } from '@/core/db/transaction';
 
 import {
   forgetFiles,
@@ -12,6 +11,7 @@ import {
   countPendingChanges,
   dequeueEntries,
   dequeueSurface,
+  enqueueIfAbsent,
   enqueueSurface,
   getLastSequence,
   listOutboxEntries,
@@ -111,7 +111,7 @@ export async function requeueMissingFiles(session: Session, files: SyncFile[]): 
         if (kind === 'record') entries.push({ tableName: first, recordId: second });
       }
       for (const { tableName, id } of selectUnpublished(orm, readRecords(orm, entries))) {
-        enqueueRecords(orm, tableName, [id]);
+        enqueueIfAbsent(orm, tableName, id);
       }
     });
   }
