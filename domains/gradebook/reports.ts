@@ -29,7 +29,8 @@ const { presentAverage, presentGrade, presentMark } = unmaskedPresenter;
 const styles = html`<style>
 header { margin-bottom: 14pt; padding-bottom: 9pt; border-bottom: 1.5pt solid #1D61E7; }
 h2 { margin: 16pt 0 5pt; font-size: 11.5pt; break-after: avoid; page-break-after: avoid; }
-p { margin: 0; white-space: pre-wrap; }
+p { margin: 0; }
+.comment { white-space: pre-wrap; }
 table { table-layout: fixed; font-size: 9.5pt; }
 th { padding: 5pt 6pt; background: #EEF0F4; font-size: 8pt; text-align: left; text-transform: uppercase; }
 td { padding: 4pt 6pt; border-bottom: 0.5pt solid #D5D9E0; vertical-align: top; }
@@ -50,6 +51,10 @@ function renderValue({ text, isFailing }: PresentedValue): Html {
 
 function renderMark({ mark, isProposed }: MeetingRow): Html {
   return html`${renderValue(presentMark(mark))}${isProposed && '*'}`;
+}
+
+function renderComment({ comment }: MeetingRow): Html {
+  return html`<p class="comment">${comment}</p>`;
 }
 
 function renderTile(label: string, value: Html | string | number): Html {
@@ -95,7 +100,7 @@ export function buildGroupReport(source: MeetingSource): PrintDocument {
       ${periods.map(({ id }) => html`<td class="number">${renderValue(presentAverage(getAverage(row.record, id)))}</td>`)}
       <td class="number">${row.missingActivities.length || ''}</td>
       <td class="number"><b>${renderMark(row)}</b></td>
-      <td><p>${row.comment}</p></td>
+      <td>${renderComment(row)}</td>
     </tr>`;
   const body = html`${renderHeader(t('meeting.title'), describeSource(source))}
     <div class="tiles">
@@ -187,7 +192,7 @@ export function buildStudentReports(
         ${
           row.comment !== '' &&
           html`<h2>${t('entry.comment')}</h2>
-            <p>${row.comment}</p>`
+            ${renderComment(row)}`
         }
         ${
           row.missingActivities.length > 0 &&

@@ -114,11 +114,16 @@ test('keeps the names and the average in view while the columns scroll', async (
   const frozenCells = [getButton(page, FIRST_STUDENT), getCell(page, 'Average')];
   const listPositions = () =>
     Promise.all(frozenCells.map(async (cell) => Math.round((await cell.boundingBox())?.x ?? NaN)));
-  await getCell(page, 'Integers').click();
+  await getCell(page, 'Notebook').click();
   const expectedPositions = await listPositions();
-  for (let index = 0; index < 6; index++) await page.keyboard.press('ArrowRight');
-  await expect(getCell(page, 'Notebook')).toBeInViewport({ ratio: 0.9 });
+  for (let index = 0; index < 6; index++) await page.keyboard.press('ArrowLeft');
+  await expect(getCell(page, 'Integers')).toBeInViewport({ ratio: 0.9 });
   await expect.poll(listPositions).toEqual(expectedPositions);
+});
+
+test('opens a term at its newest activity', async ({ page }) => {
+  await installApp(page, 'demo', `${GRADES_PATH}&termId=${demoTermIds[0]}`);
+  await expect(getCell(page, 'Notebook')).toBeInViewport({ ratio: 0.9 });
 });
 
 test('enters a column on a phone and rejects 11 inline', async ({ page }) => {

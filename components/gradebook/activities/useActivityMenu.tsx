@@ -13,6 +13,7 @@ import { createColumnChanges } from '@/domains/gradebook/entry';
 import type { Grade } from '@/domains/gradebook/grades';
 import type { Activity } from '@/domains/gradebook/schema';
 
+import { useEntry } from '../entry/EntryProvider';
 import { useGradebookStore } from '../GradebookProvider';
 import { openRubricScoring } from '../navigation';
 import { ActivitySheet } from './ActivitySheet';
@@ -26,10 +27,12 @@ export function useActivityMenu(
   const { t } = useTranslation(['gradebook', 'common']);
   const database = useDatabase();
   const store = useGradebookStore();
+  const entry = useEntry();
   const [openSheet, setOpenSheet] = useState<'edit' | 'fill' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
   function fillColumn(change: Partial<Grade>, onlyEmpty: boolean, message: string): void {
+    entry.closeEntry();
     const gradebook = store.getGradebook();
     const revertEdit =
       gradebook &&

@@ -10,7 +10,8 @@ import type { Student } from '@/domains/gradebook/schema';
 import { applyOpacity } from '@/tokens';
 
 import { useRecord } from '../GradebookProvider';
-import { FrozenTable, TableRow, type TableLayout } from '../table/FrozenTable';
+import { FrozenTable } from '../table/FrozenTable';
+import { TableRow, type TableLayout } from '../table/TableRow';
 
 const MIN_COLUMN_WIDTH = 66;
 

@@ -1,7 +1,7 @@
 import IconArrowBackUp from '@tabler/icons-react-native/IconArrowBackUp';
 import IconHandClick from '@tabler/icons-react-native/IconHandClick';
 import IconX from '@tabler/icons-react-native/IconX';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
@@ -11,6 +11,7 @@ import {
   Card,
   Column,
   createThemedStyles,
+  hideToast,
   IconButton,
   IconIllustration,
   Row,
@@ -209,6 +210,13 @@ export function KeypadDock(): ReactElement | null {
   const styles = useStyles();
   const selection = useSelection();
   const { width, height, isTablet } = useWindowLayout();
+  const isOpen = selection !== null;
+
+  // A toast would cover the bottom keys, and a tap meant for them could press its Undo.
+  useEffect(() => {
+    if (isOpen) hideToast();
+  }, [isOpen]);
+
   if (!selection) return null;
   return (
     <Appear offsetY={32} style={styles.dock}>

@@ -1,9 +1,10 @@
 import IconArrowBackUp from '@tabler/icons-react-native/IconArrowBackUp';
 import IconArrowDown from '@tabler/icons-react-native/IconArrowDown';
 import IconBackspace from '@tabler/icons-react-native/IconBackspace';
-import IconCheck from '@tabler/icons-react-native/IconCheck';
 import IconListCheck from '@tabler/icons-react-native/IconListCheck';
 import IconMessage from '@tabler/icons-react-native/IconMessage';
+import IconSquare from '@tabler/icons-react-native/IconSquare';
+import IconSquareCheck from '@tabler/icons-react-native/IconSquareCheck';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -75,7 +76,7 @@ export function ShortcutKeys({
           role="checkbox"
           aria-checked={grade.isSubmitted}
           isActive={grade.isSubmitted}
-          icon={IconCheck}
+          icon={grade.isSubmitted ? IconSquareCheck : IconSquare}
           text={t('entry.submitted')}
           onPress={toggleSubmitted}
         />

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Column, createThemedStyles, Row, Text, Touchable } from '@/components/ui';
+import { Column, createThemedStyles, Row, Text, Touchable, useWindowLayout } from '@/components/ui';
 import { listPeriods } from '@/domains/gradebook/labels';
 import { MIN_TARGET_SIZE, spacing } from '@/tokens';
 
@@ -88,29 +88,27 @@ export function WideMeetingRow(props: MeetingCellProps): ReactElement {
   );
 }
 
-/** The same content in three lines, for narrow windows. */
+/** The same content in two lines on a narrow tablet, and in three on a phone. */
 export function StackedMeetingRow(props: MeetingCellProps): ReactElement {
   const styles = useStyles();
+  const { isTablet } = useWindowLayout();
+  const columnStyles = useColumnStyles();
+  const averages = listPeriods(useStructure().terms).map(({ id, shortName }) => (
+    <Column key={id} align="center" style={isTablet ? columnStyles.average : styles.average}>
+      <Text variant="caption" color="textSecondary" style={styles.averageTitle}>
+        {shortName}
+      </Text>
+      <AverageButton student={props.row.student} periodId={id} isSubtle={id !== props.periodId} />
+    </Column>
+  ));
   return (
     <Column style={[styles.row, styles.stacked]}>
       <Row gap="sm">
         <NameCell {...props} />
+        {isTablet && averages}
         <MarkCell {...props} />
       </Row>
-      <Row wrap>
-        {listPeriods(useStructure().terms).map(({ id, shortName }) => (
-          <Column key={id} align="center" style={styles.average}>
-            <Text variant="caption" color="textSecondary" style={styles.averageTitle}>
-              {shortName}
-            </Text>
-            <AverageButton
-              student={props.row.student}
-              periodId={id}
-              isSubtle={id !== props.periodId}
-            />
-          </Column>
-        ))}
-      </Row>
+      {!isTablet && <Row wrap>{averages}</Row>}
       <Row gap="sm">
         <CommentCell {...props} />
         <MissingWorkCell row={props.row} />

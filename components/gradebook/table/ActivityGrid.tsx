@@ -26,7 +26,8 @@ import { useIsReadOnly, useRecord, useStructure } from '../GradebookProvider';
 import { openStudent } from '../navigation';
 import { AverageButton } from '../values/AverageButton';
 import { describeGrade } from '../values/GradeText';
-import { FrozenTable, TableRow, type TableLayout } from './FrozenTable';
+import { FrozenTable } from './FrozenTable';
+import { TableRow, type TableLayout } from './TableRow';
 
 const MIN_COLUMN_WIDTH = 114;
 
@@ -145,6 +146,7 @@ export function ActivityGrid({ periodId }: { periodId: string }): ReactElement {
   const { t } = useTranslation('gradebook');
   const activities = getPeriodActivities(useStructure(), periodId);
   const cell = useEntryState((state) => state.cell);
+  const latestCreatedAt = Math.max(...activities.map(({ createdAt }) => createdAt));
   const renderRow = useCallback(
     (student: Student, layout: TableLayout) => (
       <GridRow student={student} periodId={periodId} layout={layout} />
@@ -157,6 +159,7 @@ export function ActivityGrid({ periodId }: { periodId: string }): ReactElement {
       columnCount={activities.length}
       minColumnWidth={MIN_COLUMN_WIDTH}
       trailingTitle={t('grid.average')}
+      initialColumnIndex={activities.findIndex(({ createdAt }) => createdAt === latestCreatedAt)}
       selectedStudentId={cell?.studentId}
       selectedColumnIndex={activities.findIndex(({ id }) => id === cell?.activityId)}
       renderHeader={(index) =>

@@ -2,29 +2,27 @@ import {
   useCallback,
   useEffect,
   useMemo,
+  useRef,
   useState,
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import Animated, {
   useAnimatedRef,
   useAnimatedScrollHandler,
   useAnimatedStyle,
   useSharedValue,
-  type AnimatedStyle,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { createThemedStyles, Text, Touchable, useWindowLayout } from '@/components/ui';
+import { Column, useWindowLayout } from '@/components/ui';
 import type { Student } from '@/domains/gradebook/schema';
-import { spacing } from '@/tokens';
 
 import { getRevealOffset, useSizeScale } from '../layout';
 import { StudentList } from './StudentList';
-import { StudentName } from './StudentName';
 import { TableCard } from './TableCard';
+import { TableHeader, type TableLayout } from './TableRow';
 
 const ROW_HEIGHT = 46;
 const HEADER_HEIGHT = 72;
@@ -34,92 +32,6 @@ const MAX_COLUMN_STRETCH = 1.5;
 /** The rendered columns change in steps of this size, with one step to spare on each side. */
 const COLUMN_STEP = 3;
 
-export interface TableLayout {
-  nameWidth: number;
-  columnWidth: number;
-  trailingWidth: number;
-  viewportWidth: number;
-  rowHeight: number;
-  /** The rendered columns: the visible ones and their neighbours. */
-  columnIndexes: number[];
-  /** Cancels the horizontal scroll, which keeps a cell in place. */
-  frozenStyle: AnimatedStyle<ViewStyle>;
-}
-
-interface LineProps {
-  layout: TableLayout;
-  height: number;
-  isSelected?: boolean;
-  leading: ReactNode;
-  trailing: ReactNode;
-  renderCell: (columnIndex: number) => ReactNode;
-}
-
-function Line({
-  layout,
-  height,
-  isSelected,
-  leading,
-  trailing,
-  renderCell,
-}: LineProps): ReactElement {
-  const styles = useStyles();
-  const { nameWidth, columnWidth, trailingWidth, viewportWidth, frozenStyle } = layout;
-  const fillStyle = isSelected ? styles.selectedFill : styles.fill;
-  return (
-    <View style={[styles.line, fillStyle, { height }]}>
-      <Animated.View
-        style={[styles.cell, styles.frozen, fillStyle, { width: nameWidth }, frozenStyle]}
-      >
-        {leading}
-      </Animated.View>
-      {layout.columnIndexes.map((index) => (
-        <View
-          key={index}
-          style={[styles.cell, { left: nameWidth + index * columnWidth, width: columnWidth }]}
-        >
-          {renderCell(index)}
-        </View>
-      ))}
-      {trailingWidth > 0 && (
-        <Animated.View
-          style={[
-            styles.cell,
-            styles.frozen,
-            styles.trailing,
-            fillStyle,
-            { left: viewportWidth - trailingWidth - 1, width: trailingWidth + 1 },
-            frozenStyle,
-          ]}
-        >
-          {trailing}
-        </Animated.View>
-      )}
-    </View>
-  );
-}
-
-interface TableRowProps extends Pick<LineProps, 'layout' | 'isSelected' | 'renderCell'> {
-  student: Student;
-  onPressName: () => void;
-  trailing?: ReactNode;
-}
-
-export function TableRow({
-  student,
-  onPressName,
-  trailing,
-  ...props
-}: TableRowProps): ReactElement {
-  const styles = useStyles();
-  const name = (
-    <Touchable aria-label={student.displayName} onPress={onPressName} style={styles.name}>
-      <StudentName student={student} />
-    </Touchable>
-  );
-  return <Line {...props} height={props.layout.rowHeight} leading={name} trailing={trailing} />;
-}
-
 interface FrozenTableProps {
   columnCount: number;
   minColumnWidth: number;
@@ -128,6 +40,8 @@ interface FrozenTableProps {
   /** The cell to keep in view. */
   selectedStudentId?: string;
   selectedColumnIndex?: number;
+  /** Scrolled into view when the table opens and whenever its width changes. */
+  initialColumnIndex?: number;
   renderHeader: (columnIndex: number) => ReactNode;
   /** Returns a `TableRow`. A stable function keeps the rows from re-rendering. */
   renderRow: (student: Student, layout: TableLayout) => ReactElement;
@@ -140,11 +54,10 @@ function MeasuredTable({
   trailingTitle,
   selectedStudentId,
   selectedColumnIndex = -1,
+  initialColumnIndex = 0,
   renderHeader,
   renderRow,
 }: FrozenTableProps & { viewportWidth: number }): ReactElement {
-  const { t } = useTranslation('gradebook');
-  const styles = useStyles();
   const scale = useSizeScale();
   const minNameWidth = MIN_NAME_WIDTH[useWindowLayout().isTablet ? 'tablet' : 'phone'];
   const trailingWidth = trailingTitle ? Math.round(TRAILING_WIDTH * scale) : 0;
@@ -168,13 +81,28 @@ function MeasuredTable({
   });
   const frozenStyle = useAnimatedStyle(() => ({ transform: [{ translateX: scrollX.get() }] }));
 
+  const revealColumn = useCallback(
+    (index: number, isAnimated: boolean) => {
+      const x = getRevealOffset(
+        scrollX.get(),
+        availableWidth,
+        index * columnWidth,
+        (index + 1) * columnWidth,
+      );
+      scrollRef.current?.scrollTo({ x, animated: isAnimated });
+    },
+    [columnWidth, availableWidth, scrollRef, scrollX],
+  );
   useEffect(() => {
-    if (selectedColumnIndex === -1) return;
-    const start = selectedColumnIndex * columnWidth;
-    scrollRef.current?.scrollTo({
-      x: getRevealOffset(scrollX.get(), availableWidth, start, start + columnWidth),
-    });
-  }, [selectedColumnIndex, columnWidth, availableWidth, scrollRef, scrollX]);
+    if (selectedColumnIndex !== -1) revealColumn(selectedColumnIndex, true);
+  }, [selectedColumnIndex, revealColumn]);
+
+  const contentWidthRef = useRef(0);
+  function handleContentSize(width: number): void {
+    if (width === 0 || width === contentWidthRef.current) return;
+    contentWidthRef.current = width;
+    if (selectedColumnIndex === -1) revealColumn(initialColumnIndex, false);
+  }
 
   const layout = useMemo(() => {
     const startIndex = Math.max(0, (stepIndex - 1) * COLUMN_STEP);
@@ -220,23 +148,13 @@ function MeasuredTable({
       keyboardShouldPersistTaps="always"
       scrollEventThrottle={1}
       onScroll={handleScroll}
+      onContentSizeChange={handleContentSize}
     >
       <View style={{ width: nameWidth + columnCount * columnWidth + trailingWidth }}>
-        <Line
+        <TableHeader
           layout={layout}
           height={Math.round(HEADER_HEIGHT * scale)}
-          leading={
-            <View style={styles.name}>
-              <Text variant="overline" color="textSecondary">
-                {t('grid.student')}
-              </Text>
-            </View>
-          }
-          trailing={
-            <Text variant="overline" color="textSecondary" align="center">
-              {trailingTitle}
-            </Text>
-          }
+          trailingTitle={trailingTitle}
           renderCell={renderHeader}
         />
         <StudentList
@@ -251,7 +169,6 @@ function MeasuredTable({
 
 /** Students by columns, virtualised on both axes, with the names, the header and the last column frozen. */
 export function FrozenTable(props: FrozenTableProps): ReactElement {
-  const styles = useStyles();
   const [viewportWidth, setViewportWidth] = useState(0);
 
   function measureWidth(width: number): void {
@@ -261,37 +178,13 @@ export function FrozenTable(props: FrozenTableProps): ReactElement {
 
   return (
     <TableCard>
-      <View
+      <Column
+        fill
         testID="frozen-table"
-        style={styles.viewport}
         onLayout={({ nativeEvent }) => measureWidth(nativeEvent.layout.width)}
       >
         {viewportWidth > 0 && <MeasuredTable {...props} viewportWidth={viewportWidth} />}
-      </View>
+      </Column>
     </TableCard>
   );
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  viewport: { flex: 1 },
-  line: { borderBottomWidth: 1, borderColor: colors.divider },
-  fill: { backgroundColor: colors.surface },
-  selectedFill: { backgroundColor: colors.primaryContainer },
-  cell: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    justifyContent: 'center',
-    borderRightWidth: 1,
-    borderColor: colors.divider,
-  },
-  frozen: { zIndex: 1 },
-  trailing: { borderRightWidth: 0, borderLeftWidth: 1 },
-  name: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: spacing.lg,
-    paddingRight: spacing.xs,
-  },
-}));

@@ -8,7 +8,8 @@ import { listPeriods } from '@/domains/gradebook/labels';
 import { useStructure } from '../GradebookProvider';
 import { openStudent } from '../navigation';
 import { AverageButton } from '../values/AverageButton';
-import { FrozenTable, TableRow } from './FrozenTable';
+import { FrozenTable } from './FrozenTable';
+import { TableRow } from './TableRow';
 
 const MIN_COLUMN_WIDTH = 110;
 
