@@ -20,6 +20,7 @@ import {
   Screen,
   showToast,
 } from '@/components/ui';
+import { NextYearSheet } from '@/components/units/NextYearSheet';
 import { toCalendarDate } from '@/core/dates';
 import { useLiveQuery } from '@/core/db/useLiveQuery';
 import { formatDate } from '@/core/i18n/format';
@@ -34,7 +35,7 @@ import { NoYearState } from './NoYearState';
 import { YearSheet } from './YearSheet';
 
 function YearRow({ year, isCurrent }: { year: YearSummary; isCurrent: boolean }): ReactElement {
-  const { t } = useTranslation(['school', 'common']);
+  const { t } = useTranslation(['school', 'common', 'units']);
   const database = useDatabase();
   const [openSheet, setOpenSheet] = useState<'edit' | 'nextYear' | 'delete' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
@@ -67,6 +68,11 @@ function YearRow({ year, isCurrent }: { year: YearSummary; isCurrent: boolean })
           label: t('common:navigation.timetable'),
           icon: IconCalendarWeek,
           onPress: () => router.dismissTo(`/timetable?date=${year.startDate}`),
+        },
+        {
+          label: t('units:nextYear.title'),
+          icon: IconCopy,
+          onPress: () => setOpenSheet('nextYear'),
         },
         isArchived
           ? {
@@ -112,6 +118,7 @@ function YearRow({ year, isCurrent }: { year: YearSummary; isCurrent: boolean })
         onPress={() => router.push(`/year/${id}`)}
       />
       {openSheet === 'edit' && <YearSheet year={year} onClose={closeSheet} />}
+      {openSheet === 'nextYear' && <NextYearSheet yearId={id} onClose={closeSheet} />}
       {openSheet === 'delete' && (
         <DeleteRecordSheet
           kind="year"

@@ -84,7 +84,6 @@ export const school = {
     unarchive: 'Unarchive',
     archivedToast: '{{name}} archived',
     archivedNotice: 'This school year is archived, so it is read-only.',
-    startNext: 'Start next year from this one',
     manage: 'Manage school years',
   },
   subject: {

@@ -88,7 +88,6 @@ export const school: Translation<typeof english> = {
     unarchive: 'Desarchivar',
     archivedToast: 'Curso {{name}} archivado',
     archivedNotice: 'Este curso está archivado: solo se puede consultar.',
-    startNext: 'Empezar el próximo curso a partir de este',
     manage: 'Gestionar cursos',
   },
   subject: {

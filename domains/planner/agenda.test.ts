@@ -1,0 +1,91 @@
+import { buildDocumentHtml } from '@/core/print/pdf';
+import {
+  createEventValues,
+  createPlannerFixture,
+  type PlannerFixture,
+} from '@/test/fixtures/planner';
+
+import {
+  formatDaysRange,
+  getAgenda,
+  hasOverlap,
+  selectVisibleDays,
+  type AgendaDay,
+} from './agenda';
+import { getMonthGridRange, getWeekRange } from './dateRanges';
+import { saveEvent } from './events';
+import { assignColumns, createTimeAxis } from './gridLayout';
+import { buildWeekDocument } from './weekDocument';
+
+describe('getAgenda', () => {
+  let fixture: PlannerFixture;
+
+  beforeEach(async () => {
+    fixture = await createPlannerFixture();
+  });
+
+  function listVisibleDays(date: string): AgendaDay[] {
+    return selectVisibleDays(getAgenda(fixture.database, getWeekRange(date)).days);
+  }
+
+  it('hides an unused weekend', () => {
+    expect(formatDaysRange(listVisibleDays('2027-01-19'))).toBe('18–22 January');
+  });
+
+  it('shows a Saturday that has a meeting', () => {
+    saveEvent(fixture.database, createEventValues({ kind: 'meeting', startDate: '2027-01-23' }));
+    expect(listVisibleDays('2027-01-19').map(({ weekday }) => weekday)).toEqual([1, 2, 3, 4, 5, 6]);
+  });
+
+  it('marks the first day of a term', () => {
+    expect(listVisibleDays('2027-01-08').at(-1)?.markers).toEqual([{ title: 'Term 2 starts' }]);
+  });
+
+  it('flags a class and a meeting that overlap', () => {
+    saveEvent(
+      fixture.database,
+      createEventValues({ kind: 'meeting', startDate: '2027-01-19', startTime: '09:00' }),
+    );
+    const tuesday = listVisibleDays('2027-01-19')[1]!;
+    expect(tuesday.items.map((item) => hasOverlap(item, tuesday))).toEqual([true, true]);
+  });
+
+  it('prints a plan as text, not as markup', () => {
+    fixture.writePlans({ '2027-01-21': '<script>x < 3</script>' });
+    expect(buildDocumentHtml(buildWeekDocument(fixture.database, '2027-01-19'))).toContain(
+      '&#60;script&#62;x &#60; 3',
+    );
+  });
+});
+
+it('covers a month with whole weeks', () => {
+  expect(getMonthGridRange('2026-10-15')).toEqual({
+    startDate: '2026-09-28',
+    endDate: '2026-11-01',
+  });
+});
+
+it('collapses the unused hours of the time axis', () => {
+  const axis = createTimeAxis([
+    { startTime: '08:00', endTime: '09:00' },
+    { startTime: '16:00', endTime: '16:30' },
+  ]);
+  expect(['08:30', '09:00', '16:00', '16:30'].map(axis.getOffset)).toEqual([30, 60, 72, 102]);
+});
+
+it('splits only overlapping items into columns', () => {
+  const items = [
+    ['08:00', '10:00'],
+    ['08:30', '09:00'],
+    ['09:00', '09:30'],
+    ['10:00', '11:00'],
+  ].map(([startTime = '', endTime = '']) => ({ startTime, endTime }));
+  expect(
+    assignColumns(items).map(({ columnIndex, columnCount }) => [columnIndex, columnCount]),
+  ).toEqual([
+    [0, 2],
+    [1, 2],
+    [1, 2],
+    [0, 1],
+  ]);
+});
