@@ -92,6 +92,7 @@ const config: ExpoConfig = {
       },
     ],
   },
+  experiments: { inlineModules: { watchedDirectories: ['app-intents'] } },
   plugins: [
     'expo-router',
     'expo-sqlite',
@@ -119,7 +120,14 @@ const config: ExpoConfig = {
     ],
     ['expo-local-authentication', { faceIDPermission: permissionTexts.NSFaceIDUsageDescription }],
     ['expo-secure-store', { faceIDPermission: permissionTexts.NSFaceIDUsageDescription }],
+    'expo-app-intents',
+    './plugins/withAppIntentStrings',
+    './plugins/withComputerSupport',
+    './plugins/withCriteriaAssets',
     './plugins/withExternalDisplay',
+    './plugins/withLauncherShortcuts',
+    './plugins/withPrivacyManifest',
+    './plugins/withTaskWidgets',
   ],
 };
 

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 
+import { LockGate } from '@/components/lock/LockGate';
 import { ProjectionServices } from '@/components/projection/ProjectionServices';
 import { ShowControlsButton } from '@/components/projection/ShowControlsButton';
 import { AppFrame } from '@/components/shell/AppFrame';
 import { RouteStack } from '@/components/shell/RouteStack';
 import { SyncServices } from '@/components/sync/SyncServices';
+import { SystemServices } from '@/components/system/SystemServices';
 import { ToolServices } from '@/components/tools/ToolServices';
 import { MaintenanceServices } from '@/components/trash/MaintenanceServices';
 
@@ -15,12 +17,15 @@ export const unstable_settings = { anchor: '(main)' };
 export default function RootLayout(): ReactElement {
   return (
     <AppFrame>
-      <RouteStack />
-      <ToolServices />
-      <ShowControlsButton />
+      <LockGate>
+        <RouteStack />
+        <ShowControlsButton />
+      </LockGate>
+      <MaintenanceServices />
       <ProjectionServices />
       <SyncServices />
-      <MaintenanceServices />
+      <SystemServices />
+      <ToolServices />
     </AppFrame>
   );
 }

@@ -1,6 +1,91 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Component, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path, Rect } from 'react-native-svg';
 
-export function Audience(): ReactElement {
-  return <View />;
+import { InkFreezeContext } from '@/components/ink';
+import { MaterialPageView } from '@/components/materials/MaterialPageView';
+import { NotebookPageView } from '@/components/notebooks/NotebookPageView';
+import { ToolAudienceView } from '@/components/tools/ToolAudienceView';
+import { useLiveQuery } from '@/core/db/useLiveQuery';
+import { reportError } from '@/core/errorReporting';
+import {
+  selectAudienceContent,
+  useAudienceStore,
+  type AudienceContent,
+} from '@/domains/projection/audienceStore';
+import { getMaterial } from '@/domains/units/queries';
+import { palettes } from '@/tokens';
+
+/** A faint ruled page on black, which shows that the projector works and distracts nobody. */
+function NeutralScreen(): ReactElement {
+  return (
+    <View testID="neutral-screen" style={styles.neutral}>
+      <Svg width={54} height={68} stroke={palettes.dark.surfaceVariant} strokeWidth={3} fill="none">
+        <Rect x={2} y={2} width={50} height={64} rx={7} />
+        <Path d="M14 2v64M2 18h50M2 34h50M2 50h50" />
+      </Svg>
+    </View>
+  );
 }
+
+/** A render error must not leave the surface empty or showing an error message. */
+class NeutralFallback extends Component<{ children: ReactNode }, { hasError: boolean }> {
+  override state = { hasError: false };
+
+  static getDerivedStateFromError(): { hasError: boolean } {
+    return { hasError: true };
+  }
+
+  override componentDidCatch(error: unknown): void {
+    reportError(error);
+  }
+
+  override render(): ReactNode {
+    return this.state.hasError ? <NeutralScreen /> : this.props.children;
+  }
+}
+
+interface PageProps {
+  pageIndex: number;
+  isFollowingZoom: boolean;
+}
+
+function MaterialPage({
+  materialId,
+  ...pageProps
+}: PageProps & { materialId: string }): ReactElement {
+  const material = useLiveQuery(getMaterial, materialId);
+  return material ? <MaterialPageView material={material} {...pageProps} /> : <NeutralScreen />;
+}
+
+function ContentView({ content }: { content: AudienceContent }): ReactElement {
+  const isFollowingZoom = useAudienceStore((state) => state.isFollowingZoom);
+  if (content.kind === 'tool')
+    return <ToolAudienceView tool={content.tool} groupId={content.groupId} />;
+  const pageProps = { pageIndex: content.pageIndex, isFollowingZoom };
+  if (content.kind === 'notebook')
+    return <NotebookPageView notebookId={content.notebookId} {...pageProps} />;
+  return <MaterialPage materialId={content.materialId} {...pageProps} />;
+}
+
+/** The root of the external display. */
+export function Audience(): ReactElement {
+  const content = useAudienceStore(selectAudienceContent);
+  const isFrozen = useAudienceStore((state) => state.frozenContent !== null);
+  // A page turn keeps the viewer mounted; another record starts afresh, also after an error.
+  const recordKey = JSON.stringify({ ...content, pageIndex: undefined });
+  return (
+    <View style={styles.display}>
+      <InkFreezeContext value={isFrozen}>
+        <NeutralFallback key={recordKey}>
+          {content ? <ContentView content={content} /> : <NeutralScreen />}
+        </NeutralFallback>
+      </InkFreezeContext>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  display: { flex: 1, backgroundColor: '#000000', pointerEvents: 'none' },
+  neutral: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+});

@@ -16,7 +16,7 @@ export function AppFrame({ children }: { children: ReactNode }): ReactElement {
   const [appearance] = usePreference(appearancePreference);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = appearance === 'system' ? systemScheme : appearance;
-  const hasOverlay = useOverlayStore((state) => state.overlayIds.length > 0);
+  const isCovered = useOverlayStore((state) => state.isConcealed || state.overlayIds.length > 0);
 
   useLayoutEffect(() => {
     void i18n.changeLanguage(
@@ -29,7 +29,7 @@ export function AppFrame({ children }: { children: ReactNode }): ReactElement {
       <GestureHandlerRootView style={{ flex: 1, backgroundColor: palettes[scheme].background }}>
         <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
         {children}
-        {!hasOverlay && <FeedbackHost toastPosition="bottom" />}
+        {!isCovered && <FeedbackHost toastPosition="bottom" />}
       </GestureHandlerRootView>
     </ColorSchemeContext>
   );

@@ -15,7 +15,7 @@ export function NavigationFrame({ children }: { children: ReactNode }): ReactEle
   const { isTablet } = useWindowLayout();
   const insets = useSafeAreaInsets();
   const [isCreating, setIsCreating] = useState(false);
-  // A detail screen keeps the selection of the area that it was opened from.
+  // A screen of no area keeps the selection of the area that it was opened from.
   const [selectedArea, setSelectedArea] = useState<AreaName>('home');
   const visibleArea = findAreaName(usePathname());
   if (visibleArea && visibleArea !== selectedArea) setSelectedArea(visibleArea);

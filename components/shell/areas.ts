@@ -21,8 +21,27 @@ export const areas = {
 
 export type AreaName = keyof typeof areas;
 
+/** First path segments of the detail screens that belong to one area wherever they are opened. */
+const detailSegments: Partial<Record<AreaName, string[]>> = {
+  subjects: ['years', 'subject', 'group', 'unit'],
+  grades: [
+    'activity',
+    'student',
+    'students',
+    'meeting',
+    'rubric',
+    'rubrics',
+    'scoring',
+    'exam',
+    'exams',
+  ],
+};
+
 export function findAreaName(pathname: string): AreaName | undefined {
-  return (Object.keys(areas) as AreaName[]).find((name) => areas[name].path === pathname);
+  const [, segment = ''] = pathname.split('/');
+  return (Object.keys(areas) as AreaName[]).find(
+    (name) => areas[name].path === `/${segment}` || detailSegments[name]?.includes(segment),
+  );
 }
 
 /** Closes the detail screens above the tabs and shows the area. */

@@ -20,13 +20,19 @@ export interface ChoiceProps<Value> {
   onChange: (value: Value) => void;
 }
 
+interface SegmentedControlProps<Value> extends ChoiceProps<Value> {
+  /** Narrows the padding, for long labels in a control that fills a phone's width. */
+  isDense?: boolean;
+}
+
 /** Two to four short, exclusive options. It fills a column and keeps its natural width in a row. */
 export function SegmentedControl<Value extends string | number>({
   label,
   options,
   value,
   onChange,
-}: ChoiceProps<Value>): ReactElement {
+  isDense,
+}: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
   return (
     <Row role="radiogroup" aria-label={label} align="stretch" style={styles.track}>
@@ -39,7 +45,11 @@ export function SegmentedControl<Value extends string | number>({
             aria-checked={isSelected}
             hitSlop={{ top: TRACK_PADDING, bottom: TRACK_PADDING }}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selectedSegment]}
+            style={[
+              styles.segment,
+              !isDense && styles.paddedSegment,
+              isSelected && styles.selectedSegment,
+            ]}
           >
             <Text
               variant="labelStrong"
@@ -70,9 +80,10 @@ const useStyles = createThemedStyles(({ colors, scheme }) => ({
     minWidth: MIN_TARGET_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.input - TRACK_PADDING,
   },
+  paddedSegment: { paddingHorizontal: spacing.md },
   selectedSegment: {
     backgroundColor: scheme === 'dark' ? colors.divider : colors.surface,
     boxShadow: '0 1px 3px rgba(17, 24, 39, 0.14)',

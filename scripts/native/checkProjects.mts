@@ -40,6 +40,10 @@ const expectedContents: Record<string, string[]> = {
   [ANDROID_MANIFEST]: [
     'android:allowBackup="false"',
     'android:scheme="pauta"',
+    '.widget.PendingTasks',
+    'android.app.shortcuts',
+    'android.hardware.type.pc',
+    'android:resizeableActivity="true"',
     'android:mimeType="text/csv"',
     'android:mimeType="application/zip"',
   ],
@@ -48,6 +52,20 @@ const expectedContents: Record<string, string[]> = {
     'es.pauta.unit',
     'public.comma-separated-values-text',
   ],
+  'android/app/src/main/res/xml/shortcuts.xml': [
+    'pauta://action/add-task',
+    'pauta://action/current-class',
+  ],
+  'ios/ExpoWidgetsTarget/PendingTasks.swift': ['systemSmall', 'systemLarge'],
+  'ios/Pauta.xcodeproj/project.pbxproj': [
+    'app-intents',
+    'AppShortcuts.strings',
+    'SUPPORTS_MAC_DESIGNED_FOR_IPHONE_IPAD',
+    'build:criteria',
+  ],
+  'android/app/build.gradle': ['build:criteria'],
+  'ios/Pauta/PrivacyInfo.xcprivacy': ['NSPrivacyTracking'],
+  'ios/Pauta/Supporting/es.lproj/AppShortcuts.strings': ['Añade una tarea'],
   'ios/Pauta/Supporting/en.lproj/InfoPlist.strings': EXPECTED_IOS_PERMISSIONS,
   'ios/Pauta/Supporting/es.lproj/InfoPlist.strings': EXPECTED_IOS_PERMISSIONS,
 };

@@ -1,4 +1,4 @@
-import { getButton, installApp } from '../e2e/preview';
+import { getButton, installApp, restartApp, selectMenuItem } from '../e2e/preview';
 import { defineScreenshots } from './defineScreenshots';
 
 defineScreenshots('shell', async ({ page, text, capture }) => {
@@ -6,6 +6,29 @@ defineScreenshots('shell', async ({ page, text, capture }) => {
   await capture('more', 'default');
   await getButton(page, text.common.navigation.create).click();
   await capture('create-sheet', 'default');
-  await installApp(page, 'demo', '/unknown');
+  await restartApp(page, '/unknown');
   await capture('missing', 'default');
+  await restartApp(page, '/open?uri=file:///missing');
+  await capture('open-file', 'error');
+
+  await restartApp(page, '/search');
+  await capture('search', 'initial');
+  await page.getByRole('searchbox').fill('frac');
+  await capture('search', 'results');
+  await page.getByRole('searchbox').fill('zzz');
+  await capture('search', 'empty');
+
+  await restartApp(page, '/trash');
+  await capture('trash', 'empty');
+  await restartApp(page, '/notebooks');
+  const menuButtons = page.getByRole('button', {
+    name: text.common.action.moreFor.replace('{{name}}', ''),
+  });
+  await menuButtons.first().click();
+  await selectMenuItem(page, text.common.action.delete);
+  await getButton(page, text.common.action.undo).waitFor();
+  await restartApp(page, '/trash');
+  await capture('trash', 'default');
+  await getButton(page, text.trash.purgeAll).click();
+  await capture('trash', 'confirm');
 });

@@ -1,0 +1,67 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  FormSheet,
+  navigateBack,
+  runAfterDismissal,
+  showToast,
+  Text,
+  TextField,
+} from '@/components/ui';
+import { useDatabase } from '@/core/services';
+import { endClass } from '@/domains/classMode/classSession';
+import type { ClassPosition } from '@/domains/classMode/position';
+import { stopProjecting } from '@/domains/projection/audienceStore';
+
+import { formatPosition } from './formatPosition';
+
+interface EndClassSheetProps {
+  lessonId: string;
+  position: ClassPosition | null;
+  initialNote: string;
+  onClose: () => void;
+}
+
+export function EndClassSheet({
+  lessonId,
+  position,
+  initialNote,
+  onClose,
+}: EndClassSheetProps): ReactElement {
+  const { t } = useTranslation('classMode');
+  const database = useDatabase();
+  const [note, setNote] = useState(initialNote);
+
+  function submitEnd(): void {
+    endClass(database, lessonId, position, note);
+    stopProjecting();
+    onClose();
+    runAfterDismissal(navigateBack);
+    showToast({ message: t('end.done') });
+  }
+
+  return (
+    <FormSheet
+      title={t('end.title')}
+      submitLabel={t('end.confirm')}
+      width={460}
+      isDirty={note !== initialNote}
+      onSubmit={submitEnd}
+      onClose={onClose}
+    >
+      {position && (
+        <Text color="textSecondary">
+          {t('end.position', { position: formatPosition(position) })}
+        </Text>
+      )}
+      <TextField
+        label={t('end.note')}
+        placeholder={t('end.notePlaceholder')}
+        value={note}
+        onChangeText={setNote}
+        multiline
+      />
+    </FormSheet>
+  );
+}

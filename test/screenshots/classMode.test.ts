@@ -1,0 +1,49 @@
+import { connectDisplay } from '../e2e/display';
+import { getButton, installApp, restartApp, setCondition } from '../e2e/preview';
+import { defineScreenshots } from './defineScreenshots';
+
+defineScreenshots('class mode', async ({ page, isPhone, text, capture }) => {
+  const { classMode, planner, projection, common } = text;
+  await installApp(page, 'demo');
+  await getButton(page, planner.lesson.start).click();
+  await capture('class-mode', 'start');
+  await getButton(page, projection.project).click();
+  await capture('class-mode', 'no-display');
+  await getButton(page, common.action.cancel).click();
+
+  const display = await connectDisplay(page);
+  await getButton(page, classMode.continue).click();
+  await display.locator('canvas').waitFor();
+  await capture('class-mode', 'projecting');
+  await capture('audience', 'pdf', display);
+  if (isPhone) {
+    await page.getByLabel(classMode.panel.title).click();
+    await capture('class-mode', 'panel');
+    await getButton(page, common.action.close).click();
+  }
+  await page
+    .getByRole('radiogroup', { name: classMode.materials })
+    .getByRole('radio')
+    .last()
+    .click();
+  await capture('class-mode', 'notebook');
+  await capture('audience', 'notebook', display);
+  await getButton(page, classMode.blankPage).click();
+  await capture('class-mode', 'blank-page');
+
+  await setCondition(page, 'display', 'disconnected');
+  await setCondition(page, 'screenCapture', 'on');
+  await capture('class-mode', 'mirrored');
+  await setCondition(page, 'screenCapture', 'off');
+  await getButton(page, classMode.leave).click();
+  await capture('home', 'class-running');
+  await getButton(page, planner.lesson.resume).click();
+  await getButton(page, classMode.end.button).click();
+  await capture('class-mode', 'end');
+  await getButton(page, classMode.end.confirm).click();
+
+  await setCondition(page, 'clock', '2027-01-19T12:45');
+  await restartApp(page, '/');
+  await getButton(page, planner.lesson.start).click();
+  await capture('class-mode', 'no-materials');
+});
