@@ -22,16 +22,21 @@ import { createPageFormSchema } from '@/domains/units/forms';
 import { MIN_TARGET_SIZE, spacing } from '@/tokens';
 
 interface PageNavigatorProps {
-  materialId: string;
+  /** Lists the material's annotated pages in "Go to page". */
+  materialId?: string;
   pageIndex: number;
   pageCount: number;
   onPageIndexChange: (pageIndex: number) => void;
+  /** Keeps Previous enabled on the first page, where it reports -1. */
+  canStepPastStart?: boolean;
+  /** Keeps Next enabled on the last page, where it reports `pageCount`. */
+  canStepPastEnd?: boolean;
 }
 
 function GoToPageSheet(props: PageNavigatorProps & { onClose: () => void }): ReactElement {
   const { materialId, pageIndex, pageCount, onClose } = props;
   const { t } = useTranslation('units');
-  const annotations = useLiveQuery(listAnnotations, materialId);
+  const annotations = useLiveQuery(listAnnotations, materialId ?? '');
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(createPageFormSchema(pageCount)),
     defaultValues: { pageNumber: String(pageIndex + 1) },
@@ -92,7 +97,7 @@ export function PageNavigator(props: PageNavigatorProps): ReactElement {
         variant="outlined"
         icon={IconChevronLeft}
         label={t('viewer.previousPage')}
-        disabled={pageIndex <= 0}
+        disabled={pageIndex <= 0 && !props.canStepPastStart}
         onPress={() => onPageIndexChange(pageIndex - 1)}
       />
       <Touchable
@@ -106,7 +111,7 @@ export function PageNavigator(props: PageNavigatorProps): ReactElement {
         variant="outlined"
         icon={IconChevronRight}
         label={t('viewer.nextPage')}
-        disabled={pageIndex >= pageCount - 1}
+        disabled={pageIndex >= pageCount - 1 && !props.canStepPastEnd}
         onPress={() => onPageIndexChange(pageIndex + 1)}
       />
       {isSheetOpen && <GoToPageSheet {...props} onClose={() => setIsSheetOpen(false)} />}

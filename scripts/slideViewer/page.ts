@@ -55,7 +55,9 @@ async function runCommand(command: SlideCommand): Promise<void> {
   if (command.type === 'show') showSlide(command.slideIndex);
 }
 
-function handleMessage({ data }: MessageEvent<string>): void {
+function handleMessage({ data, source }: MessageEvent<string>): void {
+  // JSZip schedules its work by posting messages to this window.
+  if (source === window) return;
   runCommand(JSON.parse(data)).catch(() => sendEvent({ type: 'failed' }));
 }
 
