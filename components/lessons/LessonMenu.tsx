@@ -1,6 +1,7 @@
 import IconArrowForwardUp from '@tabler/icons-react-native/IconArrowForwardUp';
 import IconCalendarOff from '@tabler/icons-react-native/IconCalendarOff';
 import IconCalendarRepeat from '@tabler/icons-react-native/IconCalendarRepeat';
+import IconCircleCheck from '@tabler/icons-react-native/IconCircleCheck';
 import IconCopy from '@tabler/icons-react-native/IconCopy';
 import IconDoor from '@tabler/icons-react-native/IconDoor';
 import IconPin from '@tabler/icons-react-native/IconPin';
@@ -25,8 +26,8 @@ import {
 import { toCalendarDate } from '@/core/dates';
 import { useLiveQuery } from '@/core/db/useLiveQuery';
 import { useServices } from '@/core/services';
-import { hasPlanContent, updateLesson } from '@/domains/planner/lessons';
-import type { Occurrence } from '@/domains/planner/occurrences';
+import { hasPlanContent, setLessonStatus, updateLesson } from '@/domains/planner/lessons';
+import { isTakingPlace, type Occurrence } from '@/domains/planner/occurrences';
 import { cancelClass, isMovable, movePlansForward } from '@/domains/planner/shifting';
 import { listCurrentGroups } from '@/domains/school/queries';
 
@@ -84,6 +85,11 @@ export function LessonMenu({
           icon: IconPin,
           onPress: () => updateLesson(database, key, { isPinned: true }),
         },
+    isTakingPlace(occurrence) && {
+      label: t(status === 'planned' ? 'lesson.markTaught' : 'lesson.markNotTaught'),
+      icon: IconCircleCheck,
+      onPress: () => setLessonStatus(database, key, status === 'planned' ? 'done' : 'planned'),
+    },
     { label: t('lesson.changeRoom'), icon: IconDoor, onPress: () => setOpenSheet('room') },
     !isCancelled &&
       status === 'planned' && {

@@ -11,7 +11,6 @@ import { RestoreBackupButton } from '@/components/backup/RestoreBackupButton';
 import { RegionField } from '@/components/school/RegionField';
 import { useYearForm, YearFields } from '@/components/school/YearFields';
 import { SyncIntroduction } from '@/components/sync/SyncIntroduction';
-import { SyncOnboardingStep } from '@/components/sync/SyncOnboardingStep';
 import {
   Button,
   Column,
@@ -124,16 +123,12 @@ function YearStep({ position, onNext }: StepProps): ReactElement {
   );
 }
 
-function SyncStep({ position, onNext }: StepProps): ReactElement {
-  return (
-    <StepFrame position={position}>
-      <SyncOnboardingStep onDone={onNext} />
-    </StepFrame>
-  );
-}
-
-/** Brings existing data by sync or from a backup, without creating a second copy of the year. */
-function ExistingDataStep({ position, onNext }: StepProps): ReactElement {
+/** `children` is the alternative to choosing a sync directory. */
+function SyncFrame({
+  position,
+  onNext,
+  children,
+}: StepProps & { children: ReactElement }): ReactElement {
   const { t } = useTranslation('sync');
   const controller = useSyncController();
   async function connectDirectory(): Promise<void> {
@@ -142,13 +137,31 @@ function ExistingDataStep({ position, onNext }: StepProps): ReactElement {
   const footer = (
     <>
       <Button label={t('action.choose')} onPress={() => runAction(connectDirectory)} />
-      <RestoreBackupButton onRestored={onNext} />
+      {children}
     </>
   );
   return (
     <StepFrame position={position} footer={footer}>
       <SyncIntroduction />
     </StepFrame>
+  );
+}
+
+function SyncStep(props: StepProps): ReactElement {
+  const { t } = useTranslation('sync');
+  return (
+    <SyncFrame {...props}>
+      <Button variant="text" label={t('action.notNow')} onPress={props.onNext} />
+    </SyncFrame>
+  );
+}
+
+/** Brings existing data by sync or from a backup, without creating a second copy of the year. */
+function ExistingDataStep(props: StepProps): ReactElement {
+  return (
+    <SyncFrame {...props}>
+      <RestoreBackupButton onRestored={props.onNext} />
+    </SyncFrame>
   );
 }
 

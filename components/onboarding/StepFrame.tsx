@@ -28,7 +28,7 @@ interface StepFrameProps {
   illustration?: ReactNode;
   title?: string;
   message?: string;
-  footer?: ReactNode;
+  footer: ReactNode;
   children: ReactNode;
 }
 
@@ -54,18 +54,22 @@ export function StepFrame({
               label={t('common:action.back')}
               onPress={position.onBack}
             />
-            <Column fill>
-              <ProgressBar
-                fraction={position.number / position.total}
-                label={t('progress', { number: position.number, total: position.total })}
-              />
-            </Column>
-            <Text
-              variant="mono"
-              color="textSecondary"
-              align="center"
-              style={styles.counter}
-            >{`${position.number}/${position.total}`}</Text>
+            {position.total > 1 && (
+              <>
+                <Column fill>
+                  <ProgressBar
+                    fraction={position.number / position.total}
+                    label={t('progress', { number: position.number, total: position.total })}
+                  />
+                </Column>
+                <Text
+                  variant="mono"
+                  color="textSecondary"
+                  align="center"
+                  style={styles.counter}
+                >{`${position.number}/${position.total}`}</Text>
+              </>
+            )}
           </Row>
         )}
         <ScrollView

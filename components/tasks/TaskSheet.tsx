@@ -128,7 +128,7 @@ export function TaskSheet({ task, lessonKey, onClose }: TaskSheetProps): ReactEl
     defaultValues: {
       title: task?.title ?? '',
       dueDate: task?.dueDate ?? null,
-      lessonKey: task?.lessonId ?? lessonKey ?? null,
+      lessonKey: task?.lesson ? task.lessonId : (lessonKey ?? null),
     },
   });
 

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { getItemAccent } from '@/components/calendar/agendaPresentation';
 import { Card, createThemedStyles, Row, Text, useTheme, useWindowLayout } from '@/components/ui';
 import { formatDate } from '@/core/i18n/format';
+import { joinDetails } from '@/core/text';
 import { formatDayOff, isCancelledItem, type AgendaDay } from '@/domains/planner/agenda';
 import { isWeekend } from '@/domains/planner/dateRanges';
 import { applyOpacity, radii, spacing, TINT_OPACITY, type AccentName } from '@/tokens';
@@ -27,7 +28,7 @@ function listLines(day: AgendaDay): { text: string; accent: AccentName }[] {
       ...items.filter(({ type }) => type === 'meeting'),
       ...items.filter(({ type }) => type === 'class'),
     ].map((item) => ({
-      text: `${item.startTime} ${item.title}`,
+      text: joinDetails(item.startTime, item.title),
       accent: getItemAccent(item),
     })),
   ];

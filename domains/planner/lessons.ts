@@ -125,6 +125,16 @@ export function saveLessonProgress(
   );
 }
 
+export function setLessonStatus(
+  database: Database,
+  keyOrLessonId: string,
+  status: LessonProgress['status'],
+): void {
+  database.runTransaction(() =>
+    saveLessonProgress(database, ensureLesson(database, keyOrLessonId), { status }),
+  );
+}
+
 /** The materials of the lesson's unit, in order, without those that the lesson leaves out. */
 export function listLessonMaterials(database: Database, keyOrLessonId: string): Material[] {
   const lesson = getOccurrence(database, keyOrLessonId)?.lesson;

@@ -5,7 +5,7 @@ import { createGroup } from '@/domains/school/repository';
 import { createUnit } from '@/domains/units/repository';
 import { createPlannerFixture, type PlannerFixture } from '@/test/fixtures/planner';
 
-import { createExtraClass, ensureLesson, saveLessonProgress, updateLesson } from './lessons';
+import { createExtraClass, ensureLesson, setLessonStatus, updateLesson } from './lessons';
 import { getOccurrence, listGroupOccurrences } from './occurrences';
 import { lessons } from './schema';
 import {
@@ -69,11 +69,7 @@ describe('with plans A, B and C in consecutive classes', () => {
   });
 
   it('skips a lesson that was taught', () => {
-    saveLessonProgress(
-      fixture.database,
-      ensureLesson(fixture.database, fixture.getClass('2027-01-26').key),
-      { status: 'done' },
-    );
+    setLessonStatus(fixture.database, fixture.getClass('2027-01-26').key, 'done');
     moveFrom('2027-01-21');
     expect(fixture.readPlans()).toContain('2027-01-26 B');
   });

@@ -67,7 +67,7 @@ function TimetableEditor({ year }: { year: SchoolYear }): ReactElement {
   const [roomsByTypeId, setRoomsByTypeId] = useState<Record<string, string>>({});
   const [editedSlot, setEditedSlot] = useState<SlotDraft | null>(null);
   const [openSheet, setOpenSheet] = useState<'periods' | 'changeDate' | null>(
-    stored.periods.length === 0 ? 'periods' : null,
+    stored.periods.length === 0 && groups.length > 0 ? 'periods' : null,
   );
   const { leaveScreen, discardSheet } = useDiscardGuard(
     slots !== stored.slots || periods !== initialPeriods,

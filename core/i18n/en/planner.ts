@@ -188,6 +188,8 @@ export const planner = {
     dayOffNotice: 'There are no classes on this day.',
     restore: 'Restore',
     laterClasses: 'Show later classes',
+    markTaught: 'Mark as taught',
+    markNotTaught: 'Mark as not taught',
   },
   copy: {
     action: 'Copy plan to another group',

@@ -7,8 +7,8 @@ export const planner: Translation<typeof english> = {
     endBeforeStart: 'El final debe ser posterior al inicio.',
     dayTooLong: 'La última hora debe acabar antes de medianoche.',
   },
-  termStarts: 'Empieza el trimestre {{index}}',
-  termEnds: 'Acaba el trimestre {{index}}',
+  termStarts: 'Empieza la {{index}}.ª evaluación',
+  termEnds: 'Acaba la {{index}}.ª evaluación',
   dayOff: {
     title: 'No hay clase',
     betweenTerms: 'Vacaciones',
@@ -193,6 +193,8 @@ export const planner: Translation<typeof english> = {
     dayOffNotice: 'Este día no hay clase.',
     restore: 'Recuperar',
     laterClasses: 'Ver clases posteriores',
+    markTaught: 'Marcar como impartida',
+    markNotTaught: 'Marcar como no impartida',
   },
   copy: {
     action: 'Copiar el plan a otro grupo',
