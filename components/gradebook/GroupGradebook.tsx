@@ -184,6 +184,7 @@ export function GroupGradebook({
               <Controls justify="space-between" gap="sm" wrap={isTablet}>
                 <SegmentedControl
                   label={t('view.label')}
+                  isDense={!isTablet}
                   options={views.map((value) => ({ value, label: t(`view.${value}`) }))}
                   value={view}
                   onChange={setSelectedView}

@@ -14,7 +14,7 @@ const PASS_HUNDREDTHS = 500;
 export type AveragedActivity = Pick<Activity, 'id' | 'type' | 'guidanceOnly'>;
 
 /** The part of one activity type in a term average. */
-export interface TypeBreakdown {
+interface TypeBreakdown {
   type: ActivityType;
   weightTenths: number;
   activityCount: number;

@@ -61,5 +61,5 @@ export function formatWeight(weightTenths: number): string {
 export function formatActivityKind({ type, guidanceOnly }: Activity, weights: Weights): string {
   return guidanceOnly
     ? t('activity.guidanceOnly')
-    : joinDetails(t(`type.${type}`), formatWeight(weights[type]));
+    : joinDetails(t(`typeShort.${type}`), formatWeight(weights[type]));
 }

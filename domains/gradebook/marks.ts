@@ -3,7 +3,7 @@ import type { CurriculumLevel } from '../school/curriculumLevels';
 /** The official marks of a stage, lowest first, each with the average at which it starts. */
 export type MarkScale = readonly { mark: string; minimumHundredths: number }[];
 
-export const BAND_SCALE: MarkScale = [
+const BAND_SCALE: MarkScale = [
   { mark: 'IN', minimumHundredths: 0 },
   { mark: 'SU', minimumHundredths: 500 },
   { mark: 'BI', minimumHundredths: 600 },

@@ -8,7 +8,7 @@ import { getMarkMinimum } from './marks';
 
 const t = i18n.getFixedT(null, 'gradebook');
 
-export const MASKED_TEXT = '•••';
+const MASKED_TEXT = '•••';
 export const EMPTY_TEXT = '–';
 
 /** All that a view may know about a result. While masked it is the same for every result. */

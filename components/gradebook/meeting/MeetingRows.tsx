@@ -21,7 +21,7 @@ function useColumnStyles(): Record<
   return {
     average: { width: 72 * scale, alignItems: 'center' },
     missing: { width: 104 * scale, alignItems: 'center' },
-    mark: { width: 112, alignItems: 'center' },
+    mark: { width: 124, alignItems: 'center' },
   };
 }
 

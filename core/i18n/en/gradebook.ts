@@ -1,5 +1,11 @@
 export const gradebook = {
   type: { exam: 'Exam', dailyWork: 'Daily work', submission: 'Submission', project: 'Project' },
+  typeShort: {
+    exam: 'Exam',
+    dailyWork: 'Daily work',
+    submission: 'Submission',
+    project: 'Project',
+  },
   status: { notPresented: 'Not presented', exempt: 'Exempt' },
   statusShort: { notPresented: 'NP', exempt: 'EX' },
   value: { empty: 'No grade', hidden: 'Hidden', failing: 'below 5', percent: '{{value}}%' },

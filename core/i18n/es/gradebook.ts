@@ -3,6 +3,7 @@ import type { Translation } from '../translation';
 
 export const gradebook: Translation<typeof english> = {
   type: { exam: 'Examen', dailyWork: 'Trabajo diario', submission: 'Entrega', project: 'Proyecto' },
+  typeShort: { exam: 'Examen', dailyWork: 'T. diario', submission: 'Entrega', project: 'Proyecto' },
   status: { notPresented: 'No presentado', exempt: 'Exento' },
   statusShort: { notPresented: 'NP', exempt: 'EX' },
   value: {
