@@ -1,43 +1,64 @@
-import { memo, useMemo, type ReactElement } from 'react';
+import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import Pdf, { type PdfError } from 'react-native-pdf';
+import Pdf, { type PdfError, type PdfProps, type PdfRef } from 'react-native-pdf';
 
 import type { PdfViewProps } from '@/core/ports/units';
 
+// Android reloads the document on every prop update, so neither view below updates `page`.
+
 const FIT_BOTH = 2;
 
-function NativePdf({ uri, pageIndex, width, height, reader, onError }: PdfViewProps): ReactElement {
-  const source = useMemo(() => ({ uri }), [uri]);
-  function reportProblem({ message }: PdfError): void {
-    onError(message.startsWith('Password required') ? 'passwordRequired' : 'damagedPdf');
-  }
+function getCommonProps({ uri, width, height, onError }: PdfViewProps): PdfProps {
+  return {
+    source: { uri },
+    fitPolicy: FIT_BOTH,
+    spacing: 0,
+    renderActivityIndicator: () => <View />,
+    onError: ({ message }: PdfError) =>
+      onError(message.startsWith('Password required') ? 'passwordRequired' : 'damagedPdf'),
+    style: { width, height, backgroundColor: 'transparent' },
+  };
+}
+
+const SinglePage = memo(
+  function SinglePage(props: PdfViewProps) {
+    return <Pdf {...getCommonProps(props)} page={props.pageIndex + 1} singlePage />;
+  },
+  () => true,
+);
+
+function Reader(props: PdfViewProps): ReactElement {
+  const { pageIndex, reader } = props;
+  const pdfRef = useRef<PdfRef>(null);
+  const [initialPageIndex] = useState(pageIndex);
+  const shownPageIndexRef = useRef(pageIndex);
+
+  useEffect(() => {
+    if (pageIndex !== shownPageIndexRef.current) pdfRef.current?.setPage(pageIndex + 1);
+  }, [pageIndex]);
+
   return (
     <Pdf
-      source={source}
-      page={pageIndex + 1}
-      singlePage={!reader}
-      horizontal={!!reader}
-      enablePaging={!!reader}
-      fitPolicy={FIT_BOTH}
-      spacing={0}
-      renderActivityIndicator={() => <View />}
+      {...getCommonProps(props)}
+      ref={pdfRef}
+      page={initialPageIndex + 1}
+      horizontal
+      enablePaging
       onLoadComplete={(pageCount) => reader?.onLoad(pageCount)}
-      onPageChanged={(pageNumber) => reader?.onPageIndexChange(pageNumber - 1)}
-      onError={reportProblem}
-      style={{ width, height, backgroundColor: 'transparent' }}
+      onPageChanged={(pageNumber) => {
+        shownPageIndexRef.current = pageNumber - 1;
+        reader?.onPageIndexChange(pageNumber - 1);
+      }}
     />
   );
 }
 
-/** Android reloads the document on every prop update, so a single page is never updated. */
-const StaticPdf = memo(NativePdf, () => true);
-
 export function PdfView(props: PdfViewProps): ReactElement {
   const { uri, pageIndex, width, height, reader } = props;
-  if (reader) return <NativePdf {...props} />;
+  if (reader) return <Reader {...props} />;
   return (
     <View style={{ pointerEvents: 'none' }}>
-      <StaticPdf key={`${uri}/${pageIndex}/${width}/${height}`} {...props} />
+      <SinglePage key={`${uri}/${pageIndex}/${width}/${height}`} {...props} />
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { TeacherControls } from '@/components/projection/TeacherControls';
-import { Badge, Column, EmptyState, runAction, Text } from '@/components/ui';
+import { Badge, Column, EmptyState, runAction, Text, useTheme } from '@/components/ui';
 import type { SlideHostHandle } from '@/core/ports/units';
 import { useServices } from '@/core/services';
 import type { SlideCommand, SlideEvent } from '@/domains/units/slideMessages';
@@ -62,6 +62,7 @@ export function SlidesPane(props: PaneProps & FileProps): ReactElement {
   const { material, uri } = props;
   const { t } = useTranslation('units');
   const services = useServices();
+  const { colors } = useTheme();
   const [hasFailed, setHasFailed] = useState(false);
 
   if (hasFailed) return <UnreadableState material={material} uri={uri} />;
@@ -81,14 +82,20 @@ export function SlidesPane(props: PaneProps & FileProps): ReactElement {
     );
   }
   return (
-    <Column fill gap="md" style={styles.pane}>
+    <Column fill>
       <TeacherControls gap="sm" align="center" justify="center" wrap style={styles.notice}>
         <Badge label={t('viewer.simplified')} tone="primary" />
         <Text variant="secondary" color="textSecondary" align="center" style={styles.hint}>
           {t('viewer.simplifiedHint')}
         </Text>
       </TeacherControls>
-      <SlideDeck {...props} onOpened={props.onPageCountChange} onError={() => setHasFailed(true)} />
+      <View style={[styles.stage, { backgroundColor: colors.canvas }]}>
+        <SlideDeck
+          {...props}
+          onOpened={props.onPageCountChange}
+          onError={() => setHasFailed(true)}
+        />
+      </View>
     </Column>
   );
 }
@@ -102,8 +109,8 @@ export function SlidesPageView(props: PageViewProps & FileProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  pane: { padding: spacing.md },
-  notice: { flexDirection: 'row' },
+  stage: { flex: 1, padding: spacing.lg },
+  notice: { flexDirection: 'row', padding: spacing.sm },
   deck: { flex: 1 },
   hint: { flexShrink: 1 },
 });

@@ -90,7 +90,7 @@ export function AddMaterialSheet({
     onClose();
     runAfterDismissal(() =>
       runAction(async () => {
-        if ((await pickMaterialFiles(services, unitId, source)) > 0) showUnit();
+        if (await pickMaterialFiles(services, unitId, source)) showUnit();
       }),
     );
   }

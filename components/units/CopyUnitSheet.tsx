@@ -13,6 +13,7 @@ import { getUnit, listGroupsWithUnits } from '@/domains/units/queries';
 
 import { AnnotationsSwitch } from './AnnotationsSwitch';
 import { listGroupOptions } from './options';
+import { runTransactionJob } from './runTransactionJob';
 
 /** The sheet asks for whichever of the two is not given. */
 interface CopyUnitSheetProps {
@@ -20,10 +21,16 @@ interface CopyUnitSheetProps {
   unitId?: string;
   /** The group that receives the copy. */
   groupId?: string;
+  onCopied?: (copyId: string) => void;
   onClose: () => void;
 }
 
-export function CopyUnitSheet({ unitId, groupId, onClose }: CopyUnitSheetProps): ReactElement {
+export function CopyUnitSheet({
+  unitId,
+  groupId,
+  onCopied,
+  onClose,
+}: CopyUnitSheetProps): ReactElement {
   const { t } = useTranslation('units');
   const database = useDatabase();
   const groups = useLiveQuery(listGroupsWithUnits, undefined);
@@ -40,10 +47,14 @@ export function CopyUnitSheet({ unitId, groupId, onClose }: CopyUnitSheetProps):
   const targetGroup = groups.find(({ id }) => id === groupField.value);
   const losesCriteria = unit && targetGroup && dropsCriteria(getCriterionLinks(unit), targetGroup);
 
-  const submitCopy = handleSubmit((options) => {
+  const submitCopy = handleSubmit(async (options) => {
     if (!unit || !targetGroup) return;
-    copyUnit(database, unit.id, targetGroup, options);
+    const copyId = await runTransactionJob(t('copy.copying'), () =>
+      copyUnit(database, unit.id, targetGroup, options),
+    );
+    if (!copyId) return;
     onClose();
+    onCopied?.(copyId);
     showToast({ message: t('copy.copied', { title: unit.title, group: targetGroup.name }) });
   });
 

@@ -6,7 +6,10 @@ import { MaterialIcon } from '@/components/materials/MaterialIcon';
 import { useMaterialMenu } from '@/components/materials/useMaterialMenu';
 import type { MenuItems } from '@/components/ui';
 import { ReorderableList } from '@/components/ui/ReorderableList';
+import { useLiveQuery } from '@/core/db/useLiveQuery';
 import { useDatabase, useServices } from '@/core/services';
+import { joinDetails } from '@/core/text';
+import { listPageIds } from '@/domains/notebooks/queries';
 import { useAttachmentState } from '@/domains/sync/hooks';
 import { reorderMaterial } from '@/domains/units/repository';
 import type { Material } from '@/domains/units/schema';
@@ -30,12 +33,17 @@ function MaterialCard({
   const services = useServices();
   const { t } = useTranslation('units');
   const isWaiting = useAttachmentState(material.filePath) === 'waiting';
+  const notebookPageCount = useLiveQuery(listPageIds, material.notebookId ?? '').length;
+  const description = joinDetails(
+    describeMaterial(services, material),
+    notebookPageCount > 0 && t('pageCount', { count: notebookPageCount }),
+  );
   const menu = useMaterialMenu(material, { isReadOnly, extraItems: moveItems });
   return (
     <>
       <ItemCard
         title={material.title}
-        subtitle={isWaiting ? t('viewer.waitingTitle') : describeMaterial(services, material)}
+        subtitle={isWaiting ? t('viewer.waitingTitle') : description}
         leading={<MaterialIcon kind={material.kind} size={44} />}
         onPress={() => openMaterial(material)}
         menuItems={menu.items}

@@ -1,24 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Banner,
-  CheckboxRow,
-  Field,
-  FormSheet,
-  ListCard,
-  runJob,
-  showToast,
-  Text,
-} from '@/components/ui';
-import { yieldToEventLoop } from '@/core/async';
+import { Banner, CheckboxRow, Field, FormSheet, ListCard, showToast, Text } from '@/components/ui';
 import { useLiveQuery } from '@/core/db/useLiveQuery';
-import { throwIfAborted } from '@/core/errors';
 import { formatDate } from '@/core/i18n/format';
 import { useDatabase } from '@/core/services';
 import { planNextYear, startNextYear, type NextYearPlan } from '@/domains/units/nextYear';
 
 import { AnnotationsSwitch } from './AnnotationsSwitch';
+import { runTransactionJob } from './runTransactionJob';
 import { useExclusions } from './useExclusions';
 
 interface NextYearSheetProps {
@@ -45,11 +35,9 @@ function NextYearForm({
 
   async function startYear(): Promise<void> {
     if (groupIds.length === 0) return;
-    const nextYearId = await runJob(t('nextYear.copying'), async ({ signal }) => {
-      await yieldToEventLoop();
-      throwIfAborted(signal);
-      return startNextYear(database, plan, groupIds, { includesAnnotations });
-    });
+    const nextYearId = await runTransactionJob(t('nextYear.copying'), () =>
+      startNextYear(database, plan, groupIds, { includesAnnotations }),
+    );
     if (!nextYearId) return;
     onClose();
     onStarted?.(nextYearId);

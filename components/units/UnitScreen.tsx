@@ -1,6 +1,8 @@
+import IconCopyPlus from '@tabler/icons-react-native/IconCopyPlus';
 import IconFiles from '@tabler/icons-react-native/IconFiles';
 import IconPlus from '@tabler/icons-react-native/IconPlus';
 import IconShare2 from '@tabler/icons-react-native/IconShare2';
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,7 +12,6 @@ import {
   Banner,
   Button,
   Card,
-  Column,
   EmptyState,
   IconButton,
   MenuButton,
@@ -22,6 +23,7 @@ import {
   Text,
   useWindowLayout,
 } from '@/components/ui';
+import { Columns } from '@/components/ui/Columns';
 import { useLiveQuery } from '@/core/db/useLiveQuery';
 import { useDatabase } from '@/core/services';
 import { formatGroupTitle } from '@/domains/school/labels';
@@ -30,20 +32,26 @@ import { updateUnit } from '@/domains/units/repository';
 import { MIN_TARGET_SIZE } from '@/tokens';
 
 import { AddMaterialSheet } from './AddMaterialSheet';
+import { CopyUnitSheet } from './CopyUnitSheet';
 import { MaterialList } from './MaterialList';
+import { RejectedFilesBanner } from './RejectedFilesBanner';
 import { useUnitMenu } from './useUnitMenu';
-
-const TWO_COLUMN_MIN_WIDTH = 1000;
 
 function UnitContent({ unit }: { unit: UnitDetails }): ReactElement {
   const { t } = useTranslation(['units', 'common']);
   const database = useDatabase();
-  const { isTablet, width } = useWindowLayout();
+  const { isTablet } = useWindowLayout();
   const materials = useLiveQuery(listMaterials, unit.id);
-  const menu = useUnitMenu(unit, { onDeleted: navigateBack });
+  const [isCopying, setIsCopying] = useState(false);
+  const menu = useUnitMenu(unit, {
+    onDeleted: navigateBack,
+    extraItems: [
+      { label: t('copy.fromGroup'), icon: IconCopyPlus, onPress: () => setIsCopying(true) },
+    ],
+  });
   const [isAdding, setIsAdding] = useState(false);
   const isReadOnly = unit.group.year.isArchived;
-  const hasTwoColumns = width >= TWO_COLUMN_MIN_WIDTH;
+
   const addAction = isReadOnly
     ? undefined
     : { label: t('add.title'), onPress: () => setIsAdding(true) };
@@ -81,8 +89,9 @@ function UnitContent({ unit }: { unit: UnitDetails }): ReactElement {
       }
     >
       {isReadOnly && <Banner tone="neutral" message={t('unit.archived')} />}
-      <Column gap="xl" style={hasTwoColumns && styles.columns}>
-        <Column fill={hasTwoColumns}>
+      <RejectedFilesBanner unitId={unit.id} />
+      <Columns
+        start={
           <Section title={t('unit.materials')}>
             {materials.length === 0 ? (
               <Card>
@@ -103,18 +112,27 @@ function UnitContent({ unit }: { unit: UnitDetails }): ReactElement {
               </Text>
             )}
           </Section>
-        </Column>
-        <Card style={hasTwoColumns && styles.sideCard}>
-          <CriteriaField
-            groupId={unit.groupId}
-            value={unit.criterionIds}
-            disabled={isReadOnly}
-            onChange={(criterionIds) =>
-              runAction(() => updateUnit(database, unit.id, { criterionIds }))
-            }
-          />
-        </Card>
-      </Column>
+        }
+        end={
+          <Card style={isTablet && styles.sideCard}>
+            <CriteriaField
+              groupId={unit.groupId}
+              value={unit.criterionIds}
+              disabled={isReadOnly}
+              onChange={(criterionIds) =>
+                runAction(() => updateUnit(database, unit.id, { criterionIds }))
+              }
+            />
+          </Card>
+        }
+      />
+      {isCopying && (
+        <CopyUnitSheet
+          groupId={unit.groupId}
+          onCopied={(copyId) => router.push(`/unit/${copyId}`)}
+          onClose={() => setIsCopying(false)}
+        />
+      )}
       {isAdding && <AddMaterialSheet unitId={unit.id} onClose={() => setIsAdding(false)} />}
       {menu.sheet}
     </Screen>
@@ -127,6 +145,6 @@ export function UnitScreen({ unitId }: { unitId: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', alignItems: 'flex-start' },
-  sideCard: { width: 380, marginTop: MIN_TARGET_SIZE },
+  // Aligns the card with the list, below the section's heading.
+  sideCard: { marginTop: MIN_TARGET_SIZE },
 });

@@ -7,6 +7,8 @@ import type { Services } from '@/core/services';
 import { addFileMaterials } from '@/domains/units/addFiles';
 import { listPickerMimeTypes, type FileKind } from '@/domains/units/fileFormats';
 
+import { showRejections } from './RejectedFilesBanner';
+
 /** `photo` is an image from the photo library. */
 export type FileSource = FileKind | 'photo';
 
@@ -28,22 +30,21 @@ async function pickSourceFiles(
   return result.status === 'picked' ? [{ uri: result.uri, name }] : [];
 }
 
-/** Opens the picker, adds its files and reports the outcome. Resolves to the number added. */
+/** Opens the picker and adds its files. Resolves to false when the teacher cancels or it fails. */
 export async function pickMaterialFiles(
   services: Services,
   unitId: string,
   source: FileSource,
-): Promise<number> {
+): Promise<boolean> {
   const pickedFiles = await pickSourceFiles(services, source);
-  if (pickedFiles.length === 0) return 0;
+  if (pickedFiles.length === 0) return false;
   const result = await runJob(i18n.t('units:add.adding'), (options) =>
     addFileMaterials(services, unitId, pickedFiles, options),
   );
   await Promise.all(pickedFiles.map(({ uri }) => services.files.remove(uri)));
-  if (!result) return 0;
+  if (!result) return false;
   const count = result.materialIds.length;
-  const lines = result.rejections.map(({ fileName, message }) => `${fileName}: ${message}`);
-  if (count > 0) lines.unshift(i18n.t('units:add.added', { count }));
-  showToast({ message: lines.join('\n'), isError: result.rejections.length > 0 });
-  return count;
+  if (count > 0) showToast({ message: i18n.t('units:add.added', { count }) });
+  showRejections(unitId, result.rejections);
+  return true;
 }

@@ -1,5 +1,9 @@
+import { and, eq, isNull } from 'drizzle-orm';
+
 import type { Database } from '@/core/db/database';
 import { toLocalDate } from '@/core/dates';
+import { setGroupCurriculum } from '@/domains/curriculum/repository';
+import { groupCurricula } from '@/domains/curriculum/schema';
 import { listGroups, listYears, type GroupDetails } from '@/domains/school/queries';
 import { createGroup, createSubject, createYear, listSubjects } from '@/domains/school/repository';
 import { proposeYear } from '@/domains/school/yearProposal';
@@ -39,6 +43,16 @@ export function planNextYear(database: Database, yearId: string): NextYearPlan |
   return { existingYear, proposedYear: proposeYear(calendarYear), sourceGroups };
 }
 
+/** The criteria of the copied units belong to the curriculum subject that the teacher chose. */
+function copyCurriculumChoice(database: Database, sourceGroupId: string, groupId: string): void {
+  const choice = database.orm
+    .select()
+    .from(groupCurricula)
+    .where(and(eq(groupCurricula.groupId, sourceGroupId), isNull(groupCurricula.deletedAt)))
+    .get();
+  if (choice) setGroupCurriculum(database, groupId, choice.blockId);
+}
+
 /** Copies the groups, with their subjects and units, to the next year, and returns its id. */
 export function startNextYear(
   database: Database,
@@ -54,6 +68,7 @@ export function startNextYear(
         createSubject(database, yearId, source.subject);
       const { name, curriculumLevel } = source;
       const id = createGroup(database, subjectId, { name, curriculumLevel });
+      copyCurriculumChoice(database, source.id, id);
       for (const unit of listUnits(database, source.id)) {
         copyUnit(database, unit.id, { id, curriculumLevel }, options);
       }

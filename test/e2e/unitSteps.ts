@@ -48,7 +48,7 @@ export async function chooseSource(
 /** Adds the files to the open unit. The app takes each one's kind from its name. */
 export async function addFiles(page: Page, files: TestFile[], text = en): Promise<void> {
   await pickFiles(page, files, () => chooseSource(page, 'pdf', text));
-  await expect(page.getByRole('status').or(page.getByRole('alert')).last()).toBeVisible();
+  await expect(page.getByRole('status').last()).toBeVisible();
 }
 
 export async function addLink(page: Page, title: string, text = en): Promise<void> {

@@ -1,6 +1,6 @@
 import { demoGroupIds } from '@/dev/demo/ids';
 
-import { getButton, getText, installApp, selectMenuItem } from '../e2e/preview';
+import { getButton, getText, installApp, restartApp, selectMenuItem } from '../e2e/preview';
 import * as steps from '../e2e/unitSteps';
 import { createFile, openItem, selectItemAction, selectScreenAction } from '../e2e/unitSteps';
 import { createPdf } from '../fixtures/pdf';
@@ -40,10 +40,18 @@ defineScreenshots('unit', async ({ page, text, capture }) => {
   await steps.pickUnitFile(page, createFile('Unit.pautaunit', Uint8Array.of(1)), text);
   await getText(page, text.units.file.unreadable).waitFor();
   await capture('unit-import', 'unreadable');
+
+  await installApp(page, 'demo', '/years');
+  await selectItemAction(page, '2026–27', text.units.nextYear.title, text);
+  await getButton(page, text.units.nextYear.submit).waitFor();
+  await capture('next-year', 'default');
 });
 
 defineScreenshots('material', async ({ page, text, capture }) => {
-  const goBack = (): Promise<void> => getButton(page, text.common.action.back).click();
+  async function goBack(): Promise<void> {
+    await getButton(page, text.common.action.back).click();
+    await page.waitForURL(/\/unit\//);
+  }
   await page.route(steps.LINK_URL, (route) => route.abort('internetdisconnected'));
   await installApp(page, 'demo', steps.EMPTY_UNIT_PATH);
   await capture('unit', 'empty');
@@ -64,6 +72,7 @@ defineScreenshots('material', async ({ page, text, capture }) => {
   await selectItemAction(page, 'Ratio', text.units.material.moveToUnit, text);
   await capture('unit', 'move-material');
   await getButton(page, text.common.action.close).click();
+  await restartApp(page);
   const states = [
     ['Ratio', 'slides', getText(page, '1 / 2')],
     ['Graph', 'image', page.getByTestId('ink-page-0')],
