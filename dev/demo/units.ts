@@ -28,6 +28,17 @@ function defineNotebook(name: string): NewMaterial {
   return { id: createDemoId(`material:${name}`), kind: 'notebook', title: name, notebookId };
 }
 
+/** Units that have only a title, in English and Spanish. */
+function defineEmptyUnits(group: DemoUnit['group'], titles: [string, string][]): DemoUnit[] {
+  return titles.map(([english, spanish]) => ({
+    name: `${group}:${english}`,
+    group,
+    title: selectText(english, spanish),
+    criterionCodes: [],
+    materials: [],
+  }));
+}
+
 async function storePdf(
   files: Services['files'],
   name: string,
@@ -109,6 +120,16 @@ async function listDemoUnits(files: Services['files']): Promise<DemoUnit[]> {
       criterionCodes: [],
       materials: [],
     },
+    ...defineEmptyUnits('eso2B', [
+      ['Functions', 'Funciones'],
+      ['Geometry', 'Geometría'],
+      ['Statistics', 'Estadística'],
+    ]),
+    ...defineEmptyUnits('eso4C', [
+      ['Real numbers', 'Números reales'],
+      ['Polynomials', 'Polinomios'],
+      ['Inequalities', 'Inecuaciones'],
+    ]),
     {
       name: 'trigonometry',
       group: 'eso4C',
@@ -116,6 +137,15 @@ async function listDemoUnits(files: Services['files']): Promise<DemoUnit[]> {
       criterionCodes: ['1.1', '1.2'],
       materials: [defineNotebook('trigonometry')],
     },
+    ...defineEmptyUnits('eso4C', [
+      ['Vectors', 'Vectores'],
+      ['Functions', 'Funciones'],
+      ['Probability', 'Probabilidad'],
+    ]),
+    ...defineEmptyUnits('eso3A', [
+      ['The scientific method', 'El método científico'],
+      ['Measurement', 'La medida'],
+    ]),
     {
       name: 'matter',
       group: 'eso3A',
@@ -129,6 +159,17 @@ async function listDemoUnits(files: Services['files']): Promise<DemoUnit[]> {
         defineNotebook('labNotes'),
       ],
     },
+    ...defineEmptyUnits('eso3A', [
+      ['The atom', 'El átomo'],
+      ['Chemical reactions', 'Reacciones químicas'],
+      ['Energy', 'La energía'],
+    ]),
+    ...defineEmptyUnits('bachillerato1A', [
+      ['Chemical bonds', 'El enlace químico'],
+      ['Solutions', 'Disoluciones'],
+      ['Stoichiometry', 'Estequiometría'],
+      ['Carbon chemistry', 'Química del carbono'],
+    ]),
     {
       name: 'kinematics',
       group: 'bachillerato1A',
@@ -136,6 +177,10 @@ async function listDemoUnits(files: Services['files']): Promise<DemoUnit[]> {
       criterionCodes: ['1.2'],
       materials: [defineNotebook('kinematics')],
     },
+    ...defineEmptyUnits('bachillerato1A', [
+      ['Dynamics', 'Dinámica'],
+      ['Work and energy', 'Trabajo y energía'],
+    ]),
   ];
 }
 
