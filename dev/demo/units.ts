@@ -1,6 +1,7 @@
 import { ATTACHMENT_DIRECTORY, getAttachmentUri } from '@/core/files';
 import type { Services } from '@/core/services';
 import { addStrokes } from '@/domains/ink/repository';
+import { getNotebook } from '@/domains/notebooks/queries';
 import { ensureAnnotation } from '@/domains/units/annotations';
 import { readPageRuns } from '@/domains/units/pdfPages';
 import { addMaterial, createUnit, type NewMaterial } from '@/domains/units/repository';
@@ -10,6 +11,8 @@ import { createPageWriter } from './handwriting/pageWriter';
 import { createDemoId, demoGroupIds } from './ids';
 import { selectText } from './selectText';
 import { createBalanceSlides, createWorksheet } from './unitPdfs';
+
+type DemoServices = Pick<Services, 'database' | 'files'>;
 
 interface DemoUnit {
   name: string;
@@ -23,9 +26,10 @@ function defineNote(name: string, title: string, lines: string[]): NewMaterial {
   return { id: createDemoId(`material:${name}`), kind: 'note', title, body: lines.join('\n') };
 }
 
-function defineNotebook(name: string): NewMaterial {
+function defineNotebook(database: Services['database'], name: string): NewMaterial {
   const notebookId = createDemoId(`notebook:${name}`);
-  return { id: createDemoId(`material:${name}`), kind: 'notebook', title: name, notebookId };
+  const title = getNotebook(database, notebookId)?.title ?? name;
+  return { id: createDemoId(`material:${name}`), kind: 'notebook', title, notebookId };
 }
 
 /** Units that have only a title, in English and Spanish. */
@@ -52,7 +56,7 @@ async function storePdf(
   return { id, kind: 'pdf', title, filePath, pageRuns: await readPageRuns(files, uri) };
 }
 
-async function listDemoUnits(files: Services['files']): Promise<DemoUnit[]> {
+async function listDemoUnits({ database, files }: DemoServices): Promise<DemoUnit[]> {
   const slidesTitle = selectText('The balance method', 'El método de la balanza');
   const worksheetTitle = selectText('Practice sheet', 'Ficha de ejercicios');
   const exercises = [
@@ -84,7 +88,7 @@ async function listDemoUnits(files: Services['files']): Promise<DemoUnit[]> {
       title: selectText('Fractions', 'Fracciones'),
       criterionCodes: ['1.1', '1.3'],
       materials: [
-        defineNotebook('fractions'),
+        defineNotebook(database, 'fractions'),
         await storePdf(
           files,
           'practiceSheet',
@@ -110,7 +114,7 @@ async function listDemoUnits(files: Services['files']): Promise<DemoUnit[]> {
           selectText('> How did you undo each step?', '> ¿Cómo has deshecho cada paso?'),
         ]),
         await storePdf(files, 'balanceMethod', slidesTitle, await createBalanceSlides()),
-        defineNotebook('equations'),
+        defineNotebook(database, 'equations'),
       ],
     },
     {
@@ -135,7 +139,7 @@ async function listDemoUnits(files: Services['files']): Promise<DemoUnit[]> {
       group: 'eso4C',
       title: selectText('Trigonometry', 'Trigonometría'),
       criterionCodes: ['1.1', '1.2'],
-      materials: [defineNotebook('trigonometry')],
+      materials: [defineNotebook(database, 'trigonometry')],
     },
     ...defineEmptyUnits('eso4C', [
       ['Vectors', 'Vectores'],
@@ -156,7 +160,7 @@ async function listDemoUnits(files: Services['files']): Promise<DemoUnit[]> {
           selectText('- Goggles on before you start', '- Ponte las gafas antes de empezar'),
           selectText('- Read the scale at eye level', '- Lee la escala a la altura de los ojos'),
         ]),
-        defineNotebook('labNotes'),
+        defineNotebook(database, 'labNotes'),
       ],
     },
     ...defineEmptyUnits('eso3A', [
@@ -175,7 +179,7 @@ async function listDemoUnits(files: Services['files']): Promise<DemoUnit[]> {
       group: 'bachillerato1A',
       title: selectText('Kinematics', 'Cinemática'),
       criterionCodes: ['1.2'],
-      materials: [defineNotebook('kinematics')],
+      materials: [defineNotebook(database, 'kinematics')],
     },
     ...defineEmptyUnits('bachillerato1A', [
       ['Dynamics', 'Dinámica'],
@@ -184,11 +188,9 @@ async function listDemoUnits(files: Services['files']): Promise<DemoUnit[]> {
   ];
 }
 
-export async function seedUnits({
-  database,
-  files,
-}: Pick<Services, 'database' | 'files'>): Promise<void> {
-  const demoUnits = await listDemoUnits(files);
+export async function seedUnits(services: DemoServices): Promise<void> {
+  const { database } = services;
+  const demoUnits = await listDemoUnits(services);
   const writer = createPageWriter(5);
   writer.writeText('- 5', [378, 304], { color: 'red', size: 28 });
   writer.writeText('- 5', [520, 304], { color: 'red', size: 28 });
