@@ -9,14 +9,14 @@ import { createFakeSyncStore } from '@/test/fakes/sync/syncStore';
 
 import { defineCommand, defineCondition } from '../../previewControls';
 
-const DIRECTORY_KEY = 'syncDirectoryId';
+const DIRECTORY_KEY = 'syncDirectoryUrl';
 const SLOW_LATENCY_MS = 150;
 
 /** A directory in the memory of the preview server, shared by every browser profile. */
 function createServerDirectory(): SyncStore {
   async function sendRequest(method: string, name: string, bytes?: Uint8Array): Promise<Response> {
-    const directoryId = localStorage.getItem(DIRECTORY_KEY) ?? 'default';
-    const url = `/preview/sync/${directoryId}/${encodeURIComponent(name)}`;
+    const directoryUrl = localStorage.getItem(DIRECTORY_KEY) ?? '/preview/sync/default/';
+    const url = `${directoryUrl}${encodeURIComponent(name)}`;
     try {
       return await fetch(url, { method, body: bytes?.slice() });
     } catch (error) {
@@ -38,8 +38,8 @@ function createServerDirectory(): SyncStore {
 export function createPreviewSyncAdapters(): SyncAdapters {
   const connectivity = createFakeConnectivity();
   const syncStore = createFakeSyncStore(createServerDirectory());
-  defineCommand('setSyncDirectoryId', (directoryId: string) =>
-    localStorage.setItem(DIRECTORY_KEY, directoryId),
+  defineCommand('setSyncDirectoryUrl', (directoryUrl: string) =>
+    localStorage.setItem(DIRECTORY_KEY, directoryUrl),
   );
   defineCondition({
     name: 'network',
