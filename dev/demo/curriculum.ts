@@ -1,3 +1,3 @@
 import type { Services } from '@/core/services';
 
-export async function seedCurriculum(_services: Services): Promise<void> {}
+export async function seedCurriculum(_services: Pick<Services, 'database'>): Promise<void> {}

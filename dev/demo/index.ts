@@ -12,7 +12,9 @@ import { seedTools } from './tools';
 import { seedUnits } from './units';
 
 /** Loads one invented teacher's year. Each step may refer to the records of the earlier ones. */
-export async function seedDemo(services: Services): Promise<void> {
+export async function seedDemo(
+  services: Pick<Services, 'clock' | 'database' | 'files'>,
+): Promise<void> {
   await seedSchool(services);
   await seedNotebooks(services);
   await seedUnits(services);

@@ -61,7 +61,10 @@ const IDEAS = [
   ],
 ] as const;
 
-export async function seedTools({ clock, database }: Services): Promise<void> {
+export async function seedTools({
+  clock,
+  database,
+}: Pick<Services, 'clock' | 'database'>): Promise<void> {
   const groupId = demoGroupIds.eso2B;
   const nowMs = clock.now();
   database.runTransaction((transaction) => {
