@@ -13,7 +13,7 @@ import { seedUnits } from './units';
 
 /** Loads one invented teacher's year. Each step may refer to the records of the earlier ones. */
 export async function seedDemo(
-  services: Pick<Services, 'clock' | 'database' | 'files'>,
+  services: Pick<Services, 'clock' | 'database' | 'files' | 'preferences'>,
 ): Promise<void> {
   await seedSchool(services);
   await seedNotebooks(services);
