@@ -1,11 +1,11 @@
 import IconEyeOff from '@tabler/icons-react-native/IconEyeOff';
 import { router, useIsFocused } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MirroringSwitchRow } from '@/components/projection/MirroringSwitchRow';
-import { Column, EmptyState, ListCard, useTheme } from '@/components/ui';
+import { Column, EmptyState, hideToast, ListCard, useTheme } from '@/components/ui';
 import { useDisplayStore, useProjectionMode } from '@/core/projectionMode';
 import { useSecureScreen } from '@/core/useSecureScreen';
 import { spacing } from '@/tokens';
@@ -14,6 +14,8 @@ function MirroringCover(): ReactElement {
   const { t } = useTranslation(['gradebook', 'common']);
   const { colors } = useTheme();
   const isMirroringForced = useDisplayStore((state) => state.isMirroringForced);
+  // A toast outlives its screen, and can name a student.
+  useEffect(() => hideToast(), []);
   return (
     <Column fill justify="center" style={{ backgroundColor: colors.background }}>
       <View>
