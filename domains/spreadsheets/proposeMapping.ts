@@ -1,0 +1,163 @@
+import { i18n } from '@/core/i18n';
+import { MAX_TITLE_LENGTH } from '@/core/validation';
+
+import { DEFAULT_MAXIMUM_SCORE } from './gradeValues';
+import type { GradeColumn, Question, StudentMapping, TableMapping } from './mapping';
+import {
+  findPreferredIndex,
+  findTitledHeaderRow,
+  proposeStudentMapping,
+} from './proposeStudentMapping';
+import { selectStudentRows } from './studentRows';
+import { findActivityType, findTermIndex, getColumnKind, isGuidanceLabel } from './vocabulary';
+import {
+  findRow,
+  formatColumnLetter,
+  getCellNumber,
+  getCellText,
+  type Cell,
+  type Sheet,
+  type SheetRow,
+} from './workbook';
+
+/** Identifiers, telephone numbers, e-mail addresses and dates. */
+const PERSONAL_VALUE_PATTERN =
+  /^\D?[\d ]{5,}\D?$|^\+\d[\d ]{7,}$|\S@\S|^\d{1,4}[/.-]\d{1,2}[/.-]\d{2,4}/;
+
+/** The sheet named after the destination, else the first with a column of names. */
+export function proposeSheet(sheets: [Sheet, ...Sheet[]], preferredNames: string[]): Sheet {
+  const namedSheet =
+    sheets[
+      findPreferredIndex(
+        sheets.map(({ name }) => name),
+        preferredNames,
+      )
+    ];
+  return namedSheet ?? sheets.find(findTitledHeaderRow) ?? sheets[0];
+}
+
+export function getColumnTitle(
+  sheet: Sheet,
+  headerRowNumber: number | null,
+  columnIndex: number,
+): string {
+  const title = getCellText(findRow(sheet, headerRowNumber), columnIndex).slice(
+    0,
+    MAX_TITLE_LENGTH,
+  );
+  return title || i18n.t('spreadsheets:column', { letter: formatColumnLetter(columnIndex) });
+}
+
+function listCells(rows: SheetRow[], columnIndex: number): Cell[] {
+  return rows.flatMap((row) => row.cells[columnIndex] ?? []);
+}
+
+function hasPersonalValues(cells: Cell[]): boolean {
+  return (
+    cells.filter((cell) => cell.format === 'date' || PERSONAL_VALUE_PATTERN.test(cell.text))
+      .length *
+      2 >
+    cells.length
+  );
+}
+
+function findPositiveNumber(cells: (Cell | undefined)[]): number | undefined {
+  return cells.map((cell) => getCellNumber(cell) ?? 0).find((number) => number > 0);
+}
+
+function proposeGradeColumns(sheet: Sheet, mapping: StudentMapping): GradeColumn[] {
+  const header = findRow(sheet, mapping.headerRowNumber);
+  const { rows, labelledRows } = selectStudentRows(sheet, mapping);
+  const getKind = (columnIndex: number): ReturnType<typeof getColumnKind> =>
+    getColumnKind(getCellText(header, columnIndex));
+  const reservedIndexes = [...mapping.nameColumnIndexes, mapping.listNumberColumnIndex];
+  const columnIndexes = sheet.columnIndexes.filter((index) => !reservedIndexes.includes(index));
+
+  function isActivity(columnIndex: number): boolean {
+    if (findActivityType(getCellText(labelledRows.type, columnIndex))) return true;
+    const cells = listCells(rows, columnIndex);
+    const hasContent =
+      header?.cells[columnIndex] !== undefined ||
+      cells.some((cell) => getCellNumber(cell) !== null);
+    return hasContent && getKind(columnIndex) === null && !hasPersonalValues(cells);
+  }
+  const activityIndexes = columnIndexes.filter(isActivity);
+
+  /** A `Points` column describes the activity before it or, when there is none, the one after it. */
+  function listPointsCells(columnIndex: number): Cell[] {
+    const pointsIndex = columnIndexes.find(
+      (index) =>
+        getKind(index) === 'points' &&
+        (activityIndexes.findLast((other) => other < index) ?? activityIndexes[0]) === columnIndex,
+    );
+    return pointsIndex === undefined ? [] : listCells(rows, pointsIndex);
+  }
+  const hasPointsColumn = columnIndexes.some((index) => getKind(index) === 'points');
+
+  return columnIndexes.map((columnIndex) => {
+    const title = getColumnTitle(sheet, mapping.headerRowNumber, columnIndex);
+    const typeLabel = getCellText(labelledRows.type, columnIndex);
+    const pointsCells = [
+      labelledRows.points?.cells[columnIndex],
+      ...(hasPointsColumn ? listPointsCells(columnIndex) : []),
+    ];
+    const isIncluded = activityIndexes.includes(columnIndex);
+    return {
+      columnIndex,
+      title,
+      isIncluded,
+      isSummary: !isIncluded && getKind(columnIndex) === 'summary',
+      maximumScore: findPositiveNumber(pointsCells) ?? DEFAULT_MAXIMUM_SCORE,
+      type: findActivityType(typeLabel || title) ?? 'exam',
+      guidanceOnly: isGuidanceLabel(typeLabel),
+      termIndex:
+        findTermIndex(getCellText(labelledRows.term, columnIndex) || title) ??
+        findTermIndex(sheet.name),
+    };
+  });
+}
+
+export function proposeMapping(
+  sheet: Sheet,
+  kind: 'roster' | 'grades',
+  headerRowNumber: number | null,
+  preferredNames: string[],
+): TableMapping {
+  const mapping = proposeStudentMapping(sheet, headerRowNumber, preferredNames);
+  // Every group's rows decide what a column holds, so that changing the filter keeps the columns.
+  const gradeColumns =
+    kind === 'grades' ? proposeGradeColumns(sheet, { ...mapping, filters: [] }) : [];
+  return { ...mapping, gradeColumns, shouldRound: false };
+}
+
+/** True when more than half of the column's numbers exceed its maximum score. */
+export function exceedsMaximumScore(
+  rows: SheetRow[],
+  { columnIndex, maximumScore }: GradeColumn,
+): boolean {
+  const numbers = listCells(rows, columnIndex).flatMap((cell) => getCellNumber(cell) ?? []);
+  return numbers.filter((number) => number > maximumScore).length * 2 > numbers.length;
+}
+
+export function listLayoutQuestions(
+  sheetCount: number,
+  headerRowNumber: number | null,
+): Question[] {
+  return [
+    ...(sheetCount > 1 ? (['sheet'] as const) : []),
+    ...(headerRowNumber === 1 ? [] : (['header'] as const)),
+  ];
+}
+
+export function listMappingQuestions(sheet: Sheet, mapping: TableMapping): Question[] {
+  const { rows } = selectStudentRows(sheet, mapping);
+  const hasOtherScale = mapping.gradeColumns.some(
+    (column) =>
+      column.isIncluded &&
+      (column.maximumScore !== DEFAULT_MAXIMUM_SCORE || exceedsMaximumScore(rows, column)),
+  );
+  return [
+    ...(mapping.filters.length > 0 ? (['filter'] as const) : []),
+    ...(hasOtherScale ? (['maximumScore'] as const) : []),
+  ];
+}

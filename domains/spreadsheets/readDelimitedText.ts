@@ -1,0 +1,59 @@
+import Papa from 'papaparse';
+
+import { FileRefusalError, MAX_FILE_ROW_COUNT } from './refusal';
+import { createSheet, createTextCell, type Sheet, type SheetRow } from './workbook';
+
+/** A comma comes last, because names and decimals contain commas too. */
+const DELIMITERS = ['\t', ';', '|', ','];
+const SAMPLE_ROW_COUNT = 50;
+
+/** Excel's optional first line, which names the delimiter. */
+const DELIMITER_LINE_PATTERN = /^"?sep=(.)"?\n/i;
+/** The two ways to keep a spreadsheet from interpreting text: `="1.10"` and `'=text`. */
+const TEXT_GUARD_PATTERN = /^="(.*)"$|^'([=+\-@].*)$/s;
+
+function isDelimiter(text: string, delimiter: string): boolean {
+  const { data: records } = Papa.parse<string[]>(text, {
+    delimiter,
+    preview: SAMPLE_ROW_COUNT,
+    skipEmptyLines: true,
+  });
+  const splitRecords = records.filter((fields) => fields.length > 1);
+  // In a list of `Surnames, Given name` the comma is part of the only column.
+  const nameRecords = splitRecords.filter(
+    (fields) => delimiter === ',' && fields.length === 2 && /^\s+\p{L}/u.test(fields[1] ?? ''),
+  );
+  const widthCount = Math.max(0, ...splitRecords.map((fields) => fields.length));
+  const hasTable =
+    splitRecords.length * 2 >= records.length ||
+    splitRecords.filter((fields) => fields.length === widthCount).length > 1;
+  return hasTable && nameRecords.length * 2 < splitRecords.length;
+}
+
+/** Reads CSV or tab-separated text. Every cell stays text. */
+export function readDelimitedText(rawText: string): Sheet {
+  const fullText = rawText.replace(/\r+\n|\r/g, '\n');
+  const text = fullText.replace(DELIMITER_LINE_PATTERN, '');
+  const delimiter =
+    DELIMITER_LINE_PATTERN.exec(fullText)?.[1] ??
+    DELIMITERS.find((candidate) => isDelimiter(text, candidate)) ??
+    '\t';
+
+  const rows: SheetRow[] = [];
+  let rowNumber = 0;
+  Papa.parse<string[]>(text, {
+    delimiter,
+    newline: '\n',
+    step({ data: fields, errors }) {
+      if (errors.some(({ code }) => code === 'MissingQuotes'))
+        throw new FileRefusalError('damaged');
+      rowNumber++;
+      const cells = fields.map((field) =>
+        createTextCell(field.replace(TEXT_GUARD_PATTERN, '$1$2')),
+      );
+      if (cells.some(Boolean)) rows.push({ rowNumber, cells });
+      if (rows.length > MAX_FILE_ROW_COUNT) throw new FileRefusalError('tooManyRows');
+    },
+  });
+  return createSheet('', rows);
+}
