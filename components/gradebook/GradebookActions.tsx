@@ -1,14 +1,17 @@
 import IconChevronDown from '@tabler/icons-react-native/IconChevronDown';
+import IconDownload from '@tabler/icons-react-native/IconDownload';
 import IconFileText from '@tabler/icons-react-native/IconFileText';
 import IconListCheck from '@tabler/icons-react-native/IconListCheck';
 import IconListNumbers from '@tabler/icons-react-native/IconListNumbers';
 import IconPlus from '@tabler/icons-react-native/IconPlus';
 import IconScale from '@tabler/icons-react-native/IconScale';
+import IconUpload from '@tabler/icons-react-native/IconUpload';
 import IconUsers from '@tabler/icons-react-native/IconUsers';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useGroupSpreadsheetItems } from '@/components/spreadsheets/menuItems';
 import { Button, IconButton, MenuButton, useWindowLayout, type MenuItems } from '@/components/ui';
 import { useLiveQuery } from '@/core/db/useLiveQuery';
 import { joinDetails } from '@/core/text';
@@ -43,11 +46,12 @@ export function GradebookActions({
   onAddActivity,
   onEditWeights,
 }: GradebookActionsProps): ReactElement {
-  const { t } = useTranslation(['gradebook', 'common']);
+  const { t } = useTranslation(['gradebook', 'common', 'spreadsheets']);
   const { isTablet } = useWindowLayout();
   const isWide = useIsWide();
   const isReadOnly = useIsReadOnly();
   const groupId = useStructure().group.id;
+  const { importItems, exportItems } = useGroupSpreadsheetItems(groupId);
   const meetingAction = {
     label: t('meeting.title'),
     icon: IconUsers,
@@ -63,9 +67,27 @@ export function GradebookActions({
     !isReadOnly && { label: t('weights.title'), icon: IconScale, onPress: onEditWeights },
     { label: t('group.rubrics'), icon: IconListCheck, onPress: () => router.push('/rubrics') },
     { label: t('group.exams'), icon: IconFileText, onPress: () => router.push('/exams') },
+    ...(isWide || isReadOnly ? [] : importItems),
+    ...(isWide ? [] : exportItems),
   ];
   return (
     <>
+      {isWide && !isReadOnly && (
+        <MenuButton
+          variant="outlined"
+          icon={IconDownload}
+          label={t('spreadsheets:export.importMenu')}
+          items={importItems}
+        />
+      )}
+      {isWide && (
+        <MenuButton
+          variant="outlined"
+          icon={IconUpload}
+          label={t('spreadsheets:export.exportMenu')}
+          items={exportItems}
+        />
+      )}
       <MenuButton variant="outlined" label={t('common:action.more')} items={items} />
       {isWide && <Button variant="secondary" {...meetingAction} />}
       {isTablet && !isWide && <IconButton variant="outlined" {...meetingAction} />}

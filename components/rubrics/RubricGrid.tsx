@@ -61,7 +61,7 @@ function LevelCell({ level, descriptor, isSelected, onPress }: LevelCellProps): 
 }
 
 interface RubricGridProps {
-  rubric: Rubric;
+  rubric: Pick<Rubric, 'levels' | 'rows'>;
   selections?: Selections;
   /** Without it the grid is read-only. */
   onPressLevel?: (rowIndex: number, levelIndex: number) => void;

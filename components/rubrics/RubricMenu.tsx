@@ -6,6 +6,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useRubricExportItem } from '@/components/spreadsheets/menuItems';
 import { MenuButton, runJob, showToast, type IconButtonProps } from '@/components/ui';
 import { createDocumentPdf, PDF_MIME_TYPE } from '@/core/print/pdf';
 import { useServices } from '@/core/services';
@@ -23,6 +24,7 @@ export function RubricMenu({ rubric, variant, onDeleted }: RubricMenuProps): Rea
   const services = useServices();
   const { database, printing, sharing } = services;
   const { id, title } = rubric;
+  const exportItem = useRubricExportItem(rubric);
 
   async function createBlankPdf(deliverPdf: (uri: string) => Promise<void>): Promise<void> {
     const uri = await runJob(t('print.progress'), () =>
@@ -53,6 +55,7 @@ export function RubricMenu({ rubric, variant, onDeleted }: RubricMenuProps): Rea
           icon: IconShare2,
           onPress: () => createBlankPdf((uri) => sharing.shareFile(uri, PDF_MIME_TYPE)),
         },
+        exportItem,
         {
           label: t('common:action.duplicate'),
           icon: IconCopy,

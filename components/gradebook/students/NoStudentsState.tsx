@@ -19,7 +19,7 @@ export function NoStudentsState(): ReactElement {
     secondaryAction: {
       label: t('students.import'),
       onPress: () =>
-        router.push({ pathname: '/import/spreadsheet', params: { groupId, kind: 'students' } }),
+        router.push({ pathname: '/import/spreadsheet', params: { groupId, kind: 'roster' } }),
     },
   };
   return (
