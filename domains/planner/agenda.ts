@@ -35,7 +35,7 @@ type AgendaSource =
 export type AgendaItem = AgendaSource & TimeRange & { key: string; title: string; room: string };
 
 /** An all-day label: the start or end of a term, or an `event` of kind `termDate`. */
-export interface DayMarker {
+interface DayMarker {
   title: string;
   event?: CalendarEvent;
 }
@@ -51,7 +51,7 @@ export interface AgendaDay {
   items: AgendaItem[];
 }
 
-export interface Agenda {
+interface Agenda {
   days: AgendaDay[];
   /** A year that overlaps the range, preferring an unarchived one. */
   year: SchoolYear | null;

@@ -12,7 +12,7 @@ import {
 const COLLAPSED_GAP_MINUTES = 12;
 
 /** Maps a time of day to a vertical offset, measured in minutes from the top of the grid. */
-export interface TimeAxis {
+interface TimeAxis {
   length: number;
   getOffset(time: TimeOfDay): number;
 }

@@ -28,7 +28,7 @@ export function findNextClassAfter(database: Database, today: CalendarDate): Occ
   return null;
 }
 
-export interface UnitProgress {
+interface UnitProgress {
   /** The unit of the group's latest lesson that has one. */
   currentUnit: Unit | null;
   /** Position of `currentUnit` from 1, or 0 without one. */

@@ -21,7 +21,7 @@ import { lessons, tasks, type Lesson } from './schema';
 import { createLessonScopes, runUndoable, type Undoable } from './undo';
 
 /** A plan to move, with the index of the earliest class that it may take. */
-export interface QueuedPlan {
+interface QueuedPlan {
   lesson: Lesson;
   taskIds: string[];
   minIndex: number;

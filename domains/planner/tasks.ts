@@ -16,7 +16,7 @@ export const taskSchema = z.object({
   lessonKey: z.string().nullish(),
 });
 
-export type TaskValues = z.infer<typeof taskSchema>;
+type TaskValues = z.infer<typeof taskSchema>;
 
 export interface TaskDetails extends Task {
   /** Null without a lesson, and when the lesson is deleted, directly or through its group. */

@@ -7,7 +7,7 @@ import type { Transaction } from '@/core/db/transaction';
 import { lessons, tasks } from './schema';
 
 /** The rows of one table that an undoable change may write. */
-export interface UndoScope {
+interface UndoScope {
   table: SyncedTable;
   condition: SQL;
 }

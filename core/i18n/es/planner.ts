@@ -67,7 +67,7 @@ export const planner: Translation<typeof english> = {
   editor: {
     title: 'Editar horario',
     hint: 'Elige un grupo y toca sus horas. Vuelve a tocar una clase para cambiarla o quitarla.',
-    noGroups: 'Añade tus asignaturas y grupos para poner sus clases en el horario.',
+    noGroups: 'Añade tus materias y grupos para poner sus clases en el horario.',
     selection: 'Qué añadir',
     emptyCell: 'Añadir el {{weekday}} a las {{time}}',
     filledCell: '{{title}}, {{weekday}} a las {{time}}',
