@@ -17,6 +17,7 @@ import {
   getItemSummary,
   type ItemStatus,
 } from './agendaPresentation';
+import { WIDE_LAYOUT_MIN_WIDTH } from './layout';
 import { OptionalTouchable } from './OptionalTouchable';
 
 const statusTones: Record<ItemStatus, Tone> = {
@@ -46,11 +47,11 @@ export function AgendaRow({
 }: AgendaRowProps): ReactElement {
   const { t } = useTranslation('planner');
   const { accents, colors } = useTheme();
-  const { isTablet } = useWindowLayout();
+  const isWide = useWindowLayout().width >= WIDE_LAYOUT_MIN_WIDTH;
   const status = getItemStatus(item);
   const occurrence = item.type === 'class' ? item.occurrence : null;
   const details =
-    joinDetails(item.room, getItemSummary(item)) || (!isTablet && occurrence?.group.subject.name);
+    joinDetails(item.room, getItemSummary(item)) || (!isWide && occurrence?.group.subject.name);
   return (
     <OptionalTouchable
       label={formatItemLabel(item, day)}
@@ -75,7 +76,7 @@ export function AgendaRow({
           color={status === 'cancelled' ? 'textSecondary' : 'textPrimary'}
           style={status === 'cancelled' && styles.cancelled}
         >
-          {occurrence && isTablet ? formatGroupTitle(occurrence.group) : item.title}
+          {occurrence && isWide ? formatGroupTitle(occurrence.group) : item.title}
         </Text>
         {!!details && (
           <Text variant="secondary" color="textSecondary" numberOfLines={1}>

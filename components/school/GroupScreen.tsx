@@ -137,7 +137,11 @@ export function GroupScreen({ groupId }: { groupId: string }): ReactElement {
     <Screen
       hasBackButton
       title={group.name}
-      context={joinDetails(subject.name, formatCurriculumLevel(group.curriculumLevel), year.name)}
+      context={joinDetails(
+        subject.name,
+        formatCurriculumLevel(group.curriculumLevel),
+        year.isArchived && year.name,
+      )}
       actions={menu}
     >
       <ArchivedBanner year={year} />

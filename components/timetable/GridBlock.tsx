@@ -14,7 +14,7 @@ import {
   getItemSummary,
 } from '@/components/calendar/agendaPresentation';
 import { OptionalTouchable } from '@/components/calendar/OptionalTouchable';
-import { createThemedStyles, Row, Text, useTheme, type Icon } from '@/components/ui';
+import { createThemedStyles, Row, Text, useTheme } from '@/components/ui';
 import {
   formatDayOff,
   hasOverlap,
@@ -27,40 +27,89 @@ import { applyOpacity, radii, shadows, spacing, TINT_OPACITY, typography } from 
 
 const VERTICAL_PADDING = 8;
 
-function selectIcon(item: AgendaItem, day: AgendaDay): Icon | null {
-  const status = getItemStatus(item);
-  if (status === 'done') return IconCheck;
-  if (status === 'inProgress') return IconPlayerPlay;
-  if (hasOverlap(item, day)) return IconAlertTriangle;
-  return item.type === 'class' && item.occurrence.lesson?.isPinned ? IconPin : null;
-}
+const ICON_SIZE = 16;
 
-interface GridBlockProps {
+interface ItemProps {
   item: AgendaItem;
   day: AgendaDay;
+}
+
+function StatusIcon({ item, day, isNow }: ItemProps & { isNow: boolean }): ReactElement | null {
+  const { accents, colors } = useTheme();
+  const status = getItemStatus(item);
+  const color = isNow ? colors.onPrimary : accents[getItemAccent(item)];
+  if (status === 'done') return <IconCheck size={ICON_SIZE} color={color} />;
+  if (status === 'inProgress') return <IconPlayerPlay size={ICON_SIZE} color={color} />;
+  if (hasOverlap(item, day))
+    return <IconAlertTriangle size={ICON_SIZE} color={isNow ? color : colors.error} />;
+  return item.type === 'class' && item.occurrence.lesson?.isPinned ? (
+    <IconPin size={ICON_SIZE} color={color} />
+  ) : null;
+}
+
+interface GridBlockProps extends ItemProps {
   timing: ItemTiming;
   height: number;
+  /** True when the block shares its column, which leaves room only for the title. */
+  isNarrow: boolean;
   onPress: (() => void) | undefined;
 }
 
-export function GridBlock({ item, day, timing, height, onPress }: GridBlockProps): ReactElement {
+export function GridBlock({
+  item,
+  day,
+  timing,
+  height,
+  isNarrow,
+  onPress,
+}: GridBlockProps): ReactElement {
   const { t } = useTranslation('planner');
   const styles = useStyles();
-  const { accents, colors } = useTheme();
+  const { accents } = useTheme();
   const status = getItemStatus(item);
   const isCancelled = status === 'cancelled';
   const isNow = timing === 'now' && item.type === 'class' && !isCancelled;
-  const accent = accents[getItemAccent(item)];
-  const StatusIcon = selectIcon(item, day);
-  const iconColor = StatusIcon === IconAlertTriangle ? colors.error : accent;
   const hasStatusText = isCancelled || (status === 'noPlan' && timing !== 'past');
   const summary = hasStatusText ? t(`status.${status}`) : getItemSummary(item);
-  const lineCount = Math.floor(
-    (height - VERTICAL_PADDING - typography.bodyStrong.lineHeight) /
-      typography.secondary.lineHeight,
-  );
-  const hasRoomLine = !!item.room && !isCancelled && lineCount > (summary ? 1 : 0);
+  const detailLineCount =
+    Math.floor((height - VERTICAL_PADDING) / typography.secondary.lineHeight) - 1;
+  const hasRoomLine = !!item.room && !isCancelled && detailLineCount > (summary ? 1 : 0);
+  const spareLineCount = detailLineCount - Number(isNarrow || hasRoomLine);
   const detailColor = isNow ? 'onPrimary' : 'textSecondary';
+
+  const icon = <StatusIcon item={item} day={day} isNow={isNow} />;
+  const title = (
+    <Text
+      variant={isNarrow ? 'caption' : 'labelStrong'}
+      color={isNow ? 'onPrimary' : 'textPrimary'}
+      numberOfLines={summary && !isNarrow ? 1 : Math.max(1, spareLineCount + 1)}
+      style={[!isNarrow && styles.title, isCancelled && styles.cancelledTitle]}
+    >
+      {item.title}
+    </Text>
+  );
+  const fullContent = (
+    <>
+      <Row gap="xs" align="flex-start">
+        {title}
+        {icon}
+      </Row>
+      {!!summary && spareLineCount > 0 && (
+        <Text
+          variant="secondary"
+          color={hasStatusText || isNow ? detailColor : 'textPrimary'}
+          numberOfLines={spareLineCount}
+        >
+          {summary}
+        </Text>
+      )}
+      {hasRoomLine && (
+        <Text variant="secondary" color={detailColor} numberOfLines={1}>
+          {item.room}
+        </Text>
+      )}
+    </>
+  );
 
   return (
     <OptionalTouchable
@@ -68,36 +117,25 @@ export function GridBlock({ item, day, timing, height, onPress }: GridBlockProps
       onPress={onPress}
       style={[
         styles.block,
-        { backgroundColor: applyOpacity(accent, TINT_OPACITY) },
+        { backgroundColor: applyOpacity(accents[getItemAccent(item)], TINT_OPACITY) },
         isNow && styles.current,
         isCancelled && styles.cancelled,
       ]}
     >
-      <View style={[styles.content, lineCount < 1 && styles.centeredContent]}>
-        <Row gap="xs">
-          <Text
-            variant="labelStrong"
-            color={isNow ? 'onPrimary' : 'textPrimary'}
-            numberOfLines={1}
-            style={[styles.title, isCancelled && styles.cancelledTitle]}
-          >
-            {item.title}
-          </Text>
-          {StatusIcon && <StatusIcon size={16} color={isNow ? colors.onPrimary : iconColor} />}
-        </Row>
-        {!!summary && lineCount > 0 && (
-          <Text
-            variant="secondary"
-            color={hasStatusText || isNow ? detailColor : 'textPrimary'}
-            numberOfLines={lineCount - Number(hasRoomLine)}
-          >
-            {summary}
-          </Text>
-        )}
-        {hasRoomLine && (
-          <Text variant="secondary" color={detailColor} numberOfLines={1}>
-            {item.room}
-          </Text>
+      <View
+        style={[
+          styles.content,
+          isNarrow && styles.narrowContent,
+          detailLineCount < 1 && styles.centeredContent,
+        ]}
+      >
+        {isNarrow ? (
+          <>
+            {title}
+            {icon}
+          </>
+        ) : (
+          fullContent
         )}
       </View>
     </OptionalTouchable>
@@ -145,6 +183,7 @@ export function DayOffBlock({
 const useStyles = createThemedStyles(({ colors }) => ({
   block: { flex: 1, borderRadius: radii.input },
   content: { flex: 1, paddingHorizontal: 11, paddingTop: VERTICAL_PADDING, overflow: 'hidden' },
+  narrowContent: { paddingHorizontal: 5, gap: 2 },
   centeredContent: { paddingTop: 0, justifyContent: 'center' },
   current: { backgroundColor: colors.primary, boxShadow: shadows.primary },
   cancelled: {

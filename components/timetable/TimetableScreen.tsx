@@ -4,6 +4,7 @@ import { addMonths } from 'date-fns';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { WIDE_LAYOUT_MIN_WIDTH } from '@/components/calendar/layout';
 import { useAgendaNavigation } from '@/components/calendar/useAgendaNavigation';
 import { NoYearState } from '@/components/school/NoYearState';
 import {
@@ -35,9 +36,6 @@ import { TimetableSetupState } from './TimetableSetupState';
 import { WeekGrid } from './WeekGrid';
 import { WeekStrip } from './WeekStrip';
 
-/** Window width from which the view controls fit in the header. */
-const WIDE_HEADER_MIN_WIDTH = 1000;
-
 const views = ['week', 'month'] as const;
 
 interface TimetableScreenProps {
@@ -67,7 +65,7 @@ function Calendar({
   const selectedDay = agenda.days.find((day) => day.date === date);
   const term = agenda.terms.find((candidate) => containsDate(candidate, date));
   const isEmpty = needsSetup && isWeek && agenda.days.every((day) => day.items.length === 0);
-  const isHeaderWide = width >= WIDE_HEADER_MIN_WIDTH;
+  const isHeaderWide = width >= WIDE_LAYOUT_MIN_WIDTH;
 
   function stepDate(direction: 1 | -1): void {
     onDateChange(

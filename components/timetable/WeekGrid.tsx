@@ -162,6 +162,7 @@ export function WeekGrid({ days, periods, nowMs, navigation }: WeekGridProps): R
                       item={item}
                       day={day}
                       timing={getItemTiming(item, day, nowMs)}
+                      isNarrow={columnCount > 1}
                       height={(getHeight(item) - 2 * BLOCK_MARGIN) / fontScale}
                       onPress={navigation.getItemHandler(item, day)}
                     />

@@ -5,8 +5,8 @@ import type { Database } from '@/core/db/database';
 import { createDeterministicId } from '@/core/db/ids';
 import type { RowValues } from '@/core/db/transaction';
 import { i18n } from '@/core/i18n';
-import { listMaterials } from '@/domains/units/queries';
-import { materials, type Material } from '@/domains/units/schema';
+import { getMaterial, listMaterials } from '@/domains/units/queries';
+import type { Material } from '@/domains/units/schema';
 
 import { createLessonId, getOccurrence, getStartDateTime, type Occurrence } from './occurrences';
 import { lessonProgress, lessons, type Lesson, type LessonProgress } from './schema';
@@ -160,16 +160,13 @@ export function getResumePoint(database: Database, keyOrLessonId: string): Resum
     getStartDateTime(occurrence),
   );
   const row = database.orm
-    .select({ progress: lessonProgress, material: materials })
+    .select({ progress: lessonProgress })
     .from(lessons)
     .innerJoin(
       lessonProgress,
       and(eq(lessonProgress.lessonId, lessons.id), isNull(lessonProgress.deletedAt)),
     )
-    .leftJoin(
-      materials,
-      and(eq(materials.id, lessonProgress.resumeMaterialId), isNull(materials.deletedAt)),
-    )
+
     .where(
       and(
         eq(lessons.groupId, occurrence.group.id),
@@ -181,5 +178,9 @@ export function getResumePoint(database: Database, keyOrLessonId: string): Resum
     .orderBy(desc(lessons.date), desc(lessons.startTime))
     .limit(1)
     .get();
-  return row ?? null;
+  if (!row) return null;
+  return {
+    progress: row.progress,
+    material: getMaterial(database, row.progress.resumeMaterialId ?? ''),
+  };
 }
