@@ -1,4 +1,4 @@
-import { demoGroupIds, demoSubjectIds, demoYearId } from '@/dev/demo/ids';
+import { createDemoId, demoGroupIds, demoSubjectIds, demoYearId } from '@/dev/demo/ids';
 
 import { getButton, installApp, restartApp, selectMenuItem, setCondition } from '../e2e/preview';
 import { defineScreenshots } from './defineScreenshots';
@@ -77,4 +77,24 @@ defineScreenshots('school', async ({ page, text, capture }) => {
   await capture('home', 'finished');
   await setCondition(page, 'clock', '2027-01-22T09:00');
   await capture('home', 'day-off');
+});
+
+defineScreenshots('overflow', async ({ page, text, capture }) => {
+  const { planner } = text;
+  await installApp(page, 'demo', `/lesson/${createDemoId('slot:2:10:20')}_2027-06-22`);
+  await capture('lesson', 'empty');
+  await page.getByRole('textbox', { name: planner.lesson.plan }).fill('Kahoot');
+  await getButton(page, planner.lesson.options).click();
+  await selectMenuItem(page, planner.shift.action);
+  await getButton(page, text.common.action.undo).waitFor();
+  await restartApp(page, '/timetable');
+  await capture('timetable', 'overflow');
+  await getButton(page, planner.unscheduled.view).click();
+  await getButton(page, /^Kahoot/).click();
+  await capture('lesson', 'unscheduled');
+  await restartApp(page, '/years');
+  await getButton(page, text.common.action.moreFor.replace('{{name}}', '2026–27')).click();
+  await selectMenuItem(page, text.school.year.archive);
+  await getButton(page, /^2026–27/).click();
+  await capture('subjects', 'archived');
 });
