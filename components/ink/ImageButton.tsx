@@ -5,10 +5,14 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet, MenuButton, runAction } from '@/components/ui';
 import { useServices } from '@/core/services';
-import type { InkEditor } from '@/domains/ink/editor';
-import { insertImage } from '@/domains/ink/insertImage';
+import { importImage, type ImportedImage } from '@/domains/ink/imageImport';
 
-export function ImageButton({ editor }: { editor: InkEditor }): ReactElement {
+/** Offers the library and the camera, and stores the chosen image. */
+export function ImageButton({
+  onImport,
+}: {
+  onImport: (image: ImportedImage) => void;
+}): ReactElement {
   const { t } = useTranslation(['ink', 'common']);
   const services = useServices();
   const [isPermissionDenied, setIsPermissionDenied] = useState(false);
@@ -16,7 +20,7 @@ export function ImageButton({ editor }: { editor: InkEditor }): ReactElement {
   async function pickImage(source: 'library' | 'camera'): Promise<void> {
     const result = await services.images.pickImage(source);
     if (result.status === 'permissionDenied') setIsPermissionDenied(true);
-    if (result.status === 'picked') await insertImage(services, editor, result.uri);
+    if (result.status === 'picked') onImport(await importImage(services, result.uri));
   }
 
   return (

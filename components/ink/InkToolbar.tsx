@@ -14,6 +14,7 @@ import { useStore } from 'zustand';
 import { useAreControlsHidden } from '@/components/projection/useProjection';
 import { IconButton, Popover, useMenuAnchor, usePreference, type Icon } from '@/components/ui';
 import type { InkEditor } from '@/domains/ink/editor';
+import { insertImage } from '@/domains/ink/insertImage';
 import {
   isWritingTool,
   lastWritingToolPreference,
@@ -121,7 +122,7 @@ export function InkToolbar({
         {(fits('allTools') ? WRITING_TOOLS : Object.values(latestTools)).map(renderToolButton)}
         {renderToolButton('eraser')}
         {renderToolButton('lasso')}
-        {hasImageTool && <ImageButton editor={editor} />}
+        {hasImageTool && <ImageButton onImport={(image) => insertImage(editor, image)} />}
         {renderToolButton('laser')}
         <ToolbarDivider />
         {renderStyleControls()}

@@ -1,0 +1,88 @@
+import { toPoints } from '@/test/createTestCanvas';
+
+import { encodePoints } from './codec';
+import { createOutlineBuilder } from './liveOutline';
+import type { Stroke } from './model';
+import { buildInkPaths, PATH_SCALE } from './paths';
+
+function createStroke(changes: Partial<Stroke> = {}): Stroke {
+  const points = encodePoints(toPoints(1, 1, 2, 1));
+  return {
+    id: '',
+    surfaceId: '',
+    stackingIndex: 0,
+    kind: 'pen',
+    color: '#000000',
+    width: 2,
+    points,
+    ...changes,
+  };
+}
+
+describe('buildInkPaths', () => {
+  const risingPressure = encodePoints([
+    { x: 0, y: 0, pressure: 0 },
+    { x: 40, y: 0, pressure: 1 },
+  ]);
+
+  it('draws a highlighter stroke under earlier pen strokes', () => {
+    const paths = buildInkPaths([createStroke(), createStroke({ kind: 'highlighter' })]);
+    expect(paths.map(({ opacity }) => opacity)).toEqual([0.4, 1]);
+  });
+
+  it('merges consecutive pen strokes of one color and width', () => {
+    expect(buildInkPaths([createStroke(), createStroke()])).toEqual([
+      { data: 'M32 32l 32 0M32 32l 32 0', color: '#000000', width: 64, opacity: 1 },
+    ]);
+  });
+
+  it('keeps the stacking order across a change of color', () => {
+    const colors = ['#000000', '#FF0000', '#000000'];
+    const paths = buildInkPaths(colors.map((color) => createStroke({ color })));
+    expect(paths.map(({ color }) => color)).toEqual(colors);
+  });
+
+  it('starts a new path after maxMergeCount strokes', () => {
+    expect(buildInkPaths(Array(5).fill(createStroke()), 'normal', 2)).toHaveLength(3);
+  });
+
+  it('draws a single point as a line with round caps', () => {
+    const [path] = buildInkPaths([createStroke({ points: encodePoints(toPoints(1, 1)) })]);
+    expect(path?.data).toBe('M32 32l 1 0');
+  });
+
+  it.each([
+    ['normal', 1 / 8],
+    ['fine', 1 / 16],
+  ] as const)('varies the width from half to one and a half times in %s steps', (detail, step) => {
+    const paths = buildInkPaths([createStroke({ points: risingPressure })], detail);
+    const expectedWidths = Array.from({ length: 2 / step + 1 }, (_, index) => 1 + index * step);
+    expect(paths.map(({ width }) => width * PATH_SCALE)).toEqual(expectedWidths);
+  });
+});
+
+describe('createOutlineBuilder', () => {
+  const samples = Array.from({ length: 2000 }, (_, index) => ({
+    x: 100 + index / 4,
+    y: 100 + 10 * Math.sin(index / 20),
+    pressure: 0.5,
+  }));
+
+  it('reaches the newest sample', () => {
+    const outlines = toPoints(0, 10, 10, 10, 20, 10).map(createOutlineBuilder(2));
+    expect(outlines.at(-1)?.tailData).toContain('M640 288a');
+  });
+
+  it('bounds the tail independently of the length of the stroke', () => {
+    const outlines = samples.map(createOutlineBuilder(2));
+    const capsuleCounts = outlines.map(({ tailData }) => tailData.split('z').length);
+    expect(Math.max(...capsuleCounts)).toBeLessThan(70);
+  });
+
+  it('only appends to the frozen part', () => {
+    const outlines = samples.map(createOutlineBuilder(2));
+    const earlierData = outlines[500]!.frozenData;
+    expect(earlierData).not.toBe('');
+    expect(outlines.at(-1)?.frozenData.startsWith(earlierData)).toBe(true);
+  });
+});
