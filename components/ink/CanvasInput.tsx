@@ -11,12 +11,12 @@ import { runAction } from '@/components/ui';
 import type { StylusSample } from '@/core/ports/ink';
 import { useServices } from '@/core/services';
 import type { InkEditor } from '@/domains/ink/editor';
-import { clamp } from '@/domains/ink/geometry';
+import { clamp, type Point } from '@/domains/ink/geometry';
 import { createInputRouter, type InputOptions } from '@/domains/ink/inputRouter';
 import { NEUTRAL_PRESSURE } from '@/domains/ink/model';
 import type { PointerInput } from '@/domains/ink/palmRejection';
 
-/** gesture-handler reports a pen's pressure only after its position, so a stroke starts with this. */
+/** gesture-handler's touch-down event has no pressure, so a stroke starts with this. */
 const INITIAL_PRESSURE = 0.3;
 
 /** iOS reports ordinary writing at about a quarter of its range, and Android at about half. */
@@ -36,7 +36,11 @@ export const CanvasInput = memo(function CanvasInput({
     [editor, isReadOnly, onPullPastEnd],
   );
   useEffect(() => router.reset, [router]);
-  const touchesRef = useRef({ hasTouches: false, penId: -1, penPressure: INITIAL_PRESSURE });
+  const touchesRef = useRef({
+    hasTouches: false,
+    penId: null as number | null,
+    penPressure: INITIAL_PRESSURE,
+  });
 
   function handleInput(input: Omit<PointerInput, 'timeMs'>): void {
     runAction(() => router.handleInput({ ...input, timeMs: clock.monotonicNow() }));
@@ -57,27 +61,35 @@ export const CanvasInput = memo(function CanvasInput({
     }
   }
 
+  function handleTouch(phase: PointerInput['phase'], { id, x, y }: Point & { id: number }): void {
+    const { penId, penPressure } = touchesRef.current;
+    const isPen = id === penId;
+    handleInput({
+      phase,
+      x,
+      y,
+      pressure: isPen ? penPressure : NEUTRAL_PRESSURE,
+      isEraser: false,
+      source: 'gestureHandler',
+      device: isPen ? 'pen' : 'finger',
+      pointerId: id,
+    });
+  }
+
   function handleTouches(phase: PointerInput['phase'], event: GestureTouchEvent): void {
     const touches = touchesRef.current;
-    for (const { id, x, y } of event.changedTouches) {
+    for (const touch of event.changedTouches) {
       // `pointerType` describes the gesture, so it identifies only its first touch.
       if (phase === 'down' && !touches.hasTouches) {
         touches.hasTouches = true;
-        touches.penId = event.pointerType === PointerType.STYLUS ? id : -1;
+        touches.penId = event.pointerType === PointerType.STYLUS ? touch.id : null;
         touches.penPressure = INITIAL_PRESSURE;
       }
-      const isPen = id === touches.penId;
-      handleInput({
-        phase,
-        x,
-        y,
-        pressure: isPen ? touches.penPressure : NEUTRAL_PRESSURE,
-        isEraser: false,
-        source: 'gestureHandler',
-        device: isPen ? 'pen' : 'finger',
-        pointerId: id,
-      });
-      if (isPen && phase === 'up') touches.penId = -1;
+      const isPen = touch.id === touches.penId;
+      // A lone pen moves in `onUpdate`, which has its pressure.
+      if (isPen && phase === 'move' && event.numberOfTouches === 1) continue;
+      handleTouch(phase, touch);
+      if (isPen && phase === 'up') touches.penId = null;
     }
   }
 
@@ -96,9 +108,12 @@ export const CanvasInput = memo(function CanvasInput({
     onTouchesMove: (event) => handleTouches('move', event),
     onTouchesUp: (event) => handleTouches('up', event),
     onTouchesCancel: (event) => handleTouches('cancel', event),
-    onUpdate({ stylusData, changeX, changeY }) {
+    onUpdate({ x, y, stylusData, numberOfPointers, changeX, changeY }) {
       const touches = touchesRef.current;
-      if (stylusData?.pressure > 0) touches.penPressure = normalizePressure(stylusData.pressure);
+      if (touches.penId !== null && numberOfPointers === 1) {
+        touches.penPressure = normalizePressure(stylusData?.pressure ?? NEUTRAL_PRESSURE);
+        handleTouch('move', { id: touches.penId, x, y });
+      }
       // A trackpad scrolls without touches.
       if (!touches.hasTouches) editor.viewport.move({ x: 0, y: 0 }, { x: changeX, y: changeY }, 1);
     },

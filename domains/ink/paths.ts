@@ -1,6 +1,7 @@
 import { decodePoints, UNITS_PER_POINT } from './codec';
+import { getSegments } from './geometry';
 import { memoizeByIdentity } from './memoize';
-import { getDrawnWidth, type InkPoint, type Stroke } from './model';
+import { getDrawnWidth, interpolatePoint, type InkPoint, type Stroke } from './model';
 import { roundCorners } from './smoothing';
 
 /** An unfilled SVG path with round caps and joins. Lengths are in path units. */
@@ -24,9 +25,12 @@ const WIDTH_STEP_UNITS = { normal: 4, fine: 2 } as const;
 /** Limits the number of paths of a very wide stroke. */
 const MAX_WIDTH_STEP_COUNT = 32;
 
+/** A polyline keeps its width until the exact one is this many steps away, which shrinks PDFs. */
+const WIDTH_HYSTERESIS = 0.75;
+
 type PathDataByWidth = Map<number, string>;
 
-/** Splits a centerline into polylines of constant width, wherever its width crosses a step. */
+/** Splits a centerline into polylines whose constant widths are multiples of a step. */
 function tracePolylines(
   points: readonly InkPoint[],
   nominalWidth: number,
@@ -41,46 +45,39 @@ function tracePolylines(
     ? 1
     : Math.max(WIDTH_STEP_UNITS[detail], Math.ceil(nominalUnits / MAX_WIDTH_STEP_COUNT));
 
-  let previous = firstPoint;
-  let previousLevel = getDrawnWidth(nominalUnits, previous.pressure) / step;
-  let level = Math.round(previousLevel);
-  let penX = Math.round(previous.x * UNITS_PER_POINT);
-  let penY = Math.round(previous.y * UNITS_PER_POINT);
-  let moveData = `M${penX} ${penY}l`;
-  let lineData = '';
+  let penX = Math.round(firstPoint.x * UNITS_PER_POINT);
+  let penY = Math.round(firstPoint.y * UNITS_PER_POINT);
+  let width = 0;
+  let data = '';
 
-  function addLine(x: number, y: number): void {
+  function endPolyline(): void {
+    if (data) dataByWidth.set(width, (dataByWidth.get(width) ?? '') + data);
+  }
+
+  function addLine({ x, y }: InkPoint, pressure: number): void {
     const deltaX = Math.round(x * UNITS_PER_POINT) - penX;
     const deltaY = Math.round(y * UNITS_PER_POINT) - penY;
-    if (deltaX === 0 && deltaY === 0) return;
-    lineData += ` ${deltaX} ${deltaY}`;
+    const exactWidth = getDrawnWidth(nominalUnits, pressure);
+    if (!data || Math.abs(exactWidth - width) > step * WIDTH_HYSTERESIS) {
+      endPolyline();
+      width = Math.max(1, Math.round(exactWidth / step)) * step;
+      data = `M${penX} ${penY}l`;
+    }
+    data += ` ${deltaX} ${deltaY}`;
     penX += deltaX;
     penY += deltaY;
   }
 
-  function endPolyline(): void {
-    const width = Math.max(1, level) * step;
-    // Some renderers omit the caps of a line of zero length.
-    dataByWidth.set(width, (dataByWidth.get(width) ?? '') + moveData + (lineData || ' 1 0'));
-    moveData = `M${penX} ${penY}l`;
-    lineData = '';
-  }
-
-  for (const point of points) {
-    const pointLevel = getDrawnWidth(nominalUnits, point.pressure) / step;
-    while (Math.abs(pointLevel - level) > 0.5) {
-      const direction = pointLevel > level ? 1 : -1;
-      const fraction = (level + direction / 2 - previousLevel) / (pointLevel - previousLevel);
-      addLine(
-        previous.x + (point.x - previous.x) * fraction,
-        previous.y + (point.y - previous.y) * fraction,
-      );
-      endPolyline();
-      level += direction;
+  // Some renderers omit the caps of a line of zero length.
+  const linePoints =
+    points.length > 1 ? points : [firstPoint, { ...firstPoint, x: firstPoint.x + PATH_SCALE }];
+  for (const [start, end] of getSegments(linePoints)) {
+    const pressureChange = end.pressure - start.pressure;
+    const pieceCount = Math.max(1, Math.round((Math.abs(pressureChange) * nominalUnits) / step));
+    for (let piece = 1; piece <= pieceCount; piece++) {
+      const middlePressure = start.pressure + (pressureChange * (piece - 0.5)) / pieceCount;
+      addLine(interpolatePoint(start, end, piece / pieceCount), middlePressure);
     }
-    addLine(point.x, point.y);
-    previous = point;
-    previousLevel = pointLevel;
   }
   endPolyline();
   return dataByWidth;

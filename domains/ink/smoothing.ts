@@ -1,8 +1,8 @@
-import { getDistance } from './geometry';
+import { getDistance, getMidpoint, projectOntoSegment } from './geometry';
 import { interpolatePoint, type InkPoint } from './model';
 
 /** A sample nearer than this to the previous one adds nothing visible. */
-const MIN_SAMPLE_DISTANCE_PT = 0.06;
+const MIN_SAMPLE_DISTANCE_PT = 0.01;
 
 /** A longer gap between two samples is filled with a spline. */
 const MAX_STRAIGHT_GAP_PT = 1.2;
@@ -77,10 +77,35 @@ export function createSmoother(): Smoother {
   };
 }
 
+/** The farthest that the removal of jitter moves a sample. */
+const MAX_JITTER_PT = 0.065;
+
+function averageNeighbors(points: readonly InkPoint[]): InkPoint[] {
+  return points.map((point, index) => {
+    const previous = points[index - 1];
+    const next = points[index + 1];
+    if (!previous || !next) return point;
+    const nearest = interpolatePoint(previous, next, projectOntoSegment(point, previous, next));
+    return { ...getMidpoint(point, nearest), pressure: point.pressure };
+  });
+}
+
+/** Flattens the steps that a digitizer's grid leaves in slow strokes. */
+function removeJitter(points: readonly InkPoint[]): InkPoint[] {
+  return averageNeighbors(averageNeighbors(points)).map((averaged, index) => {
+    const point = points[index] ?? averaged;
+    return interpolatePoint(
+      point,
+      averaged,
+      Math.min(1, MAX_JITTER_PT / getDistance(point, averaged)),
+    );
+  });
+}
+
 export function smoothSamples(samples: readonly InkPoint[]): InkPoint[] {
   const smoother = createSmoother();
   const finalPoints = samples.flatMap((sample) => smoother.addSample(sample));
-  return [...finalPoints, ...smoother.getPendingPoints()];
+  return removeJitter([...finalPoints, ...smoother.getPendingPoints()]);
 }
 
 /** The farthest that rounding moves a vertex. */

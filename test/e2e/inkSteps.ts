@@ -1,0 +1,68 @@
+import type { Locator, Page } from '@playwright/test';
+import { PNG } from 'pngjs';
+
+import { drawWithPen, getInkPage, tracePolyline, type WindowPoint } from './pen';
+import { getButton, pickFiles, selectMenuItem, type TestFile } from './preview';
+
+export interface Box extends WindowPoint {
+  width: number;
+  height: number;
+}
+
+export async function getBox(locator: Locator): Promise<Box> {
+  const box = await locator.boundingBox();
+  if (!box) throw new Error(`locator ${String(locator)} is not visible`);
+  return box;
+}
+
+export async function getBoxCenter(locator: Locator): Promise<WindowPoint> {
+  const { x, y, width, height } = await getBox(locator);
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+/** Returns a polyline through a flat list of x and y offsets from the first page's corner. */
+export async function tracePagePath(page: Page, ...coordinates: number[]): Promise<WindowPoint[]> {
+  const origin = await getBox(getInkPage(page));
+  const vertices = coordinates
+    .filter((_, index) => index % 2 === 0)
+    .map((x, index) => ({ x: origin.x + x, y: origin.y + (coordinates[2 * index + 1] ?? 0) }));
+  return tracePolyline(vertices);
+}
+
+export async function drawOnPage(page: Page, ...coordinates: number[]): Promise<void> {
+  await drawWithPen(page, await tracePagePath(page, ...coordinates));
+}
+
+export async function dragHandle(
+  page: Page,
+  testId: string,
+  deltaX: number,
+  deltaY: number,
+): Promise<void> {
+  const start = await getBoxCenter(page.getByTestId(testId));
+  await drawWithPen(page, tracePolyline([start, { x: start.x + deltaX, y: start.y + deltaY }]));
+}
+
+export function getToolButton(page: Page, name: string): Locator {
+  return page.getByRole('switch', { name, exact: true });
+}
+
+/** A 400 by 300 pixel picture of a sun over a hill. */
+export function createImageFile(): TestFile {
+  const png = new PNG({ width: 400, height: 300 });
+  for (let index = 0; index < png.width * png.height; index++) {
+    const [x, y] = [index % png.width, Math.floor(index / png.width)];
+    const skyColor = Math.hypot(x - 300, y - 80) < 40 ? [250, 204, 21] : [147, 197, 253];
+    png.data.set([...(y > 210 + 30 * Math.sin(x / 60) ? [22, 163, 74] : skyColor), 255], index * 4);
+  }
+  return { name: 'hill.png', buffer: PNG.sync.write(png) };
+}
+
+export async function insertImageFile(
+  page: Page,
+  file: TestFile,
+  labels = { insert: 'Insert image', library: 'Choose a photo' },
+): Promise<void> {
+  await getButton(page, labels.insert).click();
+  await pickFiles(page, [file], () => selectMenuItem(page, labels.library));
+}
