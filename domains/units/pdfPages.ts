@@ -7,7 +7,7 @@ import { loadPdfLib } from '@/core/print/pdfLib';
 
 import type { PageRun } from './schema';
 
-export const MAX_PDF_MEGABYTES = 500;
+const MAX_PDF_MEGABYTES = 500;
 
 /** pdf-lib holds the whole file in memory. */
 export const MAX_ANNOTATED_PDF_MEGABYTES = 100;

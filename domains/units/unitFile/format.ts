@@ -17,8 +17,8 @@ export const UNIT_FILE_MIME_TYPE = 'application/octet-stream';
 export const MANIFEST_PATH = 'unit.json';
 export const FORMAT_HEADER = { format: 'pauta-unit', version: 1 } as const;
 
-export const MAX_UNPACKED_BYTES = 2e9;
-export const MAX_ENTRY_COUNT = 2000;
+const MAX_UNPACKED_BYTES = 2e9;
+const MAX_ENTRY_COUNT = 2000;
 
 /** The largest page that PDF allows. */
 const MAX_LENGTH_PT = 14_400;
