@@ -19,7 +19,7 @@ export function VideoPane({ material, uri }: PageViewProps & FileProps): ReactEl
   const publishViewState = useViewStatePublisher(material.id);
   if (hasFailed) return <UnreadableState material={material} uri={uri} />;
   return (
-    <View testID="video-pane" style={styles.screen}>
+    <View style={styles.screen}>
       <viewers.VideoView
         uri={files.getSourceUri(uri)}
         isPassive={false}

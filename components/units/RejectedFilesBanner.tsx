@@ -15,15 +15,15 @@ export function showRejections(unitId: string, rejections: Rejections): void {
 
 /** Names each file that the unit's last addition skipped, and why, until it is dismissed. */
 export function RejectedFilesBanner({ unitId }: { unitId: string }): ReactElement | null {
-  const { t } = useTranslation(['units', 'common']);
+  const { t } = useTranslation('units');
   const rejections = useRejectionsByUnit((state) => state[unitId]);
   if (!rejections?.length) return null;
   return (
     <Banner
-      tone="error"
+      tone="warning"
       title={t('add.rejected', { count: rejections.length })}
       message={rejections.map(({ fileName, message }) => `${fileName}: ${message}`).join('\n')}
-      action={{ label: t('common:action.dismiss'), onPress: () => showRejections(unitId, []) }}
+      action={{ label: t('add.acknowledge'), onPress: () => showRejections(unitId, []) }}
     />
   );
 }

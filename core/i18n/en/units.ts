@@ -51,6 +51,7 @@ export const units = {
     added_other: '{{count}} materials added',
     rejected_one: '{{count}} file wasn’t added',
     rejected_other: '{{count}} files weren’t added',
+    acknowledge: 'Got it',
     chooseUnit: 'Choose the unit first.',
     noUnitsTitle: 'Create a unit first',
     noUnitsMessage: 'Materials belong to a unit. Open a group in Subjects to add one.',

@@ -53,6 +53,7 @@ export const units: Translation<typeof english> = {
     added_other: '{{count}} materiales añadidos',
     rejected_one: 'No se ha añadido {{count}} archivo',
     rejected_other: 'No se han añadido {{count}} archivos',
+    acknowledge: 'Entendido',
     chooseUnit: 'Elige primero la unidad.',
     noUnitsTitle: 'Crea antes una unidad',
     noUnitsMessage: 'Los materiales van en una unidad. Abre un grupo en Materias para añadirla.',
