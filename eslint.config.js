@@ -67,6 +67,9 @@ const NATIVE_PACKAGES = [
   'react-native-zip-archive',
 ];
 
+// Large libraries that start-up must not evaluate. They are required inside a function.
+const LAZY_PACKAGES = ['@cantoo/pdf-lib', 'xlsx'];
+
 module.exports = defineConfig([
   { ignores: ['.cache', '.expo', 'android', 'ios', 'dist-preview', 'drizzle', 'test-results'] },
   expoConfig,
@@ -133,7 +136,12 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/no-restricted-imports': [
         'error',
-        { paths: NATIVE_PACKAGES.map((name) => ({ name, allowTypeImports: true })) },
+        {
+          paths: [...NATIVE_PACKAGES, ...LAZY_PACKAGES].map((name) => ({
+            name,
+            allowTypeImports: true,
+          })),
+        },
       ],
     },
   },

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { ProjectionControls } from '@/components/projection/ProjectButton';
 import { openTool } from '@/components/tools/openTool';
 import {
+  Badge,
   Button,
   Column,
   IconButton,
@@ -17,8 +18,10 @@ import {
   Text,
   useWindowLayout,
 } from '@/components/ui';
+import { useProjectionMode } from '@/core/projectionMode';
 import { joinDetails } from '@/core/text';
 import type { Occurrence } from '@/domains/planner/occurrences';
+import { selectAudienceContent, useAudienceStore } from '@/domains/projection/audienceStore';
 import { formatGroupTitle } from '@/domains/school/labels';
 import { toolNames } from '@/domains/tools/toolNames';
 
@@ -58,9 +61,11 @@ export function ClassHeader({
   onBlankPage,
   onEnd,
 }: ClassHeaderProps): ReactElement {
-  const { t } = useTranslation(['classMode', 'tools']);
+  const { t } = useTranslation(['classMode', 'projection', 'tools']);
   const { isTablet } = useWindowLayout();
   const { time } = useClassTimes(occurrence);
+  const hasDisplay = useProjectionMode() === 'externalDisplay';
+  const isOnDisplay = useAudienceStore(selectAudienceContent) !== null && hasDisplay;
   const isSingleLine = availableWidth >= SINGLE_LINE_MIN_WIDTH;
   const toolItems = toolNames.map((name) => ({
     label: t(`tools:name.${name}`),
@@ -68,7 +73,7 @@ export function ClassHeader({
   }));
   const buttons = (
     <Row gap={isTablet ? 'xs' : undefined}>
-      <ProjectionControls />
+      <ProjectionControls isExpanded />
       <IconButton icon={IconFilePlus} label={t('blankPage')} onPress={onBlankPage} />
       <MenuButton icon={IconLayoutGrid} label={t('tools')} items={toolItems} />
       <IconButton
@@ -97,6 +102,7 @@ export function ClassHeader({
             {title}
           </Text>
         </Column>
+        {isSingleLine && isOnDisplay && <Badge tone="success" label={t('projection:projecting')} />}
         {isSingleLine && buttons}
         <Button variant="destructive" label={t('end.button')} onPress={onEnd} />
       </Row>

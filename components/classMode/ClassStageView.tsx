@@ -1,18 +1,17 @@
 import IconChalkboard from '@tabler/icons-react-native/IconChalkboard';
-import IconChevronLeft from '@tabler/icons-react-native/IconChevronLeft';
-import IconChevronRight from '@tabler/icons-react-native/IconChevronRight';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useState, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { MaterialPane } from '@/components/materials/MaterialPane';
+import { PageNavigator } from '@/components/materials/PageNavigator';
 import { NotebookPane } from '@/components/notebooks/NotebookPane';
 import { TeacherControls } from '@/components/projection/TeacherControls';
-import { Column, EmptyState, IconButton, Row, Text, useWindowLayout } from '@/components/ui';
+import { Column, EmptyState, useWindowLayout } from '@/components/ui';
 import { useLiveQuery } from '@/core/db/useLiveQuery';
 import type { BoardPage } from '@/domains/classMode/board';
-import { stepPosition, type ClassPosition } from '@/domains/classMode/position';
+import { type ClassPosition } from '@/domains/classMode/position';
 import { listPageIds } from '@/domains/notebooks/queries';
 import { radii } from '@/tokens';
 
@@ -23,52 +22,24 @@ import type { ClassStage } from './useClassStage';
 /** Below this window height the material needs the space of the strip. */
 const STRIP_MIN_WINDOW_HEIGHT = 520;
 
-interface StageControlsProps {
+interface StageControlsProps extends Omit<ComponentProps<typeof PageNavigator>, 'materialId'> {
   stage: ClassStage;
-  pageIndex: number;
-  pageCount: number;
-  canStep: (step: 1 | -1) => boolean;
-  onStep: (step: 1 | -1) => void;
 }
 
-function StageControls({
-  stage,
-  pageIndex,
-  pageCount,
-  canStep,
-  onStep,
-}: StageControlsProps): ReactElement {
+function StageControls({ stage, ...navigatorProps }: StageControlsProps): ReactElement {
+  const { pageIndex, pageCount } = navigatorProps;
+  const materialId = stage.boardPage ? undefined : stage.position?.material.id;
   const { t } = useTranslation('classMode');
   const hasStrip =
     useWindowLayout().height >= STRIP_MIN_WINDOW_HEIGHT && stage.materials.length > 0;
   const pageLabel = t('pageOf', { pageNumber: pageIndex + 1, pageCount });
   return (
     <TeacherControls gap="sm">
-      <Row gap="md" justify="center">
-        <IconButton
-          variant="outlined"
-          icon={IconChevronLeft}
-          label={t('previous')}
-          disabled={!canStep(-1)}
-          onPress={() => onStep(-1)}
-        />
-        <Text
-          variant="monoStrong"
-          align="center"
-          style={styles.pageNumber}
-        >{`${pageIndex + 1} / ${pageCount}`}</Text>
-        <IconButton
-          variant="outlined"
-          icon={IconChevronRight}
-          label={t('next')}
-          disabled={!canStep(1)}
-          onPress={() => onStep(1)}
-        />
-      </Row>
+      <PageNavigator materialId={materialId} {...navigatorProps} />
       {hasStrip && (
         <MaterialStrip
           materials={stage.materials}
-          selectedMaterialId={stage.boardPage ? undefined : stage.position?.material.id}
+          selectedMaterialId={materialId}
           selectedDetail={pageCount > 1 ? pageLabel : undefined}
           onSelect={stage.showMaterial}
         />
@@ -88,13 +59,16 @@ function MaterialStage({
   const [pageCounts, setPageCounts] = useState<Record<string, number>>({});
   const pageCount = pageCounts[material.id] ?? position.pageIndex + 1;
   const pageIndex = Math.min(position.pageIndex, pageCount - 1);
-  const getTarget = (step: 1 | -1): ClassPosition | null =>
-    stepPosition(stage.materials, { material, pageIndex }, pageCount, step);
+  const materialIndex = stage.materials.findIndex(({ id }) => id === material.id);
+  const previousMaterial = stage.materials[materialIndex - 1];
+  const nextMaterial = stage.materials[materialIndex + 1];
 
-  function stepStage(step: 1 | -1): void {
-    const target = getTarget(step);
-    if (target?.material.id === material.id) stage.showPosition(target);
-    else if (target) stage.showMaterial(target.material);
+  /** An index past either end opens the adjacent material. */
+  function turnToPage(targetIndex: number): void {
+    if (targetIndex >= 0 && targetIndex < pageCount)
+      return stage.showPosition({ material, pageIndex: targetIndex });
+    const adjacentMaterial = targetIndex < 0 ? previousMaterial : nextMaterial;
+    if (adjacentMaterial) stage.showMaterial(adjacentMaterial);
   }
 
   const pane = (
@@ -113,14 +87,19 @@ function MaterialStage({
     <>
       <Column fill style={styles.frame}>
         {/* The other viewers use horizontal drags themselves. */}
-        {material.kind === 'note' ? <SwipeArea onSwipe={stepStage}>{pane}</SwipeArea> : pane}
+        {material.kind === 'note' ? (
+          <SwipeArea onSwipe={(step) => turnToPage(pageIndex + step)}>{pane}</SwipeArea>
+        ) : (
+          pane
+        )}
       </Column>
       <StageControls
         stage={stage}
         pageIndex={pageIndex}
         pageCount={pageCount}
-        canStep={(step) => getTarget(step) !== null}
-        onStep={stepStage}
+        canStepPastStart={!!previousMaterial}
+        canStepPastEnd={!!nextMaterial}
+        onPageIndexChange={turnToPage}
       />
     </>
   );
@@ -135,11 +114,11 @@ function BoardStage({
 }): ReactElement {
   const { notebookId, pageIndex } = boardPage;
   const pageCount = useLiveQuery(listPageIds, notebookId).length;
-  const hasPage = (step: number): boolean => pageIndex + step >= 0 && pageIndex + step < pageCount;
 
   /** Past either end of the board, the class returns to its material. */
-  function stepStage(step: 1 | -1): void {
-    if (hasPage(step)) stage.setBoardPage({ notebookId, pageIndex: pageIndex + step });
+  function turnToPage(targetIndex: number): void {
+    if (targetIndex >= 0 && targetIndex < pageCount)
+      stage.setBoardPage({ notebookId, pageIndex: targetIndex });
     else if (stage.position) stage.showPosition(stage.position);
   }
 
@@ -158,8 +137,9 @@ function BoardStage({
         stage={stage}
         pageIndex={pageIndex}
         pageCount={pageCount}
-        canStep={(step) => hasPage(step) || stage.position !== null}
-        onStep={stepStage}
+        canStepPastStart={!!stage.position}
+        canStepPastEnd={!!stage.position}
+        onPageIndexChange={turnToPage}
       />
     </>
   );
@@ -194,6 +174,5 @@ export function ClassStageView({
 
 const styles = StyleSheet.create({
   frame: { borderRadius: radii.small, overflow: 'hidden' },
-  pageNumber: { minWidth: 64 },
   empty: { flexGrow: 1 },
 });

@@ -48,10 +48,14 @@ function StartButton(): ReactElement {
   );
 }
 
-function ProjectingControls(): ReactElement {
+interface ProjectionControlsProps {
+  /** Shows Blank and Freeze as buttons instead of menu items. */
+  isExpanded: boolean;
+}
+
+function ProjectingControls({ isExpanded }: ProjectionControlsProps): ReactElement {
   const { t } = useTranslation('projection');
   const { colors } = useTheme();
-  const { isTablet } = useWindowLayout();
   const isBlank = audience.useAudienceStore((state) => state.isBlank);
   const isFrozen = audience.useAudienceStore((state) => state.frozenContent !== null);
   const isFollowingZoom = audience.useAudienceStore((state) => state.isFollowingZoom);
@@ -70,14 +74,14 @@ function ProjectingControls(): ReactElement {
     },
   ];
   return (
-    <Row gap="xs">
-      {isTablet && toggles.map((toggle) => <IconButton key={toggle.label} {...toggle} />)}
+    <Row>
+      {isExpanded && toggles.map((toggle) => <IconButton key={toggle.label} {...toggle} />)}
       <MenuButton
         icon={IconCast}
         iconColor={colors.success}
         label={t('projecting')}
         items={[
-          ...(isTablet ? [] : toggles),
+          ...(isExpanded ? [] : toggles),
           {
             label: t('followZoom'),
             icon: IconZoomScan,
@@ -92,15 +96,15 @@ function ProjectingControls(): ReactElement {
 }
 
 /** Starts projecting and, while projecting, holds the projector's controls. */
-export function ProjectionControls(): ReactElement {
+export function ProjectionControls(props: ProjectionControlsProps): ReactElement {
   const isProjecting = audience.useAudienceStore((state) => state.isProjecting);
   const hasAudience = useProjectionMode() !== 'none';
   useKeepAwake(isProjecting && hasAudience);
-  return isProjecting && hasAudience ? <ProjectingControls /> : <StartButton />;
+  return isProjecting && hasAudience ? <ProjectingControls {...props} /> : <StartButton />;
 }
 
 /** The projection controls of a screen, which offers `content` to the audience while it is focused. */
 export function ProjectButton({ content }: { content: audience.AudienceContent }): ReactElement {
   useOfferedContent(content);
-  return <ProjectionControls />;
+  return <ProjectionControls isExpanded={useWindowLayout().isTablet} />;
 }

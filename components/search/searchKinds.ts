@@ -11,6 +11,7 @@ import IconNotebook from '@tabler/icons-react-native/IconNotebook';
 import IconTable from '@tabler/icons-react-native/IconTable';
 import IconUser from '@tabler/icons-react-native/IconUser';
 import IconUsers from '@tabler/icons-react-native/IconUsers';
+import IconWriting from '@tabler/icons-react-native/IconWriting';
 
 import type { Icon } from '@/components/ui';
 import type { SearchKind, SearchResult } from '@/domains/search/search';
@@ -44,5 +45,6 @@ export const searchKinds: Record<SearchKind, KindPresentation> = {
   },
   activity: { icon: IconTable, accent: 'green', getPath: ({ id }) => `/activity/${id}` },
   rubric: { icon: IconListDetails, accent: 'violet', getPath: ({ id }) => `/rubric/${id}` },
+  exam: { icon: IconWriting, accent: 'amber', getPath: ({ id }) => `/exam/${id}` },
   idea: { icon: IconBulb, accent: 'cyan', getPath: () => '/tool/ideas' },
 };

@@ -23,7 +23,7 @@ export type AreaName = keyof typeof areas;
 
 /** First path segments of the detail screens that belong to one area wherever they are opened. */
 const detailSegments: Partial<Record<AreaName, string[]>> = {
-  subjects: ['years', 'subject', 'group', 'unit'],
+  subjects: ['years', 'year', 'subject', 'group', 'unit'],
   grades: [
     'activity',
     'student',

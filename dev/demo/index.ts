@@ -1,6 +1,5 @@
 import type { Services } from '@/core/services';
 
-import { seedClassMode } from './classMode';
 import { seedCurriculum } from './curriculum';
 import { seedExams } from './exams';
 import { seedGradebook } from './gradebook';
@@ -24,5 +23,4 @@ export async function seedDemo(
   await seedExams(services);
   await seedCurriculum(services);
   await seedTools(services);
-  await seedClassMode(services);
 }

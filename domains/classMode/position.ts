@@ -63,17 +63,3 @@ export function getClassContent(database: Database, lessonId: string): ClassCont
     previousPosition: null,
   };
 }
-
-/** The next or previous page, or else the start of the adjacent material; null at either end. */
-export function stepPosition(
-  classMaterials: Material[],
-  position: ClassPosition,
-  pageCount: number,
-  step: 1 | -1,
-): ClassPosition | null {
-  const pageIndex = position.pageIndex + step;
-  if (pageIndex >= 0 && pageIndex < pageCount) return { ...position, pageIndex };
-  const material =
-    classMaterials[classMaterials.findIndex(({ id }) => id === position.material.id) + step];
-  return material ? { material, pageIndex: 0 } : null;
-}

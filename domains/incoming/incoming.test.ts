@@ -25,12 +25,15 @@ it('redirects a content URI to the open route', () => {
   );
 });
 
-it.each(['pauta://class/1', 'pauta:///import/unit?uri=x', 'pauta://settings/backup?uri=x'])(
-  'redirects the link %s to Home',
-  (url) => {
-    expect(redirectIncomingUrl(url)).toBe('/');
-  },
-);
+it.each([
+  'pauta://class/1',
+  'pauta:///%63lass/1',
+  'exp+pauta://x/../class/1',
+  'pauta:///import/unit?uri=x',
+  'pauta://settings/backup?uri=x',
+])('redirects the link %s to Home', (url) => {
+  expect(redirectIncomingUrl(url)).toBe('/');
+});
 
 it('keeps a link to a task', () => {
   expect(redirectIncomingUrl('pauta://tasks?taskId=1')).toBe('pauta://tasks?taskId=1');

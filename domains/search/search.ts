@@ -2,6 +2,7 @@ import { and, desc, eq, inArray, isNull, ne, sql } from 'drizzle-orm';
 
 import type { Database } from '@/core/db/database';
 import { createTextMatcher } from '@/core/text';
+import { exams } from '@/domains/exams/schema';
 import { activities, students } from '@/domains/gradebook/schema';
 import { notebooks, pages } from '@/domains/notebooks/schema';
 import { calendarEvents, lessons, tasks } from '@/domains/planner/schema';
@@ -163,6 +164,11 @@ const sources = {
       .select({ id: rubrics.id, title: rubrics.title })
       .from(rubrics)
       .where(and(isNull(rubrics.deletedAt), matchWords(query, rubrics.title))),
+  exam: ({ orm, query }) =>
+    orm
+      .select({ id: exams.id, title: exams.title, groupId: exams.groupId })
+      .from(exams)
+      .where(and(isNull(exams.deletedAt), matchWords(query, exams.title))),
   idea: ({ orm, query }) =>
     orm
       .select({ id: ideas.id, title: ideas.text })

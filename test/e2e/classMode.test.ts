@@ -26,7 +26,7 @@ async function openPageFour(page: Page): Promise<void> {
   );
   await page.getByRole('radio', { name: 'The balance method' }).click();
   for (const pageNumber of [2, 3, 4]) {
-    await getButton(page, 'Next').click();
+    await getButton(page, 'Next page').click();
     await expect(getText(page, `${pageNumber} / 12`)).toBeVisible();
   }
 }
@@ -59,6 +59,13 @@ test('class mode: continues from where the previous lesson stopped', async ({ pa
   await startClass(page);
   await getButton(page, 'Continue there').click();
   await expectPageFour(page);
+});
+
+test('class mode: Next page continues into the next material', async ({ page }) => {
+  await installApp(page, 'demo');
+  await startClass(page);
+  await getButton(page, 'Next page').click();
+  await expect(getText(page, 'Page 1 of 12')).toBeVisible();
 });
 
 test('class mode: a swipe moves from a note to the next material', async ({ page }) => {
@@ -97,5 +104,5 @@ test('class mode: a tool opens over the lesson and returns to its page', async (
 test('class mode: the notebook’s panel shows the current lesson', async ({ page }) => {
   await installApp(page, 'demo', `/notebook/${createDemoId('notebook:equations')}`);
   await page.getByLabel('Lesson panel').click();
-  await expect(getText(page, /Pair work/)).toBeVisible();
+  await expect(getText(page, /Practice in pairs/)).toBeVisible();
 });

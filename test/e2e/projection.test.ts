@@ -28,7 +28,7 @@ import {
 const NOTEBOOK_PATH = `/notebook/${createDemoId('notebook:equations')}`;
 const CONTROL_SELECTOR =
   'button, input, textarea, [role=button], [role=switch], [role=radio], [role=dialog], [role=status], video[controls]';
-const TEACHER_TEXT = /Pair work|exercises 3 to 7|Collect trip forms|min left|2º ESO B/;
+const TEACHER_TEXT = /Practice in pairs|exercises 7 to 12|Collect the trip forms|min left|2º ESO B/;
 
 const getNeutralScreen = (display: Page): Locator => display.getByTestId('neutral-screen');
 const getInk = (display: Page): Locator => display.getByTestId('committed-ink');
@@ -65,6 +65,8 @@ test('projection: every kind of material appears with no control and no teacher 
   const display = await connectDisplay(page);
   await getButton(page, 'Start class').click();
 
+  await expect(getText(page, /Practice in pairs/)).toBeVisible();
+
   const expectedContent = {
     'Warm-up': display.getByText('Think of a number'),
     'The balance method': display.locator('canvas'),
@@ -93,7 +95,7 @@ test('projection: a notebook stays private until Project is pressed', async ({ p
 test('projection: ink appears while it is written', async ({ page }) => {
   const display = await projectScreen(page, DEMO_PDF_PATH);
   await expect(display.locator('canvas')).toBeVisible();
-  const drawnPaths = display.locator('path[d*="M" i]');
+  const drawnPaths = display.getByTestId('live-ink').locator('path:not([d="M0 0"])');
   await expect(drawnPaths).toHaveCount(0);
 
   const points = tracePolyline([
@@ -101,6 +103,21 @@ test('projection: ink appears while it is written', async ({ page }) => {
     { x: 600, y: 460 },
   ]);
   await drawWithPen(page, points, () => expect(drawnPaths).not.toHaveCount(0));
+});
+
+test('projection: the laser shows on the display and leaves no ink', async ({ page }) => {
+  const display = await projectScreen(page, DEMO_PDF_PATH);
+  await page.getByLabel('Laser').click();
+  const points = tracePolyline([
+    { x: 400, y: 400 },
+    { x: 600, y: 460 },
+  ]);
+  await drawWithPen(page, points, () =>
+    expect(display.getByTestId('laser')).toHaveCSS('opacity', '1'),
+  );
+
+  await expect(display.getByTestId('laser')).toHaveCSS('opacity', '0');
+  await expect(getInkPaths(page)).toHaveCount(0);
 });
 
 test('projection: blank shows the neutral screen', async ({ page }) => {

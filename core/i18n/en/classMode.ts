@@ -5,8 +5,6 @@ export const classMode = {
   untitled: 'Class',
   materials: 'Materials',
   pageOf: 'Page {{pageNumber}} of {{pageCount}}',
-  previous: 'Previous',
-  next: 'Next',
   blankPage: 'Blank page',
   boardTitle: 'Class board',
   tools: 'Class tools',

@@ -6,8 +6,6 @@ export const projection = {
   freeze: 'Freeze the projector',
   followZoom: 'Follow my zoom',
   showControls: 'Show controls',
-  previousPage: 'Previous page',
-  nextPage: 'Next page',
   noDisplay: {
     title: 'No projector connected',
     message:

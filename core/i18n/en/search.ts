@@ -26,6 +26,7 @@ export const search = {
     event: 'Calendar',
     activity: 'Activities',
     rubric: 'Rubrics',
+    exam: 'Exams',
     idea: 'Ideas',
   },
 };

@@ -8,8 +8,6 @@ export const classMode: Translation<typeof english> = {
   untitled: 'Clase',
   materials: 'Materiales',
   pageOf: 'Página {{pageNumber}} de {{pageCount}}',
-  previous: 'Anterior',
-  next: 'Siguiente',
   blankPage: 'Página en blanco',
   boardTitle: 'Pizarra de clase',
   tools: 'Herramientas de aula',

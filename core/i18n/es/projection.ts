@@ -9,8 +9,6 @@ export const projection: Translation<typeof english> = {
   freeze: 'Congelar el proyector',
   followZoom: 'Seguir mi zoom',
   showControls: 'Mostrar controles',
-  previousPage: 'Página anterior',
-  nextPage: 'Página siguiente',
   noDisplay: {
     title: 'No hay ningún proyector conectado',
     message:

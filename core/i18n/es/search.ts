@@ -29,6 +29,7 @@ export const search: Translation<typeof english> = {
     event: 'Calendario',
     activity: 'Actividades',
     rubric: 'Rúbricas',
+    exam: 'Exámenes',
     idea: 'Ideas',
   },
 };

@@ -1,0 +1,83 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { demoGroupIds } from '@/dev/demo/ids';
+import { seedSchool } from '@/dev/demo/school';
+import { createNotebook } from '@/domains/notebooks/repository';
+import { createExtraClass, updateLesson } from '@/domains/planner/lessons';
+import { startTimer } from '@/domains/timer/timer';
+import { addMaterial, addNoteMaterial, createUnit } from '@/domains/units/repository';
+
+import { createScreenServices, renderApp } from './renderApp';
+
+const groupId = demoGroupIds.eso2B;
+
+async function renderClass() {
+  const services = await createScreenServices();
+  const { database } = services;
+  await seedSchool(services);
+  const unitId = createUnit(database, { groupId, title: 'Equations' });
+  addMaterial(database, unitId, {
+    kind: 'notebook',
+    title: 'Notes',
+    notebookId: createNotebook(database, { title: 'Notes' }),
+  });
+  addNoteMaterial(database, unitId, { title: 'Warm-up', body: 'Think of a number' });
+  const lessonId = createExtraClass(database, {
+    groupId,
+    date: '2027-01-19',
+    startTime: '10:20',
+    endTime: '11:15',
+    room: '',
+  });
+  updateLesson(database, lessonId, { unitId });
+  await renderApp(services, `/class/${lessonId}`);
+  return services;
+}
+
+/** Runs the timer for three seconds, and returns the props of `getElement` before and after. */
+async function getPropsAroundTicks(services, getElement) {
+  await act(() => startTimer(services));
+  const propsBefore = getElement().props;
+  for (let tickIndex = 0; tickIndex < 3; tickIndex++) {
+    services.clock.advance(1000);
+    await act(() => jest.advanceTimersByTime(1000));
+  }
+  expect(screen.getByText('4:57')).toBeOnTheScreen();
+  return { propsBefore, propsAfter: getElement().props };
+}
+
+const openPanel = () => fireEvent.press(screen.getByLabelText('Lesson panel'));
+
+// React gives an element a new props object whenever its owner renders.
+it('does not render the canvas when the timer ticks', async () => {
+  const services = await renderClass();
+  await openPanel();
+  const { propsBefore, propsAfter } = await getPropsAroundTicks(services, () =>
+    screen.getByTestId('ink-canvas'),
+  );
+  expect(propsAfter).toBe(propsBefore);
+});
+
+it('does not render the material when the timer ticks', async () => {
+  const services = await renderClass();
+  await fireEvent.press(screen.getByText('Warm-up'));
+  await openPanel();
+  const { propsBefore, propsAfter } = await getPropsAroundTicks(services, () =>
+    screen.getByText('Think of a number'),
+  );
+  expect(propsAfter).toBe(propsBefore);
+});
+
+it('keeps the screen awake', async () => {
+  const services = await renderClass();
+  expect(services.keepAwake.activeTags.size).toBe(1);
+});
+
+it('changes the material and reports the failed save when storage is full', async () => {
+  const services = await renderClass();
+  services.storageSpace.isFull = true;
+  await fireEvent.press(screen.getByText('Warm-up'));
+
+  expect(screen.getByText('Think of a number')).toBeOnTheScreen();
+  expect(screen.getByText(/no storage space left/)).toBeOnTheScreen();
+});
