@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Column, EmptyState, Text, Touchable, type Action } from '@/components/ui';
 import { joinDetails } from '@/core/text';
 import type { LibraryEntry } from '@/domains/notebooks/library';
-import { getPageSize, type PageSize } from '@/domains/notebooks/paper';
+import { getPageSize } from '@/domains/notebooks/paper';
 import type { Bookmark } from '@/domains/notebooks/queries';
 import { spacing } from '@/tokens';
 
@@ -26,51 +26,43 @@ export function NoBookmarksState({ action }: { action?: Action }): ReactElement 
   );
 }
 
-function BookmarkTile({
-  page,
-  pageIndex,
-  size,
-  width,
-}: Bookmark & { size: PageSize; width: number }): ReactElement {
+interface BookmarkTileProps extends Bookmark {
+  notebook: LibraryEntry;
+  width: number;
+}
+
+function BookmarkTile({ page, pageIndex, notebook, width }: BookmarkTileProps): ReactElement {
   const { t } = useTranslation('notebooks');
   const pageLabel = t('pageNumber', { number: pageIndex + 1 });
   return (
     <Touchable
-      onPress={() => openNotebook(page.notebookId, page.id)}
+      onPress={() => openNotebook(notebook.id, page.id)}
       style={{ width, gap: spacing.sm }}
     >
-      <PageThumbnail pageId={page.id} size={size} width={width} />
+      <PageThumbnail pageId={page.id} size={getPageSize(notebook.orientation)} width={width} />
       <Column>
         <Text variant="bodyStrong" numberOfLines={2}>
           {page.bookmarkName || pageLabel}
         </Text>
-        {!!page.bookmarkName && (
-          <Text variant="secondary" color="textSecondary">
-            {pageLabel}
-          </Text>
-        )}
+        <Text variant="secondary" color="textSecondary" numberOfLines={2}>
+          {joinDetails(notebook.title, page.bookmarkName && pageLabel)}
+        </Text>
       </Column>
     </Touchable>
   );
 }
 
-/** The bookmarked pages of several notebooks, under the title of each. */
+/** The bookmarked pages of several notebooks, in the order of the notebooks. */
 export function BookmarkGrid({ entries }: { entries: LibraryEntry[] }): ReactElement {
-  const sections = entries.map((entry) => ({
-    title: joinDetails(entry.title, entry.group?.name),
-    items: entry.bookmarks.map((bookmark) => ({
-      ...bookmark,
-      size: getPageSize(entry.orientation),
-    })),
-  }));
+  const items = entries.flatMap((notebook) =>
+    notebook.bookmarks.map((bookmark) => ({ ...bookmark, notebook })),
+  );
   return (
     <TileGrid
-      sections={sections}
+      sections={[{ items }]}
       minTileWidth={150}
       gap={spacing.xxl}
-      renderTile={(bookmark, width) => (
-        <BookmarkTile key={bookmark.page.id} {...bookmark} width={width} />
-      )}
+      renderTile={(item, width) => <BookmarkTile key={item.page.id} {...item} width={width} />}
     />
   );
 }

@@ -8,11 +8,20 @@ import { getPage } from '@/domains/notebooks/queries';
 
 import { PaperShapes } from './PaperView';
 
+const MIN_LINE_WIDTH_DP = 0.35;
+
 function PagePaper({ page, frame }: { page: InkPage; frame: PageFrame }): ReactElement {
   const paper = useLiveQuery(getPage, page.id)?.paper;
   return (
     <PageSvg frame={frame}>
-      {paper && <PaperShapes paper={paper} width={page.width} height={page.height} />}
+      {paper && (
+        <PaperShapes
+          paper={paper}
+          width={page.width}
+          height={page.height}
+          minLineWidth={MIN_LINE_WIDTH_DP / frame.scale}
+        />
+      )}
     </PageSvg>
   );
 }

@@ -7,10 +7,16 @@ import { getPaperGeometry } from '@/domains/notebooks/paperGeometry';
 
 interface PaperProps extends PageSize {
   paper: Paper;
+  /** In points. It keeps the ruling visible in a miniature. */
+  minLineWidth?: number;
 }
 
 /** The paper of a page as SVG elements, in page points. */
-export const PaperShapes = memo(function PaperShapes({ paper, ...size }: PaperProps): ReactElement {
+export const PaperShapes = memo(function PaperShapes({
+  paper,
+  minLineWidth = 0,
+  ...size
+}: PaperProps): ReactElement {
   const { backgroundColor, paths } = getPaperGeometry(paper, size);
   return (
     <>
@@ -21,7 +27,7 @@ export const PaperShapes = memo(function PaperShapes({ paper, ...size }: PaperPr
           d={data}
           fill="none"
           stroke={color}
-          strokeWidth={width}
+          strokeWidth={Math.max(width, minLineWidth)}
           strokeLinecap={lineCap}
         />
       ))}
@@ -31,6 +37,7 @@ export const PaperShapes = memo(function PaperShapes({ paper, ...size }: PaperPr
 
 /** The top-left part of a page, which shows the ruling at a legible scale. */
 const SAMPLE_VIEW_BOX = '30 48 105 140';
+const SAMPLE_LINE_WIDTH = 1.6;
 
 /** Fills its parent with a detail of the paper. */
 export function PaperSample(props: PaperProps): ReactElement {
@@ -42,7 +49,7 @@ export function PaperSample(props: PaperProps): ReactElement {
       preserveAspectRatio="xMinYMin slice"
       style={StyleSheet.absoluteFill}
     >
-      <PaperShapes {...props} />
+      <PaperShapes {...props} minLineWidth={SAMPLE_LINE_WIDTH} />
     </Svg>
   );
 }

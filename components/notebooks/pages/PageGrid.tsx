@@ -142,6 +142,7 @@ export function PageGrid({
         />
         {draggedPageId && (
           <View
+            testID="dragged-page"
             style={[
               styles.ghost,
               { left: drag.x - cellWidth / 2, top: drag.y - thumbnailHeight / 2 },

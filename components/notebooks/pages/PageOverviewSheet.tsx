@@ -3,52 +3,48 @@ import IconFilePlus from '@tabler/icons-react-native/IconFilePlus';
 import IconShare2 from '@tabler/icons-react-native/IconShare2';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import {
   Button,
-  Column,
-  IconButton,
   Row,
   runAction,
   SegmentedControl,
   Sheet,
   Text,
   useTheme,
-  type MenuItem,
+  Touchable,
 } from '@/components/ui';
 
 import { ExportSheet } from '../ExportSheet';
 import type { NotebookSession } from '../useNotebookSession';
 import { PageGrid } from './PageGrid';
 import { BookmarkList, DeletedPageList } from './pageLists';
-import { usePageMenu } from './usePageMenu';
+import { usePageMenu, type SelectionCommand } from './usePageMenu';
 
-export type OverviewTab = 'pages' | 'bookmarks' | 'deleted';
+type OverviewTab = 'pages' | 'bookmarks' | 'deleted';
 
-function SelectionActions({
-  items,
+function CommandButton({
+  command,
   disabled,
 }: {
-  items: MenuItem[];
+  command: SelectionCommand;
   disabled: boolean;
 }): ReactElement {
   const { colors } = useTheme();
+  const color = command.isDestructive ? 'error' : 'textPrimary';
   return (
-    <Row justify="space-evenly">
-      {items.map(
-        ({ label, icon, isDestructive, onPress }) =>
-          icon && (
-            <IconButton
-              key={label}
-              icon={icon}
-              label={label}
-              iconColor={isDestructive ? colors.error : undefined}
-              disabled={disabled}
-              onPress={() => runAction(onPress)}
-            />
-          ),
-      )}
-    </Row>
+    <Touchable
+      aria-label={command.label}
+      disabled={disabled}
+      onPress={() => runAction(command.onPress)}
+      style={styles.command}
+    >
+      <command.icon size={21} color={colors[color]} />
+      <Text variant="caption" color={color} numberOfLines={1}>
+        {command.shortLabel}
+      </Text>
+    </Touchable>
   );
 }
 
@@ -102,7 +98,7 @@ export function PageOverviewSheet({
   );
   const selectionHeader = selectedIds && (
     <Row gap="md">
-      <Text variant="bodyStrong" aria-live="polite" style={{ flex: 1 }}>
+      <Text variant="bodyStrong" aria-live="polite" style={styles.fill}>
         {t('page.selectedCount', { count: selectedIds.length })}
       </Text>
       <Button
@@ -119,16 +115,24 @@ export function PageOverviewSheet({
       />
     </Row>
   );
+  const exportCommand = {
+    label: t('export.title'),
+    shortLabel: t('page.short.export'),
+    icon: IconShare2,
+    onPress: () => setIsExporting(true),
+  };
   const footer = selectedIds ? (
-    <Column fill>
-      <SelectionActions
-        disabled={selectedIds.length === 0}
-        items={[
-          { label: t('export.title'), icon: IconShare2, onPress: () => setIsExporting(true) },
-          ...(isReadOnly ? [] : menu.getSelectionItems(selectedIds)),
-        ]}
-      />
-    </Column>
+    <Row fill>
+      {[exportCommand, ...(isReadOnly ? [] : menu.getSelectionItems(selectedIds))].map(
+        (command) => (
+          <CommandButton
+            key={command.shortLabel}
+            command={command}
+            disabled={selectedIds.length === 0}
+          />
+        ),
+      )}
+    </Row>
   ) : (
     <>
       <Button
@@ -187,3 +191,8 @@ export function PageOverviewSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  command: { flex: 1, minHeight: 48, alignItems: 'center', justifyContent: 'center', gap: 2 },
+});

@@ -9,7 +9,7 @@ import IconTrash from '@tabler/icons-react-native/IconTrash';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PromptSheet, type MenuItem, type MenuItems } from '@/components/ui';
+import { PromptSheet, type Icon, type MenuItem, type MenuItems } from '@/components/ui';
 import { useLiveQuery } from '@/core/db/useLiveQuery';
 import { getPage, listBookmarks } from '@/domains/notebooks/queries';
 
@@ -33,10 +33,16 @@ function BookmarkSheet({ session, pageIds: [pageId = ''], onClose }: PageSheetPr
 
 const sheets = { paper: PaperSheet, transfer: TransferSheet, bookmark: BookmarkSheet };
 
+export interface SelectionCommand extends MenuItem {
+  icon: Icon;
+  /** One word, for under the icon. */
+  shortLabel: string;
+}
+
 export interface PageMenu {
   getBookmarkItems(pageId: string): MenuItems;
   /** The operations that apply to any number of pages. */
-  getSelectionItems(pageIds: string[]): MenuItem[];
+  getSelectionItems(pageIds: string[]): SelectionCommand[];
   getPageItems(pageId: string): MenuItems;
   /** The sheet that an item opened. The caller mounts it. */
   sheet: ReactNode;
@@ -65,26 +71,30 @@ export function usePageMenu(session: NotebookSession): PageMenu {
     ];
   }
 
-  function getSelectionItems(pageIds: string[]): MenuItem[] {
+  function getSelectionItems(pageIds: string[]): SelectionCommand[] {
     const count = pageIds.length;
     return [
       {
         label: t('paper.change'),
+        shortLabel: t('paper.title'),
         icon: IconGrid4x4,
         onPress: () => setRequest({ name: 'paper', pageIds }),
       },
       {
         label: t('page.duplicate', { count }),
+        shortLabel: t('common:action.duplicate'),
         icon: IconCopy,
         onPress: () => actions.duplicatePages(pageIds),
       },
       {
         label: t('page.move'),
+        shortLabel: t('page.short.move'),
         icon: IconFileArrowRight,
         onPress: () => setRequest({ name: 'transfer', pageIds }),
       },
       {
         label: t('page.delete', { count }),
+        shortLabel: t('common:action.delete'),
         icon: IconTrash,
         isDestructive: true,
         onPress: () => actions.deletePages(pageIds),

@@ -95,6 +95,7 @@ export const notebooks = {
     moveHint: 'Only notebooks with the same orientation are listed.',
     noDestinationTitle: 'No other notebook fits',
     noDestinationMessage: 'Create another notebook with the same orientation first.',
+    short: { export: 'Export', move: 'Move' },
     select: 'Select',
     selectAll: 'Select all',
     selectedCount_one: '{{count}} selected',
