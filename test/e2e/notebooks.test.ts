@@ -28,6 +28,9 @@ import {
 
 const EQUATIONS_PATH = `/notebook/${createDemoId('notebook:equations')}`;
 
+/** The floating toolbar casts its shadow on the top of the page. */
+const WITHOUT_SHADOWS = '* { box-shadow: none !important }';
+
 async function exportPdf(page: Page): Promise<TestFile> {
   await getButton(page, 'Export or print').click();
   return captureSharedFile(page, () => getButton(page, 'Export PDF').click());
@@ -174,7 +177,9 @@ test.describe('with a whole page in view', () => {
       await getButton(page, 'Apply').click();
       await scribbleOnPage(page, pageIndex);
       await getInkPaths(page, pageIndex).first().waitFor();
-      screenshots.push(PNG.sync.read(await getInkPage(page, pageIndex).screenshot()));
+      screenshots.push(
+        PNG.sync.read(await getInkPage(page, pageIndex).screenshot({ style: WITHOUT_SHADOWS })),
+      );
     }
 
     const { buffer } = await exportPdf(page);

@@ -48,6 +48,8 @@ export function PageGrid({
   const thumbnailHeight = getThumbnailHeight(size, cellWidth);
   const rowPitch = thumbnailHeight + MIN_TARGET_SIZE + spacing.xs;
   const rows = useMemo(() => splitIntoRows(pageIds, columnCount), [pageIds, columnCount]);
+  // Releasing a pointer after a drag must not also open the page.
+  const hasDraggedRef = useRef(false);
   const canReorder = !isReadOnly && !selectedIds;
 
   function movePage(fromIndex: number, toIndex: number): void {
@@ -59,6 +61,7 @@ export function PageGrid({
     listRef,
     metrics: { cellCount: pageIds.length, columnCount, columnPitch: cellWidth + GAP, rowPitch },
     isEnabled: canReorder,
+    onStart: () => (hasDraggedRef.current = true),
     onDrop: movePage,
   });
   const draggedPageId = drag && pageIds[drag.fromIndex];
@@ -83,7 +86,8 @@ export function PageGrid({
           onAccessibilityAction={({ nativeEvent }) =>
             movePage(pageIndex, pageIndex + (nativeEvent.actionName === 'moveLater' ? 1 : -1))
           }
-          onPress={() => onPressPage(pageId)}
+          onPressIn={() => (hasDraggedRef.current = false)}
+          onPress={() => hasDraggedRef.current || onPressPage(pageId)}
           style={pageId === draggedPageId && styles.dragSource}
         >
           <PageThumbnail

@@ -20,11 +20,12 @@ interface PageDragOptions {
   listRef: RefObject<FlashListRef<string[]> | null>;
   metrics: GridMetrics;
   isEnabled: boolean;
+  onStart: () => void;
   onDrop: (fromIndex: number, toIndex: number) => void;
 }
 
 /** Hold and drag over a virtualized grid, which scrolls while the pointer is near an edge. */
-export function usePageDrag({ listRef, metrics, isEnabled, onDrop }: PageDragOptions): {
+export function usePageDrag({ listRef, metrics, isEnabled, onStart, onDrop }: PageDragOptions): {
   gesture: ReturnType<typeof usePanGesture>;
   drag: PageDrag | null;
 } {
@@ -74,6 +75,7 @@ export function usePageDrag({ listRef, metrics, isEnabled, onDrop }: PageDragOpt
     onActivate: ({ x, y }) => {
       const fromIndex = findCellIndex(metrics, x, y + getScrollOffset());
       if (fromIndex >= metrics.cellCount) return;
+      onStart();
       haptics.play('impact');
       storeDrag({ fromIndex, toIndex: fromIndex, x, y });
     },
