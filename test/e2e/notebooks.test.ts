@@ -188,11 +188,6 @@ test.describe('with a whole page in view', () => {
       const printed = rasterizePdfPage(buffer, pageIndex, screenshot.width);
       const otherPaper = screenshots.at(pageIndex - 1) ?? screenshot;
       expect(getPaperColor(printed), paperName).toEqual(getPaperColor(screenshot));
-      console.log(
-        paperName,
-        measureMarkAgreement(printed, screenshot),
-        measureMarkAgreement(printed, otherPaper),
-      );
       expect(measureMarkAgreement(printed, screenshot), paperName).toBeGreaterThan(0.99);
       expect(measureMarkAgreement(printed, otherPaper), paperName).toBeLessThan(0.7);
     }

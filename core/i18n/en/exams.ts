@@ -49,8 +49,7 @@ export const exams = {
     true: 'True',
     false: 'False',
     image: 'Image of the question',
-    addImage: 'Add image',
-    takePhoto: 'Take photo',
+    noImage: 'Add a figure or a photo (optional)',
     removeImage: 'Remove image',
   },
   activity: {

@@ -52,8 +52,7 @@ export const exams: Translation<typeof english> = {
     true: 'Verdadero',
     false: 'Falso',
     image: 'Imagen de la pregunta',
-    addImage: 'Añadir imagen',
-    takePhoto: 'Hacer foto',
+    noImage: 'Añade una figura o una foto (opcional)',
     removeImage: 'Quitar la imagen',
   },
   activity: {

@@ -1,0 +1,63 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { demoGroupIds, demoYearId } from '@/dev/demo/ids';
+import { seedSchool } from '@/dev/demo/school';
+import { listNotebooks } from '@/domains/notebooks/queries';
+import { schoolYears } from '@/domains/school/schema';
+
+import { createTestNotebook } from '../fixtures/notebooks';
+import { createScreenServices, renderApp } from './renderApp';
+
+async function selectMenuItem(buttonName: string, itemName: string): Promise<void> {
+  await fireEvent.press(screen.getByRole('button', { name: buttonName }));
+  await fireEvent.press(screen.getByRole('menuitem', { name: itemName }));
+  await act(() => jest.advanceTimersByTimeAsync(200));
+}
+
+it('requires a title for a new notebook', async () => {
+  const services = await createScreenServices();
+  await renderApp(services, '/notebooks');
+  await fireEvent.press(screen.getByRole('button', { name: 'New notebook' }));
+  await fireEvent.press(screen.getByRole('button', { name: 'Create' }));
+  expect(await screen.findByText('Fill in this field.')).toBeOnTheScreen();
+  expect(listNotebooks(services.database)).toEqual([]);
+});
+
+it('renames a notebook from the list', async () => {
+  const services = await createScreenServices();
+  createTestNotebook(services.database);
+  await renderApp(services, '/notebooks');
+  await selectMenuItem('Options for Algebra', 'Rename or change cover');
+  await fireEvent.changeText(screen.getByLabelText('Title'), 'Geometry');
+  await fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  expect(await screen.findByRole('button', { name: 'Options for Geometry' })).toBeOnTheScreen();
+});
+
+it('restores a deleted notebook with Undo', async () => {
+  const services = await createScreenServices();
+  createTestNotebook(services.database);
+  await renderApp(services, '/notebooks');
+  await selectMenuItem('Options for Algebra', 'Delete');
+  expect(screen.getByText('Start your first notebook')).toBeOnTheScreen();
+  await fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
+  expect(screen.getByRole('button', { name: 'Options for Algebra' })).toBeOnTheScreen();
+});
+
+it('opens the editor at the page that pageId names', async () => {
+  const services = await createScreenServices();
+  const { notebook, getPageId } = createTestNotebook(services.database, { pageCount: 3 });
+  await renderApp(services, `/notebook/${notebook.id}?pageId=${getPageId(1)}`);
+  expect(screen.getByText('Page 2 of 3')).toBeOnTheScreen();
+});
+
+it('offers no page edit in an archived year', async () => {
+  const services = await createScreenServices();
+  await seedSchool(services);
+  const { notebook } = createTestNotebook(services.database, { groupId: demoGroupIds.eso2B });
+  services.database.runTransaction((transaction) =>
+    transaction.update(schoolYears, demoYearId, { isArchived: true }),
+  );
+  await renderApp(services, `/notebook/${notebook.id}`);
+  expect(screen.getByText('Page 1 of 1 · Archived')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Add page' })).toBeNull();
+});

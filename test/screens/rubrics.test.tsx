@@ -1,0 +1,66 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { seedGradebook } from '@/dev/demo/gradebook';
+import { createDemoId } from '@/dev/demo/ids';
+import { seedRubrics } from '@/dev/demo/rubrics';
+import { seedSchool } from '@/dev/demo/school';
+import { getGrade } from '@/domains/gradebook/grades';
+import { listRubrics } from '@/domains/rubrics/repository';
+
+import { createScreenServices, renderApp } from './renderApp';
+
+const address = {
+  activityId: createDemoId('activity:eso2B:poster'),
+  studentId: createDemoId('student:eso2B:1'),
+};
+
+async function createSeededServices() {
+  const services = await createScreenServices();
+  for (const seed of [seedSchool, seedGradebook, seedRubrics]) await seed(services);
+  return services;
+}
+
+it('scores without showing selections or the grade while a display is connected', async () => {
+  const services = await createSeededServices();
+  services.externalDisplay.setStatus({ isDisplayConnected: true });
+  await renderApp(services, `/scoring/${address.activityId}`);
+  await fireEvent.press(screen.getByText('Serious errors or missing'));
+  expect(getGrade(services.database, address).valueTenths).toBe(60);
+  expect(screen.queryAllByRole('radio', { checked: true })).toEqual([]);
+  expect(screen.queryByText('6.0')).toBeNull();
+});
+
+it('undoes the last selection', async () => {
+  const services = await createSeededServices();
+  await renderApp(services, `/scoring/${address.activityId}`);
+  await fireEvent.press(screen.getByText('Serious errors or missing'));
+  expect(screen.getByText('6.0')).toBeOnTheScreen();
+  await fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
+  expect(screen.getByText('9.0')).toBeOnTheScreen();
+});
+
+it('asks about past grades before saving an edit of a used rubric', async () => {
+  const services = await createSeededServices();
+  await renderApp(services, `/rubric/${createDemoId('rubric:poster')}`);
+  await fireEvent.press(screen.getByRole('button', { name: 'Edit rubric' }));
+  await fireEvent.changeText(screen.getByDisplayValue('40'), '50');
+  await fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  expect(await screen.findByText('Keep past grades')).toBeOnTheScreen();
+  expect(listRubrics(services.database).map(({ id }) => id)).toContain(
+    createDemoId('rubric:poster'),
+  );
+});
+
+it('removes the descriptors of a removed level from every row', async () => {
+  const services = await createSeededServices();
+  await renderApp(services, `/rubric/${createDemoId('rubric:labReport')}`);
+  await fireEvent.press(screen.getByRole('button', { name: 'Edit rubric' }));
+  await fireEvent.press(screen.getByRole('button', { name: 'Remove level 2' }));
+  await fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await screen.findByText('3 rows · 2 levels');
+  expect(listRubrics(services.database)[0]?.rows.map(({ descriptors }) => descriptors)).toEqual([
+    ['Repeatable from the text', 'Not described'],
+    ['Tabulated, with units', 'Incomplete'],
+    ['Follows from the data', 'Unrelated'],
+  ]);
+});
