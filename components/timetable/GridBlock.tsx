@@ -200,7 +200,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: radii.input,
-    backgroundColor: colors.background,
+    backgroundColor: applyOpacity(colors.surfaceVariant, 0.4),
   },
   dayOffText: { paddingHorizontal: spacing.sm },
 }));

@@ -126,7 +126,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   tabletWeek: { minHeight: 112, borderTopWidth: 1, borderTopColor: colors.divider },
   tabletDay: { flexGrow: 1, gap: 2, padding: spacing.xs },
   phoneDay: { alignItems: 'center', gap: 2, paddingBottom: spacing.sm },
-  dayOff: { backgroundColor: colors.background },
+  dayOff: { backgroundColor: applyOpacity(colors.surfaceVariant, 0.6) },
   number: { alignItems: 'center' },
   line: {
     paddingHorizontal: 6,
