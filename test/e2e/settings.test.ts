@@ -110,7 +110,7 @@ test('privacy: visiting every area makes no request beyond the app’s own files
 
   await installApp(page, 'demo');
   for (const area of ['Timetable', 'Notebooks', 'Subjects', 'Grades', 'Tools', 'Settings']) {
-    await page.getByRole('tab', { name: area, exact: true }).click();
+    await page.getByRole('link', { name: area, exact: true }).click();
     await expect(page).toHaveURL(new RegExp(area, 'i'));
   }
   await getButton(page, /^Crash reports/).click();

@@ -40,7 +40,7 @@ test('noise: the indicator shows on other screens until the session stops', asyn
   await getButton(page, 'Back').click();
   await expect(page.getByTestId('listening-indicator')).toHaveText('Listening');
 
-  await page.getByRole('tab', { name: 'Tools' }).click();
+  await page.getByRole('link', { name: 'Tools' }).click();
   await getButton(page, 'Stop').click();
 
   await expect(page.getByTestId('listening-indicator')).toHaveCount(0);
