@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Row, runAction, showToast, Text } from '@/components/ui';
+import { Row, runAction, showToast, Text, useWindowLayout } from '@/components/ui';
 import { useLiveQuery } from '@/core/db/useLiveQuery';
 import { i18n } from '@/core/i18n';
 import { useServices } from '@/core/services';
@@ -29,7 +29,8 @@ const PLAYBACK_MARGIN_MS = 1000;
 
 function ListeningIndicator(): ReactElement {
   const { t } = useTranslation('tools');
-  const { top } = useSafeAreaInsets();
+  const { top, right } = useSafeAreaInsets();
+  const { isTablet } = useWindowLayout();
   const zone = useNoiseStore(selectLiveZone);
   const isFull = useLiveQuery(
     hasFullJar,
@@ -38,7 +39,7 @@ function ListeningIndicator(): ReactElement {
   const StatusIcon = zone ? IconMicrophone : IconMicrophoneOff;
   useKeepAwake(true);
   return (
-    <View style={[styles.indicatorArea, { top }]}>
+    <View style={[styles.indicatorArea, { top, right: right + spacing.sm }]}>
       <Row
         testID="listening-indicator"
         gap="xs"
@@ -47,7 +48,7 @@ function ListeningIndicator(): ReactElement {
         <StatusIcon size={12} strokeWidth={2.5} color={palettes.light.onPrimary} />
         <Text variant="caption" color="onPrimary" allowFontScaling={false}>
           {t(zone ? 'noise.listening' : 'noise.zone.paused')}
-          {isFull && ` · ${t('jar.full')}`}
+          {isFull && isTablet && ` · ${t('jar.full')}`}
         </Text>
       </Row>
     </View>
@@ -88,9 +89,7 @@ export function ToolServices(): ReactElement | null {
 const styles = StyleSheet.create({
   indicatorArea: {
     position: 'absolute',
-    left: 0,
-    right: 0,
-    alignItems: 'center',
+
     pointerEvents: 'none',
   },
   indicator: {

@@ -110,6 +110,10 @@ function createLockController({
     return isAuthenticated;
   }
 
+  function recordAbsenceStart(): void {
+    backgroundStart ??= { wallMs: clock.now(), monotonicMs: clock.monotonicNow() };
+  }
+
   /** Returns whether the absence that just ended was long enough to lock. */
   function lockAfterAbsence(): boolean {
     const isDue =
@@ -122,8 +126,7 @@ function createLockController({
   }
 
   function handleLifecycle(state: LifecycleState): void {
-    if (state === 'background')
-      backgroundStart ??= { wallMs: clock.now(), monotonicMs: clock.monotonicNow() };
+    if (state === 'background') recordAbsenceStart();
     if (state === 'active' && !isPrompting && (lockAfterAbsence() || isLaunchPromptDue)) {
       isLaunchPromptDue = false;
       authenticate().catch(reportError);
@@ -142,7 +145,12 @@ function createLockController({
     authenticate,
     start() {
       handleLifecycle(lifecycle.getState());
-      return lifecycle.subscribe(handleLifecycle);
+      const unsubscribe = lifecycle.subscribe(handleLifecycle);
+      return () => {
+        unsubscribe();
+        // Time that is not observed, such as on the recovery screen, counts as an absence.
+        recordAbsenceStart();
+      };
     },
     async setEnabled(isEnabled) {
       if (await authenticate()) await saveSetting(isEnabled);

@@ -53,12 +53,17 @@ export function formatCrashReports(reports: CrashReport[]): string {
     .join('\n\n');
 }
 
-/** Keeps handled and uncaught errors while the preference is on. Returns the stop function. */
+let unsubscribers: (() => void)[] = [];
+
+/**
+ * Keeps handled and uncaught errors while the preference is on, replacing any earlier log. It has
+ * no stop function, because a render error is reported after the components have unmounted.
+ */
 export function startCrashLog({
   database,
   preferences,
   runtime,
-}: Pick<Services, 'database' | 'preferences' | 'runtime'>): () => void {
+}: Pick<Services, 'database' | 'preferences' | 'runtime'>): void {
   function recordError(error: unknown): void {
     if (!preferences.get(crashReportsPreference)) return;
     const details = `Pauta ${runtime.appVersion}, ${runtime.systemName}\n${describeError(error)}`;
@@ -78,9 +83,6 @@ export function startCrashLog({
       console.warn(writeError);
     }
   }
-  const unsubscribers = [
-    subscribeToErrors(recordError),
-    runtime.subscribeToUncaughtErrors(recordError),
-  ];
-  return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+  for (const unsubscribe of unsubscribers) unsubscribe();
+  unsubscribers = [subscribeToErrors(recordError), runtime.subscribeToUncaughtErrors(recordError)];
 }

@@ -54,6 +54,11 @@ export function listWheelItems({ orm }: Database, groupId: string): WheelItem[] 
     .all();
 }
 
+/** A class list reads "Surnames, Name"; the wheel calls students by their name first. */
+function formatSpokenName(displayName: string): string {
+  return displayName.replace(/^([^,]+),\s*(.+)$/, '$2 $1');
+}
+
 function listAllEntries(
   database: Database,
   groupId: string,
@@ -64,7 +69,7 @@ function listAllEntries(
       ? listWheelItems(database, groupId)
       : listActiveStudents(database, groupId).map(({ id, displayName }) => ({
           id,
-          label: displayName,
+          label: formatSpokenName(displayName),
         }));
   return rows.map(({ id, label }, colorIndex) => ({ id, label, colorIndex }));
 }

@@ -82,8 +82,8 @@ it('ignores a second spin while the wheel turns', () => {
   expect(getWheel(database, groupId).entries).toHaveLength(2);
 });
 
-it('draws from the students of the group', () => {
+it('draws from the students of the group, named first name first', () => {
   addStudents(database, groupId, ['Ruiz, Ana']);
   updateWheel(database, groupId, { source: 'students' });
-  expect(drawLabel()).toBe('Ruiz, Ana');
+  expect(drawLabel()).toBe('Ana Ruiz');
 });

@@ -1,3 +1,5 @@
+import { demoGroupIds } from '@/dev/demo/ids';
+
 import {
   getButton,
   getText,
@@ -63,7 +65,19 @@ defineScreenshots('other tools', async ({ page, text: { tools, timer, common }, 
   await getButton(page, tools.wheel.spin).click();
   await getText(page, tools.wheel.result.students).waitFor();
   await capture('wheel', 'result');
-  await openTile(tools.name.timer);
+  await restartApp(page, `/tool/wheel?groupId=${demoGroupIds.eso4C}`);
+  await capture('wheel', 'empty');
+  for (const [state, label] of Object.entries({
+    one: tools.wheel.suggestion.game,
+    two: tools.jar.rule,
+  })) {
+    await getButton(page, tools.wheel.addItem).click();
+    await page.getByRole('textbox').fill(label);
+    await getButton(page, common.action.save).click();
+    await capture('wheel', state);
+  }
+  await restartApp(page, '/tools');
+  await getButton(page, new RegExp(`^${tools.name.timer}, `)).click();
   await getButton(page, timer.toggle.idle).click();
   await runCommand(page, 'advanceClock', 95_000);
   await getButton(page, timer.toggle.running).click();

@@ -44,7 +44,7 @@ function wrapLabel(label: string, maxLength: number, maxLineCount: number): stri
 }
 
 function SegmentLabel({ label, count }: { label: string; count: number }): ReactElement {
-  const fontSize = Math.min(MAX_FONT_SIZE, 190 / count);
+  const fontSize = Math.min(MAX_FONT_SIZE, 165 / count);
   const maxLineCount = count <= 4 ? 3 : count <= 10 ? 2 : 1;
   const labelWidth = count <= 10 ? 64 : 58;
   const lines = wrapLabel(
