@@ -10,6 +10,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { areas, openArea, type AreaName } from '@/components/shell/areas';
 import {
   Button,
   createThemedStyles,
@@ -38,6 +39,13 @@ const topicIcons: Record<GuideTopic, { icon: Icon; accent: AccentName }> = {
   data: { icon: IconDevices, accent: 'cyan' },
 };
 
+/** An area is selected in the navigation; any other screen is pushed over the guide. */
+function openRoute(route: string): void {
+  const areaName = (Object.keys(areas) as AreaName[]).find((name) => areas[name].path === route);
+  if (areaName) openArea(areaName);
+  else router.push(route);
+}
+
 function ArticleSheet({
   article,
   onClose,
@@ -48,7 +56,7 @@ function ArticleSheet({
   const styles = useStyles();
   function openDescribedScreen(): void {
     onClose();
-    runAfterDismissal(() => router.navigate(article.route));
+    runAfterDismissal(() => openRoute(article.route));
   }
   return (
     <Sheet
