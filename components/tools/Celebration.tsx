@@ -8,8 +8,8 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 
-import { Appear, useTheme } from '@/components/ui';
-import { shadows } from '@/tokens';
+import { Appear, ColorSchemeContext } from '@/components/ui';
+import { palettes, shadows } from '@/tokens';
 
 import { StageText, type StageSize } from './Stage';
 import { getMarbleColor } from './toolColors';
@@ -77,29 +77,31 @@ interface CelebrationProps {
 
 const LONG_TITLE_LENGTH = 36;
 
-/** Confetti and a card with the prize, over a stage. */
+/** Confetti and a white card with the prize, over a stage. */
 export function Celebration({ size, caption, title }: CelebrationProps): ReactElement {
-  const { colors } = useTheme();
   const { side, width } = size;
   const cardStyle = {
     minWidth: side * 0.6,
     maxWidth: width * 0.86,
     padding: side * 0.05,
     borderRadius: side * 0.06,
-    backgroundColor: colors.surface,
-    borderColor: colors.divider,
   };
   return (
     <View style={[StyleSheet.absoluteFill, styles.layer, styles.centered]}>
       <Confetti size={size} />
-      <Appear role="status" offsetY={side * 0.08} style={[styles.card, cardStyle]}>
-        <StageText size={side * 0.042} color="primaryText">
-          {caption}
-        </StageText>
-        <StageText size={side * (title.length > LONG_TITLE_LENGTH ? 0.06 : 0.1)} numberOfLines={6}>
-          {title}
-        </StageText>
-      </Appear>
+      <ColorSchemeContext value="light">
+        <Appear role="status" offsetY={side * 0.08} style={[styles.card, cardStyle]}>
+          <StageText size={side * 0.042} color="primaryText">
+            {caption}
+          </StageText>
+          <StageText
+            size={side * (title.length > LONG_TITLE_LENGTH ? 0.06 : 0.1)}
+            numberOfLines={6}
+          >
+            {title}
+          </StageText>
+        </Appear>
+      </ColorSchemeContext>
     </View>
   );
 }
@@ -108,5 +110,5 @@ const styles = StyleSheet.create({
   layer: { overflow: 'hidden', pointerEvents: 'none' },
   centered: { alignItems: 'center', justifyContent: 'center' },
   piece: { position: 'absolute', left: 0, top: 0 },
-  card: { borderWidth: 1, boxShadow: shadows.floating },
+  card: { backgroundColor: palettes.light.surface, boxShadow: shadows.floating },
 });

@@ -23,8 +23,8 @@ beforeEach(async () => {
 });
 
 it.each([
-  ['2027-01-26T10:19', 'Your next class is Mathematics with 2º ESO B at 10:20. Room: 12.'],
-  ['2027-01-26T10:20', 'You have Mathematics with 2º ESO B until 11:15. Room: 12.'],
+  ['2027-01-26T10:19', 'Your next class is Mathematics with 2º ESO B at 10:20. Location: 12.'],
+  ['2027-01-26T10:20', 'You have Mathematics with 2º ESO B until 11:15. Location: 12.'],
   ['2027-01-26T11:15', NO_CLASS],
 ])('gives the same answer at %s as the deep link', (localDateTime, expectedAnswer) => {
   expect(getAnswer(localDateTime)).toBe(expectedAnswer);
@@ -36,7 +36,7 @@ it.each([
 it('answers in Spanish', async () => {
   await i18n.changeLanguage('es');
   expect(getAnswer('2027-01-19T10:30')).toBe(
-    'Tienes Mathematics con 2º ESO B hasta las 11:15. Aula: 12.',
+    'Tienes Mathematics con 2º ESO B hasta las 11:15. Lugar: 12.',
   );
 });
 

@@ -33,7 +33,7 @@ export function JarStage({ groupId }: { groupId: string }): ReactElement {
   return (
     <Stage>
       {(size) => {
-        const jarHeight = Math.min(size.height * 0.84, size.width * 0.68);
+        const jarHeight = Math.min(size.height * 0.84, size.width * 0.65);
         return (
           <>
             <View style={{ flexDirection: 'row', alignItems: 'center', gap: jarHeight * 0.05 }}>

@@ -43,9 +43,23 @@ function wrapLabel(label: string, maxLength: number, maxLineCount: number): stri
   ];
 }
 
-function SegmentLabel({ label, count }: { label: string; count: number }): ReactElement {
+/** The direction of a segment's middle, clockwise from the positive x axis. */
+function getSegmentAngleDeg(index: number, count: number): number {
+  return count === 1 ? 0 : (360 * (index + 0.5)) / count - 90;
+}
+
+/** `isFlipped` turns a label of the left half, so that it reads upright at rest. */
+function SegmentLabel({
+  label,
+  count,
+  isFlipped,
+}: {
+  label: string;
+  count: number;
+  isFlipped: boolean;
+}): ReactElement {
   const fontSize = Math.min(MAX_FONT_SIZE, 165 / count);
-  const maxLineCount = count <= 4 ? 3 : count <= 10 ? 2 : 1;
+  const maxLineCount = count <= 4 ? 4 : count <= 10 ? 2 : 1;
   const labelWidth = count <= 10 ? 64 : 58;
   const lines = wrapLabel(
     label,
@@ -53,13 +67,13 @@ function SegmentLabel({ label, count }: { label: string; count: number }): React
     maxLineCount,
   );
   return (
-    <G>
+    <G transform={`rotate(${isFlipped ? 180 : 0})`}>
       {lines.map((line, index) => (
         <SvgText
           key={index}
-          x={LABEL_END}
+          x={isFlipped ? -LABEL_END : LABEL_END}
           y={fontSize * (0.35 + 1.15 * (index - (lines.length - 1) / 2))}
-          textAnchor="end"
+          textAnchor={isFlipped ? 'start' : 'end'}
           fontSize={fontSize}
           fontFamily={fontFamilies.bold}
           fill="#FFFFFF"
@@ -101,7 +115,7 @@ export function PrizeWheel({ entries, size, spin, isSpinning }: PrizeWheelProps)
         <Svg {...svgProps}>
           {count === 0 && <Circle r={RADIUS} fill={colors.surfaceVariant} />}
           {entries.map(({ id, label, colorIndex }, index) => (
-            <G key={id} transform={`rotate(${(360 * (index + 0.5)) / count - 90})`}>
+            <G key={id} transform={`rotate(${getSegmentAngleDeg(index, count)})`}>
               {count === 1 ? (
                 <Circle r={RADIUS} fill={getWheelColor(colorIndex)} />
               ) : (
@@ -112,7 +126,13 @@ export function PrizeWheel({ entries, size, spin, isSpinning }: PrizeWheelProps)
                   strokeWidth={0.7}
                 />
               )}
-              {size >= MIN_LABELED_SIZE && <SegmentLabel label={label} count={count} />}
+              {size >= MIN_LABELED_SIZE && (
+                <SegmentLabel
+                  label={label}
+                  count={count}
+                  isFlipped={getSegmentAngleDeg(index, count) > 90}
+                />
+              )}
             </G>
           ))}
           <Circle r={HUB_RADIUS} fill="#FFFFFF" />
