@@ -32,3 +32,14 @@ it('links every article to an existing route', () => {
     [],
   );
 });
+
+it.each(['en', 'es'])('quotes only labels that the app shows in %s', async (language) => {
+  await i18n.changeLanguage(language);
+  const interfaceText = JSON.stringify({ ...i18n.getDataByLanguage(language), guide: null });
+  // The voice article quotes Siri's phrases, which are native strings.
+  const steps = listArticles('').flatMap(({ id, steps }) => (id === 'voice' ? [] : steps));
+  const labels = [...steps.join(' ').matchAll(/[“«](.+?)[”»]/g)].map(([, label]) => label);
+
+  expect(labels.length).toBeGreaterThan(0);
+  expect(labels.filter((label) => !interfaceText.includes(`"${label}"`))).toEqual([]);
+});
