@@ -19,8 +19,9 @@ export function openAudienceWindow(
 
   const { head, body } = audienceWindow.document;
   head.append(Object.assign(document.createElement('base'), { href: location.origin }));
-  for (const style of document.querySelectorAll('style:not(:empty)'))
-    head.append(style.cloneNode(true));
+  const rules = [...document.styleSheets].flatMap(({ cssRules }) => [...cssRules]);
+  const textContent = rules.map(({ cssText }) => cssText).join('\n');
+  head.append(Object.assign(document.createElement('style'), { textContent }));
   const rootTag = body.appendChild(Object.assign(document.createElement('div'), { id: 'root' }));
   AppRegistry.registerComponent(MODULE_NAME, () => Audience);
   const application = (AppRegistry.runApplication as unknown as RunWebApplication)(MODULE_NAME, {
