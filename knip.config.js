@@ -3,14 +3,15 @@ module.exports = {
     'app/**/*.{ts,tsx}',
     'bench/**/main.ts',
     'dev/index.tsx',
+    'test/fixtures/strokeWriter.ts',
     'dev/commands/*.ts',
-    'dev/server/serveStaticPreview.mts',
     'plugins/*.js',
     'scripts/criteria/buildCriteria.ts',
     'scripts/slideViewer/page.ts',
     '**/*.test.{ts,tsx}',
   ],
-  ignore: ['drizzle/**'],
+  // markdown-it requires punycode without declaring it.
+  ignoreDependencies: ['punycode'],
   ignoreExportsUsedInFile: { interface: true, type: true },
-  ignoreBinaries: ['ktlint', 'pdftoppm', 'pdftotext'],
+  ignoreBinaries: ['ktlint', 'pdftoppm'],
 };

@@ -2,7 +2,7 @@ import type { Clock } from '@/core/ports/clock';
 import type { KeyValueStorage, Lifecycle, LifecycleState, Random } from '@/core/ports/device';
 
 /** Tuesday 19 January 2027, during the third period. */
-export const DEFAULT_TEST_TIME = '2027-01-19T10:23:00';
+const DEFAULT_TEST_TIME = '2027-01-19T10:23:00';
 
 export interface FakeClock extends Clock {
   /** Moves the wall clock only, as a user can. Takes local time: `2027-01-19T10:23`. */

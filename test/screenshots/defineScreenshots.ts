@@ -3,18 +3,41 @@ import type { Page } from '@playwright/test';
 
 import { en } from '@/core/i18n/en';
 import { es } from '@/core/i18n/es';
+import { TABLET_MIN_WIDTH } from '@/tokens';
 
 import { expect, PHONE_VIEWPORT, test } from '../e2e/preview';
 
-const viewports = { tablet: { width: 1194, height: 834 }, phone: PHONE_VIEWPORT };
 const locales = { en: 'en-GB', es: 'es-ES' };
 
-const variants = [
-  { device: 'tablet', scheme: 'light', language: 'en' },
-  { device: 'tablet', scheme: 'dark', language: 'es' },
-  { device: 'phone', scheme: 'light', language: 'es' },
-  { device: 'phone', scheme: 'dark', language: 'en' },
+const tablet = { device: 'tablet', viewport: { width: 1194, height: 834 }, fontScale: 1 };
+const phone = { device: 'phone', viewport: PHONE_VIEWPORT, fontScale: 1 };
+
+const standardVariants = [
+  { ...tablet, scheme: 'light', language: 'en' },
+  { ...tablet, scheme: 'dark', language: 'es' },
+  { ...phone, scheme: 'light', language: 'es' },
+  { ...phone, scheme: 'dark', language: 'en' },
 ] as const;
+
+/** The tightest layouts, run with `SCREENSHOT_VARIANTS=extra`. */
+const extraVariants = [
+  {
+    device: 'small-phone',
+    viewport: { width: 360, height: 740 },
+    fontScale: 1.3,
+    scheme: 'light',
+    language: 'es',
+  },
+  {
+    device: 'portrait-tablet',
+    viewport: { width: 834, height: 1194 },
+    fontScale: 1,
+    scheme: 'light',
+    language: 'es',
+  },
+] as const;
+
+const variants = process.env.SCREENSHOT_VARIANTS === 'extra' ? extraVariants : standardVariants;
 
 const ACCESSIBILITY_RULES = [
   'aria-allowed-attr',
@@ -55,22 +78,42 @@ async function findAccessibilityViolations(page: Page): Promise<string[]> {
   );
 }
 
+/** Runs in the page. It imitates the system's text size, but ignores each text's own maximum. */
+function scaleText(fontScale: number): void {
+  const elements = document.querySelectorAll<HTMLElement>(
+    '[dir=auto]:not([data-scaled]), input:not([data-scaled])',
+  );
+  for (const element of elements) {
+    const { fontSize, lineHeight } = getComputedStyle(element);
+    element.dataset.scaled = '';
+    if (element.closest('[aria-hidden=true], [role=navigation]')) continue;
+    element.style.fontSize = `calc(${fontSize} * ${fontScale})`;
+    if (lineHeight !== 'normal') element.style.lineHeight = `calc(${lineHeight} * ${fontScale})`;
+  }
+}
+
 /** Defines one walk through some screens, which runs once per device, scheme and language variant. */
 export function defineScreenshots(
   title: string,
   walk: (context: ScreenshotContext) => Promise<void>,
 ): void {
-  for (const { device, scheme, language } of variants) {
+  for (const { device, viewport, fontScale, scheme, language } of variants) {
     const suffix = `${device}--${scheme}--${language}`;
     test.describe(() => {
-      test.use({ viewport: viewports[device], colorScheme: scheme, locale: locales[language] });
+      test.use({ viewport, colorScheme: scheme, locale: locales[language] });
       test(`${title} ${suffix}`, async ({ page }) => {
         async function capture(screen: string, state: string, window = page): Promise<void> {
+          if (fontScale !== 1) await page.evaluate(scaleText, fontScale);
           await page.waitForTimeout(250);
           await window.screenshot({ path: `screenshots/${screen}--${state}--${suffix}.png` });
           expect.soft(await findAccessibilityViolations(window), `${screen}--${state}`).toEqual([]);
         }
-        await walk({ page, isPhone: device === 'phone', text: { en, es }[language], capture });
+        await walk({
+          page,
+          isPhone: viewport.width < TABLET_MIN_WIDTH,
+          text: { en, es }[language],
+          capture,
+        });
       });
     });
   }
