@@ -2,9 +2,9 @@ import IconBallpen from '@tabler/icons-react-native/IconBallpen';
 import IconEraser from '@tabler/icons-react-native/IconEraser';
 import IconHighlight from '@tabler/icons-react-native/IconHighlight';
 import IconLasso from '@tabler/icons-react-native/IconLasso';
-import IconNorthStar from '@tabler/icons-react-native/IconNorthStar';
+import IconSparkle from '@tabler/icons-react-native/IconSparkle';
 import IconPencilMinus from '@tabler/icons-react-native/IconPencilMinus';
-import IconWriting from '@tabler/icons-react-native/IconWriting';
+
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -26,6 +26,7 @@ import {
 import type { Stroke } from '@/domains/ink/model';
 import { spacing } from '@/tokens';
 
+import { IconFountainPen } from './IconFountainPen';
 import { ImageButton } from './ImageButton';
 import { InkHistoryButtons } from './InkHistoryButtons';
 import { CurrentStyleButton, QuickEraserStyle, QuickWritingStyle } from './QuickStyle';
@@ -33,13 +34,13 @@ import { ToolbarDivider, ToolbarSurface } from './ToolbarSurface';
 import { ToolOptions } from './ToolOptions';
 
 const TOOL_ICONS: Record<Tool, Icon> = {
-  fountainPen: IconWriting,
+  fountainPen: IconFountainPen,
   ballpoint: IconBallpen,
   highlighter: IconHighlight,
   fineHighlighter: IconPencilMinus,
   eraser: IconEraser,
   lasso: IconLasso,
-  laser: IconNorthStar,
+  laser: IconSparkle,
 };
 
 /** The canvas widths from which each of the four writing tools, and the colors and widths, fit. */

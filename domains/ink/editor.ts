@@ -1,11 +1,18 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { reportError } from '@/core/errorReporting';
+import { isStorageFullError } from '@/core/errors';
 import type { Services } from '@/core/services';
 
 import { createHistory, type History } from './history';
 import type { InkChange, InkItem, Stroke } from './model';
 import type { Selection, Transform } from './selection';
-import { getSurfaceStore, type PrepareSurface, type SurfaceStore } from './surfaceStore';
+import {
+  getSurfaceStore,
+  type PrepareSurface,
+  type SurfaceStore,
+  type UnsavedStroke,
+} from './surfaceStore';
 import { isWritingTool, lastWritingToolPreference, type Tool } from './tools';
 import { createViewport, type Viewport } from './viewport';
 
@@ -52,7 +59,7 @@ export interface InkEditor {
   commitChange(change: InkChange): void;
   /** Commits a new stroke. When that fails, the stroke is kept in `surfaces.unsaved`. */
   commitStroke(stroke: Stroke): void;
-  /** Saves the unsaved strokes in order, or throws at the first failure. */
+  /** Retries the unsaved strokes, and throws the error of the first that fails again. */
   saveUnsavedStrokes(): void;
   undo(): void;
   redo(): void;
@@ -98,11 +105,20 @@ export function createInkEditor(services: EditorServices, options: EditorOptions
     });
   }
 
-  function saveUnsavedStrokes(): void {
-    for (const entry of surfaces.unsaved.getState().entries) {
-      entry.save();
-      surfaces.unsaved.setState(({ entries }) => ({ entries: entries.slice(1) }));
-    }
+  /** Tries the unsaved strokes and `newEntries`. One that keeps failing blocks no other. */
+  function saveStrokes(...newEntries: UnsavedStroke[]): readonly UnsavedStroke[] {
+    const previousEntries = surfaces.unsaved.getState().entries;
+    const entries = [...previousEntries, ...newEntries].flatMap((entry) => {
+      try {
+        entry.save();
+        return [];
+      } catch (error) {
+        if (!entry.error && !isStorageFullError(error)) reportError(error);
+        return [{ ...entry, error }];
+      }
+    });
+    if (previousEntries.length > 0 || entries.length > 0) surfaces.unsaved.setState({ entries });
+    return entries;
   }
 
   function selectItems(items: readonly InkItem[]): void {
@@ -119,7 +135,10 @@ export function createInkEditor(services: EditorServices, options: EditorOptions
     onError: options.onError,
     selectItems,
     commitChange,
-    saveUnsavedStrokes,
+    saveUnsavedStrokes() {
+      const [failure] = saveStrokes();
+      if (failure) throw failure.error;
+    },
     selectTool(tool) {
       const previousTool = state.getState().tool;
       if (tool === previousTool) return;
@@ -128,15 +147,7 @@ export function createInkEditor(services: EditorServices, options: EditorOptions
         preferences.set(lastWritingToolPreference, tool).catch(options.onError);
     },
     commitStroke(stroke) {
-      const save = (): void => commitChange({ removed: [], added: [stroke] });
-      try {
-        saveUnsavedStrokes();
-        save();
-      } catch (error) {
-        surfaces.unsaved.setState(({ entries }) => ({
-          entries: [...entries, { stroke, error, save }],
-        }));
-      }
+      saveStrokes({ stroke, save: () => commitChange({ removed: [], added: [stroke] }) });
     },
     undo() {
       selectItems([]);

@@ -53,7 +53,7 @@ export function createInputRouter(editor: InkEditor, options: InputOptions): Inp
     const tool = input.isEraser ? 'eraser' : selectedTool;
     if (selection) editor.selectItems([]);
     // The touch that dismisses a selection leaves no mark.
-    if (selection && tool !== 'lasso') return null;
+    if (selection && tool !== 'lasso' && viewport.findPageById(selection.surfaceId)) return null;
     if (tool === 'eraser') return startErasing(editor);
     const placed = findPageUnder(input);
     if (!placed) return null;

@@ -3,14 +3,14 @@ import { getCenter } from './geometry';
 import type { ImportedImage } from './imageImport';
 import type { SurfaceImage } from './model';
 import { IDENTITY_TRANSFORM } from './selection';
-import { getInsertionTarget, placeItems } from './selectionCommands';
+import { placeItems } from './selectionCommands';
 
 /** The fraction of the visible region that a new image fills. */
 const INITIAL_COVERAGE = 0.6;
 
 /** Places the image in the middle of the canvas, and selects it. */
 export function insertImage(editor: InkEditor, { filePath, width, height }: ImportedImage): void {
-  const target = getInsertionTarget(editor);
+  const target = editor.viewport.getInsertionTarget();
   if (!target) return;
   const { page, region } = target;
   const center = getCenter(region);

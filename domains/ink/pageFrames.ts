@@ -1,8 +1,15 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { getVisibleRect, type Camera, type DocumentLayout, type PlacedPage } from './camera';
+import {
+  getVisibleRect,
+  toDocumentPoint,
+  type Camera,
+  type DocumentLayout,
+  type PlacedPage,
+} from './camera';
 import {
   containsPoint,
+  getBounds,
   getCorners,
   inflateRect,
   intersectRects,
@@ -49,6 +56,16 @@ export function coversCanvas(overscanRect: Rect, layout: DocumentLayout, camera:
 function getPageRegion(placed: PlacedPage, documentRect: Rect): Rect | null {
   const pageRect = { ...documentRect, x: documentRect.x - placed.x, y: documentRect.y - placed.y };
   return intersectRects(toRect(placed), pageRect);
+}
+
+/** Returns the part of the page within the canvas's margins and below its toolbar. */
+export function getUncoveredRegion(
+  layout: DocumentLayout,
+  camera: Camera,
+  placed: PlacedPage,
+): Rect {
+  const corners = getCorners(layout.contentRect).map((corner) => toDocumentPoint(camera, corner));
+  return getPageRegion(placed, getBounds(corners)) ?? toRect(placed);
 }
 
 /**

@@ -92,6 +92,13 @@ it('cancels the stroke of a cancelled touch', () => {
   ]);
 });
 
+it('restarts a touch whose up event was lost', () => {
+  const expectedTypes = ['navigationStart', 'navigationCancel', 'navigationStart'];
+  expect(getActionTypes([createFinger('down'), createFinger('down')], false)).toEqual(
+    expectedTypes,
+  );
+});
+
 it('turns a recent finger stroke into a pinch with a second finger', () => {
   const inputs = [
     createFinger('down'),
@@ -119,6 +126,11 @@ describe('two fingers', () => {
   const landing = [createFinger('down'), createFinger('down', { pointerId: 1, x: 60 })];
   const createLifting = (timeMs: number) =>
     [0, 1].map((pointerId) => createFinger('up', { pointerId, timeMs }));
+
+  it('scroll without zooming while they stay about as far apart', () => {
+    const actions = getActions([...landing, createFinger('move', { y: 30 })], true);
+    expect(actions.at(-1)).toMatchObject({ to: { x: 30, y: 15 }, scaleFactor: 1 });
+  });
 
   it('tap when they lift soon without moving', () => {
     expect(getActionTypes([...landing, ...createLifting(100)])).toContain('twoFingerTap');

@@ -8,6 +8,9 @@ export const PALM_TIMEOUT_MS = 400;
 const PINCH_TIMEOUT_MS = 200;
 const PINCH_MAX_TRAVEL_DP = 24;
 
+/** Two fingers scroll without zooming until the distance between them has changed this much. */
+const PINCH_MIN_SPREAD_DP = 24;
+
 const TAP_TIMEOUT_MS = 400;
 const TAP_MAX_TRAVEL_DP = 8;
 
@@ -41,6 +44,9 @@ interface Navigating {
   fingers: readonly PointerInput[];
   maxFingerCount: number;
   travel: number;
+  /** The change of the distance between two fingers. */
+  spread: number;
+  isPinching: boolean;
 }
 
 export interface InputState {
@@ -68,7 +74,15 @@ function startDrawing(input: PointerInput): Drawing {
 }
 
 function startNavigating(fingers: PointerInput[], startMs: number, travel = 0): Navigating {
-  return { type: 'navigating', startMs, fingers, maxFingerCount: fingers.length, travel };
+  return {
+    type: 'navigating',
+    startMs,
+    fingers,
+    maxFingerCount: fingers.length,
+    travel,
+    spread: 0,
+    isPinching: false,
+  };
 }
 
 /** A pen takes over from whatever a finger or a palm was doing. */
@@ -101,21 +115,18 @@ function reduceDrawing(mode: Drawing, input: PointerInput): Transition {
 
 function moveFinger(mode: Navigating, previous: PointerInput, input: PointerInput): Transition {
   const other = mode.fingers.find((finger) => finger !== previous);
+  const distanceBefore = other ? Math.max(1, getDistance(previous, other)) : 1;
+  const distanceAfter = other ? Math.max(1, getDistance(input, other)) : 1;
+  const spread = mode.spread + distanceAfter - distanceBefore;
+  const isPinching = mode.isPinching || Math.abs(spread) >= PINCH_MIN_SPREAD_DP;
   const travel = mode.travel + getDistance(previous, input);
-  const nextMode = { ...mode, travel, fingers: other ? [other, input] : [input] };
+  const fingers = other ? [other, input] : [input];
+  const nextMode = { ...mode, fingers, travel, spread, isPinching };
   if (travel < TAP_MAX_TRAVEL_DP) return [nextMode];
-  if (!other)
-    return [nextMode, { type: 'navigationMove', from: previous, to: input, scaleFactor: 1 }];
-  return [
-    nextMode,
-    {
-      type: 'navigationMove',
-      from: getMidpoint(previous, other),
-      to: getMidpoint(input, other),
-      scaleFactor:
-        Math.max(1, getDistance(input, other)) / Math.max(1, getDistance(previous, other)),
-    },
-  ];
+  const from = getMidpoint(previous, other ?? previous);
+  const to = getMidpoint(input, other ?? input);
+  const scaleFactor = isPinching ? distanceAfter / distanceBefore : 1;
+  return [nextMode, { type: 'navigationMove', from, to, scaleFactor }];
 }
 
 function reduceNavigating(mode: Navigating, input: PointerInput): Transition {
@@ -140,8 +151,20 @@ function reduceNavigating(mode: Navigating, input: PointerInput): Transition {
   ];
 }
 
+function isTracked(mode: InputState['mode'], input: PointerInput): boolean {
+  if (mode.type === 'drawing') return isSamePointer(mode.start, input);
+  return mode.type === 'navigating' && mode.fingers.some((finger) => isSamePointer(finger, input));
+}
+
 function reduceMode(state: InputState, input: PointerInput, canDraw: boolean): Transition {
   const { mode } = state;
+  // A pointer that goes down twice has lost its up event.
+  if (input.phase === 'down' && isTracked(mode, input)) {
+    const [, ...cancellations] = reduceMode(state, { ...input, phase: 'cancel' }, canDraw);
+    const [nextMode, ...actions] = reduceMode({ ...state, mode: IDLE }, input, canDraw);
+    return [nextMode, ...cancellations, ...actions];
+  }
+
   if (input.phase === 'down' && input.device === 'pen' && canDraw)
     return reducePenDown(mode, input);
   if (mode.type === 'drawing') return reduceDrawing(mode, input);

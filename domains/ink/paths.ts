@@ -47,7 +47,8 @@ function tracePolylines(
 
   let penX = Math.round(firstPoint.x * UNITS_PER_POINT);
   let penY = Math.round(firstPoint.y * UNITS_PER_POINT);
-  let width = 0;
+  let width =
+    Math.max(1, Math.round(getDrawnWidth(nominalUnits, firstPoint.pressure) / step)) * step;
   let data = '';
 
   function endPolyline(): void {
@@ -57,10 +58,11 @@ function tracePolylines(
   function addLine({ x, y }: InkPoint, pressure: number): void {
     const deltaX = Math.round(x * UNITS_PER_POINT) - penX;
     const deltaY = Math.round(y * UNITS_PER_POINT) - penY;
-    const exactWidth = getDrawnWidth(nominalUnits, pressure);
-    if (!data || Math.abs(exactWidth - width) > step * WIDTH_HYSTERESIS) {
+    const stepError = (getDrawnWidth(nominalUnits, pressure) - width) / step;
+    const stepCount = Math.ceil(Math.abs(stepError) - WIDTH_HYSTERESIS);
+    if (!data || stepCount > 0) {
       endPolyline();
-      width = Math.max(1, Math.round(exactWidth / step)) * step;
+      width += Math.sign(stepError) * stepCount * step;
       data = `M${penX} ${penY}l`;
     }
     data += ` ${deltaX} ${deltaY}`;

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { InkEditor } from './editor';
-import { getCenter, toRect, type Rect } from './geometry';
+import { getCenter } from './geometry';
 import { getNextStackingIndex, isStroke, type InkItem, type InkPage } from './model';
 import { constrainToPage, getItemsBounds, transformItem, type Transform } from './selection';
 
@@ -48,18 +48,6 @@ export function placeItems(
   editor.viewport.revealPage(page.id);
 }
 
-/** Returns the current page and the part of it that is on screen. */
-export function getInsertionTarget({
-  viewport,
-}: InkEditor): { page: InkPage; region: Rect } | null {
-  viewport.stop();
-  const { mountedPages, pageIndex } = viewport.frames.getState();
-  const mounted = mountedPages.find(({ placed }) => placed.index === pageIndex);
-  if (!mounted) return null;
-  const { page } = mounted.placed;
-  return { page, region: mounted.visibleFrame?.region ?? toRect(page) };
-}
-
 export function deleteSelection(editor: InkEditor): void {
   commitItems(editor, [], getSelectedItems(editor));
 }
@@ -77,7 +65,7 @@ export function cutSelection(editor: InkEditor): void {
 
 export function pasteClipboard(editor: InkEditor): void {
   const { items } = inkClipboard.getState();
-  const target = getInsertionTarget(editor);
+  const target = editor.viewport.getInsertionTarget();
   if (!target || items.length === 0) return;
   const from = getCenter(getItemsBounds(items));
   const to = getCenter(target.region);

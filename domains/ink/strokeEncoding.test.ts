@@ -47,6 +47,15 @@ it('joins sparse samples with a curve instead of chords', () => {
   expect(Math.min(...radii)).toBeGreaterThan(19.85);
 });
 
+it('stores a diagonal with the steps of a digitizer as a straight line', () => {
+  const points = Array.from({ length: 101 }, (_, index) => ({
+    x: Math.ceil(index / 2) * 0.1,
+    y: Math.floor(index / 2) * 0.1,
+    pressure: 0.5,
+  }));
+  expect(storePoints(points)).toHaveLength(2);
+});
+
 it('keeps the corners of a polyline', () => {
   const corners = toPoints(0, 0, 50, 0, 50, 50);
   expect(storePoints(corners, { isPolyline: true })).toEqual(corners);

@@ -23,7 +23,7 @@ export type PrepareSurface = (transaction: Transaction, surfaceId: string) => vo
 /** A stroke whose commit failed. It stays on screen until `save` succeeds. */
 export interface UnsavedStroke {
   stroke: Stroke;
-  error: unknown;
+  error?: unknown;
   save(): void;
 }
 

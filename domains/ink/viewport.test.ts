@@ -116,6 +116,12 @@ it.each([
   expect(viewport.release()).toBe(expectedResult);
 });
 
+it('offers the part of the page below the toolbar for an insertion', () => {
+  viewport.configure({ ...canvas.options, toolbarInset: 80 });
+  dragBy(0, -200);
+  expect(viewport.getInsertionTarget()?.region).toEqual({ x: 0, y: 200, width: 600, height: 600 });
+});
+
 it('springs back after a pull', () => {
   const { y } = getCamera();
   dragBy(0, 200);

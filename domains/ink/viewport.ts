@@ -17,7 +17,8 @@ import {
   type InkView,
   type PlacedPage,
 } from './camera';
-import { clamp, getCenter, toRect, type Point } from './geometry';
+import { clamp, getCenter, toRect, type Point, type Rect } from './geometry';
+import type { InkPage } from './model';
 import {
   applyResistance,
   decayOverscroll,
@@ -27,7 +28,13 @@ import {
   ZERO,
   type Movement,
 } from './momentum';
-import { coversCanvas, getMountedPages, getOverscanRect, type MountedPage } from './pageFrames';
+import {
+  coversCanvas,
+  getMountedPages,
+  getOverscanRect,
+  getUncoveredRegion,
+  type MountedPage,
+} from './pageFrames';
 
 /** How far a finger drags past the edge to add or to turn a page. */
 const PULL_DISTANCE_DP = 150;
@@ -57,6 +64,8 @@ export interface Viewport {
   configure(options: CanvasOptions, initialView?: InkView | null): void;
   findPageAt(position: Point): PlacedPage | undefined;
   findPageById(pageId: string): PlacedPage | undefined;
+  /** Returns the current page and the part of it that is on screen, below the toolbar. */
+  getInsertionTarget(): { page: InkPage; region: Rect } | null;
   /** Makes the page current, scrolling only when it is off screen. */
   revealPage(pageId: string): void;
   move(from: Point, to: Point, scaleFactor: number): void;
@@ -99,8 +108,12 @@ export function createViewport(
     return layout.placedPages.find(({ page }) => page.id === pageId);
   }
 
+  function findCurrentPlacedPage(): PlacedPage | undefined {
+    return findPageById(options.pages[options.pageIndex]?.id);
+  }
+
   function getCurrentView(): InkView | null {
-    const placed = findPageById(options.pages[options.pageIndex]?.id);
+    const placed = findCurrentPlacedPage();
     return placed ? getView(layout, camera, placed) : null;
   }
 
@@ -171,7 +184,7 @@ export function createViewport(
     const view = getCurrentView() ?? initialView;
     options = { ...requested, pageIndex };
     layout = createLayout(options);
-    const placed = findPageById(options.pages[pageIndex]?.id);
+    const placed = findCurrentPlacedPage();
     if (!placed) return settle();
     const pageId = placed.page.id;
     if (view?.pageId === pageId) {
@@ -209,6 +222,12 @@ export function createViewport(
     move,
     findPageById,
     findPageAt: (position) => findNearestPage(layout, toDocumentPoint(camera, position).y),
+    getInsertionTarget() {
+      const placed = findCurrentPlacedPage();
+      return placed
+        ? { page: placed.page, region: getUncoveredRegion(layout, camera, placed) }
+        : null;
+    },
     revealPage(pageId) {
       const { mountedPages } = frames.getState();
       const mounted = mountedPages.find(({ placed }) => placed.page.id === pageId);

@@ -4,7 +4,7 @@ import { PNG } from 'pngjs';
 import { drawWithPen, getInkPage, tracePolyline, type WindowPoint } from './pen';
 import { getButton, pickFiles, selectMenuItem, type TestFile } from './preview';
 
-export interface Box extends WindowPoint {
+interface Box extends WindowPoint {
   width: number;
   height: number;
 }
@@ -15,18 +15,22 @@ export async function getBox(locator: Locator): Promise<Box> {
   return box;
 }
 
-export async function getBoxCenter(locator: Locator): Promise<WindowPoint> {
+async function getBoxCenter(locator: Locator): Promise<WindowPoint> {
   const { x, y, width, height } = await getBox(locator);
   return { x: x + width / 2, y: y + height / 2 };
 }
 
-/** Returns a polyline through a flat list of x and y offsets from the first page's corner. */
-export async function tracePagePath(page: Page, ...coordinates: number[]): Promise<WindowPoint[]> {
-  const origin = await getBox(getInkPage(page));
-  const vertices = coordinates
+/** Returns a polyline through a flat list of x and y offsets from `origin`. */
+export function tracePath(origin: WindowPoint, offsets: number[]): WindowPoint[] {
+  const vertices = offsets
     .filter((_, index) => index % 2 === 0)
-    .map((x, index) => ({ x: origin.x + x, y: origin.y + (coordinates[2 * index + 1] ?? 0) }));
+    .map((x, index) => ({ x: origin.x + x, y: origin.y + (offsets[2 * index + 1] ?? 0) }));
   return tracePolyline(vertices);
+}
+
+/** Like `tracePath`, from the first page's top left corner. */
+export async function tracePagePath(page: Page, ...offsets: number[]): Promise<WindowPoint[]> {
+  return tracePath(await getBox(getInkPage(page)), offsets);
 }
 
 export async function drawOnPage(page: Page, ...coordinates: number[]): Promise<void> {

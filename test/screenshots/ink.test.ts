@@ -3,21 +3,25 @@ import { createDemoId } from '@/dev/demo/ids';
 import {
   createImageFile,
   dragHandle,
-  drawOnPage,
   getBox,
   getToolButton,
   insertImageFile,
-  tracePagePath,
+  tracePath,
 } from '../e2e/inkSteps';
 import { dragFingers, drawWithPen, getInkPage } from '../e2e/pen';
 import { getButton, installApp, setCondition } from '../e2e/preview';
 import { defineScreenshots } from './defineScreenshots';
 
+const DEMO_PAGE_INDEX = 2;
+
 defineScreenshots('ink', async ({ page, text: { ink, common }, capture }) => {
   await installApp(page, 'demo', `/notebook/${createDemoId('notebook:equations')}`);
-  const { width } = await getBox(getInkPage(page));
-  const scaleToPage = (...percents: number[]): number[] =>
-    percents.map((percent) => (percent * width) / 100);
+  const pageBox = await getBox(getInkPage(page, DEMO_PAGE_INDEX));
+  const traceInPercent = (...percents: number[]) =>
+    tracePath(
+      pageBox,
+      percents.map((percent) => (percent * pageBox.width) / 100),
+    );
 
   await getToolButton(page, ink.tool.fountainPen).click();
   await getButton(page, ink.colorName.custom).click();
@@ -28,27 +32,15 @@ defineScreenshots('ink', async ({ page, text: { ink, common }, capture }) => {
   await capture('ink', 'eraser-options');
   await page.keyboard.press('Escape');
 
-  await dragFingers(
-    page,
-    await tracePagePath(page, ...scaleToPage(27, 20, 10, 20)),
-    await tracePagePath(page, ...scaleToPage(33, 20, 50, 20)),
-  );
-  await capture('ink', 'zoomed');
-  await getButton(page, /^Zoom /).click();
-
   await getToolButton(page, ink.tool.lasso).click();
-  await drawWithPen(
-    page,
-    await tracePagePath(page, ...scaleToPage(8, 22, 55, 21, 58, 42, 7, 44, 7, 26)),
-    () => capture('ink', 'lasso'),
+  await drawWithPen(page, traceInPercent(8, 22, 55, 21, 58, 42, 7, 44, 7, 26), () =>
+    capture('ink', 'lasso'),
   );
   await capture('ink', 'selection');
 
   await getToolButton(page, ink.tool.laser).click();
-  await drawWithPen(
-    page,
-    await tracePagePath(page, ...scaleToPage(10, 30, 50, 31, 14, 35, 48, 36)),
-    () => capture('ink', 'laser'),
+  await drawWithPen(page, traceInPercent(10, 30, 50, 31, 14, 35, 48, 36), () =>
+    capture('ink', 'laser'),
   );
 
   await insertImageFile(page, createImageFile(), ink.image);
@@ -61,6 +53,11 @@ defineScreenshots('ink', async ({ page, text: { ink, common }, capture }) => {
 
   await getToolButton(page, ink.tool.highlighter).click();
   await setCondition(page, 'storage', 'full');
-  await drawOnPage(page, ...scaleToPage(10, 40, 40, 40));
+  await drawWithPen(page, traceInPercent(10, 40, 40, 40));
   await capture('ink', 'unsaved');
+  await setCondition(page, 'storage', 'available');
+  await getButton(page, common.action.retry).click();
+
+  await dragFingers(page, traceInPercent(27, 20, 10, 20), traceInPercent(33, 20, 50, 20));
+  await capture('ink', 'zoomed');
 });
