@@ -44,12 +44,14 @@ const SelectionActions = memo(function SelectionActions({ editor, selection }: S
   const { colors } = useTheme();
   const { anchorRef, isOpen, openMenu, closeMenu } = useMenuAnchor();
   const strokes = selection.items.filter(isStroke);
+  // Highlighting keeps its color when it is selected along with writing.
+  const recolorKind = strokes.some(({ kind }) => kind === 'pen') ? 'pen' : 'highlighter';
   const bindCommand = (command: (editor: InkEditor) => void) => () =>
     runAction(() => command(editor));
 
   function recolor(color: string): void {
     closeMenu();
-    runAction(() => recolorSelection(editor, color));
+    runAction(() => recolorSelection(editor, recolorKind, color));
   }
 
   if (selection.isCropping) {
@@ -98,11 +100,7 @@ const SelectionActions = memo(function SelectionActions({ editor, selection }: S
       />
       {isOpen && (
         <Popover title={t('selection.recolor')} anchorRef={anchorRef} onClose={closeMenu}>
-          <PaletteGrid
-            kind={strokes.some(({ kind }) => kind === 'pen') ? 'pen' : 'highlighter'}
-            value={null}
-            onChange={recolor}
-          />
+          <PaletteGrid kind={recolorKind} value={null} onChange={recolor} />
         </Popover>
       )}
     </>

@@ -75,7 +75,7 @@ describe('any sequence of edits', () => {
     }),
     fc.constantFrom(...commands).map((command) => () => command(canvas.editor)),
     fc.constantFrom(
-      () => recolorSelection(canvas.editor, '#FF0000'),
+      () => recolorSelection(canvas.editor, 'pen', '#FF0000'),
       () => insertImage(canvas.editor, { filePath: 'attachments/a.jpg', width: 4, height: 3 }),
       () => canvas.editor.undo(),
       () => canvas.editor.redo(),

@@ -1,5 +1,4 @@
 import { decodePoints, UNITS_PER_POINT } from './codec';
-import { getSegments } from './geometry';
 import { memoizeByIdentity } from './memoize';
 import { getDrawnWidth, interpolatePoint, type InkPoint, type Stroke } from './model';
 import { roundCorners } from './smoothing';
@@ -70,17 +69,19 @@ function tracePolylines(
     penY += deltaY;
   }
 
-  // Some renderers omit the caps of a line of zero length.
-  const linePoints =
-    points.length > 1 ? points : [firstPoint, { ...firstPoint, x: firstPoint.x + PATH_SCALE }];
-  for (const [start, end] of getSegments(linePoints)) {
+  let start = firstPoint;
+  for (const end of points.slice(1)) {
     const pressureChange = end.pressure - start.pressure;
-    const pieceCount = Math.max(1, Math.round((Math.abs(pressureChange) * nominalUnits) / step));
+    const pieceCount = Math.round((Math.abs(pressureChange) * nominalUnits) / step) || 1;
+    const halfPieceChange = pressureChange / pieceCount / 2;
     for (let piece = 1; piece <= pieceCount; piece++) {
-      const middlePressure = start.pressure + (pressureChange * (piece - 0.5)) / pieceCount;
-      addLine(interpolatePoint(start, end, piece / pieceCount), middlePressure);
+      const point = piece === pieceCount ? end : interpolatePoint(start, end, piece / pieceCount);
+      addLine(point, point.pressure - halfPieceChange);
     }
+    start = end;
   }
+  // A dot is a very short line, since some renderers omit the caps of a line of zero length.
+  if (!data) addLine({ ...start, x: start.x + PATH_SCALE }, start.pressure);
   endPolyline();
   return dataByWidth;
 }

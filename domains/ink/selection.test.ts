@@ -72,7 +72,7 @@ describe('lasso', () => {
   });
 
   it('recolors the selection', () => {
-    recolorSelection(canvas.editor, '#FF0000');
+    recolorSelection(canvas.editor, 'pen', '#FF0000');
     expect(canvas.getContent().strokes).toMatchObject([{ color: '#FF0000' }]);
   });
 

@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { InkEditor } from './editor';
 import { getCenter } from './geometry';
-import { getNextStackingIndex, isStroke, type InkItem, type InkPage } from './model';
+import { getNextStackingIndex, type InkItem, type InkPage, type Stroke } from './model';
 import { constrainToPage, getItemsBounds, transformItem, type Transform } from './selection';
 
 const DUPLICATE_OFFSET: Transform = { x: 14, y: 14, scale: 1 };
@@ -78,11 +78,11 @@ export function duplicateSelection(editor: InkEditor): void {
   if (placed) placeItems(editor, selection.items, placed.page, DUPLICATE_OFFSET);
 }
 
-export function recolorSelection(editor: InkEditor, color: string): void {
+export function recolorSelection(editor: InkEditor, kind: Stroke['kind'], color: string): void {
   const items = getSelectedItems(editor);
   commitItems(
     editor,
-    items.map((item) => (isStroke(item) ? { ...item, color } : item)),
+    items.map((item) => (item.kind === kind ? { ...item, color } : item)),
     items,
   );
 }

@@ -1,16 +1,17 @@
 import type { InkAdapters } from '@/core/ports/ink';
 
-import { defineCondition, getStoredCondition } from '../../previewControls';
+import { defineCondition } from '../../previewControls';
 import type { PreviewBase } from '../previewBase';
 import { PreviewStylusInputView } from './PreviewStylusInputView';
 
 export function createPreviewInkAdapters(_base: PreviewBase): InkAdapters {
+  let isAbsent = false;
   defineCondition({
     name: 'stylusModule',
     label: 'Stylus module (after a reload)',
     values: ['present', 'absent'],
-    apply: () => undefined,
+    apply: (value) => (isAbsent = value === 'absent'),
   });
-  const isAbsent = getStoredCondition('stylusModule') === 'absent';
+
   return { StylusInputView: isAbsent ? null : PreviewStylusInputView };
 }
