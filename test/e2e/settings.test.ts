@@ -124,3 +124,17 @@ test('privacy: visiting every area makes no request beyond the app’s own files
     requests.filter((request) => !ownPrefixes.some((prefix) => request.startsWith(prefix))),
   ).toEqual([]);
 });
+
+test('lock: a running class resumes after unlocking', async ({ page }) => {
+  await installLockedApp(page);
+  await page.getByRole('link', { name: 'Home' }).click();
+  await getButton(page, 'Start class').click();
+  await page.getByRole('radio', { name: 'The balance method' }).click();
+  await getButton(page, 'Next page').click();
+
+  await returnAfter(page, 120_000);
+  await getButton(page, 'Use passcode').click();
+
+  await expect(getText(page, '2 / 12')).toBeVisible();
+  await expect(getButton(page, 'End')).toBeEnabled();
+});
