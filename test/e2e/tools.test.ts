@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { connectDisplay } from './display';
 import {
   expect,
   getButton,
@@ -101,4 +102,15 @@ test('ideas: an idea becomes a task', async ({ page }) => {
   await restartApp(page, '/tasks');
 
   await expect(getText(page, 'Fractions with pizza')).toBeVisible();
+});
+
+test('noise: the projector follows the light, without controls', async ({ page }) => {
+  await startListening(page);
+  const display = await connectDisplay(page);
+  await getButton(page, 'Project').click();
+
+  await setCondition(page, 'room', 'loud');
+
+  await expect(display.getByText('Too loud')).toBeVisible();
+  await expect(display.getByRole('button')).toHaveCount(0);
 });
