@@ -34,14 +34,21 @@ export interface ImportedTable {
   flags: Flag[];
 }
 
-/** The file's numbers. A row without a valid one is numbered after the rest. */
+/** The file's numbers. A row without a valid one follows the row above or, if that number is taken, the rest. */
 function assignListNumbers(rows: SheetRow[], columnIndex: number | null): number[] {
   const fileNumbers = rows.map((row) => {
     const number = (columnIndex === null ? null : getCellNumber(row.cells[columnIndex])) ?? 0;
     return Number.isInteger(number) && number > 0 && number <= MAX_LIST_NUMBER ? number : 0;
   });
-  let lastNumber = Math.max(0, ...fileNumbers);
-  return fileNumbers.map((number) => number || ++lastNumber);
+  const listNumbers: number[] = [];
+  for (const fileNumber of fileNumbers) {
+    const usedNumbers = [...fileNumbers, ...listNumbers];
+    const nextNumber = (listNumbers.at(-1) ?? 0) + 1;
+    listNumbers.push(
+      fileNumber || (usedNumbers.includes(nextNumber) ? Math.max(...usedNumbers) + 1 : nextNumber),
+    );
+  }
+  return listNumbers;
 }
 
 function listDuplicateFlags(students: ImportedStudent[]): Flag[] {

@@ -58,7 +58,7 @@ function findUntitledHeaderRow(sheet: Sheet): SheetRow | undefined {
   const [nameIndex = 0] = findNameColumnsByContent(sheet, sheet.rows);
   const traits = [
     (row: SheetRow) => isName(getCellText(row, nameIndex)),
-    (row: SheetRow) => getCellText(row, nameIndex).includes(','),
+    (row: SheetRow) => /,./.test(getCellText(row, nameIndex)),
     (row: SheetRow) => row.cells.filter(Boolean).length > 1,
     (row: SheetRow) =>
       row.cells.some((cell) => cell && (getCellNumber(cell) !== null || getMarkKind(cell.text))),

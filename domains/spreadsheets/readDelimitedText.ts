@@ -5,6 +5,8 @@ import { createSheet, createTextCell, type Sheet, type SheetRow } from './workbo
 
 /** A comma comes last, because names and decimals contain commas too. */
 const DELIMITERS = ['\t', ';', '|', ','];
+/** Splits nothing, for a file of one column. */
+const UNIT_SEPARATOR = '\x1f';
 const SAMPLE_ROW_COUNT = 50;
 
 /** Excel's optional first line, which names the delimiter. */
@@ -19,15 +21,15 @@ function isDelimiter(text: string, delimiter: string): boolean {
     skipEmptyLines: true,
   });
   const splitRecords = records.filter((fields) => fields.length > 1);
+  const maxFieldCount = Math.max(0, ...splitRecords.map((fields) => fields.length));
+  const widestRecords = splitRecords.filter((fields) => fields.length === maxFieldCount);
+  if (splitRecords.length * 2 < records.length && widestRecords.length < 2) return false;
+  if (delimiter !== ',' || text.includes('","')) return splitRecords.length > 0;
   // In a list of `Surnames, Given name` the comma is part of the only column.
   const nameRecords = splitRecords.filter(
-    (fields) => delimiter === ',' && fields.length === 2 && /^\s+\p{L}/u.test(fields[1] ?? ''),
+    (fields) => fields.length === 2 && /^\s+\p{L}/u.test(fields[1] ?? ''),
   );
-  const widthCount = Math.max(0, ...splitRecords.map((fields) => fields.length));
-  const hasTable =
-    splitRecords.length * 2 >= records.length ||
-    splitRecords.filter((fields) => fields.length === widthCount).length > 1;
-  return hasTable && nameRecords.length * 2 < splitRecords.length;
+  return nameRecords.length * 2 < splitRecords.length;
 }
 
 /** Reads CSV or tab-separated text. Every cell stays text. */
@@ -37,7 +39,7 @@ export function readDelimitedText(rawText: string): Sheet {
   const delimiter =
     DELIMITER_LINE_PATTERN.exec(fullText)?.[1] ??
     DELIMITERS.find((candidate) => isDelimiter(text, candidate)) ??
-    '\t';
+    UNIT_SEPARATOR;
 
   const rows: SheetRow[] = [];
   let rowNumber = 0;

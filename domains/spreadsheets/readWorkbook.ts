@@ -21,7 +21,9 @@ const PDF_SIGNATURE = '%PDF';
 /** Zip (xlsx, ods) and compound file (xls, encrypted xlsx). */
 const WORKBOOK_SIGNATURES = ['PK\x03\x04', '\xd0\xcf\x11\xe0'];
 const MARKUP_PATTERN = /^\s*<[^]*<(\w+:)?table\b/i;
-const BINARY_PATTERN = /[\0-\x08\x0e-\x19]/;
+const CONTROL_CHARACTER_PATTERN = /[\0-\x08\x0e-\x1f]/g;
+/** Text may hold a stray control character. In binary data about one byte in ten is one. */
+const MAX_CONTROL_CHARACTER_FRACTION = 0.03;
 
 /** Rows past the limit are not parsed. The margin finds a longer sheet even if a row is blank there. */
 const PARSED_ROW_COUNT = MAX_FILE_ROW_COUNT + 100;
@@ -31,6 +33,13 @@ function decodeText(bytes: Uint8Array): string {
   return new TextDecoder(
     matches.find(({ name }) => SUPPORTED_ENCODINGS.includes(name))?.name,
   ).decode(bytes);
+}
+
+function isBinary(text: string): boolean {
+  return (
+    (text.match(CONTROL_CHARACTER_PATTERN)?.length ?? 0) >
+    text.length * MAX_CONTROL_CHARACTER_FRACTION
+  );
 }
 
 function convertCell({
@@ -105,7 +114,7 @@ function readSheets(bytes: Uint8Array): Sheet[] {
   if (signature === PDF_SIGNATURE) throw new FileRefusalError('pdf');
   if (WORKBOOK_SIGNATURES.includes(signature)) return readVisibleSheets(bytes);
   const text = decodeText(bytes);
-  if (BINARY_PATTERN.test(text)) throw new FileRefusalError('damaged');
+  if (isBinary(text.slice(0, ENCODING_SAMPLE_BYTE_COUNT))) throw new FileRefusalError('damaged');
   return MARKUP_PATTERN.test(text)
     ? readVisibleSheets(text.trimStart())
     : [readDelimitedText(text)];

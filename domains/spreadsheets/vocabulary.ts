@@ -46,7 +46,7 @@ const COLUMN_PATTERNS = {
   personal: new RegExp(
     [
       '^(id|nia|nie|nif|dni|nre|cial|idalu|c anno|ano|sexo|sexe|genero|edad|edat|cp|nacionalidad|localidad|municipio|provincia|centro|institucion?|institution|departamento|department|familia|usuario|username|ultima descarga.*|last downloaded.*)$',
-      '^(fecha|data|date|f nac\\w*|tutora?|tutores|padre|madre|pare|mare|guardian|domicilio|direccion|adreca|address|nom via|calle|repet\\w*|repite|observacion\\w*|comentarios|comments?|feedback|retroalimentacion)( (\\d.*|de .*|del .*|naixement|nacimiento|legal.*|electronica|postal|privados?))?$',
+      '^(fecha|data|date|f nac\\w*|tutora?|tutores|padre|madre|pare|mare|guardian|domicilio|direccion|adreca|address|nom via|calle|repet\\w*|repite|observacion\\w*|comentarios|comments?|remarks?|feedback|retroalimentacion)( (\\d.*|de .*|del .*|naixement|nacimiento|legal.*|electronica|postal|privados?))?$',
       '\\b(dni|nia|nif|identifica(dor|cion|cio)|expediente?|e ?mail|correo?|correu|telefono?s?|tfno|tlf|movil|mobil|phone|pasaporte|(primer|segundo) tutor|(student|user|no|numero( de)?) id|id number|codigo postal)\\b',
     ].join('|'),
   ),

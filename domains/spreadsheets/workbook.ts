@@ -27,7 +27,7 @@ const DECIMAL_PATTERN = /^[+-]?(\d+\.?\d*|\.\d+)$/;
 export function createTextCell(rawText: string): Cell | undefined {
   const text = rawText
     .normalize('NFC')
-    .replace(/[\u200b-\u200f\u00ad\ufeff]/g, '')
+    .replace(/[\0-\x08\x0e-\x1f\u200b-\u200f\u00ad\ufeff]/g, '')
     .replace(/\r\n?/g, '\n')
     .trim();
   return text ? { text } : undefined;
