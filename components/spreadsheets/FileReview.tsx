@@ -1,9 +1,11 @@
 import { useState, type ReactElement } from 'react';
 
-import { proposeRubricHeaderRowNumber } from '@/domains/spreadsheets/extractRubric';
 import type { SpreadsheetFile } from '@/domains/spreadsheets/loadFile';
-import { listLayoutQuestions, proposeSheet } from '@/domains/spreadsheets/proposeMapping';
-import { proposeHeaderRowNumber } from '@/domains/spreadsheets/proposeStudentMapping';
+import {
+  listLayoutQuestions,
+  proposeHeaderRowNumber,
+  proposeSheet,
+} from '@/domains/spreadsheets/proposeLayout';
 import type { Sheet } from '@/domains/spreadsheets/workbook';
 
 import type { ReviewContext, ReviewStep } from './ReviewLayout';
@@ -22,9 +24,8 @@ export function FileReview({ file, onPickFile, ...destination }: FileReviewProps
   const [chosenSheet, setChosenSheet] = useState<Sheet>();
   const [chosenHeader, setChosenHeader] = useState<{ sheet: Sheet; rowNumber: number | null }>();
   const [step, setStep] = useState<ReviewStep>();
-  const sheet = chosenSheet ?? proposeSheet(file.sheets, group ? [group.name] : []);
-  const proposeHeader = kind === 'rubric' ? proposeRubricHeaderRowNumber : proposeHeaderRowNumber;
-  const proposedRowNumber = proposeHeader(sheet);
+  const sheet = chosenSheet ?? proposeSheet(file.sheets, kind, group ? [group.name] : []);
+  const proposedRowNumber = proposeHeaderRowNumber(sheet, kind);
   const headerRowNumber =
     chosenHeader?.sheet === sheet ? chosenHeader.rowNumber : proposedRowNumber;
 

@@ -9,8 +9,7 @@ import { useOfferedCatalogues } from '@/domains/curriculum/hooks';
 import { formatGroupTitle } from '@/domains/school/labels';
 import { listGroups } from '@/domains/school/queries';
 import type { ImportKind } from '@/domains/spreadsheets/mapping';
-import { proposeKind } from '@/domains/spreadsheets/proposeKind';
-import { proposeSheet } from '@/domains/spreadsheets/proposeMapping';
+import { proposeKind } from '@/domains/spreadsheets/proposeLayout';
 
 import { FileReview } from './FileReview';
 import { KindControl } from './SourceFields';
@@ -44,7 +43,7 @@ export function ImportScreen({
         <FileReview
           key={state.uri}
           file={state.file}
-          kind={chosenKind ?? proposeKind(proposeSheet(state.file.sheets, []))}
+          kind={chosenKind ?? proposeKind(state.file.sheets)}
           group={group}
           groups={groups}
           onKindChange={setChosenKind}

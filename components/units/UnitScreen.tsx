@@ -118,6 +118,7 @@ function UnitContent({ unit }: { unit: UnitDetails }): ReactElement {
             <CriteriaField
               groupId={unit.groupId}
               value={unit.criterionIds}
+              showsFullText
               disabled={isReadOnly}
               onChange={(criterionIds) =>
                 runAction(() => updateUnit(database, unit.id, { criterionIds }))

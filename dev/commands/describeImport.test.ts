@@ -220,6 +220,29 @@ describe('rubrics', () => {
     });
   });
 
+  it('reads weights that total 1 as percentages', () => {
+    const bytes = encodeLines(
+      'Aspecto;Alto (2);Bajo (1);Peso',
+      'Voz;Se oye.;No se oye.;0,35',
+      'Ritmo;Fluido.;Lento.;0,65',
+    );
+    expect(describeImport(bytes, 'rubric').rubric).toMatchObject({
+      rows: [{ weight: 35 }, { weight: 65 }],
+    });
+  });
+
+  it('leaves out a total row and a column of remarks', () => {
+    const bytes = encodeLines(
+      'Aspecto;Alto (2);Bajo (1);Observaciones',
+      'Voz;Se oye.;No se oye.;Repasar',
+      'Total;;;',
+    );
+    expect(describeImport(bytes, 'rubric').rubric).toMatchObject({
+      levels: { length: 2 },
+      rows: { length: 1 },
+    });
+  });
+
   it('reads scores from the row below the labels', () => {
     expect(
       describeImport(encodeLines(';Alto;Bajo', ';4;1', 'Voz;Se oye.;No se oye.'), 'rubric').rubric,

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { normalizeText } from '@/core/text';
 import { MAX_STUDENT_COUNT } from '@/domains/gradebook/students';
-import { extractRubric, proposeRubricHeaderRowNumber } from '@/domains/spreadsheets/extractRubric';
+import { extractRubric } from '@/domains/spreadsheets/extractRubric';
 import { extractTable } from '@/domains/spreadsheets/extractTable';
 import type { Flag } from '@/domains/spreadsheets/flags';
 import { DEFAULT_MAXIMUM_SCORE } from '@/domains/spreadsheets/gradeValues';
@@ -10,12 +10,14 @@ import { createRubricContent, hasValidGrid } from '@/domains/spreadsheets/import
 import type { ImportKind, TableMapping } from '@/domains/spreadsheets/mapping';
 import {
   getColumnTitle,
-  listLayoutQuestions,
   listMappingQuestions,
   proposeMapping,
-  proposeSheet,
 } from '@/domains/spreadsheets/proposeMapping';
-import { proposeHeaderRowNumber } from '@/domains/spreadsheets/proposeStudentMapping';
+import {
+  listLayoutQuestions,
+  proposeHeaderRowNumber,
+  proposeSheet,
+} from '@/domains/spreadsheets/proposeLayout';
 import { readWorkbook } from '@/domains/spreadsheets/readWorkbook';
 import { FileRefusalError } from '@/domains/spreadsheets/refusal';
 import type { Sheet } from '@/domains/spreadsheets/workbook';
@@ -118,11 +120,10 @@ function describeSheets(
   kind: ImportKind,
   answers: Answers,
 ): ImportReport {
-  const proposeHeader = kind === 'rubric' ? proposeRubricHeaderRowNumber : proposeHeaderRowNumber;
   const sheet = answers.sheetName
     ? findByName(sheets, ({ name }) => name, answers.sheetName)
-    : proposeSheet(sheets, []);
-  const proposedRowNumber = proposeHeader(sheet);
+    : proposeSheet(sheets, kind, []);
+  const proposedRowNumber = proposeHeaderRowNumber(sheet, kind);
   const { headerRowNumber = proposedRowNumber } = answers;
   const questions = listLayoutQuestions(sheets.length, proposedRowNumber);
   const layout = {

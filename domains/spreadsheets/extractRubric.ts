@@ -1,7 +1,8 @@
+import { toHundredths } from '@/domains/rubrics/decimalText';
 import type { RubricLevel } from '@/domains/rubrics/schema';
 
 import type { Flag } from './flags';
-import { getRubricColumnKind } from './vocabulary';
+import { getRubricColumnKind, simplifyLabel } from './vocabulary';
 import {
   findRow,
   formatCellAddress,
@@ -27,6 +28,7 @@ export interface ImportedRubric {
   flags: Flag[];
 }
 
+const SCORE_SEARCH_ROW_COUNT = 2;
 const POINTS_SUFFIX_PATTERN = /\s*(puntos?|punts?|points?|ptos?|pts?|p)\.?$/i;
 const LABELLED_SCORE_PATTERN = /^(.*?)\s*\(([^()]+)\)$/;
 
@@ -53,7 +55,17 @@ export function proposeRubricHeaderRowNumber({
 function readWeight(cell: Cell | undefined): number | null {
   const number = cell?.number ?? parseDecimal(cell?.text.replace(/\s*%$/, '') ?? '');
   if (number === null || number <= 0 || cell?.format === 'date') return null;
-  return Math.round(number * (cell?.format === 'percent' ? 100 : 1) * 100) / 100;
+  return cell?.format === 'percent' ? number * 100 : number;
+}
+
+/** Weights that total 1 are fractions. Each is kept to the two decimals that a rubric stores. */
+function convertToPercentages(rows: ImportedRubricRow[]): ImportedRubricRow[] {
+  const total = rows.reduce((sum, { weight }) => sum + (weight ?? 0), 0);
+  const factor = toHundredths(total) === 100 ? 100 : 1;
+  return rows.map((row) => ({
+    ...row,
+    weight: row.weight && toHundredths(row.weight * factor) / 100,
+  }));
 }
 
 function readLevel(
@@ -77,9 +89,9 @@ export function extractRubric(sheet: Sheet, headerRowNumber: number | null): Imp
   const levelIndexes = listColumns(null);
   const [criterionIndex = null] = listColumns('criterion');
   const [weightIndex] = listColumns('weight');
-  const scoreRow = levelIndexes.every((index) => readScore(bodyRows[0]?.cells[index]) !== null)
-    ? bodyRows[0]
-    : undefined;
+  const scoreRow = bodyRows
+    .slice(0, SCORE_SEARCH_ROW_COUNT)
+    .find((row) => levelIndexes.every((index) => readScore(row.cells[index]) !== null));
   const flags: Flag[] = [];
 
   const levels = levelIndexes.map((columnIndex, position) => {
@@ -98,8 +110,8 @@ export function extractRubric(sheet: Sheet, headerRowNumber: number | null): Imp
 
   function readRow(row: SheetRow): ImportedRubricRow[] {
     const title = getCellText(row, titleIndex);
-    if (!title) {
-      flags.push({ code: 'untitledRowSkipped', row: row.rowNumber, text: '' });
+    if (!title || /^(puntuacion )?total$/.test(simplifyLabel(title))) {
+      flags.push({ code: 'nonAspectRowSkipped', row: row.rowNumber, text: title });
       return [];
     }
     const flagCell = (code: 'emptyDescriptor' | 'notNumeric', index: number): void => {
@@ -116,9 +128,18 @@ export function extractRubric(sheet: Sheet, headerRowNumber: number | null): Imp
       flagCell('notNumeric', weightIndex);
     const descriptors = levelIndexes.map((index) => row.cells[index]?.text ?? '');
     return [
-      { title, criterionCode: getCellText(row, criterionIndex) || null, weight, descriptors },
+      {
+        title,
+        criterionCode: getCellText(row, criterionIndex).replace(/^(\d+),(\d+)$/, '$1.$2') || null,
+        weight,
+        descriptors,
+      },
     ];
   }
 
-  return { levels, rows: bodyRows.filter((row) => row !== scoreRow).flatMap(readRow), flags };
+  return {
+    levels,
+    rows: convertToPercentages(bodyRows.filter((row) => row !== scoreRow).flatMap(readRow)),
+    flags,
+  };
 }

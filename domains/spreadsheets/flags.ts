@@ -11,7 +11,7 @@ export type CellFlagCode =
 export type Flag =
   | { code: CellFlagCode; cell: string; text: string; rowTitle: string }
   | {
-      code: 'nonStudentRowSkipped' | 'withdrawnStudentSkipped' | 'untitledRowSkipped';
+      code: 'nonStudentRowSkipped' | 'withdrawnStudentSkipped' | 'nonAspectRowSkipped';
       row: number;
       text: string;
     }

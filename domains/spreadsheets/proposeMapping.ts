@@ -3,11 +3,7 @@ import { MAX_TITLE_LENGTH } from '@/core/validation';
 
 import { DEFAULT_MAXIMUM_SCORE } from './gradeValues';
 import type { GradeColumn, Question, StudentMapping, TableMapping } from './mapping';
-import {
-  findPreferredIndex,
-  findTitledHeaderRow,
-  proposeStudentMapping,
-} from './proposeStudentMapping';
+import { proposeStudentMapping } from './proposeStudentMapping';
 import { selectStudentRows } from './studentRows';
 import { findActivityType, findTermIndex, getColumnKind, isGuidanceLabel } from './vocabulary';
 import {
@@ -23,18 +19,6 @@ import {
 /** Identifiers, telephone numbers, e-mail addresses and dates. */
 const PERSONAL_VALUE_PATTERN =
   /^\D?[\d ]{5,}\D?$|^\+\d[\d ]{7,}$|\S@\S|^\d{1,4}[/.-]\d{1,2}[/.-]\d{2,4}/;
-
-/** The sheet named after the destination, else the first with a column of names. */
-export function proposeSheet(sheets: [Sheet, ...Sheet[]], preferredNames: string[]): Sheet {
-  const namedSheet =
-    sheets[
-      findPreferredIndex(
-        sheets.map(({ name }) => name),
-        preferredNames,
-      )
-    ];
-  return namedSheet ?? sheets.find(findTitledHeaderRow) ?? sheets[0];
-}
 
 export function getColumnTitle(
   sheet: Sheet,
@@ -137,16 +121,6 @@ export function exceedsMaximumScore(
 ): boolean {
   const numbers = listCells(rows, columnIndex).flatMap((cell) => getCellNumber(cell) ?? []);
   return numbers.filter((number) => number > maximumScore).length * 2 > numbers.length;
-}
-
-export function listLayoutQuestions(
-  sheetCount: number,
-  headerRowNumber: number | null,
-): Question[] {
-  return [
-    ...(sheetCount > 1 ? (['sheet'] as const) : []),
-    ...(headerRowNumber === 1 ? [] : (['header'] as const)),
-  ];
 }
 
 export function listMappingQuestions(sheet: Sheet, mapping: TableMapping): Question[] {

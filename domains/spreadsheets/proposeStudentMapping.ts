@@ -66,7 +66,7 @@ function findUntitledHeaderRow(sheet: Sheet): SheetRow | undefined {
   return sheet.rows[sheet.rows.findIndex((row) => traits.every((hasTrait) => hasTrait(row))) - 1];
 }
 
-export function proposeHeaderRowNumber(sheet: Sheet): number | null {
+export function proposeTableHeaderRowNumber(sheet: Sheet): number | null {
   return (findTitledHeaderRow(sheet) ?? findUntitledHeaderRow(sheet))?.rowNumber ?? null;
 }
 

@@ -17,11 +17,13 @@ const SUPPORTED_ENCODINGS = [
 ];
 const ENCODING_SAMPLE_BYTE_COUNT = 256 * 1024;
 
+const BINARY_SAMPLE_BYTE_COUNT = 4096;
+
 const PDF_SIGNATURE = '%PDF';
 /** Zip (xlsx, ods) and compound file (xls, encrypted xlsx). */
 const WORKBOOK_SIGNATURES = ['PK\x03\x04', '\xd0\xcf\x11\xe0'];
-const MARKUP_PATTERN = /^\s*<[^]*<(\w+:)?table\b/i;
-const CONTROL_CHARACTER_PATTERN = /[\0-\x08\x0e-\x1f]/g;
+const MARKUP_PATTERN = /^\s*(?=<)[^]*?<(\w+:)?table\b/i;
+const CONTROL_CHARACTER_PATTERN = /[\x01-\x08\x0e-\x1f]/;
 /** Text may hold a stray control character. In binary data about one byte in ten is one. */
 const MAX_CONTROL_CHARACTER_FRACTION = 0.03;
 
@@ -35,11 +37,12 @@ function decodeText(bytes: Uint8Array): string {
   ).decode(bytes);
 }
 
-function isBinary(text: string): boolean {
-  return (
-    (text.match(CONTROL_CHARACTER_PATTERN)?.length ?? 0) >
-    text.length * MAX_CONTROL_CHARACTER_FRACTION
+function isBinary(bytes: Uint8Array): boolean {
+  const sample = bytes.subarray(0, BINARY_SAMPLE_BYTE_COUNT);
+  const controlBytes = sample.filter((byte) =>
+    CONTROL_CHARACTER_PATTERN.test(String.fromCharCode(byte)),
   );
+  return controlBytes.length > sample.length * MAX_CONTROL_CHARACTER_FRACTION;
 }
 
 function convertCell({
@@ -113,8 +116,8 @@ function readSheets(bytes: Uint8Array): Sheet[] {
   const signature = String.fromCharCode(...bytes.subarray(0, PDF_SIGNATURE.length));
   if (signature === PDF_SIGNATURE) throw new FileRefusalError('pdf');
   if (WORKBOOK_SIGNATURES.includes(signature)) return readVisibleSheets(bytes);
+  if (isBinary(bytes)) throw new FileRefusalError('damaged');
   const text = decodeText(bytes);
-  if (isBinary(text.slice(0, ENCODING_SAMPLE_BYTE_COUNT))) throw new FileRefusalError('damaged');
   return MARKUP_PATTERN.test(text)
     ? readVisibleSheets(text.trimStart())
     : [readDelimitedText(text)];

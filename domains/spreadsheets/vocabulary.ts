@@ -116,6 +116,7 @@ export function findTermIndex(text: string): number | null {
 const RUBRIC_COLUMN_PATTERNS = {
   criterion: /^(criteri(os?|on|a|s)?( de evaluacion| d avaluacio)?|codigo|code)$/,
   weight: /^(peso?|weight|ponderacion?|porcentaje|%)( %)?$/,
+  remarks: /^(observacion\w*|comentarios?|comments?|remarks?|total|puntuacion|nota)$/,
 };
 
 export function getRubricColumnKind(title: string): keyof typeof RUBRIC_COLUMN_PATTERNS | null {

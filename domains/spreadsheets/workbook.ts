@@ -22,12 +22,15 @@ export interface Sheet {
 }
 
 const ALPHABET_LENGTH = 26;
+/** No-break spaces and full-width letters, digits and signs. */
+const COMPATIBILITY_PATTERN = /[\u00a0\u202f\uff01-\uff5e]/g;
 const DECIMAL_PATTERN = /^[+-]?(\d+\.?\d*|\.\d+)$/;
 
 export function createTextCell(rawText: string): Cell | undefined {
   const text = rawText
     .normalize('NFC')
     .replace(/[\0-\x08\x0e-\x1f\u200b-\u200f\u00ad\ufeff]/g, '')
+    .replace(COMPATIBILITY_PATTERN, (character) => character.normalize('NFKC'))
     .replace(/\r\n?/g, '\n')
     .trim();
   return text ? { text } : undefined;

@@ -114,7 +114,7 @@ export const spreadsheets = {
     emptyDescriptor: 'Empty descriptor',
     nonStudentRowSkipped: 'Not a student, skipped',
     withdrawnStudentSkipped: 'Withdrawn student, skipped',
-    untitledRowSkipped: 'No title, skipped',
+    nonAspectRowSkipped: 'Not an aspect of the rubric, skipped',
     summaryColumnSkipped: 'An average or total, skipped',
     columnRescaled: 'Converted to 0–10',
     levelScoreAssumed: 'No score in the file, so one is proposed',

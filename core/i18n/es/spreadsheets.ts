@@ -124,7 +124,7 @@ export const spreadsheets: Translation<typeof english> = {
     emptyDescriptor: 'Descriptor vacío',
     nonStudentRowSkipped: 'No es un estudiante, se omite',
     withdrawnStudentSkipped: 'Estudiante de baja, se omite',
-    untitledRowSkipped: 'Sin título, se omite',
+    nonAspectRowSkipped: 'No es un aspecto de la rúbrica, se omite',
     summaryColumnSkipped: 'Es una media o un total, se omite',
     columnRescaled: 'Convertida a 0–10',
     levelScoreAssumed: 'Sin puntuación en el archivo, se propone una',
