@@ -47,7 +47,9 @@ export function BlockList({ blocks, selectedBlockId, onSelect }: BlockListProps)
               trailing={
                 block.id === selectedBlockId ? (
                   <IconCheck size={20} color={colors.primaryText} />
-                ) : undefined
+                ) : (
+                  <View />
+                )
               }
               onPress={() => onSelect(block)}
             />

@@ -42,6 +42,10 @@ function Coverage({ groupId, coveredCriterionIds }: CoverageProps): ReactElement
   const uncoveredCriteria = criteria.filter(({ id }) => !coveredCriterionIds.includes(id));
   const coveredCount = criteria.length - uncoveredCriteria.length;
   const summary = t('coverage.summary', { coveredCount, count: criteria.length });
+  const expandLabel =
+    uncoveredCriteria.length > COLLAPSED_CRITERION_COUNT
+      ? t('coverage.showAll', { count: uncoveredCriteria.length })
+      : t('coverage.showFullText');
   return (
     <>
       <Column gap="sm">
@@ -65,11 +69,7 @@ function Coverage({ groupId, coveredCriterionIds }: CoverageProps): ReactElement
           <Button
             variant="secondary"
             isCompact
-            label={
-              isExpanded
-                ? t('coverage.collapse')
-                : t('coverage.expand', { count: uncoveredCriteria.length })
-            }
+            label={isExpanded ? t('coverage.collapse') : expandLabel}
             onPress={() => setIsExpanded(!isExpanded)}
           />
         </Column>

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge, Checkbox, ListCard, ListRow, Section, Text } from '@/components/ui';
@@ -8,29 +8,25 @@ import { getPeriod } from '@/domains/gradebook/labels';
 import { DEFAULT_MAXIMUM_SCORE } from '@/domains/spreadsheets/gradeValues';
 import type { ColumnTarget, ImportPlan } from '@/domains/spreadsheets/importPlan';
 import type { GradeColumn, TableMapping } from '@/domains/spreadsheets/mapping';
-import { exceedsMaximumScore } from '@/domains/spreadsheets/proposeMapping';
-import { selectStudentRows } from '@/domains/spreadsheets/studentRows';
-import type { Sheet } from '@/domains/spreadsheets/workbook';
 
 import { GradeColumnSheet } from './GradeColumnSheet';
 
 interface GradeColumnListProps {
-  sheet: Sheet;
   mapping: TableMapping;
   plan: ImportPlan;
+  unscaledColumns: GradeColumn[];
   onChange: (changes: Partial<TableMapping>) => void;
 }
 
 /** Each column that could hold grades, with the activity that receives it. */
 export function GradeColumnList({
-  sheet,
+  unscaledColumns,
   mapping,
   plan,
   onChange,
 }: GradeColumnListProps): ReactElement {
   const { t } = useTranslation(['spreadsheets', 'gradebook']);
   const [editedTarget, setEditedTarget] = useState<ColumnTarget | null>(null);
-  const studentRows = useMemo(() => selectStudentRows(sheet, mapping).rows, [sheet, mapping]);
 
   function updateColumn(column: GradeColumn, changes: Partial<GradeColumn>): void {
     onChange({
@@ -54,7 +50,7 @@ export function GradeColumnList({
 
   function renderColumn(column: GradeColumn): ReactElement {
     const target = plan.targets.find((candidate) => candidate.column === column);
-    const needsMaximum = target && exceedsMaximumScore(studentRows, column);
+    const needsMaximum = unscaledColumns.includes(column);
     return (
       <ListRow
         key={column.columnIndex}

@@ -66,7 +66,7 @@ export function GradeColumnSheet({
       isDirty={formState.isDirty}
       onClose={onClose}
       onSubmit={handleSubmit((values) => {
-        onSave(values);
+        onSave({ ...values, isMaximumConfirmed: true });
         onClose();
       })}
     >

@@ -18,7 +18,12 @@ import {
 } from '@/components/ui';
 import { useGradePresenter } from '@/domains/gradebook/presenter';
 import type { Flag } from '@/domains/spreadsheets/flags';
-import { countChanges, type ImportPlan } from '@/domains/spreadsheets/importPlan';
+import {
+  countChanges,
+  getNewListNumbers,
+  type ImportPlan,
+} from '@/domains/spreadsheets/importPlan';
+import type { GradeColumn } from '@/domains/spreadsheets/mapping';
 import type { StudentMatch } from '@/domains/spreadsheets/matchStudents';
 
 import { FlagList } from './FlagList';
@@ -30,6 +35,7 @@ const MAX_SAMPLE_GRADE_COUNT = 8;
 interface TablePreviewProps {
   plan: ImportPlan;
   flags: Flag[];
+  unscaledColumns: GradeColumn[];
   shouldRound: boolean;
   onRoundChange: (shouldRound: boolean) => void;
   onAnswer: (rowNumber: number, studentId: string | null) => void;
@@ -39,15 +45,18 @@ function ChangeSummary({ plan }: { plan: ImportPlan }): ReactElement {
   const { t } = useTranslation('spreadsheets');
   const counts = countChanges(plan);
   const figures = [
-    { label: t('preview.newStudents'), count: counts.students },
+    { label: t('preview.newStudents', { count: counts.students }), count: counts.students },
     {
       label: t('preview.matchedStudents'),
       count: plan.matches.filter(({ student }) => student).length,
     },
     ...(plan.targets.length > 0
       ? [
-          { label: t('preview.newActivities'), count: counts.activities },
-          { label: t('preview.grades'), count: counts.grades },
+          {
+            label: t('preview.newActivities', { count: counts.activities }),
+            count: counts.activities,
+          },
+          { label: t('preview.grades', { count: counts.grades }), count: counts.grades },
         ]
       : []),
   ];
@@ -100,7 +109,13 @@ function MatchQuestions({
   );
 }
 
-function StudentPreviewRow({ imported, student }: StudentMatch): ReactElement {
+function StudentPreviewRow({
+  match: { imported, student },
+  listNumber,
+}: {
+  match: StudentMatch;
+  listNumber: number | undefined;
+}): ReactElement {
   const { t } = useTranslation('spreadsheets');
   const { presentGrade } = useGradePresenter();
   const gradeTexts = imported.grades
@@ -119,7 +134,7 @@ function StudentPreviewRow({ imported, student }: StudentMatch): ReactElement {
     <ListRow
       leading={
         <Text variant="mono" color="textSecondary" style={styles.listNumber}>
-          {student?.listNumber ?? imported.listNumber}
+          {listNumber}
         </Text>
       }
       title={student?.displayName ?? imported.displayName}
@@ -133,6 +148,7 @@ function StudentPreviewRow({ imported, student }: StudentMatch): ReactElement {
 export function TablePreview({
   plan,
   flags,
+  unscaledColumns,
   shouldRound,
   onRoundChange,
   onAnswer,
@@ -143,10 +159,21 @@ export function TablePreview({
   const isUnchanged =
     questionedMatches.length === 0 &&
     Object.values(countChanges(plan)).every((count) => count === 0);
+  const newListNumbers = getNewListNumbers(plan);
   const offersRounding = shouldRound || flags.some(({ code }) => code === 'precisionExceeded');
   return (
     <>
       <ChangeSummary plan={plan} />
+      {unscaledColumns.length > 0 && (
+        <Banner
+          tone="warning"
+          message={t('preview.maximumRequired', {
+            titles: unscaledColumns
+              .map(({ title }) => t('preview.quotation', { text: title }))
+              .join(', '),
+          })}
+        />
+      )}
       {isUnchanged && <Banner message={t('preview.unchanged')} />}
       {offersRounding && (
         <ListCard>
@@ -185,7 +212,12 @@ export function TablePreview({
         title={t('preview.students')}
         items={plan.matches}
         initialCount={INITIAL_STUDENT_COUNT}
-        renderItem={(match) => <StudentPreviewRow {...match} />}
+        renderItem={(match) => (
+          <StudentPreviewRow
+            match={match}
+            listNumber={match.student?.listNumber ?? newListNumbers.get(match)}
+          />
+        )}
       />
     </>
   );

@@ -18,7 +18,11 @@ import {
 } from '@/domains/spreadsheets/importPlan';
 import type { TableMapping } from '@/domains/spreadsheets/mapping';
 import type { MatchAnswers } from '@/domains/spreadsheets/matchStudents';
-import { listMappingQuestions, proposeMapping } from '@/domains/spreadsheets/proposeMapping';
+import {
+  listMappingQuestions,
+  listUnscaledColumns,
+  proposeMapping,
+} from '@/domains/spreadsheets/proposeMapping';
 
 import { GradeColumnList } from './GradeColumnList';
 import { ReviewLayout, type ReviewContext } from './ReviewLayout';
@@ -53,6 +57,7 @@ export function TableReview({
     () => gradebook && planImport(gradebook, table, answers, today),
     [gradebook, table, answers, today],
   );
+  const unscaledColumns = useMemo(() => listUnscaledColumns(sheet, mapping), [sheet, mapping]);
   const updateMapping = (changes: Partial<TableMapping>): void =>
     setMapping((previous) => ({ ...previous, ...changes }));
 
@@ -92,6 +97,7 @@ export function TableReview({
       <TablePreview
         plan={plan}
         flags={table.flags}
+        unscaledColumns={unscaledColumns}
         shouldRound={mapping.shouldRound}
         onRoundChange={(shouldRound) => updateMapping({ shouldRound })}
         onAnswer={(rowNumber, studentId) =>
@@ -110,12 +116,21 @@ export function TableReview({
         <>
           <StudentFields sheet={sheet} mapping={mapping} onChange={updateMapping} />
           {kind === 'grades' && plan && (
-            <GradeColumnList sheet={sheet} mapping={mapping} plan={plan} onChange={updateMapping} />
+            <GradeColumnList
+              unscaledColumns={unscaledColumns}
+              mapping={mapping}
+              plan={plan}
+              onChange={updateMapping}
+            />
           )}
         </>
       }
       preview={renderPreview()}
-      onConfirm={plan && canApply(plan) ? () => confirmImport(plan) : undefined}
+      onConfirm={
+        plan && canApply(plan) && unscaledColumns.length === 0
+          ? () => confirmImport(plan)
+          : undefined
+      }
     />
   );
 }

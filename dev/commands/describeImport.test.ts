@@ -126,6 +126,13 @@ describe('students', () => {
     });
   });
 
+  it('does not take the title above a list for a student', () => {
+    expect(listNames(describeRoster('Listado de clase', 'Ana Gil', 'Leo Ruiz'))).toEqual([
+      'Ana Gil',
+      'Leo Ruiz',
+    ]);
+  });
+
   it('joins two surnames and the given name, and ignores those of the guardian', () => {
     const report = describeRoster(
       'Nombre Primer tutor;Nom;Primer Cognom;Segon Cognom',

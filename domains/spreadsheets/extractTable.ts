@@ -1,3 +1,4 @@
+import { formatDecimal } from '@/core/i18n/format';
 import { MAX_STUDENT_COUNT } from '@/domains/gradebook/students';
 
 import type { Flag } from './flags';
@@ -99,7 +100,7 @@ export function extractTable(sheet: Sheet, mapping: TableMapping): ImportedTable
         const cell = formatCellAddress(columnIndex, row.rowNumber);
         const text =
           flagCode === 'precisionExceeded'
-            ? String(getCellNumber(row.cells[columnIndex]))
+            ? formatDecimal(getCellNumber(row.cells[columnIndex]) ?? 0)
             : getCellText(row, columnIndex);
         cellFlags.push({ code: flagCode, cell, text, rowTitle: displayName });
       }

@@ -120,27 +120,34 @@ export function countChanges({
   };
 }
 
-/** New students keep the file's list numbers, unless one of those is already in use. */
-function createStudents(
-  database: Database,
-  { structure, matches }: ImportPlan,
-): Map<StudentMatch, string> {
+/** New students keep the file's list numbers or, when one of those is in use, follow the list. */
+export function getNewListNumbers({ structure, matches }: ImportPlan): Map<StudentMatch, number> {
   const newMatches = matches.filter(({ student }) => student === null);
-  const studentIds = addStudents(
-    database,
-    structure.group.id,
-    newMatches.map(({ imported }) => imported.displayName),
-  );
   const usedNumbers = [...structure.students, ...structure.withdrawnStudents].map(
     ({ listNumber }) => listNumber,
   );
-  const positions = newMatches.map((match, index) => ({
+  const hasConflict = newMatches.some(({ imported }) => usedNumbers.includes(imported.listNumber));
+  return new Map(
+    newMatches.map((match, index) => [
+      match,
+      hasConflict ? Math.max(...usedNumbers) + index + 1 : match.imported.listNumber,
+    ]),
+  );
+}
+
+function createStudents(database: Database, plan: ImportPlan): Map<StudentMatch, string> {
+  const entries = [...getNewListNumbers(plan)];
+  const studentIds = addStudents(
+    database,
+    plan.structure.group.id,
+    entries.map(([match]) => match.imported.displayName),
+  );
+  const positions = entries.map(([match, listNumber], index) => ({
     match,
+    listNumber,
     id: studentIds[index] ?? '',
-    listNumber: match.imported.listNumber,
   }));
-  if (positions.every(({ listNumber }) => !usedNumbers.includes(listNumber)))
-    setListNumbers(database, positions);
+  setListNumbers(database, positions);
   return new Map(positions.map(({ match, id }) => [match, id]));
 }
 

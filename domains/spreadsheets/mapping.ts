@@ -20,6 +20,8 @@ export interface GradeColumn {
   /** An average or total. Leaving it out is reported. */
   isSummary: boolean;
   maximumScore: number;
+  /** Set once the teacher has seen and saved `maximumScore`. */
+  isMaximumConfirmed?: boolean;
   /** The activity that receives the grades: undefined matches by title, and null creates one. */
   activityId?: string | null;
   /** Type, guidance and term apply to a new activity. A null `termIndex` is the current term. */

@@ -114,24 +114,24 @@ export function proposeMapping(
   return { ...mapping, gradeColumns, shouldRound: false };
 }
 
-/** True when more than half of the column's numbers exceed its maximum score. */
-export function exceedsMaximumScore(
-  rows: SheetRow[],
-  { columnIndex, maximumScore }: GradeColumn,
-): boolean {
-  const numbers = listCells(rows, columnIndex).flatMap((cell) => getCellNumber(cell) ?? []);
-  return numbers.filter((number) => number > maximumScore).length * 2 > numbers.length;
+/** The included columns in which more than half of the numbers exceed an unconfirmed maximum score. */
+export function listUnscaledColumns(sheet: Sheet, mapping: TableMapping): GradeColumn[] {
+  const { rows } = selectStudentRows(sheet, mapping);
+  return mapping.gradeColumns.filter(
+    ({ columnIndex, isIncluded, isMaximumConfirmed, maximumScore }) => {
+      if (!isIncluded || isMaximumConfirmed) return false;
+      const numbers = listCells(rows, columnIndex).flatMap((cell) => getCellNumber(cell) ?? []);
+      return numbers.filter((number) => number > maximumScore).length * 2 > numbers.length;
+    },
+  );
 }
 
 export function listMappingQuestions(sheet: Sheet, mapping: TableMapping): Question[] {
-  const { rows } = selectStudentRows(sheet, mapping);
-  const hasOtherScale = mapping.gradeColumns.some(
-    (column) =>
-      column.isIncluded &&
-      (column.maximumScore !== DEFAULT_MAXIMUM_SCORE || exceedsMaximumScore(rows, column)),
+  const isRescaled = mapping.gradeColumns.some(
+    (column) => column.isIncluded && column.maximumScore !== DEFAULT_MAXIMUM_SCORE,
   );
-  return [
-    ...(mapping.filters.length > 0 ? (['filter'] as const) : []),
-    ...(hasOtherScale ? (['maximumScore'] as const) : []),
-  ];
+  const questions: Question[] = [];
+  if (mapping.filters.length > 0) questions.push('filter');
+  if (isRescaled || listUnscaledColumns(sheet, mapping).length > 0) questions.push('maximumScore');
+  return questions;
 }

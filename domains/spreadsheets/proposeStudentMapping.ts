@@ -2,7 +2,13 @@ import { normalizeText } from '@/core/text';
 
 import type { RowFilter, StudentMapping } from './mapping';
 import { matchesFilters, selectStudentRows } from './studentRows';
-import { getColumnKind, getMarkKind, simplifyLabel, type ColumnKind } from './vocabulary';
+import {
+  getColumnKind,
+  getMarkKind,
+  isDocumentTitle,
+  simplifyLabel,
+  type ColumnKind,
+} from './vocabulary';
 import {
   findRow,
   getCellNumber,
@@ -22,7 +28,7 @@ function isMajority<Item>(items: Item[], predicate: (item: Item) => boolean): bo
 }
 
 function isName(text: string): boolean {
-  return NAME_PATTERN.test(text) && !getMarkKind(text);
+  return NAME_PATTERN.test(text) && !getMarkKind(text) && !isDocumentTitle(text);
 }
 
 /** The first run of adjacent columns that hold mostly names. */

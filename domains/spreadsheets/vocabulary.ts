@@ -74,6 +74,13 @@ export function getRowKind(label: string): RowKind | null {
   return findLabelKind(ROW_PATTERNS, label);
 }
 
+/** A title above a list, such as `Listado de clase`. */
+export function isDocumentTitle(text: string): boolean {
+  return /^(l?list(a|ado|at)?|relacion|alumn\w+|grupo?|curso?|class?e?|notas|ies|ceip|colegio|instituto?)\b/.test(
+    simplifyLabel(text),
+  );
+}
+
 export function isWithdrawnStatus(status: string): boolean {
   return /^(anul|trasl|baja|baixa|withdrawn)/.test(simplifyLabel(status));
 }

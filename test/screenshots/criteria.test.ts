@@ -17,10 +17,7 @@ defineScreenshots('criteria', async ({ page, text, capture }) => {
   await capture('criteria', 'subjects');
 
   await installApp(page, 'demo', `/group/${demoGroupIds.eso2B}`);
-  await getButton(
-    page,
-    curriculum.coverage.expand_other.replace('{{count}}', '3'),
-  ).scrollIntoViewIfNeeded();
+  await getButton(page, curriculum.coverage.showFullText).scrollIntoViewIfNeeded();
   await capture('criteria', 'coverage');
 
   await installApp(page, 'demo', EMPTY_UNIT_PATH);

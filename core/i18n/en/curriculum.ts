@@ -46,8 +46,8 @@ export const curriculum = {
     summary_one: 'Units cover {{coveredCount}} of {{count}} criterion',
     summary_other: 'Units cover {{coveredCount}} of {{count}} criteria',
     uncovered: 'Not in any unit yet',
-    expand_one: 'Show in full',
-    expand_other: 'Show all {{count}}',
+    showFullText: 'Show in full',
+    showAll: 'Show all {{count}}',
     collapse: 'Show less',
   },
   missing: {

@@ -49,8 +49,8 @@ export const curriculum: Translation<typeof english> = {
     summary_one: 'Las unidades cubren {{coveredCount}} de {{count}} criterio',
     summary_other: 'Las unidades cubren {{coveredCount}} de {{count}} criterios',
     uncovered: 'Aún sin unidad',
-    expand_one: 'Ver completo',
-    expand_other: 'Ver los {{count}}',
+    showFullText: 'Ver el texto completo',
+    showAll: 'Ver los {{count}}',
     collapse: 'Ver menos',
   },
   missing: {
