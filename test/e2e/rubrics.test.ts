@@ -46,7 +46,8 @@ test('rubric: a new rubric is built, used in an activity and scored student afte
   await getButton(page, 'Use in a new activity').click();
   await getButton(page, /^Group:/).click();
   await selectMenuItem(page, /2º ESO B/);
-  await getButton(page, /^(Save|Create)$/).click();
+  await getButton(page, /^Group: .*2º ESO B/).waitFor();
+  await getButton(page, 'Create').click();
 
   await selectLevels(page, 'Excellent', 'Fair');
   await expect(page.getByLabel('Grade: 8.8')).toBeVisible();
@@ -89,7 +90,7 @@ test('exam: a new exam exports with its answer key on a separate sheet', async (
 test('exam: creates its gradebook activity', async ({ page }) => {
   await installApp(page, 'demo', `/exam/${createDemoId('exam:equations')}`);
   await getButton(page, 'Create gradebook activity').click();
-  await getButton(page, /^(Save|Create)$/).click();
+  await getButton(page, 'Create').click();
   await getButton(page, /^Open in the gradebook/).click();
   await expect(page).toHaveURL(/\/activity\//);
   await expect(page.getByRole('heading', { name: 'Linear equations' }).last()).toBeVisible();
