@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 
 import { ImageButton } from '@/components/ink/ImageButton';
-import { Button, Field, Row, Text } from '@/components/ui';
+import { Button, Field, Row, Text, useTheme } from '@/components/ui';
 import { getAttachmentUri } from '@/core/files';
 import { useServices } from '@/core/services';
 import { radii } from '@/tokens';
@@ -28,10 +28,13 @@ interface QuestionImageFieldProps {
 
 export function QuestionImageField({ value, onChange }: QuestionImageFieldProps): ReactElement {
   const { t } = useTranslation('exams');
+  const { colors } = useTheme();
   return (
     <Field label={t('question.image')}>
       <Row gap="sm">
-        <ImageButton onImport={(image) => onChange(image.filePath)} />
+        <View style={[styles.button, { backgroundColor: colors.primaryContainer }]}>
+          <ImageButton onImport={(image) => onChange(image.filePath)} />
+        </View>
         {value ? (
           <>
             <QuestionImage filePath={value} />
@@ -50,4 +53,7 @@ export function QuestionImageField({ value, onChange }: QuestionImageFieldProps)
   );
 }
 
-const styles = StyleSheet.create({ image: { width: 120, height: 84, borderRadius: radii.small } });
+const styles = StyleSheet.create({
+  button: { borderRadius: radii.input },
+  image: { width: 120, height: 84, borderRadius: radii.small },
+});

@@ -5,11 +5,14 @@ import IconTrash from '@tabler/icons-react-native/IconTrash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MenuButton, showToast } from '@/components/ui';
+import { MenuButton, runJob, showToast } from '@/components/ui';
+import type { JobOptions } from '@/core/async';
 import { useDatabase } from '@/core/services';
-import { duplicateNotebook } from '@/domains/notebooks/duplication';
+import { copyPagesInSteps, createEmptyCopy } from '@/domains/notebooks/duplication';
 import type { NotebookSummary } from '@/domains/notebooks/queries';
 import { deleteNotebook, restoreNotebook } from '@/domains/notebooks/repository';
+import { notebooks } from '@/domains/notebooks/schema';
+import { purgeRecord } from '@/domains/trash/purge';
 
 import { ExportSheet } from './ExportSheet';
 import { NotebookFormSheet } from './NotebookFormSheet';
@@ -22,11 +25,18 @@ export function NotebookMenu({ notebook }: { notebook: NotebookSummary }): React
   const { id, title } = notebook;
   const isEditable = !notebook.group?.year.isArchived;
 
-  function createCopy(): void {
-    duplicateNotebook(database, id, {
+  async function createCopy(options: JobOptions): Promise<void> {
+    const groupId = isEditable ? notebook.groupId : null;
+    const copyId = createEmptyCopy(database, id, {
       title: t('notebook.copyTitle', { title }),
-      groupId: isEditable ? notebook.groupId : null,
+      groupId,
     });
+    try {
+      await copyPagesInSteps(database, id, copyId, options);
+    } catch (error) {
+      purgeRecord(database, notebooks, copyId);
+      throw error;
+    }
     showToast({ message: t('notebook.duplicated') });
   }
 
@@ -49,7 +59,11 @@ export function NotebookMenu({ notebook }: { notebook: NotebookSummary }): React
             icon: IconPencil,
             onPress: () => setOpenSheet('edit'),
           },
-          { label: t('common:action.duplicate'), icon: IconCopy, onPress: createCopy },
+          {
+            label: t('common:action.duplicate'),
+            icon: IconCopy,
+            onPress: () => runJob(t('notebook.duplicating'), createCopy),
+          },
           { label: t('export.title'), icon: IconShare2, onPress: () => setOpenSheet('export') },
           isEditable && {
             label: t('common:action.delete'),

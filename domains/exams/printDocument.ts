@@ -20,12 +20,12 @@ const GRID_COLUMN_COUNT = 41;
 // prettier-ignore
 const styles = html`${studentHeaderStyles}<style>
 section + section { page-break-before: always; }
-.instructions { margin: 0 0 8pt; padding: 7pt 9pt; background: #F3F4F6; white-space: pre-line; }
+.instructions { margin: 0 0 8pt; padding: 7pt 9pt; background: #F3F4F6; white-space: pre-wrap; }
 .total { margin: 0; color: #4B5563; text-align: right; }
 .question { position: relative; padding: 13pt 0 0 22pt; page-break-inside: avoid; }
 .question > b { position: absolute; left: 0; }
 .points { float: right; margin-left: 12pt; color: #4B5563; font-size: 9pt; white-space: nowrap; }
-.text { white-space: pre-line; }
+.text { white-space: pre-wrap; }
 .question img { display: block; max-width: 100%; max-height: 190pt; margin: 8pt auto 0; }
 .option { position: relative; margin-top: 6pt; padding-left: 19pt; }
 .option::before { content: ''; position: absolute; top: 2pt; left: 0; width: 10pt; height: 10pt; border: 0.75pt solid #374151; border-radius: 2pt; }
@@ -33,7 +33,7 @@ section + section { page-break-before: always; }
 .line { height: ${LINE_HEIGHT_PT}pt; border-bottom: 0.5pt solid #9CA3AF; }
 .grid { display: block; width: 100%; margin-top: 7pt; overflow: visible; }
 .key { margin-top: 12pt; table-layout: fixed; }
-.key td { padding: 7pt; border: 0.75pt solid #9CA3AF; vertical-align: top; white-space: pre-line; }
+.key td { padding: 7pt; border: 0.75pt solid #9CA3AF; vertical-align: top; white-space: pre-wrap; }
 .key small { display: block; color: #4B5563; }
 </style>`;
 

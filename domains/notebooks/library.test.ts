@@ -1,10 +1,11 @@
+import { CancellationError } from '@/core/errors';
 import { demoGroupIds } from '@/dev/demo/ids';
 import { seedSchool } from '@/dev/demo/school';
 import { loadSurface } from '@/domains/ink/repository';
 import { createTestServices } from '@/test/createTestServices';
 import { createTestNotebook, drawLine } from '@/test/fixtures/notebooks';
 
-import { duplicateNotebook } from './duplication';
+import { copyPagesInSteps, createEmptyCopy, duplicateNotebook } from './duplication';
 import { groupBySubject, listLibrary, searchLibrary } from './library';
 import { deletePages, setBookmark } from './pageEdits';
 import { getPosition, recordVisit, savePosition } from './position';
@@ -80,6 +81,18 @@ it('duplicates a notebook into ink that is independent of the original', async (
   expect(loadSurface(database, copiedPageId).strokes.map(({ color }) => color)).toEqual([
     '#000001',
   ]);
+});
+
+it('stops copying pages when the signal is aborted', async () => {
+  const { database } = await createTestServices();
+  const { notebook } = createTestNotebook(database, { pageCount: 3 });
+  const copyId = createEmptyCopy(database, notebook.id, {});
+  const controller = new AbortController();
+  const options = { signal: controller.signal, onProgress: () => controller.abort() };
+  await expect(copyPagesInSteps(database, notebook.id, copyId, options)).rejects.toThrow(
+    CancellationError,
+  );
+  expect(listPageIds(database, copyId)).toHaveLength(1);
 });
 
 it('keeps the previous position, without an error, when storage is full', async () => {

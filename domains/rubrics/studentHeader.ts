@@ -13,6 +13,7 @@ export interface StudentHeader {
 
 // prettier-ignore
 export const studentHeaderStyles = html`<style>
+section { padding: 0 1pt; }
 .fields { margin: 10pt 0 12pt; table-layout: fixed; }
 .fields td { height: 38pt; padding: 4pt 7pt; border: 0.75pt solid #6B7280; vertical-align: top; font-weight: 600; }
 .fields small { display: block; color: #4B5563; font-size: 7.5pt; font-weight: 400; }

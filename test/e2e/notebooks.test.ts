@@ -2,6 +2,7 @@ import { PDFDocument } from '@cantoo/pdf-lib';
 import type { Locator, Page } from '@playwright/test';
 import { PNG } from 'pngjs';
 
+import { en } from '@/core/i18n/en';
 import { createDemoId } from '@/dev/demo/ids';
 
 import { readOutline } from '../fixtures/pdfOutline';
@@ -19,6 +20,7 @@ import {
   getButton,
   getText,
   installApp,
+  pickFiles,
   restartApp,
   selectMenuItem,
   setCondition,
@@ -89,6 +91,22 @@ test('notebook: reopens after a restart at the same page, with its ink and bookm
   await expect(getText(page, 'Page 2 of 2 · Saved')).toBeVisible();
   await expect(getInkPaths(page, 1).first()).toBeVisible();
   await expect(page.getByRole('switch', { name: 'Bookmark this page' })).toBeChecked();
+});
+
+test('notebook: an inserted image survives a restart and is in the PDF', async ({ page }) => {
+  const image = new PNG({ width: 60, height: 60 });
+  image.data.fill(Buffer.from([0, 0, 0, 255]));
+  await createNotebookInApp(page, 'Algebra', 'Blank');
+  await getButton(page, en.ink.image.insert).click();
+  await pickFiles(page, [{ name: 'black.png', buffer: PNG.sync.write(image) }], () =>
+    selectMenuItem(page, en.ink.image.library),
+  );
+  await getInkPage(page).locator('image, img').first().waitFor({ state: 'attached' });
+
+  await restartApp(page);
+  const { data, width, height } = rasterizePdfPage((await exportPdf(page)).buffer, 0, 200);
+  const blackPixelCount = data.filter((value, offset) => offset % 4 === 0 && value < 16).length;
+  expect(blackPixelCount / (width * height)).toBeGreaterThan(0.05);
 });
 
 test('notebook: undo reverts a page deletion and then the stroke before it', async ({ page }) => {

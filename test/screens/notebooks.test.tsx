@@ -33,6 +33,17 @@ it('renames a notebook from the list', async () => {
   expect(await screen.findByRole('button', { name: 'Options for Geometry' })).toBeOnTheScreen();
 });
 
+it('duplicates a notebook with its pages', async () => {
+  const services = await createScreenServices();
+  createTestNotebook(services.database, { pageCount: 3 });
+  await renderApp(services, '/notebooks');
+  await selectMenuItem('Options for Algebra', 'Duplicate');
+  await screen.findByText('Notebook duplicated');
+  expect(listNotebooks(services.database)).toContainEqual(
+    expect.objectContaining({ title: 'Algebra (copy)', pageCount: 3 }),
+  );
+});
+
 it('restores a deleted notebook with Undo', async () => {
   const services = await createScreenServices();
   createTestNotebook(services.database);

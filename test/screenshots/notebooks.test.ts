@@ -19,6 +19,13 @@ defineScreenshots('notebook list', async ({ page, text, capture }) => {
   await capture('notebooks', 'empty');
   await getButton(page, notebook.new).click();
   await capture('notebook-form', 'new');
+  await page
+    .getByLabel(notebook.title, { exact: true })
+    .fill('Proyecto interdisciplinar de geometría y medida');
+  await page.getByRole('radio', { name: text.notebooks.paper.type.lined }).click();
+  await page.getByRole('radio', { name: notebook.landscape }).click();
+  await getButton(page, text.common.action.create).click();
+  await capture('notebook-editor', 'new-landscape');
 });
 
 defineScreenshots('notebook editor', async ({ page, text, capture }) => {

@@ -32,6 +32,7 @@ export const notebooks = {
     portrait: 'Portrait',
     landscape: 'Landscape',
     copyTitle: '{{title}} (copy)',
+    duplicating: 'Duplicating the notebook…',
     duplicated: 'Notebook duplicated',
     deleted: '“{{title}}” deleted',
   },

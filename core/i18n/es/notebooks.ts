@@ -35,6 +35,7 @@ export const notebooks: Translation<typeof english> = {
     portrait: 'Vertical',
     landscape: 'Horizontal',
     copyTitle: '{{title}} (copia)',
+    duplicating: 'Duplicando el cuaderno…',
     duplicated: 'Cuaderno duplicado',
     deleted: '«{{title}}» eliminado',
   },
