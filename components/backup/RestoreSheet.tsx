@@ -41,7 +41,7 @@ function BackupContents({ backup }: { backup: OpenedBackup }): ReactElement {
         <Column key={tableName} accessible style={[styles.tile, styles.countTile]}>
           <Text variant="heading">{backup.rowCounts[tableName] ?? 0}</Text>
           <Text variant="secondary" color="textSecondary">
-            {t(`contents.${tableName}`)}
+            {t(`contents.${tableName}`, { count: backup.rowCounts[tableName] ?? 0 })}
           </Text>
         </Column>
       ))}

@@ -27,6 +27,7 @@ export function SyncStatusCard({ summary }: { summary: SyncSummary }): ReactElem
   function getMessage(): string {
     if (pauseReason) return t(`pauseReason.${pauseReason}`);
     if (lastSyncAt === null) return t('firstSyncMessage');
+    if (phase === 'incomplete') return t('incompleteMessage');
     return phase === 'pending' ? t('pendingMessage') : t('syncedMessage');
   }
 

@@ -149,8 +149,8 @@ async function findLostAttachments(
   return problems;
 }
 
-/** Runs one random history. The same `seed` gives the same history. */
-export async function simulateRun(seed: number): Promise<RunResult> {
+/** Runs one random history, the same for the same `seed`. Each database first runs `setUpSql`. */
+export async function simulateRun(seed: number, setUpSql?: string): Promise<RunResult> {
   const random = createSeededRandom(seed);
   const world: World = {
     cloud: createFakeCloud(),
@@ -161,6 +161,7 @@ export async function simulateRun(seed: number): Promise<RunResult> {
   const devices: SimulatedDevice[] = [];
   for (let index = 0; index < DEVICE_COUNT; index++) {
     const device = await createSimulatedDevice(world.cloud, random);
+    if (setUpSql) device.connection.run(setUpSql, []);
     if (random.isBelow(0.3)) device.clock.advance((random.createInteger(730) - 365) * DAY_MS);
     // Sometimes a device brings data of its own.
     if (index === 0 || random.isBelow(0.1)) recordEdit(world, device, createInitialData);

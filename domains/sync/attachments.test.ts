@@ -100,6 +100,16 @@ it('uploads the file again from another device after the directory is reset', as
   expect(hasVideo(newTablet)).toBe(true);
 });
 
+it('downloads the files that fit, and does not start one that would fill the device', async () => {
+  const smallVideo = await attachVideo(tablet, new Uint8Array(10));
+  await runSync(tablet);
+  phone.files.getAvailableBytes = () => CHUNK_BYTE_COUNT;
+
+  await expect(runSync(phone)).rejects.toThrow('no space left');
+
+  expect([...phone.files.entries.keys()]).toEqual([smallVideo.uri]);
+});
+
 it('removes the chunks of a purged material', async () => {
   await runSync(tablet);
   purgeRecord(tablet.database, materials, video.materialId);

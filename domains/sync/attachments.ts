@@ -75,13 +75,16 @@ async function readChunk(session: Session, copies: SyncFile[]): Promise<Uint8Arr
 async function downloadAttachment(
   session: Session,
   { chunkFiles, afterChunk, onDownloaded }: AttachmentContext,
-  { filePath, chunkHashes }: AttachmentManifest,
+  { filePath, byteCount, chunkHashes }: AttachmentManifest,
 ): Promise<boolean> {
   const { files } = session;
   const partialUri = `${files.cacheDirectoryUri}${PARTIAL_DIRECTORY}${filePath}`;
   const partialByteCount = files.getSize(partialUri) ?? 0;
   const completedCount =
     partialByteCount % CHUNK_BYTE_COUNT === 0 ? partialByteCount / CHUNK_BYTE_COUNT : 0;
+  if (byteCount - partialByteCount > files.getAvailableBytes()) {
+    throw new Error(`no space left for filePath ${filePath} with byteCount ${byteCount}`);
+  }
   if (completedCount === 0) await files.writeBytes(partialUri, new Uint8Array());
 
   for (const [index, contentHash] of chunkHashes.entries()) {
@@ -139,28 +142,33 @@ export async function syncAttachmentFiles(
   const { database, files } = session;
   const entries = database.orm.select().from(syncAttachments).all();
   const manifests = new Map(entries.map(({ manifest }) => [manifest.filePath, manifest]));
-  const isLocal = (filePath: string): boolean =>
-    files.getSize(getAttachmentUri(files, filePath)) !== null;
 
-  const pendingPaths: string[] = [];
+  const uploadPaths: string[] = [];
+  const downloads: AttachmentManifest[] = [];
+  let missingCount = 0;
   for (const filePath of listReferencedFilePaths(database.orm)) {
     await session.awaitCheckpoint();
-    const isPublished = manifests
-      .get(filePath)
-      ?.chunkHashes.every((hash) => context.chunkFiles.has(hash));
-    if (!isPublished || !isLocal(filePath)) pendingPaths.push(filePath);
+    const manifest = manifests.get(filePath);
+    if (files.getSize(getAttachmentUri(files, filePath)) === null) {
+      if (manifest) downloads.push(manifest);
+      else missingCount++;
+    } else if (!manifest?.chunkHashes.every((hash) => context.chunkFiles.has(hash))) {
+      uploadPaths.push(filePath);
+    }
   }
 
-  let missingCount = 0;
-  for (const [completedCount, filePath] of pendingPaths.entries()) {
-    session.reportProgress({
-      phase: 'attachments',
-      completedCount,
-      totalCount: pendingPaths.length,
-    });
-    const manifest = manifests.get(filePath);
-    if (isLocal(filePath)) await uploadAttachment(session, context, filePath);
-    else if (!manifest || !(await downloadAttachment(session, context, manifest))) missingCount++;
+  const totalCount = uploadPaths.length + downloads.length;
+  let completedCount = 0;
+  const startTransfer = (): void =>
+    session.reportProgress({ phase: 'attachments', completedCount: completedCount++, totalCount });
+  for (const filePath of uploadPaths) {
+    startTransfer();
+    await uploadAttachment(session, context, filePath);
+  }
+  // Smallest first, so that a file too large for the device blocks no other.
+  for (const manifest of downloads.sort((first, second) => first.byteCount - second.byteCount)) {
+    startTransfer();
+    if (!(await downloadAttachment(session, context, manifest))) missingCount++;
   }
   await removePurgedAttachments(session, context);
   return missingCount;

@@ -16,7 +16,7 @@ import { clearSyncState, getSyncState, saveLastSyncTime, saveSyncDirectory } fro
 
 /** A sync starts this long after the latest edit, so it does not run between two pen strokes. */
 export const EDIT_DELAY_MS = 3000;
-/** Finds other devices' changes, retries after a failure, and bounds the delay of edits. */
+/** Finds other devices' changes, and retries after a failure. */
 export const POLL_INTERVAL_MS = 60_000;
 
 export type SyncControllerServices = SyncEngineServices &
@@ -119,10 +119,13 @@ function createSyncController(services: SyncControllerServices): SyncController 
   function start(): () => void {
     let editTimeoutId: ReturnType<typeof setTimeout> | undefined;
     function syncIfPending(): void {
+      clearTimeout(editTimeoutId);
+      editTimeoutId = undefined;
       if (getLastSequence(database.orm) > 0) void requestSync();
     }
     const pollIntervalId = setInterval(() => {
-      if (lifecycle.getState() === 'active' && !activity.getState().isRunning) void requestSync();
+      const isIdle = editTimeoutId === undefined && !activity.getState().isRunning;
+      if (isIdle && lifecycle.getState() === 'active') void requestSync();
     }, POLL_INTERVAL_MS);
     const unsubscribers = [
       database.subscribe((tableNames) => {

@@ -6,10 +6,11 @@ import { getAttachmentUri } from '@/core/files';
 import { useServices } from '@/core/services';
 
 import { getSyncController, type SyncActivity, type SyncController } from './controller';
+import type { SyncReport } from './engine';
 import { countPendingChanges } from './outbox';
 import { getSyncState, type SyncState } from './syncState';
 
-export type SyncPhase = 'paused' | 'syncing' | 'pending' | 'synced';
+export type SyncPhase = 'paused' | 'syncing' | 'pending' | 'incomplete' | 'synced';
 
 export interface SyncSummary extends SyncActivity, SyncState {
   phase: SyncPhase;
@@ -26,10 +27,16 @@ function getStoredSummary(database: Database): (SyncState & { pendingCount: numb
   return state && { ...state, pendingCount: countPendingChanges(database) };
 }
 
+function isIncomplete(report: SyncReport): boolean {
+  const { damagedNames, hasNewerFiles, missingAttachmentCount, waitingRecordCount } = report;
+  return hasNewerFiles || damagedNames.length + missingAttachmentCount + waitingRecordCount > 0;
+}
+
 function selectPhase(summary: Omit<SyncSummary, 'phase'>): SyncPhase {
   if (summary.pauseReason) return 'paused';
   if (summary.progress || summary.lastSyncAt === null) return 'syncing';
-  return summary.pendingCount > 0 ? 'pending' : 'synced';
+  if (summary.pendingCount > 0) return 'pending';
+  return summary.report && isIncomplete(summary.report) ? 'incomplete' : 'synced';
 }
 
 /** Returns null while sync is off. */

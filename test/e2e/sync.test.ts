@@ -28,9 +28,10 @@ async function setUpFirstDevice(page: Page): Promise<string> {
 }
 
 async function addTask(page: Page, title: string): Promise<void> {
-  const input = page.getByRole('textbox', { name: 'Add a task' }).last();
-  await input.fill(title);
-  await input.press('Enter');
+  await getButton(page, 'Add something new').click();
+  await getButton(page, /^Task/).click();
+  await page.getByRole('textbox', { name: 'Task' }).fill(title);
+  await getButton(page, 'Add task').click();
   await expect(getText(page, title)).toBeVisible();
 }
 
@@ -92,9 +93,7 @@ test('an edit that lost to another device can be restored', async ({ page }) => 
   await getButton(page, 'Restore').click();
 
   await expect(getText(page, 'No replaced edits')).toBeVisible();
-  await getButton(page, 'Home')
-    .or(page.getByRole('tab', { name: 'Home' }))
-    .click();
+  await page.getByRole('link', { name: 'Home' }).click();
   await expect(getText(page, 'Written here')).toBeVisible();
 });
 
