@@ -34,7 +34,8 @@ export function createSyncAdapters(): SyncAdapters {
     },
     syncStore: {
       list: () => syncDirectoryModule.listFiles().catch(throwStoreError),
-      read: (name) => syncDirectoryModule.readFile(name).catch(throwStoreError),
+      read: async (name) =>
+        (await syncDirectoryModule.readFile(name).catch(throwStoreError)) ?? null,
       write: (name, bytes) => syncDirectoryModule.writeFile(name, bytes).catch(throwStoreError),
       remove: (name) => syncDirectoryModule.removeFile(name).catch(throwStoreError),
     },

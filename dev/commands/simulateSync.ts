@@ -20,7 +20,9 @@ async function runCommand(): Promise<void> {
     process.exitCode = 2;
     return;
   }
-  const summary = await simulateRuns(options.seed, options['run-count'], console.log);
+  const summary = await simulateRuns(options.seed, options['run-count'], {
+    onProblem: console.log,
+  });
   console.log(JSON.stringify(summary));
   if (summary.divergedRunCount + summary.lostWriteCount > 0) process.exitCode = 1;
 }
