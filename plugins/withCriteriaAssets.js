@@ -6,6 +6,7 @@ const BUILD_ARGUMENTS = ['scripts/runTypeScript.mts', 'scripts/criteria/buildCri
 const XCODE_PHASE_NAME = 'Install criteria catalogue';
 
 const GRADLE_TASKS = `
+// Runs the script of npm run build:criteria.
 def buildCriteria = tasks.register("buildCriteria", Exec) {
     workingDir rootDir.parentFile
     commandLine "node", ${BUILD_ARGUMENTS.map((argument) => `"${argument}"`).join(', ')}
@@ -25,6 +26,7 @@ tasks.matching { it.name == "preReleaseBuild" }.configureEach { dependsOn requir
 `;
 
 const XCODE_SCRIPT = [
+  '# Runs the script of npm run build:criteria. npm itself may be missing from the PATH of Xcode.',
   'set -e',
   'for file in "$SRCROOT/.xcode.env" "$SRCROOT/.xcode.env.local"; do if [ -f "$file" ]; then . "$file"; fi; done',
   'cd "$SRCROOT/.."',

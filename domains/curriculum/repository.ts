@@ -16,7 +16,7 @@ import {
   specificCompetences,
 } from './schema';
 import type { CurriculumBlock, SpecificCompetence } from './schema';
-import { findMatchingSubject, isSameSubject } from './subjectMatching';
+import { findMatchingSubject, isRegionalVersion } from './subjectMatching';
 
 export interface Criterion {
   id: string;
@@ -119,7 +119,7 @@ function listOfferedBlocks(database: Database, level: CurriculumLevel): Curricul
       !ownBlocks.some(
         (own) =>
           own.levels.some((ownLevel) => national.levels.includes(ownLevel)) &&
-          isSameSubject(own.name, national.name),
+          isRegionalVersion(own.name, national.name),
       ),
   );
   return [...ownBlocks, ...missingBlocks];

@@ -1,4 +1,4 @@
-import { findMatchingSubject } from './subjectMatching';
+import { findMatchingSubject, isRegionalVersion } from './subjectMatching';
 
 const candidates = [
   'Bioloxía e Xeoloxía',
@@ -26,4 +26,14 @@ it.each([
   ['Tutoría', undefined],
 ])('matches %s to %s', (subjectName, expectedName) => {
   expect(findMatchingSubject(subjectName, candidates)?.name).toBe(expectedName);
+});
+
+it.each([
+  ['Economia i Emprenedoria', 'Economía y Emprendimiento', true],
+  ['Ciències Socials: Geografia i Història', 'Geografía e Historia', true],
+  ['Primera Lengua Extranjera', 'Lengua Extranjera', true],
+  ['Segunda Lengua Extranjera', 'Lengua Extranjera', false],
+  ['Física y Química', 'Física', false],
+])('compares the regional %s with the national %s', (regionalName, nationalName, expected) => {
+  expect(isRegionalVersion(regionalName, nationalName)).toBe(expected);
 });

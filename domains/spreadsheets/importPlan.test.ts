@@ -1,5 +1,3 @@
-import { read, utils } from 'xlsx';
-
 import { i18n } from '@/core/i18n';
 import { listActivities } from '@/domains/gradebook/activities';
 import { getGrade, updateGrades } from '@/domains/gradebook/grades';
@@ -19,7 +17,9 @@ import type { MatchAnswers } from './matchStudents';
 import { proposeMapping } from './proposeMapping';
 import { readWorkbook } from './readWorkbook';
 import { writeXlsx, type ExportFormat } from './writeWorkbook';
+import { loadXlsx } from './xlsx';
 
+const { read, utils } = loadXlsx();
 const NO_CHANGES = { students: 0, activities: 0, grades: 0 };
 
 let services: TestServices;

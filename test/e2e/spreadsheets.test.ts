@@ -25,7 +25,7 @@ test('acceptance 11: a spreadsheet of 25 students fills an empty group in list o
 }) => {
   await page.setViewportSize({ width: 1194, height: 1800 });
   await openNewGroup(page);
-  await getButton(page, /Students and grades/).click();
+  await getButton(page, /^Open .*gradebook/).click();
   await getButton(page, 'Import from a spreadsheet').click();
   await chooseFile(page, 'lista.xlsx', createRosterWorkbook());
   await getButton(page, 'Confirm').click();
