@@ -4,3 +4,8 @@ declare module '@tabler/icons-react-native/*' {
   const Icon: ComponentType<{ size?: number; color?: string; strokeWidth?: number }>;
   export default Icon;
 }
+
+declare module '*.ttf' {
+  const assetId: number;
+  export default assetId;
+}

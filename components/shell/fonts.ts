@@ -1,11 +1,12 @@
 import { JetBrainsMono_500Medium } from '@expo-google-fonts/jetbrains-mono/500Medium';
 import { JetBrainsMono_700Bold } from '@expo-google-fonts/jetbrains-mono/700Bold';
-import { PlusJakartaSans_500Medium } from '@expo-google-fonts/plus-jakarta-sans/500Medium';
-import { PlusJakartaSans_600SemiBold } from '@expo-google-fonts/plus-jakarta-sans/600SemiBold';
-import { PlusJakartaSans_700Bold } from '@expo-google-fonts/plus-jakarta-sans/700Bold';
-import { PlusJakartaSans_800ExtraBold } from '@expo-google-fonts/plus-jakarta-sans/800ExtraBold';
 import { loadAsync } from 'expo-font';
 
+// scripts/buildFonts.mts writes these.
+import PlusJakartaSans_500Medium from '@/assets/generated/PlusJakartaSans_500Medium.ttf';
+import PlusJakartaSans_600SemiBold from '@/assets/generated/PlusJakartaSans_600SemiBold.ttf';
+import PlusJakartaSans_700Bold from '@/assets/generated/PlusJakartaSans_700Bold.ttf';
+import PlusJakartaSans_800ExtraBold from '@/assets/generated/PlusJakartaSans_800ExtraBold.ttf';
 import { fontFamilies } from '@/tokens';
 
 export function loadFonts(): Promise<void> {
