@@ -236,3 +236,13 @@ test('notebook: with full storage a stroke stays on screen until a retry saves i
   await restartApp(page);
   await expect(getInkPaths(page)).toHaveCount(1);
 });
+
+test('notebook: every tool is within reach on a 360 dp phone', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 740 });
+  await expect(page.getByRole('toolbar', { name: 'Writing tools' })).toBeInViewport({ ratio: 1 });
+  await getToolButton(page, 'Highlighter').click();
+  await getButton(page, 'Tool options').click();
+  await page.getByRole('radio', { name: 'Fine highlighter' }).click();
+  await getButton(page, 'Close').click();
+  await expect(getToolButton(page, 'Fine highlighter')).toBeChecked();
+});

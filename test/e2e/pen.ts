@@ -18,7 +18,7 @@ function getSession(page: Page): Promise<CDPSession> {
 
 const PEN_EVENT_TYPES = { down: 'mousePressed', move: 'mouseMoved', up: 'mouseReleased' } as const;
 
-export async function sendPenEvent(
+async function sendPenEvent(
   page: Page,
   phase: keyof typeof PEN_EVENT_TYPES,
   { x, y, pressure = 0.5 }: WindowPoint,

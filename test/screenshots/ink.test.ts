@@ -32,6 +32,14 @@ defineScreenshots('ink', async ({ page, text: { ink, common }, capture }) => {
   await capture('ink', 'eraser-options');
   await page.keyboard.press('Escape');
 
+  await getToolButton(page, ink.tool.fountainPen).click();
+  const loops = Array.from({ length: 90 }, (_, index) => ({
+    x: pageBox.x + pageBox.width * (0.55 + index / 300 + Math.cos(index / 2) / 30),
+    y: pageBox.y + pageBox.width * (0.75 + Math.sin(index / 2) / 24),
+    pressure: (1 + Math.cos(index / 2)) / 2,
+  }));
+  await drawWithPen(page, loops, () => capture('ink', 'writing'));
+
   await getToolButton(page, ink.tool.lasso).click();
   await drawWithPen(page, traceInPercent(8, 22, 55, 21, 58, 42, 7, 44, 7, 26), () =>
     capture('ink', 'lasso'),
