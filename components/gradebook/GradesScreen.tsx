@@ -7,9 +7,9 @@ import { useLiveQuery } from '@/core/db/useLiveQuery';
 import { lastGroupPreference } from '@/domains/gradebook/preferences';
 import { getGroup, listCurrentGroups } from '@/domains/school/queries';
 
-import { NoGroupsState } from './activities/ActivitySheet';
 import { GradebookProvider, useToday } from './GradebookProvider';
 import { GroupGradebook } from './GroupGradebook';
+import { NoGroupsState } from './NoGroupsState';
 
 /** The gradebook of `groupId` or, without it, of the current group that was opened last. */
 export function GradesScreen({

@@ -10,7 +10,6 @@ import {
   Row,
   Screen,
   SegmentedControl,
-  useTheme,
   useWindowLayout,
 } from '@/components/ui';
 import { joinDetails } from '@/core/text';
@@ -27,7 +26,8 @@ import { ActivitySheet } from './activities/ActivitySheet';
 import { WeightsSheet } from './activities/WeightsSheet';
 import { AttainmentView } from './attainment/AttainmentView';
 import { EntryProvider } from './entry/EntryProvider';
-import { KeypadDock, KeypadPanel } from './entry/Keypad';
+import { KeypadPanel } from './entry/Keypad';
+import { KeypadFrame } from './entry/KeypadFrame';
 import { GradebookActions, GroupSwitcher } from './GradebookActions';
 import {
   useGradebookSelector,
@@ -35,7 +35,7 @@ import {
   usePeriodId,
   useStructure,
 } from './GradebookProvider';
-import { useIsWide } from './layout';
+import { useIsShort, useIsWide } from './layout';
 import { Notices } from './Notices';
 import { PeriodControl } from './PeriodControl';
 import { NoStudentsState } from './students/NoStudentsState';
@@ -50,6 +50,11 @@ type GradebookView = 'activities' | 'students' | 'criteria' | 'competences';
 /** A phone has no grid, so it lists the activities and the students in separate views. */
 const PHONE_VIEWS: GradebookView[] = ['activities', 'students', 'criteria', 'competences'];
 const TABLET_VIEWS = PHONE_VIEWS.filter((view) => view !== 'students');
+
+function useHasGrid(): boolean {
+  const isShort = useIsShort();
+  return useWindowLayout().isTablet && !isShort;
+}
 
 function ZeroWeightNotice({
   periodId,
@@ -80,7 +85,7 @@ interface ViewContentProps {
 
 function ViewContent({ view, periodId, onAddActivity }: ViewContentProps): ReactElement {
   const { t } = useTranslation('gradebook');
-  const { isTablet } = useWindowLayout();
+  const hasGrid = useHasGrid();
   const structure = useStructure();
   const isReadOnly = useIsReadOnly();
   const action = isReadOnly ? undefined : { label: t('activity.new'), onPress: onAddActivity };
@@ -110,11 +115,11 @@ function ViewContent({ view, periodId, onAddActivity }: ViewContentProps): React
       </ScrollView>
     );
   }
-  if (!isTablet) return <ActivityList periodId={periodId} />;
+  if (!hasGrid) return <ActivityList periodId={periodId} />;
 
   if (periodId === YEAR_PERIOD) {
-    const summaries = listPeriods(structure.terms).map(({ id, name }) => (
-      <GroupSummary key={id} periodId={id} title={name} />
+    const summaries = listPeriods(structure.terms).map(({ id }) => (
+      <GroupSummary key={id} periodId={id} />
     ));
     return (
       <WithSidePanel panel={summaries}>
@@ -125,7 +130,7 @@ function ViewContent({ view, periodId, onAddActivity }: ViewContentProps): React
   const panel = (
     <>
       {!isReadOnly && <KeypadPanel />}
-      <GroupSummary periodId={periodId} title={t('summary.group')} />
+      <GroupSummary periodId={periodId} />
     </>
   );
   return (
@@ -145,23 +150,25 @@ export function GroupGradebook({
   onPeriodChange,
 }: GroupGradebookProps): ReactElement {
   const { t } = useTranslation('gradebook');
-  const { colors } = useTheme();
-  const { isTablet } = useWindowLayout();
+
+  const hasGrid = useHasGrid();
+  const isShort = useIsShort();
   const isWide = useIsWide();
   const { group, students } = useStructure();
   const periodId = usePeriodId(requestedPeriodId);
   const [selectedView, setSelectedView] = useState<GradebookView>('activities');
   const [openSheet, setOpenSheet] = useState<'activity' | 'weights' | null>(null);
-  const views = isTablet ? TABLET_VIEWS : PHONE_VIEWS;
+  const views = hasGrid ? TABLET_VIEWS : PHONE_VIEWS;
   const view = views.includes(selectedView) ? selectedView : 'activities';
   const closeSheet = (): void => setOpenSheet(null);
   const addActivity = (): void => setOpenSheet('activity');
   const editWeights = (): void => setOpenSheet('weights');
-  const Controls = isTablet ? Row : Column;
+  const hasInlineControls = hasGrid || isShort;
+  const Controls = hasInlineControls ? Row : Column;
 
   return (
     <EntryProvider key={view} periodId={periodId}>
-      <Column fill style={{ backgroundColor: colors.background }}>
+      <KeypadFrame hasPanel={isWide}>
         <Screen
           title={group.name}
           context={joinDetails(
@@ -179,12 +186,12 @@ export function GroupGradebook({
           }
           isScrollable={false}
         >
-          <Column fill gap="md" style={{ paddingBottom: spacing.xl }}>
+          <Column fill gap="md" style={{ paddingBottom: isShort ? spacing.sm : spacing.xl }}>
             {students.length > 0 && (
-              <Controls justify="space-between" gap="sm" wrap={isTablet}>
+              <Controls justify="space-between" gap="sm" wrap={hasInlineControls}>
                 <SegmentedControl
                   label={t('view.label')}
-                  isDense={!isTablet}
+                  isDense={!hasInlineControls}
                   options={views.map((value) => ({ value, label: t(`view.${value}`) }))}
                   value={view}
                   onChange={setSelectedView}
@@ -197,8 +204,7 @@ export function GroupGradebook({
             <ViewContent view={view} periodId={periodId} onAddActivity={addActivity} />
           </Column>
         </Screen>
-        {!isWide && <KeypadDock />}
-      </Column>
+      </KeypadFrame>
       {openSheet === 'activity' && (
         <ActivitySheet
           groupId={group.id}

@@ -1,11 +1,19 @@
 import { useWindowDimensions } from 'react-native';
 
 const WIDE_MIN_WIDTH = 1000;
+const SHORT_MAX_HEIGHT = 500;
 const MAX_FONT_SCALE = 1.6;
 
 /** True when a table and a side panel fit next to each other. */
 export function useIsWide(): boolean {
-  return useWindowDimensions().width >= WIDE_MIN_WIDTH;
+  const { width, height } = useWindowDimensions();
+  return width >= WIDE_MIN_WIDTH && height > SHORT_MAX_HEIGHT;
+}
+
+/** True for a phone in landscape, which is as wide as a tablet but has no room for a grid. */
+export function useIsShort(): boolean {
+  const { width, height } = useWindowDimensions();
+  return height <= SHORT_MAX_HEIGHT && width > height;
 }
 
 /** The factor by which the fixed sizes of rows and columns follow the system's text size. */

@@ -28,16 +28,16 @@ export type ActivityValues = z.infer<typeof activityFormSchema>;
 type NewActivity = Pick<ActivityValues, 'groupId' | 'termId' | 'title' | 'type' | 'date'> &
   Partial<Pick<Activity, 'id' | 'guidanceOnly' | 'criterionIds' | 'rubricId'>>;
 
-/** The term and date of a new activity: today, or the nearest day of the term `termId`. */
+/** The term and date of a new activity: `date`, or the nearest day of the term `termId`. */
 export function proposeSchedule(
   terms: Term[],
-  today: CalendarDate,
+  date: CalendarDate,
   termId?: string,
 ): Pick<ActivityValues, 'termId' | 'date'> {
-  const currentTerm = findTermForDate(terms, today);
+  const currentTerm = findTermForDate(terms, date);
   const term = terms.find(({ id }) => id === termId) ?? currentTerm;
-  if (!term || term === currentTerm) return { termId: term?.id ?? '', date: today };
-  return { termId: term.id, date: today < term.startDate ? term.startDate : term.endDate };
+  if (!term || term === currentTerm) return { termId: term?.id ?? '', date };
+  return { termId: term.id, date: date < term.startDate ? term.startDate : term.endDate };
 }
 
 /** By date, and within a date in order of creation. */

@@ -68,6 +68,29 @@ it('keeps a later comment when an earlier value is undone', async () => {
   expect(getGrade(database, cell)).toMatchObject({ valueTenths: 60, comment: 'Retake' });
 });
 
+it('does not undo over a grade that was written elsewhere', async () => {
+  const { database, store, cell } = await createStore();
+  store.editGrades([{ ...cell, valueTenths: 90 }]);
+  updateGrades(database, [{ ...cell, valueTenths: 30 }]);
+  store.undoEdit();
+  expect(getGrade(database, cell).valueTenths).toBe(30);
+});
+
+it('keeps its undo history when another cell is written elsewhere', async () => {
+  const { database, store, cell, addActivity } = await createStore();
+  store.editGrades([{ ...cell, valueTenths: 90 }]);
+  addActivity([30]);
+  store.undoEdit();
+  expect(getGrade(database, cell).valueTenths).toBe(60);
+});
+
+it('has nothing to undo in a deleted activity', async () => {
+  const { database, store, cell } = await createStore();
+  store.editGrades([{ ...cell, valueTenths: null }]);
+  deleteActivity(database, cell.activityId);
+  expect(store.canUndo()).toBe(false);
+});
+
 it('records no edit that changes nothing', async () => {
   const { store, cell } = await createStore();
   store.editGrades([{ ...cell, valueTenths: 60 }]);

@@ -1,7 +1,22 @@
 import type { Database } from '@/core/db/database';
 
-import { createRecord, getRecord, loadGradebook, type Gradebook } from './gradebook';
-import { getGrade, updateGrades, type CellAddress, type GradeChange } from './grades';
+import {
+  createRecord,
+  getPeriodActivities,
+  getRecord,
+  getRecordGrade,
+  loadGradebook,
+  YEAR_PERIOD,
+  type Gradebook,
+} from './gradebook';
+import {
+  getGrade,
+  listChangedKeys,
+  updateGrades,
+  type CellAddress,
+  type Grade,
+  type GradeChange,
+} from './grades';
 
 const MAX_UNDO_COUNT = 500;
 
@@ -20,6 +35,31 @@ export interface GradebookStore {
   undoEdit(): CellAddress | null;
 }
 
+interface Edit {
+  inverseChanges: GradeChange[];
+}
+
+function isSameGrade(first: Grade, second: Grade): boolean {
+  return listChangedKeys(first, second).length === 0;
+}
+
+/**
+ * Removes the cells that changed or were deleted outside the store, by sync, an import or a rubric:
+ * undoing an older edit would overwrite the newer content.
+ */
+function dropStaleChanges(edits: Edit[], previous: Gradebook, next: Gradebook): Edit[] {
+  const activityIds = new Set(getPeriodActivities(next.structure, YEAR_PERIOD).map(({ id }) => id));
+  const isCurrent = ({ studentId, activityId }: CellAddress): boolean =>
+    activityIds.has(activityId) &&
+    next.records.has(studentId) &&
+    isSameGrade(
+      getRecordGrade(getRecord(previous, studentId), activityId),
+      getRecordGrade(getRecord(next, studentId), activityId),
+    );
+  for (const edit of edits) edit.inverseChanges = edit.inverseChanges.filter(isCurrent);
+  return edits.filter(({ inverseChanges }) => inverseChanges.length > 0);
+}
+
 function refreshCells(
   database: Database,
   gradebook: Gradebook,
@@ -36,7 +76,7 @@ function refreshCells(
 
 function createGradebookStore(database: Database, groupId: string): GradebookStore {
   const listeners = new Set<() => void>();
-  let undoStack: GradeChange[][] = [];
+  let undoStack: Edit[] = [];
   let cache: { gradebook: Gradebook | null; tableNames: string[]; revision: number } | undefined;
   let isEditing = false;
 
@@ -47,6 +87,8 @@ function createGradebookStore(database: Database, groupId: string): GradebookSto
   function getCache(): NonNullable<typeof cache> {
     if (!cache || (!isEditing && cache.revision !== database.getRevision(cache.tableNames))) {
       const { result, tableNames } = database.trackReads(() => loadGradebook(database, groupId));
+      const previous = cache?.gradebook;
+      undoStack = previous && result ? dropStaleChanges(undoStack, previous, result) : [];
       cache = { gradebook: result, tableNames, revision: database.getRevision(tableNames) };
     }
     return cache;
@@ -70,10 +112,16 @@ function createGradebookStore(database: Database, groupId: string): GradebookSto
     }
   }
 
-  function revertEdit(inverseChanges: GradeChange[]): void {
-    if (!undoStack.includes(inverseChanges)) return;
-    writeGrades(inverseChanges);
-    undoStack = undoStack.filter((edit) => edit !== inverseChanges);
+  /** Loads any outside change first, since it may invalidate edits. */
+  function listEdits(): Edit[] {
+    getCache();
+    return undoStack;
+  }
+
+  function revertEdit(edit: Edit): void {
+    if (!listEdits().includes(edit)) return;
+    writeGrades(edit.inverseChanges);
+    undoStack = undoStack.filter((other) => other !== edit);
     notifyListeners();
   }
 
@@ -86,21 +134,19 @@ function createGradebookStore(database: Database, groupId: string): GradebookSto
       return () => listeners.delete(listener);
     },
     editGrades(changes) {
-      const inverseChanges = writeGrades(changes);
-      if (inverseChanges.length === 0) return null;
-      undoStack.push(inverseChanges);
-      if (undoStack.length > MAX_UNDO_COUNT) undoStack.shift();
+      const edit = { inverseChanges: writeGrades(changes) };
+      if (edit.inverseChanges.length === 0) return null;
+      undoStack = [...undoStack, edit].slice(-MAX_UNDO_COUNT);
       notifyListeners();
-      return () => revertEdit(inverseChanges);
+      return () => revertEdit(edit);
     },
-    canUndo: () => undoStack.length > 0,
+    canUndo: () => listEdits().length > 0,
     undoEdit() {
-      const inverseChanges = undoStack.at(-1) ?? [];
-      revertEdit(inverseChanges);
-      const firstChange = inverseChanges.at(-1);
-      return firstChange
-        ? { activityId: firstChange.activityId, studentId: firstChange.studentId }
-        : null;
+      const edit = listEdits().at(-1);
+      const firstChange = edit?.inverseChanges.at(-1);
+      if (!edit || !firstChange) return null;
+      revertEdit(edit);
+      return { activityId: firstChange.activityId, studentId: firstChange.studentId };
     },
   };
 }

@@ -57,6 +57,10 @@ export function listGrades({ orm }: Database, groupId: string): (CellAddress & G
     .all();
 }
 
+export function listChangedKeys(previous: Grade, next: Grade): (keyof Grade)[] {
+  return (Object.keys(EMPTY_GRADE) as (keyof Grade)[]).filter((key) => previous[key] !== next[key]);
+}
+
 /** A value and a status exclude each other: the one that `change` sets clears the other. */
 function applyChange(previous: Grade, change: Partial<Grade>): Grade {
   const grade = { ...previous, ...change };
@@ -82,9 +86,7 @@ export function updateGrades(database: Database, changes: readonly GradeChange[]
       const address = { activityId, studentId };
       const previous = getGrade(database, address);
       const next = applyChange(previous, change);
-      const changedKeys = (Object.keys(EMPTY_GRADE) as (keyof Grade)[]).filter(
-        (key) => previous[key] !== next[key],
-      );
+      const changedKeys = listChangedKeys(previous, next);
       if (changedKeys.length === 0) continue;
       transaction.upsert(grades, getGradeId(address), { ...address, ...next });
       inverseChanges.push({

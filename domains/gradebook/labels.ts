@@ -49,6 +49,13 @@ export function formatPassCount({ passCount, gradedCount }: GroupStatistics): st
     : t('summary.passCount', { passCount, gradedCount });
 }
 
+/** For the meeting, which counts official marks and so may differ from the count of averages. */
+export function formatMarkPassCount({ passCount, gradedCount }: GroupStatistics): string {
+  return gradedCount === 0
+    ? t('summary.noGrades')
+    : t('summary.markPassCount', { passCount, gradedCount });
+}
+
 export function formatPassRate({ passPercent }: GroupStatistics): string {
   return passPercent === null ? EMPTY_TEXT : formatPercent(passPercent);
 }

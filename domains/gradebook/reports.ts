@@ -13,7 +13,7 @@ import {
 } from './gradebook';
 import {
   formatActivityKind,
-  formatPassCount,
+  formatMarkPassCount,
   formatPassRate,
   getPeriod,
   listPeriods,
@@ -104,7 +104,7 @@ export function buildGroupReport(source: MeetingSource): PrintDocument {
     </tr>`;
   const body = html`${renderHeader(t('meeting.title'), describeSource(source))}
     <div class="tiles">
-      ${renderTile(formatPassCount(statistics), formatPassRate(statistics))}
+      ${renderTile(joinDetails(t('summary.passRate'), formatMarkPassCount(statistics)), formatPassRate(statistics))}
       ${renderTile(t('summary.groupAverage'), renderValue(presentAverage(groupAverage)))}
       ${statistics.distribution.map(({ mark, studentCount }) => renderTile(mark, studentCount))}
     </div>

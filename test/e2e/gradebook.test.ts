@@ -138,6 +138,18 @@ test('enters a column on a phone and rejects 11 inline', async ({ page }) => {
   ).toBeVisible();
 });
 
+test('keeps the selected row of a student’s page above a phone’s keypad', async ({ page }) => {
+  await page.setViewportSize(PHONE_VIEWPORT);
+  await installApp(
+    page,
+    'demo',
+    `/student/${createDemoId('student:eso2B:1')}?periodId=${demoTermIds[0]}`,
+  );
+  await getButton(page, /^Integers/).click();
+  await pressKeys(page, 'Next', 'Next', 'Next', 'Next', 'Next', 'Next');
+  await expect(getButton(page, /^Notebook/)).toBeInViewport({ ratio: 0.9 });
+});
+
 test('keeps an official mark after the average changes', async ({ page }) => {
   await installApp(page, 'demo', MEETING_PATH);
   await getCell(page, 'Official mark', 'Castro Gil, Daniel').click();

@@ -81,5 +81,8 @@ defineScreenshots(
     await capture('gradebook', 'no-activities');
     await getButton(page, common.action.more).click();
     await capture('gradebook', 'menu');
+
+    await installApp(page, 'empty', '/grades');
+    await capture('gradebook', 'no-groups');
   },
 );

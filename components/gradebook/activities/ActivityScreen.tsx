@@ -3,14 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  Column,
   createThemedStyles,
   MenuButton,
   MissingState,
   navigateBack,
-  runAction,
   Screen,
-  Touchable,
 } from '@/components/ui';
 import { useLiveQuery } from '@/core/db/useLiveQuery';
 import { joinDetails } from '@/core/text';
@@ -21,9 +18,9 @@ import { useGradePresenter } from '@/domains/gradebook/presenter';
 import type { Activity, Student } from '@/domains/gradebook/schema';
 import { spacing } from '@/tokens';
 
-import { CellValue } from '../entry/CellValue';
-import { EntryProvider, useEntry, useEntryState } from '../entry/EntryProvider';
-import { KeypadDock } from '../entry/Keypad';
+import { EntryProvider, useEntryState } from '../entry/EntryProvider';
+import { GradeCell } from '../entry/GradeCell';
+import { KeypadFrame } from '../entry/KeypadFrame';
 import { useUndo } from '../entry/useUndo';
 import { GradebookProvider, useIsReadOnly, useRecord, useStructure } from '../GradebookProvider';
 import { useSizeScale } from '../layout';
@@ -32,7 +29,6 @@ import { NoStudentsState } from '../students/NoStudentsState';
 import { StudentList } from '../table/StudentList';
 import { StudentName } from '../table/StudentName';
 import { TableCard } from '../table/TableCard';
-import { describeGrade } from '../values/GradeText';
 import { useActivityMenu } from './useActivityMenu';
 
 const ROW_HEIGHT = 50;
@@ -46,29 +42,21 @@ function GradeRow({
   activity: Activity;
   height: number;
 }): ReactElement {
-  const { t } = useTranslation('gradebook');
   const styles = useStyles();
-  const entry = useEntry();
-  const isReadOnly = useIsReadOnly();
   const grade = useGradePresenter().presentGrade(
     getRecordGrade(useRecord(student.id), activity.id),
   );
   const isSelected = useEntryState(({ cell }) => cell?.studentId === student.id);
-  const selectCell = (): void =>
-    entry.selectCell({ studentId: student.id, activityId: activity.id });
   return (
-    <Touchable
-      aria-label={t('grid.cell', {
-        student: student.displayName,
-        column: activity.title,
-        value: describeGrade(grade),
-      })}
-      onPress={isReadOnly ? undefined : () => runAction(selectCell)}
+    <GradeCell
+      student={student}
+      activity={activity}
+      grade={grade}
+      isSelected={isSelected}
       style={[styles.row, { height }, isSelected && styles.selected]}
     >
       <StudentName student={student} />
-      <CellValue grade={grade} isGuidanceOnly={activity.guidanceOnly} isSelected={isSelected} />
-    </Touchable>
+    </GradeCell>
   );
 }
 
@@ -88,7 +76,7 @@ function ActivityColumn({ activity }: { activity: Activity }): ReactElement {
     onPress: undoEdit,
   };
   return (
-    <Column fill style={styles.screen}>
+    <KeypadFrame>
       <Screen
         title={activity.title}
         context={joinDetails(group.name, getPeriod(terms, activity.termId).name)}
@@ -121,9 +109,8 @@ function ActivityColumn({ activity }: { activity: Activity }): ReactElement {
           </TableCard>
         )}
       </Screen>
-      <KeypadDock />
       {sheet}
-    </Column>
+    </KeypadFrame>
   );
 }
 
@@ -141,7 +128,6 @@ export function ActivityScreen({ activityId }: { activityId: string }): ReactEle
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  screen: { backgroundColor: colors.background },
   card: { marginBottom: spacing.md },
   row: {
     flexDirection: 'row',

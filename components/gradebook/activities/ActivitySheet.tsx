@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import IconUsers from '@tabler/icons-react-native/IconUsers';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
@@ -11,7 +10,6 @@ import {
   Banner,
   ChipGroup,
   DateField,
-  EmptyState,
   Field,
   FormSheet,
   FormTextField,
@@ -46,6 +44,7 @@ import {
 } from '@/domains/school/queries';
 
 import { useToday } from '../GradebookProvider';
+import { NoGroupsState } from '../NoGroupsState';
 import { WeightsSheet } from './WeightsSheet';
 
 interface ActivitySheetProps {
@@ -100,7 +99,8 @@ function ActivityForm({
   const { t } = useTranslation(['gradebook', 'common']);
   const database = useDatabase();
   const terms = useLiveQuery(listTerms, yearId);
-  const schedule = proposeSchedule(terms, useToday(), initialValues?.termId);
+  const today = useToday();
+  const schedule = proposeSchedule(terms, initialValues?.date ?? today, initialValues?.termId);
   const { control, handleSubmit, formState, setValue } = useForm<ActivityValues>({
     resolver: zodResolver(activityFormSchema),
     defaultValues: activity ?? {
@@ -242,22 +242,6 @@ function ActivityForm({
         />
       </ListCard>
     </FormSheet>
-  );
-}
-
-export function NoGroupsState({ onLeave }: { onLeave?: () => void }): ReactElement {
-  const { t } = useTranslation('gradebook');
-  function openSubjects(): void {
-    onLeave?.();
-    router.navigate('/subjects');
-  }
-  return (
-    <EmptyState
-      icon={IconUsers}
-      title={t('group.emptyTitle')}
-      message={t('group.emptyMessage')}
-      action={{ label: t('group.emptyAction'), onPress: openSubjects }}
-    />
   );
 }
 

@@ -1,17 +1,14 @@
 import IconArrowBackUp from '@tabler/icons-react-native/IconArrowBackUp';
 import IconHandClick from '@tabler/icons-react-native/IconHandClick';
 import IconX from '@tabler/icons-react-native/IconX';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { StyleSheet } from 'react-native';
 
 import {
-  Appear,
   Button,
   Card,
   Column,
-  createThemedStyles,
-  hideToast,
   IconButton,
   IconIllustration,
   Row,
@@ -25,7 +22,7 @@ import { isInvalidDraft } from '@/domains/gradebook/entry';
 import { getPeriodActivities, getRecordGrade, YEAR_PERIOD } from '@/domains/gradebook/gradebook';
 import { useGradePresenter } from '@/domains/gradebook/presenter';
 import type { Activity, Student } from '@/domains/gradebook/schema';
-import { radii, shadows, spacing } from '@/tokens';
+import { spacing } from '@/tokens';
 
 import { CommentSheet } from '../CommentSheet';
 import { useRecord, useStructure } from '../GradebookProvider';
@@ -37,12 +34,12 @@ import { useUndo } from './useUndo';
 /** Below this window height the keys take their minimum size. */
 const TALL_WINDOW_HEIGHT = 800;
 
-interface Selection {
+export interface Selection {
   student: Student;
   activity: Activity;
 }
 
-function useSelection(): Selection | null {
+export function useSelection(): Selection | null {
   const structure = useStructure();
   const cell = useEntryState((state) => state.cell);
   const student = [...structure.students, ...structure.withdrawnStudents].find(
@@ -54,12 +51,19 @@ function useSelection(): Selection | null {
   return student && activity ? { student, activity } : null;
 }
 
-/** `panel` stands beside the grid; `stacked` and `split` dock under a phone's or a tablet's content. */
-type KeypadLayout = 'panel' | 'stacked' | 'split';
+/**
+ * `panel` is a card beside the grid. The others are docked: `stacked` under a phone's content,
+ * `split` under a tablet's, and `side` beside that of a phone in landscape.
+ */
+type KeypadLayout = 'panel' | 'stacked' | 'split' | 'side';
 
-function Keypad({ student, activity, layout }: Selection & { layout: KeypadLayout }): ReactElement {
+export function Keypad({
+  student,
+  activity,
+  layout,
+}: Selection & { layout: KeypadLayout }): ReactElement {
   const { t } = useTranslation('gradebook');
-  const styles = useStyles();
+
   const entry = useEntry();
   const { presentGrade, presentText } = useGradePresenter();
   const { students } = useStructure();
@@ -134,7 +138,7 @@ function Keypad({ student, activity, layout }: Selection & { layout: KeypadLayou
 
   return (
     <>
-      {layout === 'split' ? (
+      {layout === 'split' && (
         <Row align="stretch" gap="xl">
           <Column fill justify="space-between">
             {display}
@@ -145,7 +149,18 @@ function Keypad({ student, activity, layout }: Selection & { layout: KeypadLayou
           </Column>
           <Column fill>{digitKeys}</Column>
         </Row>
-      ) : (
+      )}
+      {layout === 'side' && (
+        <Column style={styles.stack}>
+          {display}
+          {shortcutKeys}
+          <Row align="stretch" style={styles.stack}>
+            <Column style={styles.digits}>{digitKeys}</Column>
+            <NextKeys isVertical />
+          </Row>
+        </Column>
+      )}
+      {(layout === 'panel' || layout === 'stacked') && (
         <Column style={styles.stack}>
           {display}
           {shortcutKeys}
@@ -172,7 +187,7 @@ function IdlePanel(): ReactElement {
   const { t } = useTranslation(['gradebook', 'common']);
   const { canUndo, undoEdit } = useUndo();
   return (
-    <Card align="center" justify="center" gap="sm" style={useStyles().idle}>
+    <Card align="center" justify="center" gap="sm" style={styles.idle}>
       <IconIllustration icon={IconHandClick} />
       <Text variant="section" align="center">
         {t('entry.idleTitle')}
@@ -205,46 +220,11 @@ export function KeypadPanel(): ReactElement {
   );
 }
 
-/** The keypad along the bottom of the screen, while a cell is selected. */
-export function KeypadDock(): ReactElement | null {
-  const styles = useStyles();
-  const selection = useSelection();
-  const { width, height, isTablet } = useWindowLayout();
-  const isOpen = selection !== null;
-
-  // A toast would cover the bottom keys, and a tap meant for them could press its Undo.
-  useEffect(() => {
-    if (isOpen) hideToast();
-  }, [isOpen]);
-
-  if (!selection) return null;
-  return (
-    <Appear offsetY={32} style={styles.dock}>
-      <SafeAreaView edges={['bottom', 'left', 'right']} style={styles.dockContent}>
-        <Keypad {...selection} layout={isTablet || width > height ? 'split' : 'stacked'} />
-      </SafeAreaView>
-    </Appear>
-  );
-}
-
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   stack: { gap: 6 },
   close: { marginRight: -spacing.sm },
   message: { minHeight: 16 },
   panelMessage: { minHeight: 32 },
   idle: { flexGrow: 3 },
-  dock: {
-    backgroundColor: colors.surface,
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    boxShadow: shadows.floating,
-  },
-  dockContent: {
-    width: '100%',
-    maxWidth: 820,
-    alignSelf: 'center',
-    padding: spacing.lg,
-    paddingTop: spacing.md,
-    paddingBottom: spacing.xxl,
-  },
-}));
+  digits: { flex: 2.2 },
+});

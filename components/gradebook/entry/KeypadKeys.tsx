@@ -173,11 +173,12 @@ export function DigitKeys({ grade, rowHeight, onComment }: DigitKeysProps): Reac
   );
 }
 
-export function NextKeys(): ReactElement {
+export function NextKeys({ isVertical }: { isVertical?: boolean }): ReactElement {
+  const Layout = isVertical ? Column : Row;
   const { t } = useTranslation('gradebook');
   const entry = useEntry();
   return (
-    <Row align="stretch" style={styles.keys}>
+    <Layout fill={isVertical} align="stretch" style={styles.keys}>
       <Button
         variant="secondary"
         isCompact
@@ -189,10 +190,14 @@ export function NextKeys(): ReactElement {
         icon={IconArrowDown}
         label={t('entry.next')}
         onPress={() => runAction(entry.selectNext)}
-        style={styles.next}
+        style={isVertical ? styles.verticalNext : styles.next}
       />
-    </Row>
+    </Layout>
   );
 }
 
-const styles = StyleSheet.create({ keys: { gap: 6 }, next: { flexDirection: 'row-reverse' } });
+const styles = StyleSheet.create({
+  keys: { gap: 6 },
+  next: { flexDirection: 'row-reverse' },
+  verticalNext: { flexDirection: 'column-reverse', paddingHorizontal: 0 },
+});

@@ -25,7 +25,7 @@ import { formatGroupTitle } from '@/domains/school/labels';
 import { spacing } from '@/tokens';
 
 import { GradebookProvider, useIsReadOnly, usePeriodId, useStructure } from '../GradebookProvider';
-import { useIsWide } from '../layout';
+import { useIsShort, useIsWide } from '../layout';
 import { Notices } from '../Notices';
 import { PeriodControl } from '../PeriodControl';
 import { NoStudentsState } from '../students/NoStudentsState';
@@ -128,6 +128,7 @@ function MeetingPage({ requestedPeriodId }: { requestedPeriodId?: string }): Rea
   const { t } = useTranslation('gradebook');
   const { group, students } = useStructure();
   const isWide = useIsWide();
+  const isPeriodInHeader = useIsShort() || isWide;
   const periodId = usePeriodId(requestedPeriodId);
   const hasStudents = students.length > 0;
   const periodControl = (
@@ -142,7 +143,7 @@ function MeetingPage({ requestedPeriodId }: { requestedPeriodId?: string }): Rea
       actions={
         hasStudents && (
           <>
-            {isWide && periodControl}
+            {isPeriodInHeader && periodControl}
             <ReportsButton periodId={periodId} />
           </>
         )
@@ -150,7 +151,7 @@ function MeetingPage({ requestedPeriodId }: { requestedPeriodId?: string }): Rea
     >
       {hasStudents ? (
         <Column fill gap="md" style={styles.content}>
-          {!isWide && periodControl}
+          {!isPeriodInHeader && periodControl}
           <Notices />
           <MeetingTable periodId={periodId} />
         </Column>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Column, Row, Text, useWindowLayout } from '@/components/ui';
-import { formatPassCount, formatPassRate } from '@/domains/gradebook/labels';
+import { formatMarkPassCount, formatPassRate } from '@/domains/gradebook/labels';
 import type { Meeting } from '@/domains/gradebook/meeting';
 import { useGradePresenter } from '@/domains/gradebook/presenter';
 
@@ -49,7 +49,7 @@ export function MeetingSummary({
         <Figure
           title={t('summary.passRate')}
           value={presentText(formatPassRate(statistics))}
-          detail={presentText(formatPassCount(statistics))}
+          detail={presentText(formatMarkPassCount(statistics))}
         />
         <Figure
           title={t('summary.groupAverage')}

@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type ViewInstance } from 'react-native';
 
 import { ListCard, ListRow, runAction, useTheme } from '@/components/ui';
 import { formatDate } from '@/core/i18n/format';
@@ -19,9 +19,11 @@ import { AverageButton } from '../values/AverageButton';
 function ActivityGradeRow({
   studentId,
   activity,
+  selectedRowRef,
 }: {
   studentId: string;
   activity: Activity;
+  selectedRowRef: Ref<ViewInstance>;
 }): ReactElement {
   const { colors } = useTheme();
   const entry = useEntry();
@@ -34,7 +36,10 @@ function ActivityGradeRow({
     formatDate(activity.date, 'short'),
   );
   return (
-    <View style={isSelected && { backgroundColor: colors.primaryContainer }}>
+    <View
+      ref={isSelected ? selectedRowRef : undefined}
+      style={isSelected && { backgroundColor: colors.primaryContainer }}
+    >
       <ListRow
         leading={<TypeTile {...activity} />}
         title={activity.title}
@@ -57,9 +62,11 @@ function ActivityGradeRow({
 export function StudentGrades({
   student,
   periodId,
+  selectedRowRef,
 }: {
   student: Student;
   periodId: string;
+  selectedRowRef: Ref<ViewInstance>;
 }): ReactElement {
   const { t } = useTranslation('gradebook');
   const activities = getPeriodActivities(useStructure(), periodId);
@@ -71,7 +78,12 @@ export function StudentGrades({
         trailing={<AverageButton student={student} periodId={periodId} />}
       />
       {activities.map((activity) => (
-        <ActivityGradeRow key={activity.id} studentId={student.id} activity={activity} />
+        <ActivityGradeRow
+          key={activity.id}
+          studentId={student.id}
+          activity={activity}
+          selectedRowRef={selectedRowRef}
+        />
       ))}
     </ListCard>
   );

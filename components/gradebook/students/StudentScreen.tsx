@@ -1,8 +1,9 @@
 import IconArrowDown from '@tabler/icons-react-native/IconArrowDown';
 import IconArrowUp from '@tabler/icons-react-native/IconArrowUp';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ViewInstance } from 'react-native';
 
 import {
   Banner,
@@ -15,7 +16,6 @@ import {
   Row,
   Screen,
   Section,
-  useTheme,
   useWindowLayout,
 } from '@/components/ui';
 import { useLiveQuery } from '@/core/db/useLiveQuery';
@@ -30,7 +30,8 @@ import { getStudent } from '@/domains/gradebook/students';
 import { OutcomeChart } from '../attainment/OutcomeChart';
 import { useOutcomes } from '../attainment/useOutcomes';
 import { EntryProvider } from '../entry/EntryProvider';
-import { KeypadDock } from '../entry/Keypad';
+import { KeypadFrame } from '../entry/KeypadFrame';
+import { SelectionScrollView } from '../entry/SelectionScrollView';
 import {
   GradebookProvider,
   useIsReadOnly,
@@ -137,14 +138,14 @@ function StudentPage({
   requestedPeriodId?: string;
 }): ReactElement {
   const { t } = useTranslation('gradebook');
-  const { colors } = useTheme();
+  const selectedRowRef = useRef<ViewInstance>(null);
   const { group } = useStructure();
   const isWide = useIsWide();
   const periodId = usePeriodId(requestedPeriodId);
   const grades = (
     <Section title={t('student.grades')}>
       <PeriodControl periodId={periodId} onChange={(id) => router.setParams({ periodId: id })} />
-      <StudentGrades student={student} periodId={periodId} />
+      <StudentGrades student={student} periodId={periodId} selectedRowRef={selectedRowRef} />
     </Section>
   );
   const progress = <TermProgress studentId={student.id} />;
@@ -153,7 +154,7 @@ function StudentPage({
 
   return (
     <EntryProvider periodId={periodId} studentId={student.id}>
-      <Column fill style={{ backgroundColor: colors.background }}>
+      <KeypadFrame>
         <Screen
           title={student.displayName}
           context={joinDetails(
@@ -162,32 +163,36 @@ function StudentPage({
             group.subject.name,
           )}
           hasBackButton
+          isScrollable={false}
           actions={<StudentActions student={student} periodId={periodId} />}
         >
-          <Notices />
-          {student.isWithdrawn && <Banner tone="neutral" message={t('students.withdrawnNotice')} />}
-          {isWide ? (
-            <Row align="flex-start" gap="xxl">
-              <Column fill gap="lg">
+          <SelectionScrollView selectedRowRef={selectedRowRef}>
+            <Notices />
+            {student.isWithdrawn && (
+              <Banner tone="neutral" message={t('students.withdrawnNotice')} />
+            )}
+            {isWide ? (
+              <Row align="flex-start" gap="xxl">
+                <Column fill gap="lg">
+                  {grades}
+                  {notes}
+                </Column>
+                <Column fill gap="lg">
+                  {progress}
+                  {outcomes}
+                </Column>
+              </Row>
+            ) : (
+              <>
                 {grades}
-                {notes}
-              </Column>
-              <Column fill gap="lg">
                 {progress}
+                {notes}
                 {outcomes}
-              </Column>
-            </Row>
-          ) : (
-            <>
-              {grades}
-              {progress}
-              {notes}
-              {outcomes}
-            </>
-          )}
+              </>
+            )}
+          </SelectionScrollView>
         </Screen>
-        <KeypadDock />
-      </Column>
+      </KeypadFrame>
     </EntryProvider>
   );
 }

@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import {
   createThemedStyles,
   Menu,
-  runAction,
   Text,
   Touchable,
   useMenuAnchor,
@@ -20,12 +19,11 @@ import { radii, spacing } from '@/tokens';
 
 import { typeAccents } from '../activities/TypeTile';
 import { useActivityMenu } from '../activities/useActivityMenu';
-import { CellValue } from '../entry/CellValue';
-import { useEntry, useEntryState } from '../entry/EntryProvider';
+import { useEntryState } from '../entry/EntryProvider';
+import { GradeCell } from '../entry/GradeCell';
 import { useIsReadOnly, useRecord, useStructure } from '../GradebookProvider';
 import { openStudent } from '../navigation';
 import { AverageButton } from '../values/AverageButton';
-import { describeGrade } from '../values/GradeText';
 import { FrozenTable } from './FrozenTable';
 import { TableRow, type TableLayout } from './TableRow';
 
@@ -92,11 +90,8 @@ interface GridRowProps {
 
 /** Subscribes to its own student's record and selection, so an edit re-renders no other row. */
 function GridRow({ student, periodId, layout }: GridRowProps): ReactElement {
-  const { t } = useTranslation('gradebook');
   const styles = useStyles();
   const { presentGrade } = useGradePresenter();
-  const entry = useEntry();
-  const isReadOnly = useIsReadOnly();
   const activities = getPeriodActivities(useStructure(), periodId);
   const record = useRecord(student.id);
   const selectedActivityId = useEntryState(({ cell }) =>
@@ -108,24 +103,18 @@ function GridRow({ student, periodId, layout }: GridRowProps): ReactElement {
     if (!activity) return null;
     const grade = presentGrade(getRecordGrade(record, activity.id));
     const isSelected = activity.id === selectedActivityId;
-    const selectCell = (): void =>
-      entry.selectCell({ studentId: student.id, activityId: activity.id });
     return (
-      <Touchable
-        aria-label={t('grid.cell', {
-          student: student.displayName,
-          column: activity.title,
-          value: describeGrade(grade),
-        })}
-        onPress={isReadOnly ? undefined : () => runAction(selectCell)}
+      <GradeCell
+        student={student}
+        activity={activity}
+        grade={grade}
+        isSelected={isSelected}
         style={[
           styles.cell,
           activity.guidanceOnly && styles.guidance,
           isSelected && styles.selected,
         ]}
-      >
-        <CellValue grade={grade} isGuidanceOnly={activity.guidanceOnly} isSelected={isSelected} />
-      </Touchable>
+      />
     );
   }
 

@@ -145,8 +145,9 @@ export const gradebook = {
     yearRule: 'The final average is the mean of the graded terms.',
   },
   summary: {
-    group: 'Group',
+    periodAverage: '{{period}} average',
     passCount: '{{passCount}} of {{gradedCount}} pass',
+    markPassCount: '{{passCount}} of {{gradedCount}}, by official mark',
     passRate: 'Pass rate',
     groupAverage: 'Group average',
     noGrades: 'No grades yet',

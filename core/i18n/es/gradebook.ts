@@ -34,7 +34,7 @@ export const gradebook: Translation<typeof english> = {
     average: 'Media',
     cell: '{{student}}, {{column}}: {{value}}',
     hasComment: 'tiene un comentario',
-    zeroWeight: 'Con notas que no cuentan, porque su tipo pesa un 0\u00a0%: {{titles}}.',
+    zeroWeight: 'No cuentan en la media, porque su tipo pesa un 0\u00a0%: {{titles}}.',
   },
   students: {
     title: 'Alumnado',
@@ -127,7 +127,7 @@ export const gradebook: Translation<typeof english> = {
     comment: 'Comentario',
     close: 'Cerrar el teclado',
     idleTitle: 'Toca una casilla',
-    idleMessage: 'Siguiente baja por la lista. También sirve un teclado.',
+    idleMessage: 'Con «Siguiente» bajas por la lista. También puedes usar un teclado.',
   },
   weights: {
     title: 'Ponderación',
@@ -149,8 +149,9 @@ export const gradebook: Translation<typeof english> = {
     yearRule: 'La media final es la media de las evaluaciones calificadas.',
   },
   summary: {
-    group: 'Grupo',
+    periodAverage: 'Media {{period}}',
     passCount: 'Aprueban {{passCount}} de {{gradedCount}}',
+    markPassCount: '{{passCount}} de {{gradedCount}}, por calificación oficial',
     passRate: 'Aprobados',
     groupAverage: 'Media del grupo',
     noGrades: 'Aún no hay notas',
@@ -178,11 +179,11 @@ export const gradebook: Translation<typeof english> = {
     officialMark: 'Calificación oficial',
     proposed: 'propuesta',
     proposedHint:
-      'Con borde discontinuo, la calificación propuesta según la media. La que pones tú nunca cambia sola.',
+      'Las calificaciones con borde discontinuo se proponen según la media. Las que pones tú nunca cambian solas.',
     useProposed: 'Volver a la propuesta: {{mark}}',
     confirmAll: 'Confirmar las propuestas',
     confirmed: 'Calificaciones propuestas confirmadas',
-    saved: 'Evaluación guardada',
+    saved: 'Cambios guardados',
     addComment: 'Añadir un comentario',
   },
   report: {
