@@ -3,15 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
-import {
-  Banner,
-  Column,
-  EmptyState,
-  Row,
-  Screen,
-  SegmentedControl,
-  useWindowLayout,
-} from '@/components/ui';
+import { Banner, Column, EmptyState, Row, Screen, SegmentedControl } from '@/components/ui';
 import { joinDetails } from '@/core/text';
 import {
   getPeriodActivities,
@@ -35,7 +27,7 @@ import {
   usePeriodId,
   useStructure,
 } from './GradebookProvider';
-import { useIsShort, useIsWide } from './layout';
+import { useIsShort, useIsSpacious, useIsWide } from './layout';
 import { Notices } from './Notices';
 import { PeriodControl } from './PeriodControl';
 import { NoStudentsState } from './students/NoStudentsState';
@@ -50,11 +42,6 @@ type GradebookView = 'activities' | 'students' | 'criteria' | 'competences';
 /** A phone has no grid, so it lists the activities and the students in separate views. */
 const PHONE_VIEWS: GradebookView[] = ['activities', 'students', 'criteria', 'competences'];
 const TABLET_VIEWS = PHONE_VIEWS.filter((view) => view !== 'students');
-
-function useHasGrid(): boolean {
-  const isShort = useIsShort();
-  return useWindowLayout().isTablet && !isShort;
-}
 
 function ZeroWeightNotice({
   periodId,
@@ -85,7 +72,7 @@ interface ViewContentProps {
 
 function ViewContent({ view, periodId, onAddActivity }: ViewContentProps): ReactElement {
   const { t } = useTranslation('gradebook');
-  const hasGrid = useHasGrid();
+  const hasGrid = useIsSpacious();
   const structure = useStructure();
   const isReadOnly = useIsReadOnly();
   const action = isReadOnly ? undefined : { label: t('activity.new'), onPress: onAddActivity };
@@ -151,7 +138,7 @@ export function GroupGradebook({
 }: GroupGradebookProps): ReactElement {
   const { t } = useTranslation('gradebook');
 
-  const hasGrid = useHasGrid();
+  const hasGrid = useIsSpacious();
   const isShort = useIsShort();
   const isWide = useIsWide();
   const { group, students } = useStructure();

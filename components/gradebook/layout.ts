@@ -1,5 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
+import { useWindowLayout } from '@/components/ui';
+
 const WIDE_MIN_WIDTH = 1000;
 const SHORT_MAX_HEIGHT = 500;
 const MAX_FONT_SCALE = 1.6;
@@ -14,6 +16,12 @@ export function useIsWide(): boolean {
 export function useIsShort(): boolean {
   const { width, height } = useWindowDimensions();
   return height <= SHORT_MAX_HEIGHT && width > height;
+}
+
+/** True on a tablet, but not on a phone in landscape. */
+export function useIsSpacious(): boolean {
+  const isShort = useIsShort();
+  return useWindowLayout().isTablet && !isShort;
 }
 
 /** The factor by which the fixed sizes of rows and columns follow the system's text size. */

@@ -1,8 +1,15 @@
 import type { Page } from '@playwright/test';
 
-import { createDemoId, demoGroupIds, demoTermIds } from '@/dev/demo/ids';
+import { createDemoId, demoGroupIds, demoSubjectIds, demoTermIds } from '@/dev/demo/ids';
 
-import { getButton, installApp, restartApp, selectMenuItem, setCondition } from '../e2e/preview';
+import {
+  getButton,
+  getText,
+  installApp,
+  restartApp,
+  selectMenuItem,
+  setCondition,
+} from '../e2e/preview';
 import { defineScreenshots } from './defineScreenshots';
 
 const GRADES_PATH = `/grades?groupId=${demoGroupIds.eso2B}`;
@@ -53,7 +60,7 @@ defineScreenshots('gradebook', async ({ page, isPhone, text: { gradebook, common
 
 defineScreenshots(
   'students and meeting',
-  async ({ page, text: { gradebook, common }, capture }) => {
+  async ({ page, text: { gradebook, school, common }, capture }) => {
     await installApp(page, 'demo', `/meeting/${demoGroupIds.eso2B}`);
     await capture('meeting', 'default');
     await getButton(
@@ -81,6 +88,15 @@ defineScreenshots(
     await capture('gradebook', 'no-activities');
     await getButton(page, common.action.more).click();
     await capture('gradebook', 'menu');
+
+    await restartApp(page, `/subject/${demoSubjectIds.mathematics}`);
+    await getButton(page, school.group.add).click();
+    await page.getByRole('dialog').getByRole('textbox').first().fill('2º ESO D');
+    await getButton(page, common.action.create).click();
+    await getText(page, '2º ESO D').click();
+    await page.waitForURL(/group\//);
+    await restartApp(page, `/grades?groupId=${page.url().split('/').at(-1)}`);
+    await capture('gradebook', 'no-students');
 
     await installApp(page, 'empty', '/grades');
     await capture('gradebook', 'no-groups');

@@ -25,7 +25,7 @@ import { formatGroupTitle } from '@/domains/school/labels';
 import { spacing } from '@/tokens';
 
 import { GradebookProvider, useIsReadOnly, usePeriodId, useStructure } from '../GradebookProvider';
-import { useIsShort, useIsWide } from '../layout';
+import { useIsShort, useIsSpacious, useIsWide } from '../layout';
 import { Notices } from '../Notices';
 import { PeriodControl } from '../PeriodControl';
 import { NoStudentsState } from '../students/NoStudentsState';
@@ -38,10 +38,9 @@ import { useReportMenus } from './useReportMenus';
 
 function ReportsButton({ periodId }: { periodId: string }): ReactElement {
   const { t } = useTranslation('gradebook');
-  const { isTablet } = useWindowLayout();
   const { anchorRef, isOpen, openMenu, closeMenu } = useMenuAnchor();
   const { listGroupItems } = useReportMenus(periodId);
-  const Control = isTablet ? Button : IconButton;
+  const Control = useIsSpacious() ? Button : IconButton;
   return (
     <>
       <Control

@@ -16,7 +16,6 @@ import {
   Row,
   Screen,
   Section,
-  useWindowLayout,
 } from '@/components/ui';
 import { useLiveQuery } from '@/core/db/useLiveQuery';
 import { joinDetails } from '@/core/text';
@@ -39,7 +38,7 @@ import {
   useRecord,
   useStructure,
 } from '../GradebookProvider';
-import { useIsWide } from '../layout';
+import { useIsSpacious, useIsWide } from '../layout';
 import { useReportMenus } from '../meeting/useReportMenus';
 import { Notices } from '../Notices';
 import { PeriodControl } from '../PeriodControl';
@@ -97,7 +96,7 @@ function StudentActions({
   periodId: string;
 }): ReactElement {
   const { t } = useTranslation(['gradebook', 'common']);
-  const { isTablet } = useWindowLayout();
+  const isSpacious = useIsSpacious();
   const { students } = useStructure();
   const isReadOnly = useIsReadOnly();
   const { items, sheet } = useStudentMenu(student, navigateBack);
@@ -112,7 +111,7 @@ function StudentActions({
   const previousStep = { ...createStep(-1), icon: IconArrowUp, label: t('student.previous') };
   return (
     <>
-      {isTablet && <IconButton variant="outlined" {...previousStep} />}
+      {isSpacious && <IconButton variant="outlined" {...previousStep} />}
       <IconButton
         variant="outlined"
         icon={IconArrowDown}
@@ -123,7 +122,7 @@ function StudentActions({
         variant="outlined"
         label={t('common:action.more')}
         title={student.displayName}
-        items={[!isTablet && previousStep, ...reportItems, ...(isReadOnly ? [] : items)]}
+        items={[!isSpacious && previousStep, ...reportItems, ...(isReadOnly ? [] : items)]}
       />
       {sheet}
     </>

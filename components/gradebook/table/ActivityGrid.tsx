@@ -28,6 +28,7 @@ import { FrozenTable } from './FrozenTable';
 import { TableRow, type TableLayout } from './TableRow';
 
 const MIN_COLUMN_WIDTH = 114;
+const HEADER_HEIGHT = 72;
 
 function ActivityHeader({ activity }: { activity: Activity }): ReactElement {
   const { t } = useTranslation();
@@ -147,6 +148,7 @@ export function ActivityGrid({ periodId }: { periodId: string }): ReactElement {
       key={periodId}
       columnCount={activities.length}
       minColumnWidth={MIN_COLUMN_WIDTH}
+      headerHeight={HEADER_HEIGHT}
       trailingTitle={t('grid.average')}
       initialColumnIndex={activities.findIndex(({ createdAt }) => createdAt === latestCreatedAt)}
       selectedStudentId={cell?.studentId}

@@ -25,7 +25,7 @@ import { TableCard } from './TableCard';
 import { TableHeader, type TableLayout } from './TableRow';
 
 const ROW_HEIGHT = 46;
-const HEADER_HEIGHT = 72;
+
 const TRAILING_WIDTH = 100;
 const MIN_NAME_WIDTH = { tablet: 208, phone: 148 };
 const MAX_COLUMN_STRETCH = 1.5;
@@ -35,6 +35,7 @@ const COLUMN_STEP = 3;
 interface FrozenTableProps {
   columnCount: number;
   minColumnWidth: number;
+  headerHeight?: number;
   /** Heading of a frozen last column. Without it there is no such column. */
   trailingTitle?: string;
   /** The cell to keep in view. */
@@ -51,6 +52,7 @@ function MeasuredTable({
   viewportWidth,
   columnCount,
   minColumnWidth,
+  headerHeight = ROW_HEIGHT,
   trailingTitle,
   selectedStudentId,
   selectedColumnIndex = -1,
@@ -153,7 +155,7 @@ function MeasuredTable({
       <View style={{ width: nameWidth + columnCount * columnWidth + trailingWidth }}>
         <TableHeader
           layout={layout}
-          height={Math.round(HEADER_HEIGHT * scale)}
+          height={Math.round(headerHeight * scale)}
           trailingTitle={trailingTitle}
           renderCell={renderHeader}
         />

@@ -170,7 +170,7 @@ export const gradebook: Translation<typeof english> = {
     hint: 'Toca un alumno para ver su gráfico.',
   },
   meeting: {
-    title: 'Junta de evaluación',
+    title: 'Sesión de evaluación',
     missing: 'Pendiente',
     missingWork: 'Trabajo pendiente',
     missingCount_one: '{{count}} pendiente',

@@ -272,9 +272,9 @@ export const guide: Translation<typeof english> = {
       ].join('\n'),
     },
     meeting: {
-      title: 'Preparar la junta de evaluación',
+      title: 'Preparar la sesión de evaluación',
       steps: [
-        'En Notas, abre «Junta de evaluación».',
+        'En Notas, abre «Sesión de evaluación».',
         'Revisa las medias, señaladas si no llegan a 5, y confirma cada calificación.',
         'Exporta en PDF el informe del grupo o el de cada alumno.',
       ].join('\n'),
