@@ -1,7 +1,7 @@
 import IconTable from '@tabler/icons-react-native/IconTable';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { Banner, Column, EmptyState, Row, Screen, SegmentedControl } from '@/components/ui';
 import { joinDetails } from '@/core/text';
@@ -176,13 +176,21 @@ export function GroupGradebook({
           <Column fill gap="md" style={{ paddingBottom: isShort ? spacing.sm : spacing.xl }}>
             {students.length > 0 && (
               <Controls justify="space-between" gap="sm" wrap={hasInlineControls}>
-                <SegmentedControl
-                  label={t('view.label')}
-                  isDense={!hasInlineControls}
-                  options={views.map((value) => ({ value, label: t(`view.${value}`) }))}
-                  value={view}
-                  onChange={setSelectedView}
-                />
+                {/* With large text the four labels are wider than a phone. */}
+                <ScrollView
+                  horizontal
+                  showsHorizontalScrollIndicator={false}
+                  style={styles.views}
+                  contentContainerStyle={styles.viewsContent}
+                >
+                  <SegmentedControl
+                    label={t('view.label')}
+                    isDense={!hasInlineControls}
+                    options={views.map((value) => ({ value, label: t(`view.${value}`) }))}
+                    value={view}
+                    onChange={setSelectedView}
+                  />
+                </ScrollView>
                 <PeriodControl periodId={periodId} onChange={onPeriodChange} />
               </Controls>
             )}
@@ -204,3 +212,8 @@ export function GroupGradebook({
     </EntryProvider>
   );
 }
+
+const styles = StyleSheet.create({
+  views: { flexGrow: 0 },
+  viewsContent: { flexGrow: 1, flexDirection: 'column' },
+});

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { CriteriaField } from '@/components/curriculum/CriteriaField';
 import { RubricField } from '@/components/rubrics/RubricField';
@@ -44,8 +45,11 @@ import {
 } from '@/domains/school/queries';
 
 import { useToday } from '../GradebookProvider';
+import { useSizeScale } from '../layout';
 import { NoGroupsState } from '../NoGroupsState';
 import { WeightsSheet } from './WeightsSheet';
+
+const MIN_SCHEDULE_FIELD_WIDTH = 160;
 
 interface ActivitySheetProps {
   /** The activity to edit. Without it the sheet creates one. */
@@ -115,6 +119,7 @@ function ActivityForm({
     },
   });
   const groupId = useWatch({ control, name: 'groupId' });
+  const scheduleFieldStyle = { flexGrow: 1, flexBasis: MIN_SCHEDULE_FIELD_WIDTH * useSizeScale() };
 
   const submitForm = handleSubmit((values) => {
     if (activity) {
@@ -179,37 +184,39 @@ function ActivityForm({
         )}
       />
       {groupId !== '' && <InitialWeights groupId={groupId} />}
-      <Row gap="md" align="flex-start">
-        <Controller
-          control={control}
-          name="date"
-          render={({ field }) => (
-            <DateField
-              fill
-              label={t('activity.date')}
-              value={field.value}
-              onChange={(date) => {
-                field.onChange(date);
-                // An existing activity changes term only on request: its grades would move with it.
-                if (!activity) setValue('termId', findTermForDate(terms, date)?.id ?? '');
-              }}
-            />
-          )}
-        />
-        <Controller
-          control={control}
-          name="termId"
-          render={({ field, fieldState }) => (
-            <SelectField
-              fill
-              label={t('period.label')}
-              options={terms.map(({ id }) => ({ value: id, label: getPeriod(terms, id).name }))}
-              value={field.value}
-              error={fieldState.error?.message}
-              onChange={field.onChange}
-            />
-          )}
-        />
+      <Row gap="md" align="flex-start" wrap>
+        <View style={scheduleFieldStyle}>
+          <Controller
+            control={control}
+            name="date"
+            render={({ field }) => (
+              <DateField
+                label={t('activity.date')}
+                value={field.value}
+                onChange={(date) => {
+                  field.onChange(date);
+                  // An existing activity changes term only on request: its grades would move with it.
+                  if (!activity) setValue('termId', findTermForDate(terms, date)?.id ?? '');
+                }}
+              />
+            )}
+          />
+        </View>
+        <View style={scheduleFieldStyle}>
+          <Controller
+            control={control}
+            name="termId"
+            render={({ field, fieldState }) => (
+              <SelectField
+                label={t('period.label')}
+                options={terms.map(({ id }) => ({ value: id, label: getPeriod(terms, id).name }))}
+                value={field.value}
+                error={fieldState.error?.message}
+                onChange={field.onChange}
+              />
+            )}
+          />
+        </View>
       </Row>
       {groupId !== '' && (
         <Controller

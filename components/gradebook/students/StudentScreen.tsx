@@ -88,6 +88,17 @@ function StudentOutcomes({
   );
 }
 
+/** The props of a control that shows the student `offset` rows away in the list. */
+function useStudentStep(
+  student: Student,
+  offset: number,
+): { disabled: boolean; onPress: () => void } {
+  const { students } = useStructure();
+  const index = students.findIndex(({ id }) => id === student.id);
+  const target = index === -1 ? undefined : students[index + offset];
+  return { disabled: !target, onPress: () => router.setParams({ id: target?.id }) };
+}
+
 function StudentActions({
   student,
   periodId,
@@ -97,27 +108,20 @@ function StudentActions({
 }): ReactElement {
   const { t } = useTranslation(['gradebook', 'common']);
   const isSpacious = useIsSpacious();
-  const { students } = useStructure();
   const isReadOnly = useIsReadOnly();
   const { items, sheet } = useStudentMenu(student, navigateBack);
   const reportItems = useReportMenus(periodId).listStudentItems(student);
-  const index = students.findIndex(({ id }) => id === student.id);
+  const previousStep = {
+    ...useStudentStep(student, -1),
+    icon: IconArrowUp,
+    label: t('student.previous'),
+  };
+  const nextStep = { ...useStudentStep(student, 1), icon: IconArrowDown, label: t('student.next') };
 
-  function createStep(offset: number): { disabled: boolean; onPress: () => void } {
-    const target = index === -1 ? undefined : students[index + offset];
-    return { disabled: !target, onPress: () => router.setParams({ id: target?.id }) };
-  }
-
-  const previousStep = { ...createStep(-1), icon: IconArrowUp, label: t('student.previous') };
   return (
     <>
       {isSpacious && <IconButton variant="outlined" {...previousStep} />}
-      <IconButton
-        variant="outlined"
-        icon={IconArrowDown}
-        label={t('student.next')}
-        {...createStep(1)}
-      />
+      {isSpacious && <IconButton variant="outlined" {...nextStep} />}
       <MenuButton
         variant="outlined"
         label={t('common:action.more')}
@@ -141,8 +145,12 @@ function StudentPage({
   const { group } = useStructure();
   const isWide = useIsWide();
   const periodId = usePeriodId(requestedPeriodId);
+  // A phone's header leaves its width to the name.
+  const nextStep = { ...useStudentStep(student, 1), label: t('student.next') };
+  const hasNextLink = !useIsSpacious() && !nextStep.disabled;
+
   const grades = (
-    <Section title={t('student.grades')}>
+    <Section title={t('student.grades')} action={hasNextLink ? nextStep : undefined}>
       <PeriodControl periodId={periodId} onChange={(id) => router.setParams({ periodId: id })} />
       <StudentGrades student={student} periodId={periodId} selectedRowRef={selectedRowRef} />
     </Section>
