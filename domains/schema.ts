@@ -13,4 +13,3 @@ export * from './tools/schema';
 export * from './classMode/schema';
 export * from './sync/schema';
 export * from './backup/schema';
-export * from './system/schema';

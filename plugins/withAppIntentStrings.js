@@ -32,6 +32,7 @@ module.exports = function withAppIntentStrings(config) {
   return withXcodeProject(config, (modConfig) => {
     const project = modConfig.modResults;
     for (const language of ['en', 'es']) {
+      project.addKnownRegion(language);
       const groupName = `${modConfig.modRequest.projectName}/Supporting/${language}.lproj`;
       const group = IOSConfig.XcodeUtils.ensureGroupRecursively(project, groupName);
       for (const [fileName, spanishByEnglish] of Object.entries(translations)) {

@@ -1,11 +1,27 @@
-const { withPlugins } = require('expo/config-plugins');
+const { readFileSync } = require('node:fs');
+
+const { withFinalizedMod, withPlugins } = require('expo/config-plugins');
+
+const writeProjectFile = require('./writeProjectFile');
 
 const name = 'PendingTasks';
 // Neither library localizes the text of the widget gallery.
 const description = 'Tareas pendientes · Pending tasks';
 
-/** Android's minimum. The first update after midnight moves the widget to the new day. */
-const UPDATE_PERIOD_MS = 30 * 60_000;
+/** Each periodic update also sets the midnight alarm again, which follows a change of time zone. */
+const UPDATE_PERIOD_MS = 6 * 60 * 60_000;
+
+/** Replaces the empty provider class that react-native-android-widget generates. */
+function writeProvider(modConfig) {
+  const packageName = `${modConfig.android.package}.widget`;
+  const source = readFileSync(require.resolve(`./android/${name}.java`), 'utf8');
+  writeProjectFile(
+    modConfig,
+    `app/src/main/java/${packageName.replaceAll('.', '/')}/${name}.java`,
+    source.replace(/^package .*;/, `package ${packageName};`),
+  );
+  return modConfig;
+}
 
 /** Declares the pending tasks widget: expo-widgets on iOS, react-native-android-widget on Android. */
 module.exports = function withTaskWidgets(config) {
@@ -14,7 +30,11 @@ module.exports = function withTaskWidgets(config) {
     name,
     description,
     displayName: config.name,
-    ios: { supportedFamilies: ['systemSmall', 'systemMedium', 'systemLarge'] },
+    ios: {
+      supportedFamilies: ['systemSmall', 'systemMedium', 'systemLarge'],
+      // iOS 16 adds no margins, so the layout pads itself on every version.
+      contentMarginsDisabled: true,
+    },
   };
   const androidWidget = {
     name,
@@ -27,7 +47,7 @@ module.exports = function withTaskWidgets(config) {
     resizeMode: 'horizontal|vertical',
     updatePeriodMillis: UPDATE_PERIOD_MS,
   };
-  return withPlugins(config, [
+  return withPlugins(withFinalizedMod(config, ['android', writeProvider]), [
     [
       'expo-widgets',
       {

@@ -1,7 +1,8 @@
 import Constants from 'expo-constants';
+import { File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
-import type { Runtime, SystemAdapters, TaskWidget } from '@/core/ports/system';
+import type { CrashLogFile, Runtime, SystemAdapters, TaskWidget } from '@/core/ports/system';
 
 import { createAndroidWidget } from './androidWidget';
 import { authenticator, secureStorage } from './security';
@@ -20,6 +21,20 @@ const runtime: Runtime = {
   },
 };
 
+function createCrashLogFile(): CrashLogFile {
+  const file = new File(Paths.document, 'crash-reports.txt');
+  return {
+    read: () => (file.exists ? file.textSync() : null),
+    write(text) {
+      if (!file.exists) file.create();
+      file.writeSync(text);
+    },
+    remove() {
+      if (file.exists) file.delete();
+    },
+  };
+}
+
 const iosWidget: TaskWidget = {
   async publish(timeline) {
     // Importing the module registers SwiftUI views and a WidgetKit layout, which exist only on iOS.
@@ -33,5 +48,12 @@ const iosWidget: TaskWidget = {
 /** Called while index.ts loads, which is when Android's headless widget task must be registered. */
 export function createSystemAdapters(): SystemAdapters {
   const taskWidget = Platform.OS === 'android' ? createAndroidWidget() : iosWidget;
-  return { authenticator, runtime, secureStorage, taskWidget, voiceActions };
+  return {
+    authenticator,
+    crashLogFile: createCrashLogFile(),
+    runtime,
+    secureStorage,
+    taskWidget,
+    voiceActions,
+  };
 }

@@ -5,6 +5,7 @@ import {
   font,
   foregroundStyle,
   lineLimit,
+  padding,
   widgetURL,
 } from '@expo/ui/swift-ui/modifiers';
 import { createWidget, type WidgetEnvironment } from 'expo-widgets';
@@ -40,16 +41,27 @@ function TaskWidgetLayout(
           error: '#C81E1E',
         };
   const isSmall = environment.widgetFamily === 'systemSmall';
-  const visibleRows = rows.slice(0, environment.widgetFamily === 'systemLarge' ? 9 : 3);
+  const isLarge = environment.widgetFamily === 'systemLarge';
+  const visibleRows = rows.slice(0, isLarge ? 8 : 3);
 
   return (
     <VStack
       alignment="leading"
-      spacing={isSmall ? 7 : 11}
-      modifiers={[containerBackground(colors.surface, 'widget'), widgetURL(listUrl)]}
+      spacing={isLarge ? 11 : 7}
+      modifiers={[
+        padding({ all: 15 }),
+        containerBackground(colors.surface, 'widget'),
+        widgetURL(listUrl),
+      ]}
     >
       <HStack spacing={6}>
-        <Text modifiers={[font({ size: 16, weight: 'heavy' }), foregroundStyle(colors.text)]}>
+        <Text
+          modifiers={[
+            font({ size: 16, weight: 'heavy' }),
+            foregroundStyle(colors.text),
+            lineLimit(1),
+          ]}
+        >
           {title}
         </Text>
         <Text modifiers={[font({ size: 16, weight: 'heavy' }), foregroundStyle(colors.primary)]}>
@@ -92,7 +104,7 @@ function TaskWidgetLayout(
       {rows.length === 0 && (
         <Text modifiers={[font({ size: 14 }), foregroundStyle(colors.secondary)]}>{message}</Text>
       )}
-      <Spacer />
+      <Spacer minLength={0} />
     </VStack>
   );
 }

@@ -13,28 +13,27 @@ import {
   Section,
   SwitchRow,
   Text,
-  usePreference,
 } from '@/components/ui';
-import { useLiveQuery } from '@/core/db/useLiveQuery';
 import { createExportUri } from '@/core/files';
 import { useServices } from '@/core/services';
-import {
-  clearCrashReports,
-  crashReportsPreference,
-  formatCrashReports,
-  listCrashReports,
-} from '@/domains/system/crashReports';
+import { listCrashReports, resetCrashLog } from '@/domains/system/crashReports';
+
+import { useCrashLog } from './useCrashLog';
 
 export function CrashReportsScreen(): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
   const services = useServices();
-  const [isOn, setIsOn] = usePreference(crashReportsPreference);
-  const reports = useLiveQuery(listCrashReports);
-  const reportText = formatCrashReports(reports);
+  const logText = useCrashLog();
+  const isOn = logText !== null;
+  const reports = listCrashReports(logText);
+
+  function resetLog(isEnabled: boolean): void {
+    runAction(() => resetCrashLog(services.crashLogFile, isEnabled));
+  }
 
   async function shareReports(): Promise<void> {
     const uri = createExportUri(services, `Pauta ${t('crashReports.title')}`, 'txt');
-    await services.files.writeBytes(uri, new TextEncoder().encode(reportText));
+    await services.files.writeBytes(uri, new TextEncoder().encode(logText ?? ''));
     await services.sharing.shareFile(uri, 'text/plain');
   }
 
@@ -44,7 +43,7 @@ export function CrashReportsScreen(): ReactElement {
         fill
         variant="secondary"
         label={t('common:action.delete')}
-        onPress={() => runAction(() => clearCrashReports(services.database))}
+        onPress={() => resetLog(true)}
       />
       <Button
         fill
@@ -68,7 +67,7 @@ export function CrashReportsScreen(): ReactElement {
           title={t('crashReports.keep')}
           subtitle={t('crashReports.explanation')}
           value={isOn}
-          onChange={setIsOn}
+          onChange={resetLog}
         />
       </ListCard>
       {reports.length === 0 ? (
@@ -85,7 +84,7 @@ export function CrashReportsScreen(): ReactElement {
           </Text>
           <Card>
             <Text variant="mono" selectable>
-              {reportText}
+              {logText}
             </Text>
           </Card>
         </Section>

@@ -20,16 +20,15 @@ import {
   Row,
   Screen,
   Section,
-  usePreference,
   useWindowLayout,
 } from '@/components/ui';
 import { useServices } from '@/core/services';
-import { crashReportsPreference } from '@/domains/system/crashReports';
 
 import { DisplaySection } from './DisplaySection';
 import { EraseSheet } from './EraseSheet';
 import { LockSwitchRow } from './LockSwitchRow';
 import { StorageRow } from './StorageRow';
+import { useCrashLog } from './useCrashLog';
 
 const TWO_COLUMN_MIN_WIDTH = 1000;
 
@@ -55,7 +54,7 @@ function DataSection(): ReactElement {
 
 function PrivacySection(): ReactElement {
   const { t } = useTranslation('settings');
-  const [areCrashReportsOn] = usePreference(crashReportsPreference);
+  const areCrashReportsOn = useCrashLog() !== null;
   return (
     <Section title={t('section.privacy')}>
       <ListCard>

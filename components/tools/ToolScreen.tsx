@@ -32,9 +32,10 @@ export function ToolScreen({ name, groupId }: { name: string; groupId?: string }
   const tool = toolNames.find((toolName) => toolName === name);
 
   if (tool === 'timer') return <TimerScreen />;
+  const isArchived = group?.year.isArchived;
+  if (tool === 'ideas') return <IdeasScreen groupId={group && !isArchived ? group.id : null} />;
   if (!tool || (groupId && !group)) return <MissingState />;
-  if (group?.year.isArchived) return <HistoryScreen group={group} />;
-  if (tool === 'ideas') return <IdeasScreen groupId={group?.id ?? null} />;
+  if (isArchived) return <HistoryScreen group={group} />;
   if (tool === 'noise') return <NoiseScreen group={group} />;
   const GroupScreen = groupScreens[tool];
   if (group) return <GroupScreen group={group} />;

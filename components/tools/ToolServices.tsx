@@ -12,7 +12,7 @@ import { useServices } from '@/core/services';
 import { useKeepAwake } from '@/core/useKeepAwake';
 import { playAlarm, subscribeToDeadline } from '@/domains/timer/alarm';
 import { CHIME_DURATION_MS } from '@/domains/timer/chime';
-import { useChallengeStore } from '@/domains/tools/challengeRun';
+import { restoreChallengeRun, useChallengeStore } from '@/domains/tools/challengeRun';
 import {
   selectLiveZone,
   stopNoiseSession,
@@ -81,7 +81,10 @@ export function ToolServices(): ReactElement | null {
     [services],
   );
 
-  useEffect(() => stopNoiseSession, []);
+  useEffect(() => {
+    runAction(() => restoreChallengeRun(services));
+    return stopNoiseSession;
+  }, [services]);
 
   return hasSession ? <ListeningIndicator /> : null;
 }
@@ -89,7 +92,6 @@ export function ToolServices(): ReactElement | null {
 const styles = StyleSheet.create({
   indicatorArea: {
     position: 'absolute',
-
     pointerEvents: 'none',
   },
   indicator: {

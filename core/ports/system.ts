@@ -86,8 +86,18 @@ export interface Runtime {
   subscribeToUncaughtErrors(listener: (error: unknown) => void): () => void;
 }
 
+/** One text file. It is synchronous, because a crash leaves no time to await a write. */
+export interface CrashLogFile {
+  /** Null when the file is missing. */
+  read(): string | null;
+  write(text: string): void;
+  /** The file may be missing. */
+  remove(): void;
+}
+
 export interface SystemAdapters {
   authenticator: Authenticator;
+  crashLogFile: CrashLogFile;
   runtime: Runtime;
   secureStorage: SecureStorage;
   taskWidget: TaskWidget;

@@ -1,25 +1,35 @@
-import { createToolFixture } from '@/test/fixtures/classTools';
+import { reportError } from '@/core/errorReporting';
+import { createFakeClock } from '@/test/fakes/device';
+import { createFakeSystemAdapters } from '@/test/fakes/system';
 
-import {
-  crashReportsPreference,
-  describeError,
-  listCrashReports,
-  startCrashLog,
-} from './crashReports';
+import { describeError, listCrashReports, resetCrashLog, startCrashLog } from './crashReports';
 
-it('keeps nothing by default', async () => {
-  const { services, database } = await createToolFixture();
-  startCrashLog(services);
-  services.runtime.emitUncaughtError(new Error('failure'));
-  expect(listCrashReports(database)).toEqual([]);
+let adapters;
+const listReports = () => listCrashReports(adapters.crashLogFile.read());
+
+beforeEach(() => {
+  adapters = { ...createFakeSystemAdapters(), clock: createFakeClock() };
+  startCrashLog(adapters);
 });
 
-it('keeps the latest 20 errors when turned on', async () => {
-  const { services, database } = await createToolFixture();
-  startCrashLog(services);
-  await services.preferences.set(crashReportsPreference, true);
-  for (let index = 0; index < 25; index++) services.runtime.emitUncaughtError(new Error('failure'));
-  expect(listCrashReports(database)).toHaveLength(20);
+it('keeps nothing by default', () => {
+  adapters.runtime.emitUncaughtError(new Error('failure'));
+  expect(adapters.crashLogFile.read()).toBeNull();
+});
+
+it('keeps the latest 20 errors when turned on', () => {
+  resetCrashLog(adapters.crashLogFile, true);
+  for (let index = 0; index < 25; index++) adapters.runtime.emitUncaughtError(new Error('failure'));
+  adapters.runtime.emitUncaughtError(new RangeError('failure'));
+  expect(listReports()).toHaveLength(20);
+  expect(listReports()[0]).toContain('RangeError');
+});
+
+it('keeps an error that is reported before the database is open', () => {
+  resetCrashLog(adapters.crashLogFile, true);
+  jest.spyOn(console, 'error').mockImplementationOnce(jest.fn());
+  reportError(new SyntaxError('migration failed'));
+  expect(listReports()).toEqual([expect.stringContaining('SyntaxError')]);
 });
 
 it('keeps only the type and the frames of a Hermes error', () => {

@@ -1,12 +1,8 @@
-import { desc, lte } from 'drizzle-orm';
-import { z } from 'zod';
-
-import type { Database } from '@/core/db/database';
+// The log is a file that exists only while crash reports are on. It needs neither the database nor
+// the preferences, so it also keeps the errors of opening them.
 import { subscribeToErrors } from '@/core/errorReporting';
-import { definePreference } from '@/core/preferences';
-import type { Services } from '@/core/services';
-
-import { crashReports, type CrashReport } from './schema';
+import type { Adapters } from '@/core/ports/adapters';
+import type { CrashLogFile } from '@/core/ports/system';
 
 const MAX_REPORT_COUNT = 20;
 const MAX_FRAME_COUNT = 12;
@@ -14,7 +10,9 @@ const MAX_FRAME_COUNT = 12;
 const FRAME_PATTERN = /^\s+at (?:(?:async |new )?([\w$.<>?]+) \()?.*:(\d+):(\d+)\)?$/;
 const ERROR_NAME_PATTERN = /^\w*(Error|Exception)$/;
 
-export const crashReportsPreference = definePreference('crashReports', z.boolean(), false);
+const REPORT_SEPARATOR = '\n\n';
+
+const changeListeners = new Set<() => void>();
 
 /** Leaves out the message and every path, which can quote names, grades and file names. */
 export function describeError(error: unknown): string {
@@ -37,50 +35,53 @@ export function describeError(error: unknown): string {
   ].join('\n');
 }
 
-/** Newest first. */
-export function listCrashReports({ orm }: Database): CrashReport[] {
-  return orm.select().from(crashReports).orderBy(desc(crashReports.id)).all();
+/** Splits the text of the log into its reports, newest first. */
+export function listCrashReports(logText: string | null): string[] {
+  return logText ? logText.split(REPORT_SEPARATOR) : [];
 }
 
-export function clearCrashReports(database: Database): void {
-  database.runTransaction(({ orm }) => orm.delete(crashReports).run());
+export function subscribeToCrashLog(listener: () => void): () => void {
+  changeListeners.add(listener);
+  return () => changeListeners.delete(listener);
 }
 
-/** The text that the teacher reads is exactly the text that is shared. */
-export function formatCrashReports(reports: CrashReport[]): string {
-  return reports
-    .map(({ occurredAt, details }) => `${new Date(occurredAt).toISOString()}\n${details}`)
-    .join('\n\n');
+function notifyListeners(): void {
+  for (const listener of changeListeners) listener();
+}
+
+/** Deletes every report, and turns crash reports on or off. */
+export function resetCrashLog(crashLogFile: CrashLogFile, isEnabled: boolean): void {
+  if (isEnabled) crashLogFile.write('');
+  else crashLogFile.remove();
+  notifyListeners();
 }
 
 let unsubscribers: (() => void)[] = [];
 
 /**
- * Keeps handled and uncaught errors while the preference is on, replacing any earlier log. It has
- * no stop function, because a render error is reported after the components have unmounted.
+ * Keeps handled and uncaught errors while crash reports are on. A second call replaces the first.
+ * It has no stop function, because a render error is reported after the components have unmounted.
  */
 export function startCrashLog({
-  database,
-  preferences,
+  clock,
+  crashLogFile,
   runtime,
-}: Pick<Services, 'database' | 'preferences' | 'runtime'>): void {
+}: Pick<Adapters, 'clock' | 'crashLogFile' | 'runtime'>): void {
   function recordError(error: unknown): void {
-    if (!preferences.get(crashReportsPreference)) return;
-    const details = `Pauta ${runtime.appVersion}, ${runtime.systemName}\n${describeError(error)}`;
     try {
-      database.runTransaction(({ orm, nowMs }) => {
-        const { lastInsertRowId } = orm
-          .insert(crashReports)
-          .values({ occurredAt: nowMs, details })
-          .run();
-        orm
-          .delete(crashReports)
-          .where(lte(crashReports.id, lastInsertRowId - MAX_REPORT_COUNT))
-          .run();
-      });
-    } catch (writeError) {
+      const logText = crashLogFile.read();
+      if (logText === null) return;
+      const report = [
+        new Date(clock.now()).toISOString(),
+        `Pauta ${runtime.appVersion}, ${runtime.systemName}`,
+        describeError(error),
+      ].join('\n');
+      const reports = [report, ...listCrashReports(logText)].slice(0, MAX_REPORT_COUNT);
+      crashLogFile.write(reports.join(REPORT_SEPARATOR));
+      notifyListeners();
+    } catch (fileError) {
       // Passing it to reportError would call this function again.
-      console.warn(writeError);
+      console.warn(fileError);
     }
   }
   for (const unsubscribe of unsubscribers) unsubscribe();

@@ -1,3 +1,9 @@
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { DatabaseSync } from 'node:sqlite';
+
+import type { SqliteConnection } from '@/core/ports/sqliteConnection';
+import { inkClipboard } from '@/domains/ink/selectionCommands';
 import { getLockController } from '@/domains/lock/lockController';
 import { listYears } from '@/domains/school/queries';
 import { languagePreference } from '@/domains/settings/preferences';
@@ -7,6 +13,7 @@ import { getSyncState } from '@/domains/sync/syncState';
 import { createIdea } from '@/domains/tools/ideas';
 import { createToolFixture } from '@/test/fixtures/classTools';
 
+import { resetCrashLog } from './crashReports';
 import { eraseAllData, measureStorage } from './storage';
 
 let services, database;
@@ -36,11 +43,56 @@ it('erases every file', async () => {
   expect([...services.files.entries.keys()]).toEqual([]);
 });
 
-it('returns the freed pages of the database file', async () => {
-  for (let index = 0; index < 50; index++) createIdea(database, 'x'.repeat(2000));
-  const { databaseBytes } = await measureStorage(services);
+describe('with a database on disk', () => {
+  let directory: string, sqlite: DatabaseSync;
+
+  function openConnection(): SqliteConnection {
+    sqlite = new DatabaseSync(`${directory}/pauta.db`);
+    return {
+      run(sql, parameters) {
+        const { changes, lastInsertRowid } = sqlite.prepare(sql).run(...parameters);
+        return { changes: Number(changes), lastInsertRowId: Number(lastInsertRowid) };
+      },
+      selectObjects: (sql, parameters) => sqlite.prepare(sql).all(...parameters),
+      selectArrays: (sql, parameters) =>
+        sqlite.prepare(sql, { returnArrays: true }).all(...parameters),
+    };
+  }
+
+  const listFilesContaining = (text: string) =>
+    readdirSync(directory).filter((name) => readFileSync(`${directory}/${name}`).includes(text));
+
+  beforeEach(() => {
+    directory = mkdtempSync(`${tmpdir()}/pauta-`);
+  });
+
+  afterEach(() => {
+    sqlite.close();
+    rmSync(directory, { recursive: true });
+  });
+
+  it('leaves no deleted text in the database file or its write-ahead log', async () => {
+    ({ services, database } = await createToolFixture(openConnection()));
+    for (let index = 0; index < 50; index++) createIdea(database, 'Ruiz, Ana '.repeat(100));
+    sqlite.exec('pragma wal_checkpoint');
+    expect(listFilesContaining('Ruiz, Ana')).toEqual(['pauta.db', 'pauta.db-wal']);
+
+    await eraseAllData(services);
+
+    expect(listFilesContaining('Ruiz, Ana')).toEqual([]);
+  });
+});
+
+it('empties the ink clipboard', async () => {
+  inkClipboard.setState({ items: [{ id: 'stroke' }] });
   await eraseAllData(services);
-  expect((await measureStorage(services)).databaseBytes).toBeLessThan(databaseBytes - 100_000);
+  expect(inkClipboard.getState().items).toEqual([]);
+});
+
+it('turns crash reports off', async () => {
+  resetCrashLog(services.crashLogFile, true);
+  await eraseAllData(services);
+  expect(services.crashLogFile.read()).toBeNull();
 });
 
 it('resets the settings and the lock', async () => {

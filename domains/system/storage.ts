@@ -2,10 +2,17 @@ import { sql } from 'drizzle-orm';
 
 import type { Database } from '@/core/db/database';
 import { ATTACHMENT_DIRECTORY } from '@/core/files';
+import type { FileStorage } from '@/core/ports/fileStorage';
 import type { Services } from '@/core/services';
+import { inkClipboard } from '@/domains/ink/selectionCommands';
 import { getLockController, type LockServices } from '@/domains/lock/lockController';
+import { stopProjecting } from '@/domains/projection/audienceStore';
 import { getSyncController, type SyncControllerServices } from '@/domains/sync/controller';
+import { clearChallenge } from '@/domains/tools/challengeRun';
 import { stopNoiseSession } from '@/domains/tools/noiseSession';
+import { dismissSpin } from '@/domains/tools/wheelSpin';
+
+import { resetCrashLog } from './crashReports';
 
 /** The open database, which is emptied instead, and the app's own fonts and catalogues. */
 const RETAINED_FILE_PATTERN = /\/(SQLite\/|ExponentAsset-)/;
@@ -44,26 +51,44 @@ function deleteAllRows(database: Database): void {
   });
 }
 
-/** Rewrites the database file and its log, whose free pages still hold the deleted content. */
+/** Rewrites the database file and truncates its log, whose old pages still hold the deleted content. */
 function compactDatabase({ orm }: Database): void {
   orm.run(sql`vacuum`);
-  orm.all(sql`pragma wal_checkpoint(truncate)`);
+  const { busy } = orm.get<{ busy: number }>(sql`pragma wal_checkpoint(truncate)`);
+  if (busy) throw new Error('wal_checkpoint(truncate) was blocked by an open statement');
+}
+
+async function removeFiles(files: FileStorage, directoryUri: string): Promise<void> {
+  for (const uri of await files.listFiles(directoryUri)) {
+    if (!RETAINED_FILE_PATTERN.test(uri)) await files.remove(uri);
+  }
+}
+
+/** Ends what is running and drops the copies of content that are held outside the database. */
+function clearMemory(database: Database): void {
+  stopNoiseSession();
+  clearChallenge(database);
+  dismissSpin();
+  stopProjecting();
+  inkClipboard.setState(inkClipboard.getInitialState());
 }
 
 /** Returns this device to a fresh installation. The sync directory and other devices keep their data. */
 export async function eraseAllData(
-  services: LockServices & SyncControllerServices & Pick<Services, 'files' | 'preferences'>,
+  services: LockServices &
+    SyncControllerServices &
+    Pick<Services, 'crashLogFile' | 'files' | 'preferences'>,
 ): Promise<void> {
-  const { database, files, preferences } = services;
-  stopNoiseSession();
+  const { crashLogFile, database, files, preferences } = services;
   await getSyncController(services).disconnect();
+  // Frees space for the write-ahead log, which deleting rows enlarges.
+  await removeFiles(files, files.cacheDirectoryUri);
+  clearMemory(database);
+  // Before the attachments, so that an interruption leaves no row without its file.
   deleteAllRows(database);
-  for (const directoryUri of [files.documentDirectoryUri, files.cacheDirectoryUri]) {
-    for (const uri of await files.listFiles(directoryUri)) {
-      if (!RETAINED_FILE_PATTERN.test(uri)) await files.remove(uri);
-    }
-  }
+  await removeFiles(files, files.documentDirectoryUri);
   compactDatabase(database);
+  resetCrashLog(crashLogFile, false);
   await getLockController(services).reset();
   await preferences.clear();
 }

@@ -1,15 +1,20 @@
 import { create } from 'zustand';
 
 import type { Database } from '@/core/db/database';
+import { getLocalState, setLocalState } from '@/core/db/localState';
+import type { Services } from '@/core/services';
+import { getGroup } from '@/domains/school/queries';
 
 import { getBestScores, type Challenge } from './challenges';
 import { addMarbles } from './jar';
+import { MAX_BACKGROUND_MS } from './microphoneSupervisor';
 import type { NoiseZone } from './noiseLevel';
 import { challengeResults } from './schema';
 import { addEarnedSpin } from './wheel';
 
 /** A `limitRed` challenge that is finished sooner has no result. */
 export const MIN_CLASS_MINUTES = 5;
+const STORAGE_KEY = 'challengeRun';
 
 export interface ChallengeRun {
   groupId: string;
@@ -35,17 +40,30 @@ export function selectScoreSec({ scoreMs }: ChallengeState): number {
   return Math.floor(scoreMs / 1000);
 }
 
-export function startChallenge(groupId: string, challenge: Challenge): void {
+/** Stores the state on this device, so that a running challenge outlasts the app's process. */
+export function saveChallengeRun(database: Database): void {
+  database.runTransaction(({ orm, nowMs }) =>
+    setLocalState(
+      orm,
+      STORAGE_KEY,
+      JSON.stringify({ ...useChallengeStore.getState(), savedAtMs: nowMs }),
+    ),
+  );
+}
+
+export function startChallenge(database: Database, groupId: string, challenge: Challenge): void {
   useChallengeStore.setState({
     run: { groupId, challenge, outcome: 'running', isNewBest: false },
     elapsedMs: 0,
     scoreMs: 0,
   });
+  saveChallengeRun(database);
 }
 
 /** Abandons the running challenge, or dismisses its result. */
-export function clearChallenge(): void {
+export function clearChallenge(database: Database): void {
   useChallengeStore.setState(useChallengeStore.getInitialState());
+  saveChallengeRun(database);
 }
 
 function recordOutcome(database: Database, run: ChallengeRun, outcome: 'won' | 'lost'): void {
@@ -67,13 +85,17 @@ function recordOutcome(database: Database, run: ChallengeRun, outcome: 'won' | '
       isWon,
       finishedAt: transaction.nowMs,
     });
+    saveChallengeRun(database);
     if (!isWon) return;
     if (challenge.prize === 'spin') addEarnedSpin(database, groupId);
     else addMarbles(database, groupId, challenge.prizeMarbleCount);
   });
 }
 
-/** Counts `durationMs` in `zone`. In `stayGreen`, amber pauses the count and red ends the attempt. */
+/**
+ * Counts `durationMs` in `zone`. In `stayGreen`, amber pauses the count and red ends the attempt,
+ * which starts at the first green: a teacher sets the challenge while the class is loud.
+ */
 export function advanceChallenge(database: Database, zone: NoiseZone, durationMs: number): void {
   const { run, elapsedMs, scoreMs } = useChallengeStore.getState();
   if (run?.outcome !== 'running') return;
@@ -82,7 +104,7 @@ export function advanceChallenge(database: Database, zone: NoiseZone, durationMs
   useChallengeStore.setState({ elapsedMs: elapsedMs + durationMs, scoreMs: nextScoreMs });
   if (nextScoreMs >= run.challenge.targetSec * 1000)
     recordOutcome(database, run, isStayGreen ? 'won' : 'lost');
-  else if (isStayGreen && zone === 'red') recordOutcome(database, run, 'lost');
+  else if (isStayGreen && zone === 'red' && scoreMs > 0) recordOutcome(database, run, 'lost');
 }
 
 export function selectCanFinish({ run, elapsedMs }: ChallengeState): boolean {
@@ -94,5 +116,21 @@ export function finishChallenge(database: Database): void {
   const state = useChallengeStore.getState();
   if (state.run?.outcome !== 'running') return;
   if (selectCanFinish(state)) recordOutcome(database, state.run, 'won');
-  else clearChallenge();
+  else clearChallenge(database);
+}
+
+/**
+ * Loads the challenge that was running when the app's process ended. It continues with the group's
+ * next noise session. After a long absence it is finished, as it would be in the background.
+ */
+export function restoreChallengeRun({
+  clock,
+  database,
+}: Pick<Services, 'clock' | 'database'>): void {
+  const storedJson = getLocalState(database.orm, STORAGE_KEY);
+  if (!storedJson) return;
+  const { savedAtMs, ...state }: ChallengeState & { savedAtMs: number } = JSON.parse(storedJson);
+  if (state.run?.outcome !== 'running' || !getGroup(database, state.run.groupId)) return;
+  useChallengeStore.setState(state);
+  if (clock.now() - savedAtMs > MAX_BACKGROUND_MS) finishChallenge(database);
 }

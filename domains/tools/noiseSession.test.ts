@@ -1,6 +1,7 @@
+import { groups } from '@/domains/school/schema';
 import { createToolFixture } from '@/test/fixtures/classTools';
 
-import { clearChallenge, startChallenge, useChallengeStore } from './challengeRun';
+import { restoreChallengeRun, startChallenge, useChallengeStore } from './challengeRun';
 import { getBestScores } from './challenges';
 import { getJar, updateJar } from './jar';
 import { BUFFER_TIMEOUT_MS, MAX_BACKGROUND_MS } from './microphoneSupervisor';
@@ -35,7 +36,7 @@ beforeEach(async () => {
 
 afterEach(() => {
   stopNoiseSession();
-  clearChallenge();
+  useChallengeStore.setState(useChallengeStore.getInitialState());
 });
 
 describe('a 55-minute class', () => {
@@ -121,6 +122,11 @@ it('keeps measuring when the storage is full', () => {
   expect(useNoiseStore.getState().measurement.durationMs).toBe(15_000);
 });
 
+it('ends when its group is deleted', () => {
+  database.runTransaction((transaction) => transaction.softDelete(groups, groupId));
+  expect(services.microphone.getOpenStreamCount()).toBe(0);
+});
+
 describe('the microphone', () => {
   it('is closed in the background and reopened on return', async () => {
     services.lifecycle.setState('background');
@@ -191,21 +197,29 @@ describe('a challenge', () => {
   const getOutcome = () => useChallengeStore.getState().run?.outcome;
 
   it('to stay green awards its spin once', () => {
-    startChallenge(groupId, stayGreen);
+    startChallenge(database, groupId, stayGreen);
     emitSeconds(QUIET_DB, 300);
     expect(getWheel(database, groupId).earnedSpinCount).toBe(1);
   });
 
   it('to stay green is lost in red, and its time counts as the best', () => {
-    startChallenge(groupId, stayGreen);
+    startChallenge(database, groupId, stayGreen);
     emitSeconds(QUIET_DB, 45);
     emitSeconds(LOUD_DB, 1);
     expect(getOutcome()).toBe('lost');
     expect(getBestScores(database, groupId).stayGreen).toBe(45);
   });
 
+  it('to stay green starts at the first green', () => {
+    emitSeconds(LOUD_DB, 2);
+    startChallenge(database, groupId, stayGreen);
+    emitSeconds(LOUD_DB, 5);
+    emitSeconds(QUIET_DB, 125);
+    expect(getOutcome()).toBe('won');
+  });
+
   it('to limit red awards its marbles when the session ends under the limit', () => {
-    startChallenge(groupId, limitRed);
+    startChallenge(database, groupId, limitRed);
     emitSeconds(LOUD_DB, 10);
     emitSeconds(TALKING_DB, 300);
     stopNoiseSession();
@@ -213,15 +227,56 @@ describe('a challenge', () => {
   });
 
   it('to limit red is lost on reaching the limit', () => {
-    startChallenge(groupId, limitRed);
+    startChallenge(database, groupId, limitRed);
     emitSeconds(LOUD_DB, 20);
     expect(getOutcome()).toBe('lost');
   });
 
   it('to limit red has no result when the session ends at once', () => {
-    startChallenge(groupId, limitRed);
+    startChallenge(database, groupId, limitRed);
     emitSeconds(TALKING_DB, 30);
     stopNoiseSession();
     expect(getBestScores(database, groupId).limitRed).toBeNull();
+  });
+
+  describe('after the process is killed', () => {
+    /** Discards the state in memory first, so that ending the session finishes no challenge. */
+    function restartAfter(durationMs: number): void {
+      useChallengeStore.setState(useChallengeStore.getInitialState());
+      stopNoiseSession();
+      services.clock.advance(durationMs);
+      restoreChallengeRun(services);
+    }
+
+    it('continues from its saved score', () => {
+      startChallenge(database, groupId, stayGreen);
+      emitSeconds(QUIET_DB, 100);
+      restartAfter(60_000);
+      startNoiseSession(services, groupId, onError);
+      emitSeconds(QUIET_DB, 20);
+      expect(getOutcome()).toBe('won');
+    });
+
+    it('does not count the noise of a session without its group', () => {
+      startChallenge(database, groupId, stayGreen);
+      restartAfter(60_000);
+      startNoiseSession(services, null, onError);
+      emitSeconds(QUIET_DB, 130);
+      expect(getWheel(database, groupId).earnedSpinCount).toBe(0);
+    });
+
+    it('is finished when the app returns much later', () => {
+      startChallenge(database, groupId, limitRed);
+      emitSeconds(TALKING_DB, 310);
+      restartAfter(MAX_BACKGROUND_MS + 1);
+      expect(getMarbleCount()).toBe(3);
+    });
+
+    it('is not restored once it has a result', () => {
+      startChallenge(database, groupId, { ...limitRed, targetSec: 15 });
+      emitSeconds(LOUD_DB, 15);
+      restartAfter(60_000);
+      expect(getOutcome()).toBeUndefined();
+    });
   });
 });

@@ -2,8 +2,14 @@ import { create } from 'zustand';
 
 import type { AudioSamples } from '@/core/ports/tools';
 import type { Services } from '@/core/services';
+import { getGroup } from '@/domains/school/queries';
 
-import { advanceChallenge, finishChallenge } from './challengeRun';
+import {
+  advanceChallenge,
+  finishChallenge,
+  saveChallengeRun,
+  useChallengeStore,
+} from './challengeRun';
 import { addMarbles } from './jar';
 import { superviseMicrophone, type MicrophoneSupervisor } from './microphoneSupervisor';
 import type { NoiseZone } from './noiseLevel';
@@ -74,9 +80,10 @@ function createSession(
       redSeconds: Math.round(redMs / 1000),
     };
     runWrite(() =>
-      database.runTransaction((transaction) =>
-        transaction.upsert(noiseSessions, sessionId, values),
-      ),
+      database.runTransaction((transaction) => {
+        transaction.upsert(noiseSessions, sessionId, values);
+        if (useChallengeStore.getState().run) saveChallengeRun(database);
+      }),
     );
   }
 
@@ -101,7 +108,11 @@ function createSession(
 
   const unsubscribe = database.subscribe((tableNames) => {
     if (tableNames.has('noise_thresholds')) thresholds = getThresholds(database, groupId);
+    if (groupId && tableNames.has('groups') && !getGroup(database, groupId)) stopNoiseSession();
   });
+  // A restored challenge continues only with its own group's noise.
+  if (useChallengeStore.getState().run?.groupId !== groupId)
+    runWrite(() => finishChallenge(database));
   const supervisor = superviseMicrophone(services, {
     onSamples: processSamples,
     onPause() {

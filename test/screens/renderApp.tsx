@@ -31,7 +31,7 @@ export async function createScreenServices() {
     ...createFakeInkAdapters(services),
     ...createFakeProjectionAdapters(),
     ...createFakeSyncAdapters(),
-    ...createFakeSystemAdapters(services),
+    ...createFakeSystemAdapters(),
     ...createFakeToolsAdapters(services),
     ...createFakeUnitsAdapters(services),
   } satisfies Services;

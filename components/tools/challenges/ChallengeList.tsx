@@ -11,6 +11,7 @@ import {
   ListCard,
   ListRow,
   MenuButton,
+  runAction,
   showError,
   showToast,
   useTheme,
@@ -43,7 +44,7 @@ function ChallengeRow({
   const { colors } = useTheme();
   function startRun(): void {
     startNoiseSession(services, groupId, showError);
-    startChallenge(groupId, challenge);
+    startChallenge(services.database, groupId, challenge);
   }
   return (
     <ListRow
@@ -58,7 +59,7 @@ function ChallengeRow({
       subtitle={formatPrize(challenge)}
       trailing={!control && <IconPlayerPlayFilled size={16} color={colors.primaryText} />}
       control={control}
-      onPress={startRun}
+      onPress={() => runAction(startRun)}
     />
   );
 }

@@ -2,9 +2,9 @@ import IconPlus from '@tabler/icons-react-native/IconPlus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, Card, Row, runAction, Text } from '@/components/ui';
+import { Banner, Button, Card, Row, runAction, showError, Text } from '@/components/ui';
 import { useLiveQuery } from '@/core/db/useLiveQuery';
-import { useDatabase } from '@/core/services';
+import { useServices } from '@/core/services';
 import type { GroupDetails } from '@/domains/school/queries';
 import { formatClockDuration } from '@/domains/timer/timer';
 import {
@@ -15,8 +15,10 @@ import {
   type ChallengeRun,
 } from '@/domains/tools/challengeRun';
 import { getBestScores, type CustomChallenge } from '@/domains/tools/challenges';
+import { startNoiseSession } from '@/domains/tools/noiseSession';
 import { challengeKinds } from '@/domains/tools/schema';
 
+import { useHasSession } from '../noise/ListenButton';
 import { MicrophoneGate } from '../noise/microphoneAccess';
 import { openTool } from '../openTool';
 import { Statistic } from '../Statistic';
@@ -56,18 +58,23 @@ function RunControls({
   run: ChallengeRun;
 }): ReactElement {
   const { t } = useTranslation(['tools', 'common']);
-  const database = useDatabase();
+  const services = useServices();
+  const { database } = services;
+  const hasSession = useHasSession(groupId);
   const canFinish = useChallengeStore(selectCanFinish);
+  const clearRun = () => runAction(() => clearChallenge(database));
   if (outcome === 'running') {
     return (
       <>
-        <Button
-          fill
-          variant="secondary"
-          label={t('common:action.cancel')}
-          onPress={clearChallenge}
-        />
-        {challenge.kind === 'limitRed' && (
+        <Button fill variant="secondary" label={t('common:action.cancel')} onPress={clearRun} />
+        {!hasSession && (
+          <Button
+            fill
+            label={t('challenge.resume')}
+            onPress={() => startNoiseSession(services, groupId, showError)}
+          />
+        )}
+        {hasSession && challenge.kind === 'limitRed' && (
           <Button
             fill
             label={t('challenge.finish')}
@@ -81,7 +88,7 @@ function RunControls({
   const prizeTool = challenge.prize === 'spin' ? 'wheel' : 'jar';
   return (
     <>
-      <Button fill variant="secondary" label={t('common:action.done')} onPress={clearChallenge} />
+      <Button fill variant="secondary" label={t('common:action.done')} onPress={clearRun} />
       {outcome === 'won' && (
         <Button
           fill

@@ -140,6 +140,7 @@ export const tools = {
     prizeLine: 'Prize: {{prize}}',
     spinPrize: 'One spin',
     openJar: 'See the jar',
+    resume: 'Resume',
     finish: 'Finish',
     new: 'New challenge',
     edit: 'Edit challenge',

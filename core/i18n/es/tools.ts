@@ -60,7 +60,7 @@ export const tools: Translation<typeof english> = {
     redFrom: 'Rojo desde',
     sensitivity: 'Sensibilidad en esta aula',
     sensitivityHint: 'Con la clase trabajando en calma, ajústala hasta que el nivel ronde los 45.',
-    otherGroup: 'Pauta está escuchando para otro grupo. Si empiezas aquí, esa sesión termina.',
+    otherGroup: 'Pauta está escuchando para otro grupo. Si empiezas aquí, esa medición termina.',
     noGroup: 'Crea un grupo para fijar sus límites, ganar canicas y guardar un historial.',
   },
   jar: {
@@ -148,6 +148,7 @@ export const tools: Translation<typeof english> = {
     prizeLine: 'Premio: {{prize}}',
     spinPrize: 'Una tirada',
     openJar: 'Ver el tarro',
+    resume: 'Reanudar',
     finish: 'Terminar',
     new: 'Nuevo reto',
     edit: 'Editar reto',
@@ -159,17 +160,16 @@ export const tools: Translation<typeof english> = {
     prize: { marbles: 'Canicas', spin: 'Una tirada' },
   },
   history: {
-    chartTitle_one: 'Segundos en rojo, última sesión',
-    chartTitle_other: 'Segundos en rojo, últimas {{count}} sesiones',
+    chartTitle_one: 'Segundos en rojo, última medición',
+    chartTitle_other: 'Segundos en rojo, últimas {{count}} mediciones',
     chartLabel: 'Segundos en rojo, de la más antigua a la más reciente: {{values}}',
-    legend:
-      'Las barras verdes pasaron menos del 3 % de la sesión en rojo; las rojas, el 8 % o más.',
-    emptyTitle: 'Aún no hay sesiones',
+    legend: 'Las barras verdes pasaron menos del 3 % del tiempo en rojo; las rojas, el 8 % o más.',
+    emptyTitle: 'Aún no hay mediciones',
     emptyMessage:
       'Cada vez que uses el semáforo con este grupo, su tiempo en rojo se guardará aquí.',
     openNoise: 'Abrir el semáforo',
-    delete: 'Eliminar la sesión del {{date}}',
-    deleted: 'Sesión eliminada',
+    delete: 'Eliminar la medición del {{date}}',
+    deleted: 'Medición eliminada',
   },
   ideas: {
     count_zero: 'Aún sin ideas',

@@ -33,6 +33,11 @@ export function createPreviewSystemAdapters({ clock }: PreviewBase): SystemAdapt
 
   return {
     ...fakes,
+    crashLogFile: {
+      read: () => localStorage.getItem('crashLog'),
+      write: (text) => localStorage.setItem('crashLog', text),
+      remove: () => localStorage.removeItem('crashLog'),
+    },
     secureStorage: {
       getItem: (key) => localStorage.getItem(`secure:${key}`),
       setItem: async (key, value) => localStorage.setItem(`secure:${key}`, value),

@@ -1,4 +1,10 @@
-import type { ClassAnswer, SystemAdapters, TaskInvocation, WidgetEntry } from '@/core/ports/system';
+import type {
+  ClassAnswer,
+  CrashLogFile,
+  SystemAdapters,
+  TaskInvocation,
+  WidgetEntry,
+} from '@/core/ports/system';
 
 import { createFakeAuthenticator } from './authenticator';
 
@@ -15,6 +21,8 @@ function createFakeVoiceActions() {
     async publishClassAnswers(answers: ClassAnswer[]): Promise<void> {
       const ids = new Set(answers.map(({ startMs }) => startMs));
       if (ids.size < answers.length) throw new Error('more than one entity has the same id');
+      if (answers.some(({ text }) => text.trim() === ''))
+        throw new Error('an entity has an empty title');
       voiceActions.answers = answers;
     },
     listInvocations: async (): Promise<TaskInvocation[]> => [...voiceActions.invocations],
@@ -44,7 +52,16 @@ function createFakeRuntime() {
   };
 }
 
-export function createFakeSystemAdapters(_services?: unknown) {
+function createFakeCrashLogFile(): CrashLogFile {
+  let storedText: string | null = null;
+  return {
+    read: () => storedText,
+    write: (text) => void (storedText = text),
+    remove: () => void (storedText = null),
+  };
+}
+
+export function createFakeSystemAdapters() {
   const secureValues = new Map<string, string>();
   const taskWidget = {
     timeline: [] as WidgetEntry[],
@@ -55,6 +72,7 @@ export function createFakeSystemAdapters(_services?: unknown) {
   return {
     taskWidget,
     authenticator: createFakeAuthenticator(),
+    crashLogFile: createFakeCrashLogFile(),
     runtime: createFakeRuntime(),
     voiceActions: createFakeVoiceActions(),
     secureStorage: {
