@@ -1,42 +1,101 @@
-import type { ReactElement } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import packages from '@/assets/licenses.json';
-import { ListCard, ListRow, runAction, Screen, Section, Text } from '@/components/ui';
+import {
+  Button,
+  Card,
+  Divider,
+  ListRow,
+  LoadingState,
+  runAction,
+  Screen,
+  Sheet,
+  showError,
+  Text,
+} from '@/components/ui';
 import { useServices } from '@/core/services';
+import { spacing } from '@/tokens';
 
-/** A package may have several licenses, such as one for its code and one for its font. */
-function listLicenseIds(expression: string): string[] {
-  return expression.split(/[()]| AND | OR /).filter(Boolean);
+interface Notice {
+  name: string;
+  /** An SPDX expression. */
+  license: string;
+  /** Empty when the package includes no license file. */
+  text: string;
 }
 
-const licenseIds = [...new Set(packages.flatMap(({ license }) => listLicenseIds(license)))].sort();
+/** scripts/buildLicenses.mts writes the file. It is large, so it is evaluated only on this screen. */
+async function loadNotices(): Promise<Notice[]> {
+  return (await import('@/assets/generated/licenses.json')).default;
+}
+
+/** License files are wrapped at a fixed width, which a narrow screen would wrap again. */
+function unwrapParagraphs(text: string): string {
+  return text.replace(/(\S)[ \t]*\r?\n[ \t]*(?=\S)/g, '$1 ');
+}
+
+function NoticeSheet({ notice, onClose }: { notice: Notice; onClose: () => void }): ReactElement {
+  const { t } = useTranslation('settings');
+  const { device } = useServices();
+  const { name, license, text } = notice;
+  return (
+    <Sheet title={name} subtitle={license} onClose={onClose}>
+      {text ? (
+        <Text variant="secondary" selectable>
+          {unwrapParagraphs(text)}
+        </Text>
+      ) : (
+        <Button
+          variant="tonal"
+          label={t('licenses.read')}
+          onPress={() =>
+            runAction(() => device.openUrl(`https://spdx.org/licenses/${license}.html`))
+          }
+        />
+      )}
+    </Sheet>
+  );
+}
 
 export function LicensesScreen(): ReactElement {
   const { t } = useTranslation('settings');
-  const { device } = useServices();
+  const [notices, setNotices] = useState<Notice[] | null>(null);
+  const [openNotice, setOpenNotice] = useState<Notice | null>(null);
+  useEffect(() => void loadNotices().then(setNotices, showError), []);
   return (
-    <Screen title={t('licenses.title')} context={t('about.title')} hasBackButton isNarrow>
+    <Screen
+      title={t('licenses.title')}
+      context={t('about.title')}
+      hasBackButton
+      isNarrow
+      isScrollable={false}
+    >
       <Text color="textSecondary">{t('licenses.introduction')}</Text>
-      {licenseIds.map((licenseId) => (
-        <Section
-          key={licenseId}
-          title={licenseId}
-          action={{
-            label: t('licenses.read'),
-            onPress: () =>
-              runAction(() => device.openUrl(`https://spdx.org/licenses/${licenseId}.html`)),
-          }}
-        >
-          <ListCard>
-            {packages
-              .filter(({ license }) => listLicenseIds(license).includes(licenseId))
-              .map(({ name, copyright }) => (
-                <ListRow key={name} title={name} subtitle={copyright} />
-              ))}
-          </ListCard>
-        </Section>
-      ))}
+      {notices ? (
+        <Card fill style={styles.list}>
+          <FlashList
+            data={notices}
+            keyExtractor={({ name }) => name}
+            ItemSeparatorComponent={Divider}
+            renderItem={({ item }) => (
+              <ListRow
+                title={item.name}
+                subtitle={item.license}
+                onPress={() => setOpenNotice(item)}
+              />
+            )}
+          />
+        </Card>
+      ) : (
+        <LoadingState />
+      )}
+      {openNotice && <NoticeSheet notice={openNotice} onClose={() => setOpenNotice(null)} />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  list: { padding: 0, overflow: 'hidden', marginBottom: spacing.xl },
+});
