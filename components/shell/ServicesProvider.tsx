@@ -7,6 +7,7 @@ import { i18n, selectLanguage } from '@/core/i18n';
 import { openServices } from '@/core/openServices';
 import type { Adapters } from '@/core/ports/adapters';
 import { ServicesContext, type Services } from '@/core/services';
+import { startCrashLog } from '@/domains/system/crashReports';
 
 import { loadFonts } from './fonts';
 import { RecoveryScreen } from './RecoveryScreen';
@@ -17,7 +18,9 @@ type StartResult = { services: Services } | { error: unknown };
 
 async function startApp(adaptersPromise: Promise<Adapters>): Promise<StartResult> {
   try {
-    const [adapters] = await Promise.all([adaptersPromise, loadFonts()]);
+    const adapters = await adaptersPromise;
+    startCrashLog(adapters);
+    await loadFonts();
     await i18n.changeLanguage(selectLanguage(adapters.device.getLanguageCodes()));
     // Exports and staged imports of the previous launch; removing them also frees a full disk.
     await adapters.files

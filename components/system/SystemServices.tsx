@@ -1,16 +1,14 @@
 import { useEffect } from 'react';
 
 import { useServices } from '@/core/services';
-import { startCrashLog } from '@/domains/system/crashReports';
 import { startSnapshotPublisher } from '@/domains/system/snapshotPublisher';
 import { startInvocationHandler } from '@/domains/system/taskRequests';
 
 import { showTaskRequestResult } from './showTaskRequestResult';
 
-/** Always mounted: the crash log, the widget's and the assistant's snapshots, and Siri's tasks. */
+/** Always mounted: the widget's and the assistant's snapshots, and Siri's tasks. */
 export function SystemServices(): null {
   const services = useServices();
-  useEffect(() => startCrashLog(services), [services]);
   useEffect(() => startSnapshotPublisher(services), [services]);
   useEffect(
     () =>

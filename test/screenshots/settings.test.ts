@@ -18,7 +18,11 @@ defineScreenshots(
     await openRow(settings.about.title);
     await capture('about', 'default');
     await openRow(settings.licenses.title);
+    await getButton(page, /plus-jakarta-sans/).waitFor();
     await capture('licenses', 'default');
+    await getButton(page, /plus-jakarta-sans/).click();
+    await capture('licenses', 'notice');
+    await getButton(page, common.action.close).click();
     await goBack();
     await goBack();
     await openRow(settings.crashReports.title);

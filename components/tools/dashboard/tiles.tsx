@@ -79,12 +79,6 @@ export function JarTile({ groupId }: GroupProps): ReactElement {
   );
 }
 
-const BLANK_ENTRIES = Array.from({ length: 8 }, (_, index) => ({
-  id: String(index),
-  label: '',
-  colorIndex: index,
-}));
-
 export function WheelTile({ groupId }: GroupProps): ReactElement {
   const { t } = useTranslation('tools');
   const { entries, source, earnedSpinCount } = useLiveQuery(getWheel, groupId ?? '');
@@ -94,11 +88,7 @@ export function WheelTile({ groupId }: GroupProps): ReactElement {
       : t(`wheel.count.${source}`, { count: entries.length });
   return (
     <Tile tool="wheel" groupId={groupId} subtitle={subtitle}>
-      <Stage>
-        {({ side }) => (
-          <PrizeWheel entries={entries.length > 0 ? entries : BLANK_ENTRIES} size={side * 0.94} />
-        )}
-      </Stage>
+      <Stage>{({ side }) => <PrizeWheel entries={entries} size={side * 0.94} />}</Stage>
     </Tile>
   );
 }

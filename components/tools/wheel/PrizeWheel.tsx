@@ -8,7 +8,6 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { Circle, G, Path, Text as SvgText } from 'react-native-svg';
 
-import { useTheme } from '@/components/ui';
 import { truncateText } from '@/domains/tools/truncateText';
 import type { WheelEntry } from '@/domains/tools/wheel';
 import type { Spin } from '@/domains/tools/wheelSpin';
@@ -24,6 +23,13 @@ const MAX_FONT_SIZE = 8;
 /** Average advance of a character, in ems. */
 const CHARACTER_WIDTH = 0.56;
 const MIN_LABELED_SIZE = 220;
+
+/** Drawn faded on a wheel that has no entries. */
+const BLANK_ENTRIES = Array.from({ length: 8 }, (_, index) => ({
+  id: String(index),
+  label: '',
+  colorIndex: index,
+}));
 
 /** A segment centered on the positive x axis. */
 function createSegmentPath(count: number): string {
@@ -94,7 +100,6 @@ interface PrizeWheelProps {
 }
 
 export function PrizeWheel({ entries, size, spin, isSpinning }: PrizeWheelProps): ReactElement {
-  const { colors } = useTheme();
   const rotationDeg = useSharedValue(0);
   useEffect(() => {
     if (!spin || !isSpinning) return rotationDeg.set(spin?.rotationDeg ?? 0);
@@ -106,15 +111,16 @@ export function PrizeWheel({ entries, size, spin, isSpinning }: PrizeWheelProps)
   const animatedStyle = useAnimatedStyle(() => ({
     transform: [{ rotate: `${rotationDeg.get()}deg` }],
   }));
-  const count = entries.length;
+  const isEmpty = entries.length === 0;
+  const segments = isEmpty ? BLANK_ENTRIES : entries;
+  const count = segments.length;
   const svgProps = { width: size, height: size, viewBox: VIEW_BOX };
 
   return (
-    <View aria-hidden style={styles.rim}>
+    <View aria-hidden style={[styles.rim, isEmpty && styles.empty]}>
       <Animated.View style={animatedStyle}>
         <Svg {...svgProps}>
-          {count === 0 && <Circle r={RADIUS} fill={colors.surfaceVariant} />}
-          {entries.map(({ id, label, colorIndex }, index) => (
+          {segments.map(({ id, label, colorIndex }, index) => (
             <G key={id} transform={`rotate(${getSegmentAngleDeg(index, count)})`}>
               {count === 1 ? (
                 <Circle r={RADIUS} fill={getWheelColor(colorIndex)} />
@@ -155,4 +161,5 @@ export function PrizeWheel({ entries, size, spin, isSpinning }: PrizeWheelProps)
 
 const styles = StyleSheet.create({
   rim: { borderRadius: radii.pill, backgroundColor: '#FFFFFF', boxShadow: shadows.floating },
+  empty: { opacity: 0.35 },
 });

@@ -132,7 +132,7 @@ export const tools: Translation<typeof english> = {
     ringCaption: { stayGreen: 'para lograrlo', limitRed: 'en rojo' },
     score: { stayGreen: '{{time}} en verde', limitRed: '{{time}} en rojo' },
     rule: {
-      stayGreen: 'El ámbar para el reloj. El rojo termina el intento.',
+      stayGreen: 'El ámbar detiene el reloj. El rojo termina el intento.',
       limitRed:
         'Dura hasta que lo termines o apagues el semáforo, y cuenta a partir de {{minuteCount}} minutos.',
     },

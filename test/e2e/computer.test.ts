@@ -1,0 +1,51 @@
+import type { Locator, Page } from '@playwright/test';
+
+import { demoGroupIds } from '@/dev/demo/ids';
+
+import { expect, getButton, getText, installApp, PHONE_VIEWPORT, test } from './preview';
+
+const MAX_TAB_COUNT = 150;
+
+/** Reaches `target` with the Tab key alone, and presses Enter on it. */
+async function activateWithKeyboard(page: Page, target: Locator): Promise<void> {
+  await target.evaluate((element) => element.setAttribute('data-target', ''));
+  const isFocused = () => page.evaluate(() => document.activeElement?.hasAttribute('data-target'));
+  for (let count = 0; count < MAX_TAB_COUNT && !(await isFocused()); count++)
+    await page.keyboard.press('Tab');
+  await expect(target).toBeFocused();
+  await target.evaluate((element) => element.removeAttribute('data-target'));
+  await page.keyboard.press('Enter');
+}
+
+test('computer: the keyboard opens a class of the timetable', async ({ page }) => {
+  await installApp(page, 'demo', '/timetable');
+
+  await activateWithKeyboard(page, getButton(page, /^2º ESO B · Tue/).first());
+
+  await expect(page.getByRole('textbox', { name: 'Homework' })).toBeVisible();
+});
+
+test('computer: the keyboard adds and completes a task', async ({ page }) => {
+  await installApp(page, 'empty', '/tasks');
+  await activateWithKeyboard(page, page.getByRole('textbox', { name: 'Add a task' }).last());
+  await page.keyboard.type('Order chalk\n');
+
+  await activateWithKeyboard(page, page.getByRole('checkbox', { name: 'Order chalk' }).last());
+
+  await expect(getText(page, 'Task done')).toBeVisible();
+});
+
+test('computer: a grade typed from the keyboard stays when the window narrows', async ({
+  page,
+}) => {
+  await installApp(page, 'demo', `/grades?groupId=${demoGroupIds.eso2B}`);
+  const cell = getButton(page, /^Alonso Ruiz, Marta, Equations/);
+  await activateWithKeyboard(page, cell);
+  await page.keyboard.type('3,5\n');
+
+  await page.setViewportSize(PHONE_VIEWPORT);
+  await expect(page.getByRole('link', { name: 'More' })).toBeVisible();
+  await page.setViewportSize({ width: 1600, height: 900 });
+
+  await expect(cell).toHaveText('3.5');
+});
