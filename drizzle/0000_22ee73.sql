@@ -638,9 +638,3 @@ CREATE TABLE `local_sync_state` (
 CREATE TABLE `local_backup_state` (
 	`last_backup_at` integer NOT NULL
 );
---> statement-breakpoint
-CREATE TABLE `local_crash_reports` (
-	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
-	`occurred_at` integer NOT NULL,
-	`details` text NOT NULL
-);
