@@ -1,13 +1,16 @@
+import { router } from 'expo-router';
+
 import { i18n, selectLanguage } from '@/core/i18n';
 import { openServices } from '@/core/openServices';
 import type { Adapters } from '@/core/ports/adapters';
 
 import { mountConditionsPanel } from './conditionsPanel';
 import { seedDemo } from './demo';
+import { addEarlierYears } from './demo/earlierYears';
 import { createPreviewAdapters } from './fakes';
 import { setPreviewTime } from './fakes/clock';
 import { eraseBrowserStorage, openBrowserStorage } from './fakes/browserStorage';
-import { previewControls } from './previewControls';
+import { defineCommand, previewControls } from './previewControls';
 
 /** Tuesday, three minutes into the demo teacher's class with 2º ESO B. */
 const DEMO_TIME = '2027-01-19T10:23';
@@ -26,6 +29,10 @@ export async function startPreview(): Promise<Adapters> {
     await storage.flush();
   }
 
+  defineCommand('navigate', (path: string) => router.navigate(path));
+  defineCommand('addEarlierYears', async (yearCount: number) =>
+    addEarlierYears((await openServices(adapters)).database, yearCount),
+  );
   window.pautaPreview = previewControls;
   if (!navigator.webdriver) mountConditionsPanel();
   return adapters;

@@ -10,7 +10,7 @@ import type { Icon } from './icon';
 import type { Action } from './Section';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
-import { useTheme } from './theme';
+import { useTheme, useWindowLayout } from './theme';
 import { getToneColors, type Tone } from './tone';
 
 interface BannerProps {
@@ -30,6 +30,7 @@ export function Banner({
   action,
 }: BannerProps): ReactElement {
   const { foreground, background } = getToneColors(useTheme().colors, tone);
+  const { isTablet } = useWindowLayout();
   const isProblem = tone === 'warning' || tone === 'error';
   const BannerIcon = icon ?? (isProblem ? IconAlertTriangle : IconInfoCircle);
   return (
@@ -42,8 +43,11 @@ export function Banner({
       <Column fill style={styles.text}>
         {!!title && <Text variant="labelStrong">{title}</Text>}
         <Text variant="secondary">{message}</Text>
+        {action && !isTablet && (
+          <Button variant="text" isCompact style={styles.stackedAction} {...action} />
+        )}
       </Column>
-      {action && <Button variant="text" isCompact style={styles.action} {...action} />}
+      {action && isTablet && <Button variant="text" isCompact style={styles.action} {...action} />}
     </Row>
   );
 }
@@ -51,5 +55,11 @@ export function Banner({
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: spacing.lg, borderRadius: radii.button },
   text: { paddingVertical: spacing.md },
+  stackedAction: {
+    alignSelf: 'flex-start',
+    marginLeft: -spacing.xs,
+    marginTop: -spacing.xs,
+    marginBottom: -spacing.md,
+  },
   action: { maxWidth: '40%' },
 });

@@ -6,6 +6,7 @@ import { typography, type Palette, type TextVariant } from '@/tokens';
 import { useTheme } from './theme';
 
 const MAX_FONT_SCALE = 1.6;
+const MAX_TITLE_FONT_SCALE = 1.1;
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -23,7 +24,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={variant === 'title' ? MAX_TITLE_FONT_SCALE : MAX_FONT_SCALE}
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}
       {...props}
     />

@@ -26,4 +26,7 @@ if (isBundleStale()) {
   });
 }
 
-startPreviewServer(Number(process.argv[2]), '/index.js', sirv(OUTPUT_DIRECTORY, { dev: true }));
+startPreviewServer(Number(process.argv[2]), '/index.js', sirv(OUTPUT_DIRECTORY, { dev: true })).on(
+  'listening',
+  () => process.send?.('listening'),
+);

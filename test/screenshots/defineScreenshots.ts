@@ -78,7 +78,7 @@ async function findAccessibilityViolations(page: Page): Promise<string[]> {
   );
 }
 
-/** Runs in the page. It imitates the system's text size, but ignores each text's own maximum. */
+/** Runs in the page. It imitates the system's text size, which titles and navigation barely follow. */
 function scaleText(fontScale: number): void {
   const elements = document.querySelectorAll<HTMLElement>(
     '[dir=auto]:not([data-scaled]), input:not([data-scaled])',
@@ -86,7 +86,8 @@ function scaleText(fontScale: number): void {
   for (const element of elements) {
     const { fontSize, lineHeight } = getComputedStyle(element);
     element.dataset.scaled = '';
-    if (element.closest('[aria-hidden=true], [role=navigation]')) continue;
+    const isTitle = element.role === 'heading' && parseFloat(fontSize) > 30;
+    if (isTitle || element.closest('[aria-hidden=true], [role=navigation]')) continue;
     element.style.fontSize = `calc(${fontSize} * ${fontScale})`;
     if (lineHeight !== 'normal') element.style.lineHeight = `calc(${lineHeight} * ${fontScale})`;
   }
