@@ -1,7 +1,8 @@
-import { PDFDocument } from '@cantoo/pdf-lib';
+import type { PDFDocument } from '@cantoo/pdf-lib';
 
 import { CancellationError } from '@/core/errors';
 import { getAttachmentUri } from '@/core/files';
+import { loadPdfLib } from '@/core/print/pdfLib';
 import { surfaceImages } from '@/domains/ink/schema';
 import { createTestServices, type TestServices } from '@/test/createTestServices';
 import { createTestNotebook, drawLine } from '@/test/fixtures/notebooks';
@@ -16,7 +17,7 @@ async function setUpExport(options: Parameters<typeof createTestNotebook>[1]) {
   const request = { notebook, pageIds, hasPaper: true };
   async function exportPdf(changes: Partial<typeof request> = {}): Promise<PDFDocument> {
     const uri = await exportNotebookPdf(services, { ...request, ...changes });
-    return PDFDocument.load(await services.files.readBytes(uri));
+    return loadPdfLib().PDFDocument.load(await services.files.readBytes(uri));
   }
   return { services, request, getPageId, exportPdf };
 }
