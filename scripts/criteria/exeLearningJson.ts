@@ -45,13 +45,17 @@ function parseLevelKey(stage: Stage, levelKey: string): Pick<BlockDraft, 'levels
   };
 }
 
+function capitalize(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 /** The Valencian file has its subject names in capitals. */
 function formatSubjectName(name: string): string {
-  if (name !== name.toUpperCase()) return name;
+  if (name !== name.toUpperCase()) return capitalize(name);
   return name
     .toLowerCase()
     .replace(/(?<![\p{L}·])(?![dl]’)\p{L}+/gu, (word) =>
-      LOWER_CASE_WORD_PATTERN.test(word) ? word : word.charAt(0).toUpperCase() + word.slice(1),
+      LOWER_CASE_WORD_PATTERN.test(word) ? word : capitalize(word),
     );
 }
 

@@ -29,6 +29,7 @@ async function chooseCopyTarget(page: Page, groupName: string): Promise<void> {
   await selectScreenAction(page, 'Copy to another group');
   await getButton(page, /^To group:/).click();
   await selectMenuItem(page, groupName);
+  await getButton(page, new RegExp(`^To group:.*${groupName}`)).waitFor();
 }
 
 test('criteria: a criterion found without accents is linked to a unit and counts as covered', async ({

@@ -106,7 +106,11 @@ const annexFormats: Partial<Record<`${Region}/${Stage}`, AnnexFormat>> = {
   'es-vc/primaria': {
     start: /^22\. +Se modifica/m,
     end: /^29\. Se modifica/m,
-    rewrites: [[/^ ?2\d\. +Se modifica .*?áreas? (.+), sobre criterios/gm, '$1\n']],
+    rewrites: [
+      [/^ ?2\d\. +Se modifica .*?áreas? (.+), sobre criterios/gm, '$1\n'],
+      // The language areas put a topic before each statement.
+      [/(Competencia específica \d+\. )[^.\n]{5,60}\. (?=\p{Lu})/gu, '$1'],
+    ],
   },
   'es-vc/bachillerato': {
     start: /^ANEXO ÚNICO/m,
