@@ -96,7 +96,7 @@ export function GradeColumnSheet({
               value={termIndex.value}
               options={terms.map(({ index }) => ({
                 value: index,
-                label: t('common:term', { index }),
+                label: t('gradebook:period.termShort', { index }),
               }))}
               onChange={termIndex.onChange}
             />

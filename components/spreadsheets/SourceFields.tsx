@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, SegmentedControl, SelectField } from '@/components/ui';
 import { joinDetails } from '@/core/text';
+import { useGradePresenter } from '@/domains/gradebook/presenter';
 import { formatGroupTitle } from '@/domains/school/labels';
 import type { GroupDetails } from '@/domains/school/queries';
 import type { SpreadsheetFile } from '@/domains/spreadsheets/loadFile';
@@ -50,13 +51,15 @@ export function SourceFields({
   ...props
 }: SourceFieldsProps): ReactElement {
   const { t } = useTranslation('spreadsheets');
+  const { isMasked } = useGradePresenter();
   const isRubric = kind === 'rubric';
 
   function describeRow(row: SheetRow): string {
     const texts = sheet.columnIndexes.map((index) => getCellText(row, index)).filter(Boolean);
     return joinDetails(
       t('row', { rowNumber: row.rowNumber }),
-      texts.slice(0, SAMPLE_CELL_COUNT).join(', ').slice(0, SAMPLE_LENGTH),
+      // A student's row may start with a grade.
+      !isMasked && texts.slice(0, SAMPLE_CELL_COUNT).join(', ').slice(0, SAMPLE_LENGTH),
     );
   }
 

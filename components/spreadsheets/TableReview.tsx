@@ -24,6 +24,7 @@ import {
   proposeMapping,
 } from '@/domains/spreadsheets/proposeMapping';
 
+import { FlagList } from './FlagList';
 import { GradeColumnList } from './GradeColumnList';
 import { ReviewLayout, type ReviewContext } from './ReviewLayout';
 import { StudentFields } from './StudentFields';
@@ -85,7 +86,12 @@ export function TableReview({
       );
     }
     if (table.rowCount === 0)
-      return <ErrorState title={t('refusal.title')} message={t('refusal.noStudents')} />;
+      return (
+        <>
+          <ErrorState title={t('refusal.title')} message={t('refusal.noStudents')} />
+          <FlagList flags={table.flags} />
+        </>
+      );
     if (!plan)
       return (
         <Banner

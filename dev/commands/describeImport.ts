@@ -111,8 +111,8 @@ function describeFlag(flag: Flag): object {
   };
 }
 
-function createRefusal(kind: ImportKind, flag: object): ImportReport {
-  return { kind, outcome: 'refused', ...(kind !== 'rubric' && { students: [] }), flags: [flag] };
+function createRefusal(kind: ImportKind, ...flags: object[]): ImportReport {
+  return { kind, outcome: 'refused', ...(kind !== 'rubric' && { students: [] }), flags };
 }
 
 function describeSheets(
@@ -151,7 +151,8 @@ function describeSheets(
   const { rowCount, students, columns, flags } = extractTable(sheet, mapping);
   if (rowCount > MAX_STUDENT_COUNT)
     return createRefusal(kind, { code: 'rowLimitExceeded', rowCount });
-  if (rowCount === 0) return createRefusal(kind, { code: 'noStudents' });
+  if (rowCount === 0)
+    return createRefusal(kind, { code: 'noStudents' }, ...flags.map(describeFlag));
   const activities = columns.map(({ title }, index) => ({
     title,
     values: students.map(({ grades }) => {

@@ -2,12 +2,12 @@ import { toHundredths } from '@/domains/rubrics/decimalText';
 import type { RubricLevel } from '@/domains/rubrics/schema';
 
 import type { Flag } from './flags';
-import { getRubricColumnKind, simplifyLabel } from './vocabulary';
+import { proposeScores, readLevel, readScore } from './rubricLevels';
+import { getRubricColumnKind, isRubricFooter, isRubricTitleColumn } from './vocabulary';
 import {
   findRow,
   formatCellAddress,
   formatColumnLetter,
-  getCellNumber,
   getCellText,
   listRowsBelow,
   parseDecimal,
@@ -29,26 +29,35 @@ export interface ImportedRubric {
 }
 
 const SCORE_SEARCH_ROW_COUNT = 2;
-const POINTS_SUFFIX_PATTERN = /\s*(puntos?|punts?|points?|ptos?|pts?|p)\.?$/i;
-const LABELLED_SCORE_PATTERN = /^(.*?)\s*\(([^()]+)\)$/;
+const CRITERION_CODE_PATTERN = /^\d+[.,]\d+$/;
 
-function parseScore(text: string): number | null {
-  return parseDecimal(text.trim().replace(POINTS_SUFFIX_PATTERN, ''));
-}
-
-function readScore(cell: Cell | undefined): number | null {
-  return getCellNumber(cell) ?? parseScore(cell?.text ?? '');
-}
-
-/** The first row that has at least two cells after the column of row titles. */
+/** The first row with two cells after the column of row titles that is not a line such as `Fecha:`. */
 export function proposeRubricHeaderRowNumber({
   rows,
   columnIndexes: [titleIndex],
 }: Sheet): number | null {
-  const header = rows.find(
-    ({ cells }) => cells.filter((cell, index) => cell && index !== titleIndex).length > 1,
+  const countCells = ({ cells }: SheetRow): number =>
+    cells.filter((cell, index) => cell && index !== titleIndex).length;
+  const isFormLine = ({ cells }: SheetRow): boolean =>
+    cells.some((cell) => cell?.text.endsWith(':'));
+  return (
+    (rows.find((row) => countCells(row) > 1 && !isFormLine(row)) ?? rows[0])?.rowNumber ?? null
   );
-  return (header ?? rows[0])?.rowNumber ?? null;
+}
+
+/** The first column or, when that one holds list numbers or criterion codes, the second. */
+function findTitleIndex(
+  { columnIndexes }: Sheet,
+  header: SheetRow | undefined,
+  bodyRows: SheetRow[],
+): number {
+  const [firstIndex = 0, secondIndex = 0] = columnIndexes;
+  const kind = getRubricColumnKind(getCellText(header, firstIndex));
+  const hasCodes = bodyRows.some((row) =>
+    CRITERION_CODE_PATTERN.test(getCellText(row, firstIndex)),
+  );
+  const isSecondTitles = isRubricTitleColumn(getCellText(header, secondIndex));
+  return kind === 'listNumber' || (hasCodes && isSecondTitles) ? secondIndex : firstIndex;
 }
 
 /** `40`, `40 %` and a cell of 0.4 formatted as a percentage are all 40. */
@@ -68,20 +77,11 @@ function convertToPercentages(rows: ImportedRubricRow[]): ImportedRubricRow[] {
   }));
 }
 
-function readLevel(
-  label: string,
-  scoreCell: Cell | undefined,
-): { label: string; score: number | null } {
-  const [, name, scoreText = ''] = LABELLED_SCORE_PATTERN.exec(label) ?? [];
-  const labelledScore = parseScore(scoreText);
-  if (name && labelledScore !== null) return { label: name, score: labelledScore };
-  return { label, score: readScore(scoreCell) ?? parseScore(label) };
-}
-
 export function extractRubric(sheet: Sheet, headerRowNumber: number | null): ImportedRubric {
   const header = findRow(sheet, headerRowNumber);
   const bodyRows = listRowsBelow(sheet, headerRowNumber);
-  const [titleIndex = 0, ...otherIndexes] = sheet.columnIndexes;
+  const titleIndex = findTitleIndex(sheet, header, bodyRows);
+  const otherIndexes = sheet.columnIndexes.filter((index) => index !== titleIndex);
   const listColumns = (kind: ReturnType<typeof getRubricColumnKind>): number[] =>
     otherIndexes.filter(
       (index) => header?.cells[index] && getRubricColumnKind(getCellText(header, index)) === kind,
@@ -94,6 +94,7 @@ export function extractRubric(sheet: Sheet, headerRowNumber: number | null): Imp
     .find((row) => levelIndexes.every((index) => readScore(row.cells[index]) !== null));
   const flags: Flag[] = [];
 
+  const proposedScores = proposeScores(levelIndexes.map((index) => getCellText(header, index)));
   const levels = levelIndexes.map((columnIndex, position) => {
     const { label, score } = readLevel(
       getCellText(header, columnIndex),
@@ -105,12 +106,12 @@ export function extractRubric(sheet: Sheet, headerRowNumber: number | null): Imp
         column: formatColumnLetter(columnIndex),
         text: label,
       });
-    return { label, score: score ?? levelIndexes.length - position };
+    return { label, score: score ?? proposedScores[position] ?? 0 };
   });
 
   function readRow(row: SheetRow): ImportedRubricRow[] {
     const title = getCellText(row, titleIndex);
-    if (!title || /^(puntuacion )?total$/.test(simplifyLabel(title))) {
+    if (!title || isRubricFooter(title)) {
       flags.push({ code: 'nonAspectRowSkipped', row: row.rowNumber, text: title });
       return [];
     }

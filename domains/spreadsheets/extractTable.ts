@@ -5,7 +5,7 @@ import type { Flag } from './flags';
 import { DEFAULT_MAXIMUM_SCORE, readGrade, type ImportedGrade } from './gradeValues';
 import type { GradeColumn, TableMapping } from './mapping';
 import { createNameKey } from './names';
-import { getDisplayName, selectStudentRows } from './studentRows';
+import { getDisplayName, NUMBERED_NAME_PATTERN, selectStudentRows } from './studentRows';
 import {
   formatCellAddress,
   formatColumnLetter,
@@ -35,12 +35,20 @@ export interface ImportedTable {
   flags: Flag[];
 }
 
-/** The file's numbers. A row without a valid one follows the row above or, if that number is taken, the rest. */
-function assignListNumbers(rows: SheetRow[], columnIndex: number | null): number[] {
-  const fileNumbers = rows.map((row) => {
-    const number = (columnIndex === null ? null : getCellNumber(row.cells[columnIndex])) ?? 0;
-    return Number.isInteger(number) && number > 0 && number <= MAX_LIST_NUMBER ? number : 0;
-  });
+/** Reads the list-number column or, without one, a number before the name. 0 when there is none. */
+function readListNumber(
+  row: SheetRow,
+  { listNumberColumnIndex, nameColumnIndexes }: TableMapping,
+): number {
+  const number =
+    listNumberColumnIndex === null
+      ? Number(NUMBERED_NAME_PATTERN.exec(getCellText(row, nameColumnIndexes[0] ?? null))?.[1])
+      : (getCellNumber(row.cells[listNumberColumnIndex]) ?? 0);
+  return Number.isInteger(number) && number > 0 && number <= MAX_LIST_NUMBER ? number : 0;
+}
+
+/** Keeps the file's numbers. A 0 follows the row above or, if that number is taken, the rest. */
+function assignListNumbers(fileNumbers: number[]): number[] {
   const listNumbers: number[] = [];
   for (const fileNumber of fileNumbers) {
     const usedNumbers = [...fileNumbers, ...listNumbers];
@@ -86,7 +94,7 @@ export function extractTable(sheet: Sheet, mapping: TableMapping): ImportedTable
     return { rowCount: rows.length, students: [], columns: [], flags: [] };
 
   const columns = mapping.gradeColumns.filter((column) => column.isIncluded);
-  const listNumbers = assignListNumbers(rows, mapping.listNumberColumnIndex);
+  const listNumbers = assignListNumbers(rows.map((row) => readListNumber(row, mapping)));
   const cellFlags: Flag[] = [];
   const students = rows.map((row, rowIndex) => {
     const displayName = getDisplayName(row, mapping.nameColumnIndexes);

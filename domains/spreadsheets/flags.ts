@@ -11,7 +11,11 @@ export type CellFlagCode =
 export type Flag =
   | { code: CellFlagCode; cell: string; text: string; rowTitle: string }
   | {
-      code: 'nonStudentRowSkipped' | 'withdrawnStudentSkipped' | 'nonAspectRowSkipped';
+      code:
+        | 'nonStudentRowSkipped'
+        | 'withdrawnStudentSkipped'
+        | 'nonAspectRowSkipped'
+        | 'misalignedRowSkipped';
       row: number;
       text: string;
     }

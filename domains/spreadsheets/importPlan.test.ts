@@ -146,6 +146,17 @@ describe('applyImport', () => {
   });
 });
 
+it('takes each activity’s term from the upper row of the header', () => {
+  const group = createGroup('Ana');
+  const [sheet] = readWorkbook(
+    encodeLines('Alumno;2ª evaluación;;3ª evaluación', ';Examen;Cuaderno;Examen', 'Ana;7;8;9'),
+  );
+  const table = extractTable(sheet, proposeMapping(sheet, 'grades', 2, []));
+  expect(
+    planImport(group.load(), table, {}, '2026-10-15').targets.map(({ termId }) => termId),
+  ).toEqual([group.termIds[1], group.termIds[1], group.termIds[2]]);
+});
+
 describe('export', () => {
   function createGradedGroup(): GradebookFixture {
     const group = createGroup('Muñoz, Íñigo', '=Ana+1');
@@ -197,6 +208,17 @@ describe('export', () => {
     expect(buildGradesSheet(emptyGroup.load())).toEqual(buildGradesSheet(group.load()));
     expect(countChanges(createPlan(group, bytes))).toEqual(NO_CHANGES);
   });
+
+  it.each(['Examen (sobre 20)', 'Clase', 'Estado', 'Faltas'])(
+    'imports an activity titled %s back unchanged',
+    async (title) => {
+      const group = createGroup('Ana', 'Leo');
+      group.addActivity([80, 50], { title });
+      const emptyGroup = createGroup();
+      applyImport(services.database, createPlan(emptyGroup, await exportGroup(group, 'csv')));
+      expect(buildGradesSheet(emptyGroup.load())).toEqual(buildGradesSheet(group.load()));
+    },
+  );
 
   it('writes CSV with a byte order mark, semicolons, decimal commas and no formula', async () => {
     const text = Buffer.from(await exportGroup(createGradedGroup(), 'csv')).toString();

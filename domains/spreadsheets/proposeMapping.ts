@@ -2,12 +2,18 @@ import { i18n } from '@/core/i18n';
 import { MAX_TITLE_LENGTH } from '@/core/validation';
 
 import { DEFAULT_MAXIMUM_SCORE } from './gradeValues';
+import { classifyColumns, findHeader, getUpperTitle } from './header';
 import type { GradeColumn, Question, StudentMapping, TableMapping } from './mapping';
 import { proposeStudentMapping } from './proposeStudentMapping';
 import { selectStudentRows } from './studentRows';
-import { findActivityType, findTermIndex, getColumnKind, isGuidanceLabel } from './vocabulary';
 import {
-  findRow,
+  findActivityType,
+  findMaximumScoreText,
+  findTermIndex,
+  isGuidanceLabel,
+} from './vocabulary';
+import {
+  createTextCell,
   formatColumnLetter,
   getCellNumber,
   getCellText,
@@ -25,7 +31,7 @@ export function getColumnTitle(
   headerRowNumber: number | null,
   columnIndex: number,
 ): string {
-  const title = getCellText(findRow(sheet, headerRowNumber), columnIndex).slice(
+  const title = getCellText(findHeader(sheet, headerRowNumber), columnIndex).slice(
     0,
     MAX_TITLE_LENGTH,
   );
@@ -45,25 +51,32 @@ function hasPersonalValues(cells: Cell[]): boolean {
   );
 }
 
+/** A cell that shows 80% stores 0.8, so the maximum of its column is 1. */
+function hasPercentages(cells: Cell[]): boolean {
+  const numericCells = cells.filter((cell) => getCellNumber(cell) !== null);
+  return (
+    numericCells.length > 0 &&
+    numericCells.every(({ format, number = 0 }) => format === 'percent' && number <= 1)
+  );
+}
+
 function findPositiveNumber(cells: (Cell | undefined)[]): number | undefined {
   return cells.map((cell) => getCellNumber(cell) ?? 0).find((number) => number > 0);
 }
 
 function proposeGradeColumns(sheet: Sheet, mapping: StudentMapping): GradeColumn[] {
-  const header = findRow(sheet, mapping.headerRowNumber);
+  const header = findHeader(sheet, mapping.headerRowNumber);
   const { rows, labelledRows } = selectStudentRows(sheet, mapping);
-  const getKind = (columnIndex: number): ReturnType<typeof getColumnKind> =>
-    getColumnKind(getCellText(header, columnIndex));
+  const kinds = classifyColumns(sheet, mapping.headerRowNumber);
   const reservedIndexes = [...mapping.nameColumnIndexes, mapping.listNumberColumnIndex];
   const columnIndexes = sheet.columnIndexes.filter((index) => !reservedIndexes.includes(index));
 
   function isActivity(columnIndex: number): boolean {
-    if (findActivityType(getCellText(labelledRows.type, columnIndex))) return true;
     const cells = listCells(rows, columnIndex);
     const hasContent =
       header?.cells[columnIndex] !== undefined ||
       cells.some((cell) => getCellNumber(cell) !== null);
-    return hasContent && getKind(columnIndex) === null && !hasPersonalValues(cells);
+    return hasContent && kinds.get(columnIndex) === null && !hasPersonalValues(cells);
   }
   const activityIndexes = columnIndexes.filter(isActivity);
 
@@ -71,31 +84,37 @@ function proposeGradeColumns(sheet: Sheet, mapping: StudentMapping): GradeColumn
   function listPointsCells(columnIndex: number): Cell[] {
     const pointsIndex = columnIndexes.find(
       (index) =>
-        getKind(index) === 'points' &&
+        kinds.get(index) === 'points' &&
         (activityIndexes.findLast((other) => other < index) ?? activityIndexes[0]) === columnIndex,
     );
     return pointsIndex === undefined ? [] : listCells(rows, pointsIndex);
   }
-  const hasPointsColumn = columnIndexes.some((index) => getKind(index) === 'points');
+  const hasPointsColumn = columnIndexes.some((index) => kinds.get(index) === 'points');
 
   return columnIndexes.map((columnIndex) => {
     const title = getColumnTitle(sheet, mapping.headerRowNumber, columnIndex);
     const typeLabel = getCellText(labelledRows.type, columnIndex);
+    // The grades of an exported gradebook, which has a type row, are already out of 10.
+    const titlePointsCell = typeLabel ? undefined : createTextCell(findMaximumScoreText(title));
     const pointsCells = [
       labelledRows.points?.cells[columnIndex],
       ...(hasPointsColumn ? listPointsCells(columnIndex) : []),
+      titlePointsCell,
     ];
     const isIncluded = activityIndexes.includes(columnIndex);
     return {
       columnIndex,
       title,
       isIncluded,
-      isSummary: !isIncluded && getKind(columnIndex) === 'summary',
-      maximumScore: findPositiveNumber(pointsCells) ?? DEFAULT_MAXIMUM_SCORE,
+      isSummary: !isIncluded && kinds.get(columnIndex) === 'summary',
+      maximumScore:
+        findPositiveNumber(pointsCells) ??
+        (hasPercentages(listCells(rows, columnIndex)) ? 1 : DEFAULT_MAXIMUM_SCORE),
       type: findActivityType(typeLabel || title) ?? 'exam',
       guidanceOnly: isGuidanceLabel(typeLabel),
       termIndex:
         findTermIndex(getCellText(labelledRows.term, columnIndex) || title) ??
+        findTermIndex(getUpperTitle(sheet, mapping.headerRowNumber, columnIndex)) ??
         findTermIndex(sheet.name),
     };
   });

@@ -1,7 +1,8 @@
 import { normalizeText } from '@/core/text';
 
+import { classifyColumns, findHeader } from './header';
 import type { RowFilter, StudentMapping } from './mapping';
-import { matchesFilters, selectStudentRows } from './studentRows';
+import { matchesFilters, NUMBERED_NAME_PATTERN, selectStudentRows } from './studentRows';
 import {
   getColumnKind,
   getMarkKind,
@@ -28,7 +29,11 @@ function isMajority<Item>(items: Item[], predicate: (item: Item) => boolean): bo
 }
 
 function isName(text: string): boolean {
-  return NAME_PATTERN.test(text) && !getMarkKind(text) && !isDocumentTitle(text);
+  return (
+    NAME_PATTERN.test(text.replace(NUMBERED_NAME_PATTERN, '')) &&
+    !getMarkKind(text) &&
+    !isDocumentTitle(text)
+  );
 }
 
 /** The first run of adjacent columns that hold mostly names. */
@@ -72,8 +77,24 @@ function findUntitledHeaderRow(sheet: Sheet): SheetRow | undefined {
   return sheet.rows[sheet.rows.findIndex((row) => traits.every((hasTrait) => hasTrait(row))) - 1];
 }
 
+/** The second row of a header: it has no name, no number, and a title for a column without one. */
+function findLowerHeaderRow(sheet: Sheet, upperRow: SheetRow): SheetRow | undefined {
+  const row = findRow(sheet, upperRow.rowNumber + 1);
+  const indexes = sheet.columnIndexes.filter((index) => row?.cells[index]);
+  const isTitle = (index: number): boolean =>
+    !NAME_KINDS.includes(getColumnKind(getCellText(upperRow, index))) &&
+    getCellNumber(row?.cells[index]) === null;
+  return indexes.every(isTitle) && indexes.some((index) => !upperRow.cells[index])
+    ? row
+    : undefined;
+}
+
 export function proposeTableHeaderRowNumber(sheet: Sheet): number | null {
-  return (findTitledHeaderRow(sheet) ?? findUntitledHeaderRow(sheet))?.rowNumber ?? null;
+  const titledRow = findTitledHeaderRow(sheet);
+  const header = titledRow
+    ? (findLowerHeaderRow(sheet, titledRow) ?? titledRow)
+    : findUntitledHeaderRow(sheet);
+  return header?.rowNumber ?? null;
 }
 
 /** Every value is a positive integer, and each is greater than the one before. */
@@ -139,11 +160,9 @@ export function proposeStudentMapping(
   headerRowNumber: number | null,
   preferredNames: string[],
 ): StudentMapping {
-  const header = findRow(sheet, headerRowNumber);
+  const header = findHeader(sheet, headerRowNumber);
   const bodyRows = listRowsBelow(sheet, headerRowNumber);
-  const kinds = new Map(
-    sheet.columnIndexes.map((index) => [index, getColumnKind(getCellText(header, index))]),
-  );
+  const kinds = classifyColumns(sheet, headerRowNumber);
   const listColumns = (kind: ColumnKind): number[] =>
     sheet.columnIndexes.filter((index) => kinds.get(index) === kind);
   const findColumns = (...expectedKinds: ColumnKind[]): number[] =>

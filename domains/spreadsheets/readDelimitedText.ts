@@ -53,7 +53,8 @@ export function readDelimitedText(rawText: string): Sheet {
       const cells = fields.map((field) =>
         createTextCell(field.replace(TEXT_GUARD_PATTERN, '$1$2')),
       );
-      if (cells.some(Boolean)) rows.push({ rowNumber, cells });
+      const fieldCount = delimiter === ',' ? fields.length : undefined;
+      if (cells.some(Boolean)) rows.push({ rowNumber, cells, fieldCount });
       if (rows.length > MAX_FILE_ROW_COUNT) throw new FileRefusalError('tooManyRows');
     },
   });

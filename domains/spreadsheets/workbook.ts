@@ -11,6 +11,8 @@ export interface SheetRow {
   rowNumber: number;
   /** Sparse, by column index. */
   cells: (Cell | undefined)[];
+  /** Set in comma-separated text, where a comma outside quotes adds a field. */
+  fieldCount?: number;
 }
 
 export interface Sheet {

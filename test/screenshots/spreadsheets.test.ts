@@ -3,7 +3,7 @@ import { chooseFile, IMPORT_GRADES_PATH } from '../e2e/spreadsheetSteps';
 import { createRubricCsv, encodeLines } from '../fixtures/spreadsheets';
 import { defineScreenshots } from './defineScreenshots';
 
-defineScreenshots('spreadsheets', async ({ page, isPhone, text, capture }) => {
+defineScreenshots('spreadsheets', async ({ page, text, capture }) => {
   const { spreadsheets, common } = text;
   const existingTitle = common.action.save === 'Save' ? 'Equations' : 'Ecuaciones';
   const gradesFile = encodeLines(
@@ -30,7 +30,9 @@ defineScreenshots('spreadsheets', async ({ page, isPhone, text, capture }) => {
   await page.getByLabel(spreadsheets.mapping.maximumScore).fill('20');
   await capture('import', 'column');
   await getButton(page, common.action.save).click();
-  if (isPhone) await getButton(page, common.action.continue).click();
+  // A narrow window shows the mapping and the preview as two steps.
+  const continueButton = getButton(page, common.action.continue);
+  if (await continueButton.isVisible()) await continueButton.click();
   await capture('import', 'preview');
   await getText(page, 'Oliva Sanz, Teo').scrollIntoViewIfNeeded();
   await capture('import', 'students');

@@ -121,6 +121,7 @@ export const spreadsheets = {
     nonStudentRowSkipped: 'Not a student, skipped',
     withdrawnStudentSkipped: 'Withdrawn student, skipped',
     nonAspectRowSkipped: 'Not an aspect of the rubric, skipped',
+    misalignedRowSkipped: 'Has a comma outside quotes, skipped. Save the file as Excel',
     summaryColumnSkipped: 'An average or total, skipped',
     columnRescaled: 'Converted to 0–10',
     levelScoreAssumed: 'No score in the file, so one is proposed',

@@ -10,15 +10,15 @@ export const spreadsheets: Translation<typeof english> = {
   showMore: 'Ver {{count}} más',
   kind: {
     label: 'Qué quieres importar',
-    roster: 'Lista de clase',
+    roster: 'Lista',
     grades: 'Notas',
     rubric: 'Rúbrica',
   },
   start: {
     title: 'Trae tu hoja de cálculo',
-    roster: 'Una fila por estudiante, de tu propia lista o de Séneca, Raíces, Esfer@ o ITACA.',
+    roster: 'Una fila por alumno, de tu propia lista o de Séneca, Raíces, Esfer@ o ITACA.',
     grades:
-      'Una fila por estudiante y una columna por actividad, de Excel, Classroom, Moodle u otro cuaderno.',
+      'Una fila por alumno y una columna por actividad, de Excel, Classroom, Moodle u otro cuaderno.',
     rubric: 'Los niveles arriba y un aspecto por fila, como en CoRubrics.',
     choose: 'Elegir archivo',
     chooseAnother: 'Elegir otro archivo',
@@ -46,7 +46,7 @@ export const spreadsheets: Translation<typeof english> = {
       'Está dañado o no es una hoja de cálculo. Descárgalo de nuevo, o ábrelo y guárdalo como Excel o CSV.',
     empty: 'No contiene datos. Comprueba que has elegido el archivo correcto.',
     rowLimit:
-      'Tiene {{rowCount}} estudiantes para este grupo y el límite es {{maxCount}}. Elige un solo grupo en el filtro o divide el archivo.',
+      'Tiene {{rowCount}} alumnos para este grupo y el límite es {{maxCount}}. Elige un solo grupo en el filtro o divide el archivo.',
     noStudents:
       'No se ha encontrado ningún nombre. Revisa la fila de títulos y las columnas del nombre.',
     invalidRubric:
@@ -96,8 +96,8 @@ export const spreadsheets: Translation<typeof english> = {
     rubricTitle: 'Título de la rúbrica',
   },
   preview: {
-    newStudents_one: 'Estudiante nuevo',
-    newStudents_other: 'Estudiantes nuevos',
+    newStudents_one: 'Alumno nuevo',
+    newStudents_other: 'Alumnos nuevos',
     matchedStudents: 'Ya en el grupo',
     newActivities_one: 'Actividad nueva',
     newActivities_other: 'Actividades nuevas',
@@ -128,17 +128,18 @@ export const spreadsheets: Translation<typeof english> = {
     qualitativeMark: 'Calificación en letra, no se importa',
     notNumeric: 'No es un número, no se importa',
     emptyDescriptor: 'Descriptor vacío',
-    nonStudentRowSkipped: 'No es un estudiante, se omite',
-    withdrawnStudentSkipped: 'Estudiante de baja, se omite',
+    nonStudentRowSkipped: 'No es un alumno, se omite',
+    withdrawnStudentSkipped: 'Alumno de baja, se omite',
     nonAspectRowSkipped: 'No es un aspecto de la rúbrica, se omite',
+    misalignedRowSkipped: 'Tiene una coma sin comillas, se omite. Guarda el archivo como Excel',
     summaryColumnSkipped: 'Es una media o un total, se omite',
     columnRescaled: 'Convertida a 0–10',
     levelScoreAssumed: 'Sin puntuación en el archivo, se propone una',
-    duplicateName: 'Nombre repetido, cada fila es un estudiante',
+    duplicateName: 'Nombre repetido, cada fila es un alumno',
   },
   done: {
-    students_one: '{{count}} estudiante añadido',
-    students_other: '{{count}} estudiantes añadidos',
+    students_one: '{{count}} alumno añadido',
+    students_other: '{{count}} alumnos añadidos',
     activities_one: '{{count}} actividad creada',
     activities_other: '{{count}} actividades creadas',
     grades_one: '{{count}} nota importada',
