@@ -1,10 +1,9 @@
-import IconCopy from '@tabler/icons-react-native/IconCopy';
-import IconTrash from '@tabler/icons-react-native/IconTrash';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MenuButton, showToast, type IconButtonProps } from '@/components/ui';
+import { DocumentMenu } from '@/components/rubrics/DocumentMenu';
+import { showToast, type IconButtonProps } from '@/components/ui';
 import { useDatabase } from '@/core/services';
 import {
   deleteExam,
@@ -19,7 +18,7 @@ interface ExamMenuProps extends Pick<IconButtonProps, 'variant'> {
 }
 
 export function ExamMenu({ exam, variant, onDeleted }: ExamMenuProps): ReactElement {
-  const { t } = useTranslation(['exams', 'common']);
+  const { t } = useTranslation('exams');
   const database = useDatabase();
   const { id, title } = exam;
 
@@ -30,24 +29,11 @@ export function ExamMenu({ exam, variant, onDeleted }: ExamMenuProps): ReactElem
   }
 
   return (
-    <MenuButton
-      variant={variant}
-      label={t('common:action.moreFor', { name: title })}
+    <DocumentMenu
       title={title}
-      items={[
-        {
-          label: t('common:action.duplicate'),
-          icon: IconCopy,
-          onPress: () =>
-            router.push(`/exam/${duplicateExam(database, exam, t('copyTitle', { title }))}`),
-        },
-        !exam.group?.year.isArchived && {
-          label: t('common:action.delete'),
-          icon: IconTrash,
-          isDestructive: true,
-          onPress: deleteWithUndo,
-        },
-      ]}
+      variant={variant}
+      onDuplicate={(copyTitle) => router.push(`/exam/${duplicateExam(database, exam, copyTitle)}`)}
+      onDelete={exam.group?.year.isArchived ? undefined : deleteWithUndo}
     />
   );
 }

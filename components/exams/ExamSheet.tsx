@@ -5,7 +5,7 @@ import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { OptionalGroupField } from '@/components/notebooks/OptionalGroupField';
-import { DateField, FormSheet, FormTextField } from '@/components/ui';
+import { DateField, FormSheet, FormTextField, showToast } from '@/components/ui';
 import { useDatabase } from '@/core/services';
 import { examFormSchema } from '@/domains/exams/forms';
 import { createExam, listExams, updateExam } from '@/domains/exams/repository';
@@ -27,8 +27,15 @@ export function ExamSheet({ exam, onClose }: { exam?: Exam; onClose: () => void 
   });
 
   const saveExam = handleSubmit((values) => {
-    if (exam) updateExam(database, exam.id, values);
-    else router.push(`/exam/${createExam(database, values)}`);
+    if (exam) {
+      updateExam(database, exam.id, values);
+      showToast({
+        message: t('header.saved'),
+        onUndo: () => updateExam(database, exam.id, examFormSchema.parse(exam)),
+      });
+    } else {
+      router.push(`/exam/${createExam(database, values)}`);
+    }
     onClose();
   });
 

@@ -4,7 +4,7 @@ import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { CriteriaField } from '@/components/curriculum/CriteriaField';
-import { ChipGroup, FormSheet, FormTextField } from '@/components/ui';
+import { ChipGroup, FormSheet, FormTextField, showToast } from '@/components/ui';
 import { useDatabase } from '@/core/services';
 import { questionFormSchema, toQuestionFormValues } from '@/domains/exams/forms';
 import { addQuestion, updateQuestion, type ExamDetails } from '@/domains/exams/repository';
@@ -30,8 +30,12 @@ export function QuestionSheet({ exam, question, onClose }: QuestionSheetProps): 
   const AnswerFields = answerFields[useWatch({ control, name: 'kind' })];
 
   const saveQuestion = handleSubmit((content) => {
-    if (question) updateQuestion(database, question.id, content);
-    else addQuestion(database, exam.id, content);
+    if (question) {
+      const undo = updateQuestion(database, question, content);
+      showToast({ message: t('question.saved'), onUndo: undo });
+    } else {
+      addQuestion(database, exam.id, content);
+    }
     onClose();
   });
 

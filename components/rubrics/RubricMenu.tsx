@@ -1,18 +1,18 @@
-import IconCopy from '@tabler/icons-react-native/IconCopy';
 import IconPrinter from '@tabler/icons-react-native/IconPrinter';
 import IconShare2 from '@tabler/icons-react-native/IconShare2';
-import IconTrash from '@tabler/icons-react-native/IconTrash';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useRubricExportItem } from '@/components/spreadsheets/menuItems';
-import { MenuButton, runJob, showToast, type IconButtonProps } from '@/components/ui';
+import { runJob, showToast, type IconButtonProps } from '@/components/ui';
 import { createDocumentPdf, PDF_MIME_TYPE } from '@/core/print/pdf';
 import { useServices } from '@/core/services';
 import { buildBlankRubricDocument } from '@/domains/rubrics/printDocument';
 import { deleteRubric, duplicateRubric, restoreRubric } from '@/domains/rubrics/repository';
 import type { Rubric } from '@/domains/rubrics/schema';
+
+import { DocumentMenu } from './DocumentMenu';
 
 interface RubricMenuProps extends Pick<IconButtonProps, 'variant'> {
   rubric: Rubric;
@@ -40,9 +40,9 @@ export function RubricMenu({ rubric, variant, onDeleted }: RubricMenuProps): Rea
   }
 
   return (
-    <MenuButton
+    <DocumentMenu
       variant={variant}
-      label={t('common:action.moreFor', { name: title })}
+
       title={title}
       items={[
         {
@@ -56,19 +56,11 @@ export function RubricMenu({ rubric, variant, onDeleted }: RubricMenuProps): Rea
           onPress: () => createBlankPdf((uri) => sharing.shareFile(uri, PDF_MIME_TYPE)),
         },
         exportItem,
-        {
-          label: t('common:action.duplicate'),
-          icon: IconCopy,
-          onPress: () =>
-            router.push(`/rubric/${duplicateRubric(database, rubric, t('copyTitle', { title }))}`),
-        },
-        rubric.deletedAt === null && {
-          label: t('common:action.delete'),
-          icon: IconTrash,
-          isDestructive: true,
-          onPress: deleteWithUndo,
-        },
       ]}
+      onDuplicate={(copyTitle) =>
+        router.push(`/rubric/${duplicateRubric(database, rubric, copyTitle)}`)
+      }
+      onDelete={rubric.deletedAt === null ? deleteWithUndo : undefined}
     />
   );
 }

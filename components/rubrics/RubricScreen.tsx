@@ -1,11 +1,12 @@
 import IconChecklist from '@tabler/icons-react-native/IconChecklist';
 import IconPencil from '@tabler/icons-react-native/IconPencil';
 import IconPlus from '@tabler/icons-react-native/IconPlus';
-import { router } from 'expo-router';
+import { useNavigation } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActivitySheet } from '@/components/gradebook/activities/ActivitySheet';
+import { openRubricScoring } from '@/components/gradebook/navigation';
 import {
   Banner,
   Button,
@@ -30,12 +31,10 @@ import { formatRubricSize } from './labels';
 import { RubricGrid } from './RubricGrid';
 import { RubricMenu } from './RubricMenu';
 
-function openScoring(activityId: string): void {
-  router.push(`/scoring/${activityId}`);
-}
-
 export function RubricScreen({ rubricId }: { rubricId: string }): ReactElement {
   const { t } = useTranslation('rubrics');
+  // Unlike `router`, it addresses this screen even when Undo is pressed on another one.
+  const navigation = useNavigation<{ setParams(params: { id: string }): void }>();
   const rubric = useLiveQuery(getRubric, rubricId);
   const activities = useLiveQuery(listRubricActivities, rubricId);
   const [openSheet, setOpenSheet] = useState<'rubric' | 'activity' | null>(null);
@@ -70,7 +69,7 @@ export function RubricScreen({ rubricId }: { rubricId: string }): ReactElement {
                 title={title}
                 subtitle={joinDetails(formatGroupTitle(group), formatDate(date, 'medium'))}
                 leading={<IconTile icon={IconChecklist} accent={group.subject.color} />}
-                onPress={() => openScoring(id)}
+                onPress={() => openRubricScoring(id)}
               />
             ))}
           </ListCard>
@@ -88,14 +87,14 @@ export function RubricScreen({ rubricId }: { rubricId: string }): ReactElement {
         <RubricSheet
           rubric={rubric}
           groupId={activities.at(-1)?.groupId}
-          onSaved={(id) => router.setParams({ id })}
+          onSaved={(id) => navigation.setParams({ id })}
           onClose={() => setOpenSheet(null)}
         />
       )}
       {openSheet === 'activity' && (
         <ActivitySheet
           initialValues={{ title: rubric.title, type: 'project', rubricId }}
-          onCreated={(activityId, values) => values.rubricId && openScoring(activityId)}
+          onCreated={(activityId, values) => values.rubricId && openRubricScoring(activityId)}
           onClose={() => setOpenSheet(null)}
         />
       )}

@@ -106,12 +106,17 @@ export function addQuestion(database: Database, examId: string, content: Questio
   );
 }
 
+/** Returns the function that undoes the edit. */
 export function updateQuestion(
   database: Database,
-  questionId: string,
+  question: Question,
   content: QuestionContent,
-): void {
-  database.runTransaction((transaction) => transaction.update(examQuestions, questionId, content));
+): () => void {
+  const { id, text, points, answer, filePath, criterionIds } = question;
+  const writeContent = (values: QuestionContent): void =>
+    database.runTransaction((transaction) => transaction.update(examQuestions, id, values));
+  writeContent(content);
+  return () => writeContent({ text, points, answer, filePath, criterionIds });
 }
 
 export function duplicateQuestion(database: Database, question: Question): void {

@@ -37,6 +37,11 @@ export function createRubric(database: Database, content: RubricContent & { id?:
   return database.runTransaction((transaction) => transaction.insert(rubrics, content));
 }
 
+/** Only for a rubric without scores. `reviseRubric` handles any other. */
+export function updateRubric(database: Database, rubricId: string, content: RubricContent): void {
+  database.runTransaction((transaction) => transaction.update(rubrics, rubricId, content));
+}
+
 export function duplicateRubric(
   database: Database,
   { levels, rows }: Rubric,

@@ -2,15 +2,28 @@ import { eq } from 'drizzle-orm';
 
 import type { Database } from '@/core/db/database';
 import { updateActivity } from '@/domains/gradebook/activities';
-import { getGrade, updateGrades } from '@/domains/gradebook/grades';
+import { getGrade, updateGrades, type GradeChange } from '@/domains/gradebook/grades';
 
 import { toRubricContent, type RubricDraft } from './form';
 import { calculateRubricGrade } from './grading';
-import { createRubric, deleteRubric, listRubricActivities } from './repository';
-import { rubrics, rubricScores, type Rubric, type Selections } from './schema';
+import {
+  createRubric,
+  deleteRubric,
+  listRubricActivities,
+  restoreRubric,
+  updateRubric,
+} from './repository';
+import { rubricScores, type Rubric, type Selections } from './schema';
 import { countSelections, listSelections, storeSelections } from './scores';
 
 export type PastGradePolicy = 'keep' | 'recalculate';
+
+interface Revision {
+  /** A new id when the rubric had scores. */
+  rubricId: string;
+  changedGradeCount: number;
+  undo: () => void;
+}
 
 /** Counts deleted activities too, since they can be restored. */
 export function hasScores({ orm }: Database, rubricId: string): boolean {
@@ -30,14 +43,14 @@ function remapSelections({ rows, levels }: RubricDraft, selections: Selections):
   });
 }
 
-/** Moves an activity's selections to the new version, and returns how many grades changed. */
+/** Moves an activity's selections to the new version, and returns the inverse of its grade changes. */
 function migrateScores(
   database: Database,
   activityId: string,
   rubric: Rubric,
   draft: RubricDraft,
   versionId: string,
-): number {
+): GradeChange[] {
   const changes = Object.entries(listSelections(database, activityId, rubric.id)).flatMap(
     ([studentId, previous]) => {
       const address = { activityId, studentId };
@@ -50,7 +63,7 @@ function migrateScores(
       return isRubricGrade && valueTenths !== null ? { ...address, valueTenths } : [];
     },
   );
-  return updateGrades(database, changes).length;
+  return updateGrades(database, changes);
 }
 
 /**
@@ -62,24 +75,38 @@ export function reviseRubric(
   rubric: Rubric,
   draft: RubricDraft,
   policy: PastGradePolicy,
-): { rubricId: string; changedGradeCount: number } {
+): Revision {
   const content = toRubricContent(draft);
-  return database.runTransaction((transaction) => {
-    if (!hasScores(database, rubric.id)) {
-      transaction.update(rubrics, rubric.id, content);
-      return { rubricId: rubric.id, changedGradeCount: 0 };
-    }
+  if (!hasScores(database, rubric.id)) {
+    const { id, title, levels, rows } = rubric;
+    updateRubric(database, id, content);
+    return {
+      rubricId: id,
+      changedGradeCount: 0,
+      undo: () => updateRubric(database, id, { title, levels, rows }),
+    };
+  }
+  const adoptingActivities = listRubricActivities(database, rubric.id).filter(({ id, group }) => {
+    const isScored = Object.values(listSelections(database, id, rubric.id)).some(countSelections);
+    return !group.year.isArchived && (!isScored || policy === 'recalculate');
+  });
+  function assignRubric(rubricId: string): void {
+    for (const { id } of adoptingActivities) updateActivity(database, id, { rubricId });
+  }
+  return database.runTransaction(() => {
     const rubricId = createRubric(database, content);
     deleteRubric(database, rubric.id);
-    let changedGradeCount = 0;
-    for (const activity of listRubricActivities(database, rubric.id)) {
-      const isScored = Object.values(listSelections(database, activity.id, rubric.id)).some(
-        countSelections,
-      );
-      if (activity.group.year.isArchived || (isScored && policy === 'keep')) continue;
-      changedGradeCount += migrateScores(database, activity.id, rubric, draft, rubricId);
-      updateActivity(database, activity.id, { rubricId });
-    }
-    return { rubricId, changedGradeCount };
+    const inverseChanges = adoptingActivities.flatMap(({ id }) =>
+      migrateScores(database, id, rubric, draft, rubricId),
+    );
+    assignRubric(rubricId);
+    const undo = (): void =>
+      database.runTransaction(() => {
+        updateGrades(database, inverseChanges);
+        assignRubric(rubric.id);
+        restoreRubric(database, rubric.id);
+        deleteRubric(database, rubricId);
+      });
+    return { rubricId, changedGradeCount: inverseChanges.length, undo };
   });
 }

@@ -142,6 +142,15 @@ describe('reviseRubric', () => {
     expect(getTenths()).toBe(88);
   });
 
+  it('restores the grades and the version when a recalculation is undone', async () => {
+    const { database, rubric, address, draft, scoreRows, getTenths } = await setUpScoring();
+    scoreRows(0, 1);
+    reviseRubric(database, rubric, tripleFirstWeight(draft), 'recalculate').undo();
+    expect(getTenths()).toBe(75);
+    expect(getActivity(database, address.activityId)?.rubricId).toBe(rubric.id);
+    expect(listRubrics(database).map(({ id }) => id)).toEqual([rubric.id]);
+  });
+
   it('never recalculates a typed grade', async () => {
     const { database, rubric, address, draft, scoreRows, getTenths } = await setUpScoring();
     scoreRows(0, 1);

@@ -1,9 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { en } from '@/core/i18n/en';
 import { seedGradebook } from '@/dev/demo/gradebook';
-import { createDemoId } from '@/dev/demo/ids';
+import { createDemoId, demoGroupIds } from '@/dev/demo/ids';
 import { seedRubrics } from '@/dev/demo/rubrics';
 import { seedSchool } from '@/dev/demo/school';
+import { createExam, getExam } from '@/domains/exams/repository';
 import { getGrade } from '@/domains/gradebook/grades';
 import { listRubrics } from '@/domains/rubrics/repository';
 
@@ -63,4 +65,33 @@ it('removes the descriptors of a removed level from every row', async () => {
     ['Tabulated, with units', 'Incomplete'],
     ['Follows from the data', 'Unrelated'],
   ]);
+});
+
+it('shows the previous version again when an edit of a used rubric is undone', async () => {
+  const services = await createSeededServices();
+  await renderApp(services, `/rubric/${createDemoId('rubric:poster')}`);
+  await fireEvent.press(screen.getByRole('button', { name: 'Edit rubric' }));
+  await fireEvent.changeText(screen.getByDisplayValue('40'), '60');
+  await fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await fireEvent.press(await screen.findByText('Recalculate past grades'));
+  await screen.findByText('50% of the grade');
+  await fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
+  expect(await screen.findByText('40% of the grade')).toBeOnTheScreen();
+});
+
+it('gives an exam’s activity the date of the exam', async () => {
+  const services = await createSeededServices();
+  const { database } = services;
+  const examId = createExam(database, {
+    title: 'Angles',
+    heading: '',
+    instructions: '',
+    groupId: demoGroupIds.eso2B,
+    date: '2027-02-11',
+  });
+  await renderApp(services, `/exam/${examId}`);
+  await fireEvent.press(screen.getByText(en.exams.activity.create));
+  await fireEvent.press(screen.getByRole('button', { name: 'Create' }));
+  await screen.findByText(en.exams.activity.open);
+  expect(getExam(database, examId)?.activity?.date).toBe('2027-02-11');
 });

@@ -67,7 +67,7 @@ interface RubricSheetProps {
   rubric?: Rubric;
   /** The group whose criteria are offered first. */
   groupId?: string | null;
-  /** Receives the id of the saved rubric, which is new after editing a rubric with scores. */
+  /** Receives the rubric's id, which changes when an edit of a scored rubric is saved or undone. */
   onSaved: (rubricId: string) => void;
   onClose: () => void;
 }
@@ -89,12 +89,25 @@ export function RubricSheet({
   const rows = useFieldArray({ control, name: 'rows' });
   const [pendingDraft, setPendingDraft] = useState<RubricDraft | null>(null);
 
+  function reviseWithUndo(original: Rubric, draft: RubricDraft, policy: PastGradePolicy): string {
+    const { rubricId, changedGradeCount, undo } = reviseRubric(database, original, draft, policy);
+    showToast({
+      message:
+        policy === 'recalculate'
+          ? t('revision.recalculated', { count: changedGradeCount })
+          : t('saved'),
+      onUndo: () => {
+        undo();
+        onSaved(original.id);
+      },
+    });
+    return rubricId;
+  }
+
   function saveDraft(draft: RubricDraft, policy: PastGradePolicy): void {
-    const { rubricId, changedGradeCount } = rubric
-      ? reviseRubric(database, rubric, draft, policy)
-      : { rubricId: createRubric(database, toRubricContent(draft)), changedGradeCount: 0 };
-    if (policy === 'recalculate')
-      showToast({ message: t('revision.recalculated', { count: changedGradeCount }) });
+    const rubricId = rubric
+      ? reviseWithUndo(rubric, draft, policy)
+      : createRubric(database, toRubricContent(draft));
     onClose();
     onSaved(rubricId);
   }

@@ -5,6 +5,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useIsWide } from '@/components/gradebook/layout';
 import { StudentDataGuard } from '@/components/gradebook/masking/StudentDataGuard';
 import {
   Button,
@@ -16,7 +17,6 @@ import {
   Row,
   runAction,
   Screen,
-  useWindowLayout,
 } from '@/components/ui';
 import { useLiveQuery } from '@/core/db/useLiveQuery';
 import { joinDetails } from '@/core/text';
@@ -29,9 +29,6 @@ import { ScoringMenu } from './ScoringMenu';
 import { StudentList } from './StudentList';
 import { StudentScorecard } from './StudentScorecard';
 
-/** Window width from which the student list fits beside the rubric. */
-const STUDENT_LIST_MIN_WIDTH = 1000;
-
 interface ScoringScreenProps {
   activityId: string;
   initialStudentId?: string;
@@ -39,7 +36,7 @@ interface ScoringScreenProps {
 
 function Scoring({ activityId, initialStudentId }: ScoringScreenProps): ReactElement {
   const { t } = useTranslation(['rubrics', 'common']);
-  const hasStudentList = useWindowLayout().width >= STUDENT_LIST_MIN_WIDTH;
+  const hasStudentList = useIsWide();
   const activity = useLiveQuery(getActivity, activityId);
   const group = useLiveQuery(getGroup, activity?.groupId ?? '');
   const rubric = useLiveQuery(getRubric, activity?.rubricId ?? '');

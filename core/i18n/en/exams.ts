@@ -10,9 +10,10 @@ export const exams = {
   new: 'New exam',
   emptyTitle: 'Build your first exam',
   emptyMessage: 'Write the questions here and get a clean PDF with its answer key.',
-  copyTitle: '{{title}} (copy)',
+
   deleted: '“{{title}}” deleted',
   header: {
+    saved: 'Header saved',
     summary: 'Header and instructions',
     edit: 'Edit header',
     title: 'Title',
@@ -24,6 +25,7 @@ export const exams = {
     noInstructions: 'No instructions',
   },
   question: {
+    saved: 'Question saved',
     number: 'Question {{number}}',
     add: 'Add question',
     edit: 'Edit question',

@@ -14,6 +14,7 @@ export const rubrics = {
   emptyTitle: 'Grade with a rubric',
   emptyMessage: 'Describe each level once, then score a whole group by tapping cells.',
   copyTitle: '{{title}} (copy)',
+  saved: 'Rubric saved',
   deleted: '“{{title}}” deleted',
   retired: 'This version is no longer in your list. The activities below still use it.',
   activities: 'Activities',

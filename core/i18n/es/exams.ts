@@ -13,9 +13,10 @@ export const exams: Translation<typeof english> = {
   new: 'Nuevo examen',
   emptyTitle: 'Prepara tu primer examen',
   emptyMessage: 'Escribe aquí las preguntas y obtén un PDF limpio con su solucionario.',
-  copyTitle: '{{title}} (copia)',
+
   deleted: '«{{title}}» eliminado',
   header: {
+    saved: 'Cabecera guardada',
     summary: 'Cabecera e instrucciones',
     edit: 'Editar la cabecera',
     title: 'Título',
@@ -27,6 +28,7 @@ export const exams: Translation<typeof english> = {
     noInstructions: 'Sin instrucciones',
   },
   question: {
+    saved: 'Pregunta guardada',
     number: 'Pregunta {{number}}',
     add: 'Añadir pregunta',
     edit: 'Editar pregunta',
