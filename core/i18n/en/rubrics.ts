@@ -75,7 +75,7 @@ export const rubrics = {
     name: 'Name',
     group: 'Group',
     date: 'Date',
-    comments: 'Comments',
+    comments: 'Comment',
     progress: 'Preparing the PDF…',
   },
 };

@@ -91,7 +91,7 @@ export const gradebook: Translation<typeof english> = {
     new: 'Nueva actividad',
     edit: 'Editar actividad',
     title: 'Título',
-    titlePlaceholder: 'Examen del tema 3',
+    titlePlaceholder: 'Examen de la unidad 3',
     group: 'Grupo',
     type: 'Tipo',
     date: 'Fecha',

@@ -77,7 +77,7 @@ export const rubrics: Translation<typeof english> = {
     name: 'Nombre',
     group: 'Grupo',
     date: 'Fecha',
-    comments: 'Observaciones',
+    comments: 'Comentario',
     progress: 'Preparando el PDF…',
   },
 };
