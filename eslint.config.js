@@ -24,6 +24,7 @@ const DOMAINS = [
   'incoming',
   'search',
   'trash',
+  'copying',
   'sync',
   'backup',
   'lock',

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { ClassBarLayout } from '@/components/classMode/ClassBar';
 import { LockGate } from '@/components/lock/LockGate';
 import { ProjectionServices } from '@/components/projection/ProjectionServices';
 import { ShowControlsButton } from '@/components/projection/ShowControlsButton';
@@ -18,7 +19,10 @@ export default function RootLayout(): ReactElement {
   return (
     <AppFrame>
       <LockGate>
-        <RouteStack />
+        <RouteStack
+          hasBackGesture={false}
+          screenLayout={(screen) => <ClassBarLayout {...screen} />}
+        />
         <ShowControlsButton />
       </LockGate>
       <MaintenanceServices />

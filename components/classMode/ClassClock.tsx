@@ -9,34 +9,50 @@ import { joinDetails } from '@/core/text';
 import { useCurrentMinute } from '@/core/useCurrentMinute';
 import type { Occurrence } from '@/domains/planner/occurrences';
 
-/** Returns the current time, and how long the class has left or when it takes place. */
-export function useClassTimes(occurrence: Occurrence | null): {
-  time: string;
-  timeLeft: string | null;
-} {
+/** Returns null before the class starts and after it ends. */
+function getMinutesLeft({ date, startTime, endTime }: Occurrence, nowMs: number): number | null {
+  const minuteCount = differenceInMinutes(toLocalDate(date, endTime), nowMs);
+  return minuteCount > 0 && toLocalDate(date, startTime).getTime() <= nowMs ? minuteCount : null;
+}
+
+/** The time and the minutes left, for a header. */
+export function CompactClassClock({ occurrence }: { occurrence: Occurrence }): ReactElement {
   const { t } = useTranslation('classMode');
   const nowMs = useCurrentMinute();
-  const time = toTimeOfDay(nowMs);
-  if (!occurrence) return { time, timeLeft: null };
-  const { date, startTime, endTime } = occurrence;
-  const minuteCount = differenceInMinutes(toLocalDate(date, endTime), nowMs);
-  const isNow = minuteCount > 0 && toLocalDate(date, startTime).getTime() <= nowMs;
-  return {
-    time,
-    timeLeft: isNow
-      ? t('timeLeft', { minuteCount, endTime })
-      : `${formatDate(date, 'weekdayDay')}, ${startTime}–${endTime}`,
-  };
+  const minuteCount = getMinutesLeft(occurrence, nowMs);
+  return (
+    <Column>
+      <Text variant="monoStrong">{toTimeOfDay(nowMs)}</Text>
+      {minuteCount !== null && (
+        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          {t('minutesLeft', { minuteCount })}
+        </Text>
+      )}
+    </Column>
+  );
 }
 
 export function ClassClock({ occurrence }: { occurrence: Occurrence | null }): ReactElement {
-  const { time, timeLeft } = useClassTimes(occurrence);
-  const today = formatDate(useCurrentMinute(), 'full');
+  const { t } = useTranslation('classMode');
+  const nowMs = useCurrentMinute();
+
+  function formatDetail(): string {
+    if (!occurrence) return formatDate(nowMs, 'full');
+    const { group, date, startTime, endTime } = occurrence;
+    const minuteCount = getMinutesLeft(occurrence, nowMs);
+    return joinDetails(
+      group.name,
+      minuteCount === null
+        ? `${formatDate(date, 'weekdayDay')}, ${startTime}–${endTime}`
+        : t('timeLeft', { count: minuteCount, endTime }),
+    );
+  }
+
   return (
     <Column>
-      <Text variant="monoLarge">{time}</Text>
+      <Text variant="monoLarge">{toTimeOfDay(nowMs)}</Text>
       <Text variant="secondary" color="textSecondary">
-        {occurrence ? joinDetails(occurrence.group.name, timeLeft) : today}
+        {formatDetail()}
       </Text>
     </Column>
   );

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ProjectionControls } from '@/components/projection/ProjectButton';
+import { useIsProjectingOnDisplay } from '@/components/projection/useProjection';
 import { openTool } from '@/components/tools/openTool';
 import {
   Badge,
@@ -18,17 +19,15 @@ import {
   Text,
   useWindowLayout,
 } from '@/components/ui';
-import { useProjectionMode } from '@/core/projectionMode';
-import { joinDetails } from '@/core/text';
 import type { Occurrence } from '@/domains/planner/occurrences';
-import { selectAudienceContent, useAudienceStore } from '@/domains/projection/audienceStore';
 import { formatGroupTitle } from '@/domains/school/labels';
 import { toolNames } from '@/domains/tools/toolNames';
 
-import { useClassTimes } from './ClassClock';
+import { CompactClassClock } from './ClassClock';
 
 /** The width from which the title and every button fit on one line. */
 const SINGLE_LINE_MIN_WIDTH = 740;
+const BADGE_MIN_WIDTH = 880;
 
 interface ClassHeaderProps {
   occurrence: Occurrence;
@@ -38,18 +37,6 @@ interface ClassHeaderProps {
   onTogglePanel: () => void;
   onBlankPage: () => void;
   onEnd: () => void;
-}
-
-function InlineClock({ occurrence }: { occurrence: Occurrence }): ReactElement {
-  const { time, timeLeft } = useClassTimes(occurrence);
-  return (
-    <Column fill>
-      <Text variant="monoStrong">{time}</Text>
-      <Text variant="caption" color="textSecondary" numberOfLines={1}>
-        {timeLeft}
-      </Text>
-    </Column>
-  );
 }
 
 export function ClassHeader({
@@ -63,9 +50,8 @@ export function ClassHeader({
 }: ClassHeaderProps): ReactElement {
   const { t } = useTranslation(['classMode', 'projection', 'tools']);
   const { isTablet } = useWindowLayout();
-  const { time } = useClassTimes(occurrence);
-  const hasDisplay = useProjectionMode() === 'externalDisplay';
-  const isOnDisplay = useAudienceStore(selectAudienceContent) !== null && hasDisplay;
+  const isOnDisplay = useIsProjectingOnDisplay();
+  const hasClock = !(isTablet && isPanelOpen);
   const isSingleLine = availableWidth >= SINGLE_LINE_MIN_WIDTH;
   const toolItems = toolNames.map((name) => ({
     label: t(`tools:name.${name}`),
@@ -73,7 +59,7 @@ export function ClassHeader({
   }));
   const buttons = (
     <Row gap={isTablet ? 'xs' : undefined}>
-      <ProjectionControls isExpanded />
+      <ProjectionControls hasToggles />
       <IconButton icon={IconFilePlus} label={t('blankPage')} onPress={onBlankPage} />
       <MenuButton icon={IconLayoutGrid} label={t('tools')} items={toolItems} />
       <IconButton
@@ -96,19 +82,22 @@ export function ClassHeader({
         />
         <Column fill>
           <Text variant="label" color="textSecondary" numberOfLines={1}>
-            {joinDetails(isSingleLine && !isPanelOpen && time, formatGroupTitle(occurrence.group))}
+            {isTablet ? formatGroupTitle(occurrence.group) : occurrence.group.name}
           </Text>
           <Text role="heading" variant={isTablet ? 'heading' : 'section'} numberOfLines={1}>
             {title}
           </Text>
         </Column>
-        {isSingleLine && isOnDisplay && <Badge tone="success" label={t('projection:projecting')} />}
+        {isSingleLine && hasClock && <CompactClassClock occurrence={occurrence} />}
+        {availableWidth >= BADGE_MIN_WIDTH && isOnDisplay && (
+          <Badge tone="success" label={t('projection:projecting')} />
+        )}
         {isSingleLine && buttons}
         <Button variant="destructive" label={t('end.button')} onPress={onEnd} />
       </Row>
       {!isSingleLine && (
         <Row gap="sm">
-          <InlineClock occurrence={occurrence} />
+          <Column fill>{hasClock && <CompactClassClock occurrence={occurrence} />}</Column>
           {buttons}
         </Row>
       )}

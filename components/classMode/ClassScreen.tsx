@@ -1,4 +1,4 @@
-import { useFocusEffect, useIsFocused } from 'expo-router';
+import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +6,11 @@ import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { TeacherControls } from '@/components/projection/TeacherControls';
-import { useAreControlsHidden, useOfferedContent } from '@/components/projection/useProjection';
+import {
+  useAreControlsHidden,
+  useAutomaticProjection,
+  useOfferedContent,
+} from '@/components/projection/useProjection';
 import {
   Banner,
   ColorSchemeContext,
@@ -16,13 +20,14 @@ import {
   useWindowLayout,
 } from '@/components/ui';
 import { useLiveQuery } from '@/core/db/useLiveQuery';
+import { useProjectionMode } from '@/core/projectionMode';
 import { useDatabase } from '@/core/services';
 import { useKeepAwake } from '@/core/useKeepAwake';
 import { startClass } from '@/domains/classMode/classSession';
 import { getOccurrence, type Occurrence } from '@/domains/planner/occurrences';
-import { resumeProjecting, type AudienceContent } from '@/domains/projection/audienceStore';
+import type { AudienceContent } from '@/domains/projection/audienceStore';
 import { getUnit } from '@/domains/units/queries';
-import { palettes, spacing } from '@/tokens';
+import { palettes, spacing, TABLET_MIN_WIDTH } from '@/tokens';
 
 import { ClassHeader } from './ClassHeader';
 import { ClassStageView } from './ClassStageView';
@@ -30,6 +35,9 @@ import { EndClassSheet } from './EndClassSheet';
 import { formatPosition } from './formatPosition';
 import { LESSON_PANEL_WIDTH, LessonPanel } from './LessonPanel';
 import { useClassStage, type ClassStage } from './useClassStage';
+
+/** From this window width the panel leaves the material enough room to start open. */
+const OPEN_PANEL_MIN_WIDTH = 1000;
 
 function getAudienceContent({ boardPage, position }: ClassStage): AudienceContent | null {
   if (boardPage) return { kind: 'notebook', ...boardPage };
@@ -51,18 +59,21 @@ function RunningClass({
 }): ReactElement {
   const { t } = useTranslation('classMode');
   const database = useDatabase();
-  const { isTablet, width } = useWindowLayout();
+  const { isTablet, width, height } = useWindowLayout();
   const isFocused = useIsFocused();
   const areControlsHidden = useAreControlsHidden();
   const stage = useClassStage(lessonId, occurrence.group);
   const unit = useLiveQuery(getUnit, occurrence.lesson?.unitId ?? '');
-  const [isPanelOpen, setIsPanelOpen] = useState(isTablet);
+  const isMirrored = useProjectionMode() === 'mirrored';
+  const [panelChoice, setPanelChoice] = useState<boolean>();
+  // On a mirrored screen the class would read the plan and the tasks.
+  const isPanelOpen = panelChoice ?? (width >= OPEN_PANEL_MIN_WIDTH && !isMirrored);
   const [isEnding, setIsEnding] = useState(false);
   const { previousPosition } = stage;
 
   useEffect(() => runAction(() => startClass(database, lessonId)), [database, lessonId]);
+  useAutomaticProjection();
   useOfferedContent(getAudienceContent(stage));
-  useFocusEffect(resumeProjecting);
   useKeepAwake(true);
 
   return (
@@ -71,7 +82,11 @@ function RunningClass({
       <Column
         fill
         gap="sm"
-        style={!areControlsHidden && { padding: isTablet ? spacing.xl : spacing.md }}
+        style={
+          !areControlsHidden && {
+            padding: Math.min(width, height) >= TABLET_MIN_WIDTH ? spacing.xl : spacing.md,
+          }
+        }
       >
         <TeacherControls gap="sm">
           <ClassHeader
@@ -79,7 +94,7 @@ function RunningClass({
             title={unit?.title ?? t('untitled')}
             availableWidth={width - (isTablet && isPanelOpen ? LESSON_PANEL_WIDTH : 0)}
             isPanelOpen={isPanelOpen}
-            onTogglePanel={() => setIsPanelOpen(!isPanelOpen)}
+            onTogglePanel={() => setPanelChoice(!isPanelOpen)}
             onBlankPage={stage.showBlankPage}
             onEnd={() => setIsEnding(true)}
           />
@@ -92,7 +107,7 @@ function RunningClass({
         </TeacherControls>
         <ClassStageView stage={stage} lessonId={lessonId} />
       </Column>
-      {isPanelOpen && <LessonPanel occurrence={occurrence} onClose={() => setIsPanelOpen(false)} />}
+      {isPanelOpen && <LessonPanel occurrence={occurrence} onClose={() => setPanelChoice(false)} />}
       {isEnding && (
         <EndClassSheet
           lessonId={lessonId}

@@ -1,6 +1,6 @@
 import IconChalkboard from '@tabler/icons-react-native/IconChalkboard';
 import { router } from 'expo-router';
-import { useState, type ComponentProps, type ReactElement } from 'react';
+import { useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -10,41 +10,46 @@ import { NotebookPane } from '@/components/notebooks/NotebookPane';
 import { TeacherControls } from '@/components/projection/TeacherControls';
 import { Column, EmptyState, useWindowLayout } from '@/components/ui';
 import { useLiveQuery } from '@/core/db/useLiveQuery';
+import { useDatabase } from '@/core/services';
 import type { BoardPage } from '@/domains/classMode/board';
 import { type ClassPosition } from '@/domains/classMode/position';
 import { listPageIds } from '@/domains/notebooks/queries';
 import { radii } from '@/tokens';
 
 import { MaterialStrip } from './MaterialStrip';
-import { SwipeArea } from './SwipeArea';
 import type { ClassStage } from './useClassStage';
 
-/** Below this window height the material needs the space of the strip. */
-const STRIP_MIN_WINDOW_HEIGHT = 520;
+/** Below this window height the material needs the space of the strip and the page navigator. */
+const SHORT_WINDOW_HEIGHT = 520;
 
-interface StageControlsProps extends Omit<ComponentProps<typeof PageNavigator>, 'materialId'> {
+interface StageFrameProps extends Omit<ComponentProps<typeof PageNavigator>, 'materialId'> {
   stage: ClassStage;
+  children: ReactNode;
 }
 
-function StageControls({ stage, ...navigatorProps }: StageControlsProps): ReactElement {
+function StageFrame({ stage, children, ...navigatorProps }: StageFrameProps): ReactElement {
   const { pageIndex, pageCount } = navigatorProps;
   const materialId = stage.boardPage ? undefined : stage.position?.material.id;
   const { t } = useTranslation('classMode');
-  const hasStrip =
-    useWindowLayout().height >= STRIP_MIN_WINDOW_HEIGHT && stage.materials.length > 0;
+  const isShort = useWindowLayout().height < SHORT_WINDOW_HEIGHT;
   const pageLabel = t('pageOf', { pageNumber: pageIndex + 1, pageCount });
   return (
-    <TeacherControls gap="sm">
-      <PageNavigator materialId={materialId} {...navigatorProps} />
-      {hasStrip && (
-        <MaterialStrip
-          materials={stage.materials}
-          selectedMaterialId={materialId}
-          selectedDetail={pageCount > 1 ? pageLabel : undefined}
-          onSelect={stage.showMaterial}
-        />
-      )}
-    </TeacherControls>
+    <Column fill gap="sm" style={isShort && styles.shortStage}>
+      <Column fill style={styles.frame}>
+        {children}
+      </Column>
+      <TeacherControls gap="sm" justify="center">
+        <PageNavigator materialId={materialId} isVertical={isShort} {...navigatorProps} />
+        {!isShort && stage.materials.length > 0 && (
+          <MaterialStrip
+            materials={stage.materials}
+            selectedMaterialId={materialId}
+            selectedDetail={pageCount > 1 ? pageLabel : undefined}
+            onSelect={stage.showMaterial}
+          />
+        )}
+      </TeacherControls>
+    </Column>
   );
 }
 
@@ -56,6 +61,7 @@ function MaterialStage({
   position: ClassPosition;
 }): ReactElement {
   const { material } = position;
+  const database = useDatabase();
   const [pageCounts, setPageCounts] = useState<Record<string, number>>({});
   const pageCount = pageCounts[material.id] ?? position.pageIndex + 1;
   const pageIndex = Math.min(position.pageIndex, pageCount - 1);
@@ -65,43 +71,34 @@ function MaterialStage({
 
   /** An index past either end opens the adjacent material. */
   function turnToPage(targetIndex: number): void {
-    if (targetIndex >= 0 && targetIndex < pageCount)
+    // A notebook reports a page that it has just added before `pageCount` includes it.
+    const currentCount = material.notebookId
+      ? listPageIds(database, material.notebookId).length
+      : pageCount;
+    if (targetIndex >= 0 && targetIndex < currentCount)
       return stage.showPosition({ material, pageIndex: targetIndex });
     const adjacentMaterial = targetIndex < 0 ? previousMaterial : nextMaterial;
     if (adjacentMaterial) stage.showMaterial(adjacentMaterial);
   }
 
-  const pane = (
-    <MaterialPane
-      material={material}
-      pageIndex={pageIndex}
-      onPageIndexChange={(nextPageIndex) =>
-        stage.showPosition({ material, pageIndex: nextPageIndex })
-      }
-      onPageCountChange={(count) =>
-        setPageCounts((counts) => ({ ...counts, [material.id]: Math.max(1, count) }))
-      }
-    />
-  );
   return (
-    <>
-      <Column fill style={styles.frame}>
-        {/* The other viewers use horizontal drags themselves. */}
-        {material.kind === 'note' ? (
-          <SwipeArea onSwipe={(step) => turnToPage(pageIndex + step)}>{pane}</SwipeArea>
-        ) : (
-          pane
-        )}
-      </Column>
-      <StageControls
-        stage={stage}
+    <StageFrame
+      stage={stage}
+      pageIndex={pageIndex}
+      pageCount={pageCount}
+      canStepPastStart={!!previousMaterial}
+      canStepPastEnd={!!nextMaterial}
+      onPageIndexChange={turnToPage}
+    >
+      <MaterialPane
+        material={material}
         pageIndex={pageIndex}
-        pageCount={pageCount}
-        canStepPastStart={!!previousMaterial}
-        canStepPastEnd={!!nextMaterial}
         onPageIndexChange={turnToPage}
+        onPageCountChange={(count) =>
+          setPageCounts((counts) => ({ ...counts, [material.id]: Math.max(1, count) }))
+        }
       />
-    </>
+    </StageFrame>
   );
 }
 
@@ -113,35 +110,27 @@ function BoardStage({
   boardPage: BoardPage;
 }): ReactElement {
   const { notebookId, pageIndex } = boardPage;
+  const database = useDatabase();
   const pageCount = useLiveQuery(listPageIds, notebookId).length;
 
   /** Past either end of the board, the class returns to its material. */
   function turnToPage(targetIndex: number): void {
-    if (targetIndex >= 0 && targetIndex < pageCount)
+    if (targetIndex >= 0 && targetIndex < listPageIds(database, notebookId).length)
       stage.setBoardPage({ notebookId, pageIndex: targetIndex });
     else if (stage.position) stage.showPosition(stage.position);
   }
 
   return (
-    <>
-      <Column fill style={styles.frame}>
-        <NotebookPane
-          notebookId={notebookId}
-          pageIndex={pageIndex}
-          onPageIndexChange={(nextPageIndex) =>
-            stage.setBoardPage({ notebookId, pageIndex: nextPageIndex })
-          }
-        />
-      </Column>
-      <StageControls
-        stage={stage}
-        pageIndex={pageIndex}
-        pageCount={pageCount}
-        canStepPastStart={!!stage.position}
-        canStepPastEnd={!!stage.position}
-        onPageIndexChange={turnToPage}
-      />
-    </>
+    <StageFrame
+      stage={stage}
+      pageIndex={pageIndex}
+      pageCount={pageCount}
+      canStepPastStart={!!stage.position}
+      canStepPastEnd={!!stage.position}
+      onPageIndexChange={turnToPage}
+    >
+      <NotebookPane notebookId={notebookId} pageIndex={pageIndex} onPageIndexChange={turnToPage} />
+    </StageFrame>
   );
 }
 
@@ -173,6 +162,7 @@ export function ClassStageView({
 }
 
 const styles = StyleSheet.create({
+  shortStage: { flexDirection: 'row' },
   frame: { borderRadius: radii.small, overflow: 'hidden' },
   empty: { flexGrow: 1 },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView } from 'react-native';
 
 import { TeacherControls } from '@/components/projection/TeacherControls';
+import { useAreControlsHidden } from '@/components/projection/useProjection';
 import { QuickTaskInput } from '@/components/tasks/QuickTaskInput';
 import { TaskRow } from '@/components/tasks/TaskRow';
 import { TimerCard } from '@/components/timer/TimerCard';
@@ -14,7 +15,6 @@ import { listLessonTasks } from '@/domains/planner/tasks';
 import { spacing } from '@/tokens';
 
 import { ClassClock } from './ClassClock';
-import { ReturnToClassButton } from './ReturnToClassButton';
 import { useRunningClass } from './useRunningClass';
 
 export const LESSON_PANEL_WIDTH = 300;
@@ -69,13 +69,14 @@ interface LessonPanelProps {
 export function LessonPanel({
   occurrence: taughtOccurrence,
   onClose,
-}: LessonPanelProps): ReactElement {
+}: LessonPanelProps): ReactNode {
   const { t } = useTranslation('classMode');
   const styles = useStyles();
   const runningClass = useRunningClass();
   const currentLesson = useLiveQuery(getCurrentLesson, useCurrentMinute());
   const occurrence = taughtOccurrence ?? runningClass ?? currentLesson?.occurrence ?? null;
   const { isTablet } = useWindowLayout();
+  const areControlsHidden = useAreControlsHidden();
   const content = (
     <>
       <ClassClock occurrence={occurrence} />
@@ -90,16 +91,17 @@ export function LessonPanel({
 
   if (!isTablet)
     return (
-      <Sheet title={t('panel.title')} onClose={onClose}>
-        {content}
-      </Sheet>
+      !areControlsHidden && (
+        <Sheet title={t('panel.title')} onClose={onClose}>
+          {content}
+        </Sheet>
+      )
     );
   return (
     <TeacherControls style={styles.panel}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           {content}
-          {!taughtOccurrence && <ReturnToClassButton />}
         </ScrollView>
       </KeyboardAvoidingView>
     </TeacherControls>

@@ -12,6 +12,7 @@ import { LargePdfPane } from './largePdfViews';
 import { LinkPane } from './linkViews';
 import { NotePane } from './noteViews';
 import { SlidesPane } from './slideViews';
+import { SwipeArea } from './SwipeArea';
 import { VideoPane } from './videoViews';
 import type { FileProps, PaneProps } from './viewerProps';
 import { FileGuard } from './viewerStates';
@@ -43,7 +44,13 @@ function PaneContent(props: PaneProps): ReactNode {
     if (pageCount !== null) reportPageCount(pageCount);
   }, [pageCount]);
 
-  if (kind === 'note') return <NotePane material={material} />;
+  if (kind === 'note') {
+    return (
+      <SwipeArea onSwipe={onPageIndexChange}>
+        <NotePane material={material} />
+      </SwipeArea>
+    );
+  }
   if (url) return <LinkPane key={url} material={material} url={url} />;
   if (notebookId) {
     return (

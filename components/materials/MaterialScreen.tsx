@@ -45,6 +45,7 @@ function MaterialViewer({ material }: { material: MaterialDetails }): ReactEleme
   const menu = useMaterialMenu(material, { isReadOnly, onDeleted: navigateBack });
 
   function changePage(newPageIndex: number): void {
+    if (newPageIndex < 0 || newPageIndex >= pageCount) return;
     setPageIndex(newPageIndex);
     runAction(() => saveLastPageIndex(database, materialId, newPageIndex));
   }
@@ -84,7 +85,6 @@ function MaterialViewer({ material }: { material: MaterialDetails }): ReactEleme
         <MaterialPane
           material={material}
           pageIndex={pageIndex}
-
           isReadOnly={isReadOnly}
           onPageIndexChange={changePage}
           onPageCountChange={setPageCount}

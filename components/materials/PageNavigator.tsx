@@ -31,6 +31,7 @@ interface PageNavigatorProps {
   canStepPastStart?: boolean;
   /** Keeps Next enabled on the last page, where it reports `pageCount`. */
   canStepPastEnd?: boolean;
+  isVertical?: boolean;
 }
 
 function GoToPageSheet(props: PageNavigatorProps & { onClose: () => void }): ReactElement {
@@ -92,7 +93,7 @@ export function PageNavigator(props: PageNavigatorProps): ReactElement {
   const { t } = useTranslation('units');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
-    <Row justify="center">
+    <Row justify="center" style={props.isVertical && styles.vertical}>
       <IconButton
         variant="outlined"
         icon={IconChevronLeft}
@@ -120,6 +121,7 @@ export function PageNavigator(props: PageNavigatorProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  vertical: { flexDirection: 'column' },
   position: {
     minHeight: MIN_TARGET_SIZE,
     minWidth: 96,

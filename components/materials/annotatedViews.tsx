@@ -8,10 +8,8 @@ import {
   useInkEditor,
   useVisibleRegion,
 } from '@/components/ink';
-
 import type { PdfProblem } from '@/core/ports/units';
 import type { InkPage } from '@/domains/ink/model';
-
 import { ensureAnnotation, listInkPages } from '@/domains/units/annotations';
 import type { Material } from '@/domains/units/schema';
 
@@ -30,7 +28,6 @@ function useInkPages(material: Material): InkPage[] {
 export function AnnotatedPane(props: PaneProps & FileProps): ReactElement {
   const { material, uri, isReadOnly } = props;
   const pages = useInkPages(material);
-
   const [failure, setFailure] = useState<{ problem?: PdfProblem } | null>(null);
   const findPageIndex = (surfaceId: string): number =>
     pages.findIndex(({ id }) => id === surfaceId);

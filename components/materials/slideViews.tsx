@@ -12,6 +12,7 @@ import { spacing } from '@/tokens';
 
 import { openExternally } from './materialActions';
 import { materialVisuals } from './MaterialIcon';
+import { SwipeArea } from './SwipeArea';
 import { TitleCard } from './TitleCard';
 import type { FileProps, PageViewProps, PaneProps } from './viewerProps';
 import { LoadingCover, StateFrame, UnreadableState } from './viewerStates';
@@ -90,11 +91,13 @@ export function SlidesPane(props: PaneProps & FileProps): ReactElement {
         </Text>
       </TeacherControls>
       <View style={[styles.stage, { backgroundColor: colors.canvas }]}>
-        <SlideDeck
-          {...props}
-          onOpened={props.onPageCountChange}
-          onError={() => setHasFailed(true)}
-        />
+        <SwipeArea onSwipe={(step) => props.onPageIndexChange(props.pageIndex + step)}>
+          <SlideDeck
+            {...props}
+            onOpened={props.onPageCountChange}
+            onError={() => setHasFailed(true)}
+          />
+        </SwipeArea>
       </View>
     </Column>
   );
@@ -111,6 +114,7 @@ export function SlidesPageView(props: PageViewProps & FileProps): ReactElement {
 const styles = StyleSheet.create({
   stage: { flex: 1, padding: spacing.lg },
   notice: { flexDirection: 'row', padding: spacing.sm },
-  deck: { flex: 1 },
+  // The web view would take the swipes.
+  deck: { flex: 1, pointerEvents: 'none' },
   hint: { flexShrink: 1 },
 });

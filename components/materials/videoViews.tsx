@@ -1,6 +1,7 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { use, useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { InkFreezeContext } from '@/components/ink';
 import type { VideoPlayerHandle } from '@/core/ports/units';
 import { useServices } from '@/core/services';
 import { palettes } from '@/tokens';
@@ -36,15 +37,16 @@ export function VideoPageView({ material, uri }: PageViewProps & FileProps): Rea
   const playerRef = useRef<VideoPlayerHandle>(null);
   const [hasFailed, setHasFailed] = useState(false);
   const { playback } = useViewState(material.id);
+  const isFrozen = use(InkFreezeContext);
 
   useEffect(() => {
     const player = playerRef.current;
-    if (playback?.isPlaying) player?.play();
+    if (playback?.isPlaying && !isFrozen) player?.play();
     else player?.pause();
-    if (!player || !playback) return;
+    if (!player || !playback || isFrozen) return;
     const driftSec = Math.abs(player.getPositionSec() - playback.positionSec);
     if (driftSec > MAX_DRIFT_SEC) player.seek(playback.positionSec);
-  }, [playback]);
+  }, [playback, isFrozen]);
 
   if (hasFailed) return <TitleCard material={material} />;
   return (

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { create } from 'zustand';
 
+import { useFreezable } from '@/components/ink/hooks';
 import type { Playback } from '@/core/ports/units';
 
 /** Where the teacher is within a material that has no pages. The projector's view follows it. */
@@ -12,8 +13,10 @@ interface ViewState {
 
 const useViewStateStore = create<Record<string, ViewState | undefined>>(() => ({}));
 
+/** A frozen projector keeps the state that it had. */
 export function useViewState(materialId: string): ViewState {
-  return useViewStateStore((state) => state[materialId]) ?? {};
+  const viewState = useViewStateStore((state) => state[materialId]);
+  return useFreezable(materialId, viewState) ?? {};
 }
 
 /** Returns a function that publishes the state, which is cleared when the caller unmounts. */

@@ -8,10 +8,10 @@ export interface PageViewProps {
 }
 
 export interface PaneProps extends Omit<PageViewProps, 'isFollowingZoom'> {
+  /** A swipe past either end reports -1 or the page count. */
   onPageIndexChange: (pageIndex: number) => void;
   /** Called when the count is known, and whenever it changes. It is 1 without pages. */
   onPageCountChange: (pageCount: number) => void;
-
   isReadOnly?: boolean;
 }
 

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 
 import { InkFreezeContext } from '@/components/ink';
+import { useFreezable } from '@/components/ink/hooks';
 import { MaterialPageView } from '@/components/materials/MaterialPageView';
 import { NotebookPageView } from '@/components/notebooks/NotebookPageView';
 import { ToolAudienceView } from '@/components/tools/ToolAudienceView';
@@ -13,13 +14,16 @@ import {
   useAudienceStore,
   type AudienceContent,
 } from '@/domains/projection/audienceStore';
+import { useLockState } from '@/domains/lock/hooks';
 import { getMaterial } from '@/domains/units/queries';
 import { palettes } from '@/tokens';
+
+const BLACK = '#000000';
 
 /** A faint ruled page on black, which shows that the projector works and distracts nobody. */
 function NeutralScreen(): ReactElement {
   return (
-    <View testID="neutral-screen" style={styles.neutral}>
+    <View testID="neutral-screen" style={[StyleSheet.absoluteFill, styles.neutral]}>
       <Svg width={54} height={68} stroke={palettes.dark.surfaceVariant} strokeWidth={3} fill="none">
         <Rect x={2} y={2} width={50} height={64} rx={7} />
         <Path d="M14 2v64M2 18h50M2 34h50M2 50h50" />
@@ -54,7 +58,7 @@ function MaterialPage({
   materialId,
   ...pageProps
 }: PageProps & { materialId: string }): ReactElement {
-  const material = useLiveQuery(getMaterial, materialId);
+  const material = useFreezable(materialId, useLiveQuery(getMaterial, materialId));
   return material ? <MaterialPageView material={material} {...pageProps} /> : <NeutralScreen />;
 }
 
@@ -72,20 +76,24 @@ function ContentView({ content }: { content: AudienceContent }): ReactElement {
 export function Audience(): ReactElement {
   const content = useAudienceStore(selectAudienceContent);
   const isFrozen = useAudienceStore((state) => state.frozenContent !== null);
+  const isBlank = useAudienceStore((state) => state.isBlank);
+  const isLocked = useLockState((state) => state.isLocked);
   // A page turn keeps the viewer mounted; another record starts afresh, also after an error.
   const recordKey = JSON.stringify({ ...content, pageIndex: undefined });
   return (
     <View style={styles.display}>
       <InkFreezeContext value={isFrozen}>
         <NeutralFallback key={recordKey}>
-          {content ? <ContentView content={content} /> : <NeutralScreen />}
+          {content && <ContentView content={content} />}
         </NeutralFallback>
       </InkFreezeContext>
+      {/* It covers the content, because a frozen picture would not survive unmounting. */}
+      {(!content || isBlank || isLocked) && <NeutralScreen />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  display: { flex: 1, backgroundColor: '#000000', pointerEvents: 'none' },
-  neutral: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  display: { flex: 1, backgroundColor: BLACK, pointerEvents: 'none' },
+  neutral: { alignItems: 'center', justifyContent: 'center', backgroundColor: BLACK },
 });

@@ -48,40 +48,46 @@ function StartButton(): ReactElement {
   );
 }
 
-interface ProjectionControlsProps {
-  /** Shows Blank and Freeze as buttons instead of menu items. */
-  isExpanded: boolean;
-}
-
-function ProjectingControls({ isExpanded }: ProjectionControlsProps): ReactElement {
+/** Blank and Freeze, one tap each. */
+export function PictureToggles(): ReactElement {
   const { t } = useTranslation('projection');
-  const { colors } = useTheme();
   const isBlank = audience.useAudienceStore((state) => state.isBlank);
   const isFrozen = audience.useAudienceStore((state) => state.frozenContent !== null);
+  return (
+    <>
+      <IconButton
+        icon={IconScreenShareOff}
+        label={t('blank')}
+        isSelected={isBlank}
+        onPress={audience.toggleBlank}
+      />
+      <IconButton
+        icon={IconSnowflake}
+        label={t('freeze')}
+        isSelected={isFrozen}
+        onPress={audience.toggleFreeze}
+      />
+    </>
+  );
+}
+
+interface ProjectionControlsProps {
+  /** False where `ClassBar` holds Blank and Freeze. */
+  hasToggles: boolean;
+}
+
+function ProjectingControls({ hasToggles }: ProjectionControlsProps): ReactElement {
+  const { t } = useTranslation('projection');
+  const { colors } = useTheme();
   const isFollowingZoom = audience.useAudienceStore((state) => state.isFollowingZoom);
-  const toggles = [
-    {
-      label: t('blank'),
-      icon: IconScreenShareOff,
-      isSelected: isBlank,
-      onPress: audience.toggleBlank,
-    },
-    {
-      label: t('freeze'),
-      icon: IconSnowflake,
-      isSelected: isFrozen,
-      onPress: audience.toggleFreeze,
-    },
-  ];
   return (
     <Row>
-      {isExpanded && toggles.map((toggle) => <IconButton key={toggle.label} {...toggle} />)}
+      {hasToggles && <PictureToggles />}
       <MenuButton
         icon={IconCast}
         iconColor={colors.success}
         label={t('projecting')}
         items={[
-          ...(isExpanded ? [] : toggles),
           {
             label: t('followZoom'),
             icon: IconZoomScan,
@@ -106,5 +112,5 @@ export function ProjectionControls(props: ProjectionControlsProps): ReactElement
 /** The projection controls of a screen, which offers `content` to the audience while it is focused. */
 export function ProjectButton({ content }: { content: audience.AudienceContent }): ReactElement {
   useOfferedContent(content);
-  return <ProjectionControls isExpanded={useWindowLayout().isTablet} />;
+  return <ProjectionControls hasToggles={useWindowLayout().isTablet} />;
 }

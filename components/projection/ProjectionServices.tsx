@@ -5,10 +5,12 @@ import { useDisplayStore } from '@/core/projectionMode';
 import { ServicesContext, useServices } from '@/core/services';
 
 import { Audience } from './Audience';
+import { useMirroredScreenGuard } from './useMirroredScreenGuard';
 
 /** Takes over every external display, and publishes the display status. */
 export function ProjectionServices(): null {
   const services = useServices();
+  useMirroredScreenGuard();
   useEffect(() => {
     // The second surface shares the stores with this one, but no React context.
     function AudienceRoot() {

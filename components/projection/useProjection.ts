@@ -1,8 +1,9 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
+import { useCallback, useRef } from 'react';
 
 import { useDisplayStore, useProjectionMode } from '@/core/projectionMode';
 import {
+  resumeProjecting,
   setOfferedContent,
   suspendProjecting,
   useAudienceStore,
@@ -22,6 +23,27 @@ export function useOfferedContent(content: AudienceContent | null): void {
     }, [contentJson]),
   );
   useFocusEffect(useCallback(() => suspendProjecting, []));
+}
+
+/**
+ * Projects as soon as the calling screen opens, and again when it regains the focus, unless the
+ * teacher had stopped. Call it before `useOfferedContent`, which suspends the projection on blur.
+ */
+export function useAutomaticProjection(): void {
+  const shouldProjectRef = useRef(true);
+  useFocusEffect(
+    useCallback(() => {
+      if (shouldProjectRef.current) resumeProjecting();
+      return () => {
+        shouldProjectRef.current = useAudienceStore.getState().isProjecting;
+      };
+    }, []),
+  );
+}
+
+export function useIsProjectingOnDisplay(): boolean {
+  const isDisplayConnected = useDisplayStore((state) => state.isDisplayConnected);
+  return useAudienceStore((state) => state.isProjecting) && isDisplayConnected;
 }
 
 /** True while the class sees this device's own screen and the teacher is projecting. */

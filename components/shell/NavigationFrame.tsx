@@ -2,7 +2,7 @@ import { usePathname } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ReturnToClassButton } from '@/components/classMode/ReturnToClassButton';
+import { ClassBar } from '@/components/classMode/ClassBar';
 import { Column, useWindowLayout } from '@/components/ui';
 import { spacing } from '@/tokens';
 
@@ -26,9 +26,7 @@ export function NavigationFrame({ children }: { children: ReactNode }): ReactEle
       {isTablet && <NavigationRail {...barProps} />}
       <Column fill>
         <Column fill>{children}</Column>
-        <ReturnToClassButton
-          style={{ borderRadius: 0, paddingBottom: isTablet ? insets.bottom : spacing.md }}
-        />
+        <ClassBar paddingBottom={isTablet ? insets.bottom : spacing.md} />
       </Column>
       {!isTablet && <TabBar {...barProps} />}
       {isCreating && <CreateSheet onClose={() => setIsCreating(false)} />}

@@ -1,14 +1,24 @@
 import { Stack } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 
 import { useTheme } from '@/components/ui';
 
+interface RouteStackProps extends Pick<ComponentProps<typeof Stack>, 'screenLayout'> {
+  /** iOS's back gesture takes any swipe to the right, including a pen stroke or a page turn. */
+  hasBackGesture?: boolean;
+}
+
 /** A stack navigator whose screens draw their own header. */
-export function RouteStack(): ReactElement {
+export function RouteStack({ screenLayout, hasBackGesture = true }: RouteStackProps): ReactElement {
   const { colors } = useTheme();
   return (
     <Stack
-      screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
+      screenLayout={screenLayout}
+      screenOptions={{
+        headerShown: false,
+        gestureEnabled: hasBackGesture,
+        contentStyle: { backgroundColor: colors.background },
+      }}
     />
   );
 }

@@ -1,5 +1,5 @@
 import IconGripVertical from '@tabler/icons-react-native/IconGripVertical';
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { use, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
@@ -8,6 +8,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useServices } from '@/core/services';
 import { durationsMs, MIN_TARGET_SIZE, radii, shadows, spacing } from '@/tokens';
 
+import { AutoScrollContext } from './AutoScrollView';
 import { runAction } from './feedback';
 import { findDropIndex, getDisplacement, type Drag } from './reordering';
 import { useTheme } from './theme';
@@ -24,7 +25,7 @@ interface ReorderableListProps<Item> {
   isReadOnly?: boolean;
 }
 
-/** A short list whose items are reordered by a drag handle, or by its screen reader actions. */
+/** A list whose items are reordered by a drag handle, or by its screen reader actions. */
 export function ReorderableList<Item extends { id: string }>({
   items,
   getLabel,
@@ -35,6 +36,8 @@ export function ReorderableList<Item extends { id: string }>({
 }: ReorderableListProps<Item>): ReactElement {
   const { haptics } = useServices();
   const heightsRef = useRef(new Map<string, number>());
+  // Auto-scrolling keeps the callbacks of the render in which the drag started.
+  const dropIndexRef = useRef<number>(null);
   const [drag, setDrag] = useState<Drag | null>(null);
 
   function measureDrag(fromIndex: number, offsetY: number): Drag {
@@ -45,7 +48,8 @@ export function ReorderableList<Item extends { id: string }>({
 
   function updateDrag(fromIndex: number, offsetY: number): void {
     const nextDrag = measureDrag(fromIndex, offsetY);
-    if (nextDrag.toIndex === drag?.toIndex) return;
+    if (nextDrag.toIndex === dropIndexRef.current) return;
+    dropIndexRef.current = nextDrag.toIndex;
     haptics.play('selection');
     setDrag(nextDrag);
   }
@@ -66,6 +70,7 @@ export function ReorderableList<Item extends { id: string }>({
           onHeightChange={(height) => heightsRef.current.set(item.id, height)}
           onDrag={(offsetY) => updateDrag(index, offsetY)}
           onDrop={(offsetY) => {
+            dropIndexRef.current = null;
             setDrag(null);
             moveItem(item, index, measureDrag(index, offsetY).toIndex);
           }}
@@ -105,17 +110,42 @@ function ReorderableItem({
   const { colors } = useTheme();
   const dragOffsetY = useSharedValue(0);
 
+  const startAutoScroll = use(AutoScrollContext);
+  const pointerRef = useRef({ absoluteY: 0, translationY: 0 });
+  const scrollDistanceRef = useRef(0);
+  const stopAutoScrollRef = useRef<() => void>(undefined);
+
+  useEffect(() => () => stopAutoScrollRef.current?.(), []);
+
+  function reportOffset(): void {
+    const offsetY = pointerRef.current.translationY + scrollDistanceRef.current;
+    dragOffsetY.set(offsetY);
+    onDrag(offsetY);
+  }
+
   const panGesture = usePanGesture({
     testID: `reorder-${label}`,
     minDistance: 2,
     runOnJS: true,
-    onUpdate: ({ translationY }) => {
-      dragOffsetY.set(translationY);
-      onDrag(translationY);
+    onActivate: (pointer) => {
+      pointerRef.current = pointer;
+      scrollDistanceRef.current = 0;
+      stopAutoScrollRef.current = startAutoScroll?.(
+        () => pointerRef.current,
+        (distance) => {
+          scrollDistanceRef.current = distance;
+          reportOffset();
+        },
+      );
+    },
+    onUpdate: (pointer) => {
+      pointerRef.current = pointer;
+      reportOffset();
     },
     onDeactivate: ({ translationY, canceled }) => {
+      stopAutoScrollRef.current?.();
       dragOffsetY.set(0);
-      onDrop(canceled ? 0 : translationY);
+      onDrop(canceled ? 0 : translationY + scrollDistanceRef.current);
     },
   });
 

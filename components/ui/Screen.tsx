@@ -2,11 +2,12 @@ import IconChevronLeft from '@tabler/icons-react-native/IconChevronLeft';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { spacing } from '@/tokens';
 
+import { AutoScrollView } from './AutoScrollView';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
@@ -99,12 +100,12 @@ export function Screen({
           <ScreenHeader {...header} />
         </View>
         {isScrollable ? (
-          <ScrollView
+          <AutoScrollView
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, styles.scrollContent, widthStyle]}
           >
             {children}
-          </ScrollView>
+          </AutoScrollView>
         ) : (
           <View style={[styles.screen, styles.content, widthStyle]}>{children}</View>
         )}

@@ -1,12 +1,13 @@
 import IconX from '@tabler/icons-react-native/IconX';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, shadows, spacing } from '@/tokens';
 
 import { Appear } from './Appear';
+import { AutoScrollView } from './AutoScrollView';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Column, Row } from './Stack';
@@ -78,9 +79,12 @@ export function Sheet({
           {isFullHeight ? (
             <View style={[styles.content, styles.fullHeight]}>{children}</View>
           ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <AutoScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
               {children}
-            </ScrollView>
+            </AutoScrollView>
           )}
           {!!footer && (
             <Row gap="sm" align="stretch" style={styles.footer}>

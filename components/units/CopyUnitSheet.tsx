@@ -4,16 +4,24 @@ import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, EmptyState, FormSheet, SelectField, Sheet, showToast } from '@/components/ui';
+import {
+  Banner,
+  EmptyState,
+  FormSheet,
+  runJob,
+  SelectField,
+  Sheet,
+  showToast,
+} from '@/components/ui';
 import { useLiveQuery } from '@/core/db/useLiveQuery';
 import { useDatabase } from '@/core/services';
-import { copyUnit, dropsCriteria, getCriterionLinks } from '@/domains/units/copying';
+import { copyUnit } from '@/domains/copying/copyUnit';
+import { dropsCriteria, getCriterionLinks } from '@/domains/units/criterionLinks';
 import { copyFormSchema } from '@/domains/units/forms';
 import { getUnit, listGroupsWithUnits } from '@/domains/units/queries';
 
 import { AnnotationsSwitch } from './AnnotationsSwitch';
 import { listGroupOptions } from './options';
-import { runTransactionJob } from './runTransactionJob';
 
 /** The sheet asks for whichever of the two is not given. */
 interface CopyUnitSheetProps {
@@ -47,10 +55,10 @@ export function CopyUnitSheet({
   const targetGroup = groups.find(({ id }) => id === groupField.value);
   const losesCriteria = unit && targetGroup && dropsCriteria(getCriterionLinks(unit), targetGroup);
 
-  const submitCopy = handleSubmit(async (options) => {
+  const submitCopy = handleSubmit(async ({ includesAnnotations }) => {
     if (!unit || !targetGroup) return;
-    const copyId = await runTransactionJob(t('copy.copying'), () =>
-      copyUnit(database, unit.id, targetGroup, options),
+    const copyId = await runJob(t('copy.copying'), (options) =>
+      copyUnit(database, unit.id, targetGroup, { ...options, includesAnnotations }),
     );
     if (!copyId) return;
     onClose();

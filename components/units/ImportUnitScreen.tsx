@@ -26,7 +26,7 @@ import { useServices } from '@/core/services';
 import { joinDetails } from '@/core/text';
 import { formatCurriculumLevel } from '@/domains/school/labels';
 import { listGroups } from '@/domains/school/queries';
-import { dropsCriteria } from '@/domains/units/copying';
+import { dropsCriteria } from '@/domains/units/criterionLinks';
 import { importStagedUnit } from '@/domains/units/unitFile/importing';
 import {
   stageUnitFile,

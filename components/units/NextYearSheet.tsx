@@ -1,14 +1,22 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, CheckboxRow, Field, FormSheet, ListCard, showToast, Text } from '@/components/ui';
+import {
+  Banner,
+  CheckboxRow,
+  Field,
+  FormSheet,
+  ListCard,
+  runJob,
+  showToast,
+  Text,
+} from '@/components/ui';
 import { useLiveQuery } from '@/core/db/useLiveQuery';
 import { formatDate } from '@/core/i18n/format';
 import { useDatabase } from '@/core/services';
-import { planNextYear, startNextYear, type NextYearPlan } from '@/domains/units/nextYear';
+import { planNextYear, startNextYear, type NextYearPlan } from '@/domains/copying/nextYear';
 
 import { AnnotationsSwitch } from './AnnotationsSwitch';
-import { runTransactionJob } from './runTransactionJob';
 import { useExclusions } from './useExclusions';
 
 interface NextYearSheetProps {
@@ -35,8 +43,8 @@ function NextYearForm({
 
   async function startYear(): Promise<void> {
     if (groupIds.length === 0) return;
-    const nextYearId = await runTransactionJob(t('nextYear.copying'), () =>
-      startNextYear(database, plan, groupIds, { includesAnnotations }),
+    const nextYearId = await runJob(t('nextYear.copying'), (options) =>
+      startNextYear(database, plan, groupIds, { ...options, includesAnnotations }),
     );
     if (!nextYearId) return;
     onClose();
@@ -72,7 +80,7 @@ function NextYearForm({
                   description={
                     group.isCopied
                       ? t('nextYear.alreadyCopied', { name })
-                      : t('unitCount', { count: group.unitCount })
+                      : t('unitCount', { count: group.pendingUnitIds.length })
                   }
                   isChecked={groupIds.includes(group.id)}
                   disabled={group.isCopied}

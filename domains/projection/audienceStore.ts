@@ -30,9 +30,9 @@ export const useAudienceStore = create<AudienceState>(() => ({
   isFollowingZoom: false,
 }));
 
-/** Null is the neutral screen. */
+/** Null is the neutral screen. Blank covers this content without replacing it. */
 export function selectAudienceContent(state: AudienceState): AudienceContent | null {
-  if (!state.isProjecting || state.isBlank) return null;
+  if (!state.isProjecting) return null;
   return state.frozenContent ?? state.offeredContent;
 }
 
@@ -48,10 +48,12 @@ export function toggleBlank(): void {
   useAudienceStore.setState(({ isBlank }) => ({ isBlank: !isBlank }));
 }
 
+/** Unfreezing on a screen that offers nothing ends the projection, so the next screen stays private. */
 export function toggleFreeze(): void {
-  useAudienceStore.setState(({ frozenContent, offeredContent }) => ({
-    frozenContent: frozenContent ? null : offeredContent,
-  }));
+  const { frozenContent, offeredContent } = useAudienceStore.getState();
+  if (offeredContent)
+    useAudienceStore.setState({ frozenContent: frozenContent ? null : offeredContent });
+  else if (frozenContent) stopProjecting();
 }
 
 export function toggleFollowZoom(): void {

@@ -131,6 +131,10 @@ test('projection: freeze holds back new ink until it is released', async ({ page
   await page.getByLabel('Freeze the projector').click();
   await scribbleOnPage(page);
   await expect(getInkPaths(page)).not.toHaveCount(0);
+  // Blank must not discard the frozen picture.
+  await page.getByLabel('Blank the projector').click();
+  await page.getByLabel('Blank the projector').click();
+  await expect(getNeutralScreen(display)).toBeHidden();
   await expect(getInk(display).locator('path')).toHaveCount(0);
 
   await page.getByLabel('Freeze the projector').click();

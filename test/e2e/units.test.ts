@@ -4,7 +4,7 @@ import { demoGroupIds } from '@/dev/demo/ids';
 
 import { createPdf } from '../fixtures/pdf';
 import { createPresentation } from '../fixtures/presentation';
-import { dragFingers, tracePolyline } from './pen';
+import { dragFingers, sendTouchEvent, tracePolyline } from './pen';
 import {
   captureSharedFile,
   expect,
@@ -86,6 +86,21 @@ test('dragging the handle of a material reorders it', async ({ page }) => {
   );
 
   await expect(getItems(page)).toHaveText([/^The balance method/, /^Equations/, /^Warm-up/]);
+});
+
+test('dragging a material to the edge scrolls the list', async ({ page }) => {
+  await page.setViewportSize({ width: 1194, height: 280 });
+  await installApp(page, 'demo', DEMO_UNIT_PATH);
+  const { x, y } = (await getButton(page, 'Reorder Warm-up').boundingBox())!;
+  const start = { x: x + 22, y: y + 22 };
+
+  await sendTouchEvent(page, 'touchStart', [start]);
+  for (const point of tracePolyline([start, { ...start, y: 270 }]))
+    await sendTouchEvent(page, 'touchMove', [point]);
+  await expect(getText(page, /in this order/)).toBeInViewport();
+  await sendTouchEvent(page, 'touchEnd', []);
+
+  await expect(getItems(page).last()).toHaveText(/^Warm-up/);
 });
 
 test('Undo restores a deleted material', async ({ page }) => {

@@ -1,9 +1,16 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
+import { showToast } from '@/components/ui';
 import { demoGroupIds } from '@/dev/demo/ids';
 import { seedSchool } from '@/dev/demo/school';
 import { createNotebook } from '@/domains/notebooks/repository';
 import { createExtraClass, updateLesson } from '@/domains/planner/lessons';
+import {
+  selectAudienceContent,
+  stopProjecting,
+  useAudienceStore,
+} from '@/domains/projection/audienceStore';
 import { startTimer } from '@/domains/timer/timer';
 import { addMaterial, addNoteMaterial, createUnit } from '@/domains/units/repository';
 
@@ -21,7 +28,7 @@ async function renderClass() {
     title: 'Notes',
     notebookId: createNotebook(database, { title: 'Notes' }),
   });
-  addNoteMaterial(database, unitId, { title: 'Warm-up', body: 'Think of a number' });
+  const noteId = addNoteMaterial(database, unitId, { title: 'Warm-up', body: 'Think of a number' });
   const lessonId = createExtraClass(database, {
     groupId,
     date: '2027-01-19',
@@ -31,7 +38,7 @@ async function renderClass() {
   });
   updateLesson(database, lessonId, { unitId });
   await renderApp(services, `/class/${lessonId}`);
-  return services;
+  return Object.assign(services, { noteId });
 }
 
 /** Runs the timer for three seconds, and returns the props of `getElement` before and after. */
@@ -80,4 +87,44 @@ it('changes the material and reports the failed save when storage is full', asyn
 
   expect(screen.getByText('Think of a number')).toBeOnTheScreen();
   expect(screen.getByText(/no storage space left/)).toBeOnTheScreen();
+});
+
+it('offers the way back from a full-screen material', async () => {
+  const services = await renderClass();
+  await act(() => router.replace(`/material/${services.noteId}`));
+  await fireEvent.press(screen.getByText('Back to the class with 2º ESO B'));
+
+  expect(screen.getByText('End')).toBeOnTheScreen();
+});
+
+it('stays off the projector after a tool closes, when the teacher had stopped projecting', async () => {
+  await renderClass();
+  await act(stopProjecting);
+  await act(() => router.push('/tool/timer'));
+  await act(() => router.back());
+
+  expect(selectAudienceContent(useAudienceStore.getState())).toBeNull();
+});
+
+it.each([
+  [false, 0],
+  [true, 1],
+])(
+  'on a mirrored screen, a toast with isError %s shows %d times',
+  async (isError, expectedCount) => {
+    const services = await renderClass();
+    await act(() => services.externalDisplay.setStatus({ isScreenCaptured: true }));
+    await act(() => showToast({ message: 'Toast text', isError }));
+
+    expect(screen.queryAllByText('Toast text')).toHaveLength(expectedCount);
+  },
+);
+
+it('closes the panel’s sheet when mirroring starts', async () => {
+  const services = await renderClass();
+  await openPanel();
+  expect(screen.getByText('No plan yet')).toBeOnTheScreen();
+  await act(() => services.externalDisplay.setStatus({ isScreenCaptured: true }));
+
+  expect(screen.queryByText('No plan yet')).toBeNull();
 });

@@ -1,5 +1,6 @@
 import { connectDisplay } from '../e2e/display';
 import { getButton, installApp, restartApp, setCondition } from '../e2e/preview';
+import { DEMO_PDF_PATH } from '../e2e/unitSteps';
 import { defineScreenshots } from './defineScreenshots';
 
 defineScreenshots('class mode', async ({ page, isPhone, text, capture }) => {
@@ -12,6 +13,7 @@ defineScreenshots('class mode', async ({ page, isPhone, text, capture }) => {
   await getButton(page, common.action.cancel).click();
 
   const display = await connectDisplay(page);
+  await capture('audience', 'note', display);
   await getButton(page, classMode.continue).click();
   await display.locator('canvas').waitFor();
   await capture('class-mode', 'projecting');
@@ -20,6 +22,10 @@ defineScreenshots('class mode', async ({ page, isPhone, text, capture }) => {
     await page.getByLabel(classMode.panel.title).click();
     await capture('class-mode', 'panel');
     await getButton(page, common.action.close).click();
+    const { width, height } = page.viewportSize()!;
+    await page.setViewportSize({ width: height, height: width });
+    await capture('class-mode', 'landscape');
+    await page.setViewportSize({ width, height });
   }
   await page
     .getByRole('radiogroup', { name: classMode.materials })
@@ -37,6 +43,12 @@ defineScreenshots('class mode', async ({ page, isPhone, text, capture }) => {
   await setCondition(page, 'screenCapture', 'off');
   await getButton(page, classMode.leave).click();
   await capture('home', 'class-running');
+  await restartApp(page, DEMO_PDF_PATH);
+  await connectDisplay(page);
+  await getButton(page, projection.project).click();
+  await capture('material', 'projecting');
+  await setCondition(page, 'display', 'disconnected');
+  await restartApp(page, '/');
   await getButton(page, planner.lesson.resume).click();
   await getButton(page, classMode.end.button).click();
   await capture('class-mode', 'end');

@@ -10,7 +10,6 @@ import { loadSurface } from '@/domains/ink/repository';
 import { getNotebook, listPages } from '@/domains/notebooks/queries';
 
 import { listAnnotations } from '../annotations';
-import type { CopyOptions } from '../copying';
 import { getExtension } from '../fileFormats';
 import type { UnitDetails } from '../queries';
 import type { Material } from '../schema';
@@ -25,7 +24,8 @@ import {
 
 type ExportServices = Pick<Services, 'archives' | 'database' | 'files' | 'random'>;
 
-export interface ExportRequest extends CopyOptions {
+export interface ExportRequest {
+  includesAnnotations: boolean;
   unit: UnitDetails;
   materials: Material[];
 }
@@ -94,7 +94,7 @@ async function writeMaterial(
   { database }: ExportServices,
   writer: EntryWriter,
   material: Material,
-  { includesAnnotations }: CopyOptions,
+  { includesAnnotations }: ExportRequest,
 ): Promise<object> {
   if (material.notebookId) {
     const pages = [];

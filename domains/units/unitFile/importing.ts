@@ -7,11 +7,10 @@ import { throwIfAborted } from '@/core/errors';
 import type { Services } from '@/core/services';
 import { strokes, surfaceImages } from '@/domains/ink/schema';
 import { notebooks, pages } from '@/domains/notebooks/schema';
-import type { Group } from '@/domains/school/schema';
 
 import { ensureAnnotation } from '../annotations';
 import { runAttachmentBatch } from '../attachmentBatch';
-import { selectKeptCriterionIds } from '../copying';
+import { selectKeptCriterionIds, type TargetGroup } from '../criterionLinks';
 import { getExtension } from '../fileFormats';
 import { addMaterial, createUnit } from '../repository';
 import type { Ink, ManifestMaterial } from './format';
@@ -75,7 +74,7 @@ function insertNotebook(
 export function importStagedUnit(
   services: Pick<Services, 'database' | 'files' | 'random'>,
   { directoryUri, manifest, materials }: StagedUnit,
-  group: Pick<Group, 'id' | 'curriculumLevel'>,
+  group: TargetGroup,
   { signal, onProgress }: JobOptions = {},
 ): Promise<string> {
   const { database } = services;

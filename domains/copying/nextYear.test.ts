@@ -1,14 +1,16 @@
+import { CancellationError } from '@/core/errors';
 import { getYear } from '@/domains/school/repository';
 import { listGroups } from '@/domains/school/queries';
+import { listUnits } from '@/domains/units/queries';
+import { addNoteMaterial, createUnit } from '@/domains/units/repository';
 import { createFilledUnitFixture, describeContents } from '@/test/fixtures/units';
 
 import { planNextYear, startNextYear } from './nextYear';
-import { listUnits } from './queries';
 
 async function createYearFixture() {
   const fixture = await createFilledUnitFixture();
   const { database, yearId } = fixture;
-  function copyGroups(...groups: { id: string }[]): string {
+  function copyGroups(...groups: { id: string }[]): Promise<string> {
     const groupIds = groups.map(({ id }) => id);
     return startNextYear(database, planNextYear(database, yearId)!, groupIds, {
       includesAnnotations: false,
@@ -21,7 +23,7 @@ describe('startNextYear', () => {
   it('creates the following year with only the chosen groups, under one subject', async () => {
     const { database, copyGroups, group, otherLevelGroup } = await createYearFixture();
 
-    const nextYearId = copyGroups(group, otherLevelGroup);
+    const nextYearId = await copyGroups(group, otherLevelGroup);
 
     const nextGroups = listGroups(database, nextYearId);
     expect(getYear(database, nextYearId)?.name).toBe('2027–28');
@@ -32,7 +34,7 @@ describe('startNextYear', () => {
   it('copies the units with their materials and criteria', async () => {
     const { services, database, copyGroups, group, unitId } = await createYearFixture();
 
-    const [copy] = listUnits(database, listGroups(database, copyGroups(group))[0]!.id);
+    const [copy] = listUnits(database, listGroups(database, await copyGroups(group))[0]!.id);
 
     expect(copy?.criterionIds).toEqual(['criterion-1']);
     expect(describeContents(services, copy!.id)).toEqual(describeContents(services, unitId));
@@ -40,13 +42,36 @@ describe('startNextYear', () => {
 
   it('adds to the next year when it exists', async () => {
     const { copyGroups, group, otherLevelGroup } = await createYearFixture();
-    expect(copyGroups(otherLevelGroup)).toBe(copyGroups(group));
+    expect(await copyGroups(otherLevelGroup)).toBe(await copyGroups(group));
+  });
+
+  it('copies only the remaining units after a cancellation', async () => {
+    const { database, copyGroups, group, yearId } = await createYearFixture();
+    addNoteMaterial(database, createUnit(database, { groupId: group.id, title: 'Ratio' }), {
+      title: 'Note',
+      body: '',
+    });
+    const controller = new AbortController();
+    await expect(
+      startNextYear(database, planNextYear(database, yearId)!, [group.id], {
+        includesAnnotations: false,
+        signal: controller.signal,
+        onProgress: (fraction) => fraction === 0.5 && controller.abort(),
+      }),
+    ).rejects.toThrow(CancellationError);
+
+    const nextGroups = listGroups(database, await copyGroups(group));
+
+    const titlesByGroup = nextGroups.map(({ id }) =>
+      listUnits(database, id).map(({ title }) => title),
+    );
+    expect(titlesByGroup).toEqual([['Equations', 'Ratio']]);
   });
 
   it('marks the groups that the next year already has', async () => {
     const { database, copyGroups, group, yearId } = await createYearFixture();
 
-    copyGroups(group);
+    await copyGroups(group);
 
     const { sourceGroups } = planNextYear(database, yearId)!;
     expect(sourceGroups.filter(({ isCopied }) => isCopied).map(({ id }) => id)).toEqual([group.id]);

@@ -17,8 +17,8 @@ export function SwipeArea({
     disableReanimated: true,
     activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
     failOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
-    onDeactivate: ({ translationX }) => {
-      if (Math.abs(translationX) > SWIPE_DISTANCE) onSwipe(translationX < 0 ? 1 : -1);
+    onDeactivate: ({ translationX, canceled }) => {
+      if (!canceled && Math.abs(translationX) > SWIPE_DISTANCE) onSwipe(translationX < 0 ? 1 : -1);
     },
   });
   return (
