@@ -21,7 +21,9 @@ export default function RootLayout(): ReactElement {
       <LockGate>
         <RouteStack
           hasBackGesture={false}
-          screenLayout={(screen) => <ClassBarLayout {...screen} />}
+          screenLayout={({ route, children }) => (
+            <ClassBarLayout routeName={route.name}>{children}</ClassBarLayout>
+          )}
         />
         <ShowControlsButton />
       </LockGate>

@@ -1,5 +1,6 @@
 import IconPlayerPlayFilled from '@tabler/icons-react-native/IconPlayerPlayFilled';
 import { router } from 'expo-router';
+import { useNavigationState } from 'expo-router/react-navigation';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -71,9 +72,8 @@ export function ClassBar({
   );
 }
 
-interface RootScreenProps {
-  route: { name: string };
-  navigation: { getState(): { routes: { name: string }[] } };
+interface ClassBarLayoutProps {
+  routeName: string;
   children: ReactNode;
 }
 
@@ -83,10 +83,12 @@ const CLASS_ROUTE_NAME = 'class/[lessonId]';
 const ROUTE_NAMES_WITHOUT_BAR = ['(main)', 'onboarding', CLASS_ROUTE_NAME];
 
 /** Adds the bar under a screen of the root stack. */
-export function ClassBarLayout({ route, navigation, children }: RootScreenProps): ReactNode {
+export function ClassBarLayout({ routeName, children }: ClassBarLayoutProps): ReactNode {
   const insets = useSafeAreaInsets();
-  if (ROUTE_NAMES_WITHOUT_BAR.includes(route.name)) return children;
-  const isAboveClass = navigation.getState().routes.some(({ name }) => name === CLASS_ROUTE_NAME);
+  const isAboveClass = useNavigationState(({ routes }) =>
+    routes.some(({ name }) => name === CLASS_ROUTE_NAME),
+  );
+  if (ROUTE_NAMES_WITHOUT_BAR.includes(routeName)) return children;
   return (
     <Column fill>
       {children}

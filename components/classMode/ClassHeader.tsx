@@ -7,6 +7,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ProjectionControls } from '@/components/projection/ProjectButton';
 import { useIsProjectingOnDisplay } from '@/components/projection/useProjection';
+import { TimerDial } from '@/components/timer/TimerDial';
+import { useTimerControls } from '@/components/timer/useTimerControls';
 import { openTool } from '@/components/tools/openTool';
 import {
   Badge,
@@ -27,6 +29,7 @@ import { CompactClassClock } from './ClassClock';
 
 /** The width from which the title and every button fit on one line. */
 const SINGLE_LINE_MIN_WIDTH = 740;
+const TIMER_SIZE = 54;
 const BADGE_MIN_WIDTH = 880;
 
 interface ClassHeaderProps {
@@ -51,6 +54,7 @@ export function ClassHeader({
   const { t } = useTranslation(['classMode', 'projection', 'tools']);
   const { isTablet } = useWindowLayout();
   const isOnDisplay = useIsProjectingOnDisplay();
+  const isTimerActive = useTimerControls().status !== 'idle';
   const hasClock = !(isTablet && isPanelOpen);
   const isSingleLine = availableWidth >= SINGLE_LINE_MIN_WIDTH;
   const toolItems = toolNames.map((name) => ({
@@ -88,6 +92,7 @@ export function ClassHeader({
             {title}
           </Text>
         </Column>
+        {isTimerActive && !isPanelOpen && <TimerDial size={TIMER_SIZE} />}
         {isSingleLine && hasClock && <CompactClassClock occurrence={occurrence} />}
         {availableWidth >= BADGE_MIN_WIDTH && isOnDisplay && (
           <Badge tone="success" label={t('projection:projecting')} />

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -28,6 +29,8 @@ function useInkPages(material: Material): InkPage[] {
 export function AnnotatedPane(props: PaneProps & FileProps): ReactElement {
   const { material, uri, isReadOnly } = props;
   const pages = useInkPages(material);
+  // Android's PDF view reloads at page 1 after another screen has covered it, so it is remounted.
+  const backgroundKey = String(useIsFocused());
   const [failure, setFailure] = useState<{ problem?: PdfProblem } | null>(null);
   const findPageIndex = (surfaceId: string): number =>
     pages.findIndex(({ id }) => id === surfaceId);
@@ -49,6 +52,7 @@ export function AnnotatedPane(props: PaneProps & FileProps): ReactElement {
         hasToolbar={!isReadOnly}
         renderBackground={(page, { scale }) => (
           <PageBackground
+            key={backgroundKey}
             material={material}
             uri={uri}
             pageIndex={findPageIndex(page.id)}

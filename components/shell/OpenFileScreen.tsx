@@ -20,10 +20,15 @@ export function OpenFileScreen({ uri }: { uri: string }): ReactElement {
   const [error, setError] = useState<unknown>(null);
 
   useEffect(() => {
-    receiveFile(services, uri).then(
-      (file) => router.replace({ pathname: importPaths[file.kind], params: { uri: file.uri } }),
-      setError,
-    );
+    let isMounted = true;
+    receiveFile(services, uri).then((file) => {
+      // After Back, `replace` would remove whichever screen the teacher returned to.
+      if (isMounted)
+        router.replace({ pathname: importPaths[file.kind], params: { uri: file.uri } });
+    }, setError);
+    return () => {
+      isMounted = false;
+    };
   }, [services, uri]);
 
   if (!error) return <LoadingState />;

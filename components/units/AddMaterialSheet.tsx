@@ -1,4 +1,4 @@
-import IconCamera from '@tabler/icons-react-native/IconCamera';
+import IconLibraryPhoto from '@tabler/icons-react-native/IconLibraryPhoto';
 import IconFiles from '@tabler/icons-react-native/IconFiles';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
@@ -32,7 +32,10 @@ import { listUnitOptions } from './options';
 import { pickMaterialFiles } from './pickMaterialFiles';
 
 const sources = ['pdf', 'slides', 'link', 'note', 'notebook', 'image', 'photo', 'video'] as const;
-const sourceVisuals = { ...materialVisuals, photo: { ...materialVisuals.image, icon: IconCamera } };
+const sourceVisuals = {
+  ...materialVisuals,
+  photo: { ...materialVisuals.image, icon: IconLibraryPhoto },
+};
 const formSheets = { link: LinkSheet, note: NoteSheet, notebook: AddNotebookSheet };
 
 type Source = (typeof sources)[number];
@@ -50,9 +53,7 @@ function SourceGrid({ onSelect }: { onSelect: (source: Source) => void }): React
           style={[styles.tile, isTablet ? styles.tabletTile : styles.phoneTile]}
         >
           <IconTile {...sourceVisuals[source]} size={isTablet ? 48 : 40} />
-          <Text variant="labelStrong" style={styles.label}>
-            {t(`kind.${source}`)}
-          </Text>
+          <Text variant="labelStrong">{t(`kind.${source}`)}</Text>
         </Touchable>
       ))}
     </Row>
@@ -142,6 +143,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.divider,
   },
   tabletTile: { flexBasis: '22%', paddingVertical: spacing.lg },
-  phoneTile: { flexBasis: '45%', flexDirection: 'row', padding: spacing.md },
-  label: { flexShrink: 1 },
+  phoneTile: { flexBasis: '45%', paddingVertical: spacing.md },
 }));

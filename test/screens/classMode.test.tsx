@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { showToast } from '@/components/ui';
 import { demoGroupIds } from '@/dev/demo/ids';
 import { seedSchool } from '@/dev/demo/school';
+import { startClass } from '@/domains/classMode/classSession';
 import { createNotebook } from '@/domains/notebooks/repository';
 import { createExtraClass, updateLesson } from '@/domains/planner/lessons';
 import {
@@ -18,7 +19,7 @@ import { createScreenServices, renderApp } from './renderApp';
 
 const groupId = demoGroupIds.eso2B;
 
-async function renderClass() {
+async function createLessonFixture() {
   const services = await createScreenServices();
   const { database } = services;
   await seedSchool(services);
@@ -37,8 +38,13 @@ async function renderClass() {
     room: '',
   });
   updateLesson(database, lessonId, { unitId });
+  return { services, lessonId, noteId };
+}
+
+async function renderClass() {
+  const { services, lessonId } = await createLessonFixture();
   await renderApp(services, `/class/${lessonId}`);
-  return Object.assign(services, { noteId });
+  return services;
 }
 
 /** Runs the timer for three seconds, and returns the props of `getElement` before and after. */
@@ -90,8 +96,9 @@ it('changes the material and reports the failed save when storage is full', asyn
 });
 
 it('offers the way back from a full-screen material', async () => {
-  const services = await renderClass();
-  await act(() => router.replace(`/material/${services.noteId}`));
+  const { services, lessonId, noteId } = await createLessonFixture();
+  startClass(services.database, lessonId);
+  await renderApp(services, `/material/${noteId}`);
   await fireEvent.press(screen.getByText('Back to the class with 2º ESO B'));
 
   expect(screen.getByText('End')).toBeOnTheScreen();

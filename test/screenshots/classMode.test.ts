@@ -21,6 +21,7 @@ defineScreenshots('class mode', async ({ page, isPhone, text, capture }) => {
   if (isPhone) {
     await page.getByLabel(classMode.panel.title).click();
     await capture('class-mode', 'panel');
+    await getButton(page, text.timer.toggle.idle).click();
     await getButton(page, common.action.close).click();
     const { width, height } = page.viewportSize()!;
     await page.setViewportSize({ width: height, height: width });

@@ -11,6 +11,7 @@ export const units = {
   },
   pageCount_one: '{{count}} page',
   pageCount_other: '{{count}} pages',
+  materialCount_zero: 'No materials',
   materialCount_one: '{{count}} material',
   materialCount_other: '{{count}} materials',
   unitCount_one: '{{count}} unit',

@@ -14,6 +14,7 @@ export const units: Translation<typeof english> = {
   },
   pageCount_one: '{{count}} página',
   pageCount_other: '{{count}} páginas',
+  materialCount_zero: 'Sin materiales',
   materialCount_one: '{{count}} material',
   materialCount_other: '{{count}} materiales',
   unitCount_one: '{{count}} unidad',
@@ -149,7 +150,7 @@ export const units: Translation<typeof english> = {
     share: 'Compartir como archivo',
     shareSubtitle: 'Tu compañero o compañera lo abre con Pauta.',
     contents: 'Qué llevará el archivo',
-    privacy: 'No se incluyen alumnos, notas, trazos borrados ni páginas eliminadas.',
+    privacy: 'No se incluyen alumnos, calificaciones, trazos borrados ni páginas eliminadas.',
     notOnDevice: 'No está en este dispositivo',
     exporting: 'Creando el archivo de la unidad…',
     import: 'Importar un archivo de unidad',
@@ -170,7 +171,7 @@ export const units: Translation<typeof english> = {
   },
   nextYear: {
     title: 'Empezar el próximo curso a partir de este',
-    subtitle: 'Se copian las unidades y sus materiales. Los alumnos y las notas, no.',
+    subtitle: 'Se copian las unidades y sus materiales. El alumnado y sus calificaciones, no.',
     newYear:
       'Crea el curso {{name}}, del {{startDate}} al {{endDate}}. Después podrás cambiar las fechas.',
     existingYear: 'Añade los grupos al curso {{name}}, que ya has creado.',
