@@ -48,7 +48,7 @@ export function createTestCanvas(services: TestServices, overrides: Partial<Canv
     ...overrides,
   };
   editor.viewport.configure(options);
-  const router = createInputRouter(editor, { isReadOnly: false, onPullPastEnd: () => undefined });
+  const router = createInputRouter(editor, { isReadOnly: false, onOverscroll: () => undefined });
 
   /** Sends a pen sample, unless `changes` says otherwise, at a position on a page. */
   function sendInput(
@@ -89,6 +89,7 @@ export function createTestCanvas(services: TestServices, overrides: Partial<Canv
   return {
     editor,
     options,
+    sendWheel: router.handleWheel,
     sendInput,
     pressAlong,
     getContent,

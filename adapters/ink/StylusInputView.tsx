@@ -6,12 +6,14 @@ import { NativeStylusInputView } from '@/modules/stylus-input';
 export function StylusInputView({
   onSamples,
   onDoubleTap,
+  onWheel,
   ...props
 }: StylusInputViewProps): ReactElement {
   return (
     <NativeStylusInputView
       onStylusSamples={({ nativeEvent }) => onSamples(nativeEvent.samples)}
       onStylusDoubleTap={onDoubleTap}
+      onMouseWheel={({ nativeEvent }) => onWheel(nativeEvent)}
       {...props}
     />
   );

@@ -28,12 +28,12 @@ function normalizePressure(pressure: number): number {
 export const CanvasInput = memo(function CanvasInput({
   editor,
   isReadOnly,
-  onPullPastEnd,
+  onOverscroll,
 }: InputOptions & { editor: InkEditor }): ReactElement {
   const { clock, StylusInputView } = useServices();
   const router = useMemo(
-    () => createInputRouter(editor, { isReadOnly, onPullPastEnd }),
-    [editor, isReadOnly, onPullPastEnd],
+    () => createInputRouter(editor, { isReadOnly, onOverscroll }),
+    [editor, isReadOnly, onOverscroll],
   );
   useEffect(() => router.reset, [router]);
   const touchesRef = useRef({
@@ -79,10 +79,12 @@ export const CanvasInput = memo(function CanvasInput({
   function handleTouches(phase: PointerInput['phase'], event: GestureTouchEvent): void {
     const touches = touchesRef.current;
     for (const touch of event.changedTouches) {
-      // `pointerType` describes the gesture, so it identifies only its first touch.
+      // `pointerType` describes the gesture, so it identifies only its first touch. On Android it is
+      // still that of the previous gesture, so the stylus module, when present, identifies the pen.
       if (phase === 'down' && !touches.hasTouches) {
         touches.hasTouches = true;
-        touches.penId = event.pointerType === PointerType.STYLUS ? touch.id : null;
+        const isFallbackPen = !StylusInputView && event.pointerType === PointerType.STYLUS;
+        touches.penId = isFallbackPen ? touch.id : null;
         touches.penPressure = INITIAL_PRESSURE;
       }
       const isPen = touch.id === touches.penId;
@@ -101,7 +103,7 @@ export const CanvasInput = memo(function CanvasInput({
   const gesture = usePanGesture({
     runOnJS: true,
     minDistance: 0,
-    enableTrackpadTwoFingerGesture: true,
+    enableTrackpadTwoFingerGesture: Platform.OS === 'ios',
     // On Android an active handler intercepts the events that the stylus module needs.
     manualActivation: Platform.OS === 'android' && StylusInputView !== null,
     onTouchesDown: (event) => handleTouches('down', event),
@@ -114,7 +116,7 @@ export const CanvasInput = memo(function CanvasInput({
         touches.penPressure = normalizePressure(stylusData?.pressure ?? NEUTRAL_PRESSURE);
         handleTouch('move', { id: touches.penId, x, y });
       }
-      // A trackpad scrolls without touches.
+      // On iOS a trackpad or a mouse wheel scrolls without touches.
       if (!touches.hasTouches) editor.viewport.move({ x: 0, y: 0 }, { x: changeX, y: changeY }, 1);
     },
     onFinalize() {
@@ -133,6 +135,7 @@ export const CanvasInput = memo(function CanvasInput({
     <StylusInputView
       onSamples={handleSamples}
       onDoubleTap={toggleEraser}
+      onWheel={router.handleWheel}
       style={StyleSheet.absoluteFill}
     >
       {detector}

@@ -11,6 +11,7 @@ import type { InkEditor } from '@/domains/ink/editor';
 import type { Size } from '@/domains/ink/geometry';
 import { liveInk } from '@/domains/ink/liveInk';
 import type { InkPage } from '@/domains/ink/model';
+import type { Overscroll } from '@/domains/ink/viewport';
 
 import { PullIndicator, UnsavedInkBanner, ZoomBadge } from './CanvasIndicators';
 import { CanvasInput } from './CanvasInput';
@@ -28,6 +29,7 @@ interface InkCanvasProps<Page extends InkPage> {
   layout: CanvasOptions['layout'];
   /** The page in view. Another value jumps to that page. */
   pageIndex: number;
+  /** In the single layout, a swipe past either end reports -1 or `pages.length`. */
   onPageIndexChange: (pageIndex: number) => void;
   renderBackground: BackgroundRenderer<Page>;
   /** Offers a new page when the teacher pulls past the last one. */
@@ -68,7 +70,10 @@ export function InkCanvas<Page extends InkPage>({
   const [initialView] = useState(props.initialView);
   const mountedPages = useStore(viewport.frames, (state) => state.mountedPages);
   const camera = useSharedValue(viewport.motion.getState().camera);
-  const onPullPastEnd = useStableCallback(props.onPullPastEnd);
+  const onOverscroll = useStableCallback((overscroll: Overscroll) => {
+    if (overscroll === 'pullPastEnd') props.onPullPastEnd?.();
+    else props.onPageIndexChange(overscroll === 'swipePastFirstPage' ? -1 : pages.length);
+  });
   const onViewSettle = useStableCallback(props.onViewSettle);
   const reportPageIndex = useStableCallback((index: number) => {
     if (index !== pageIndex) props.onPageIndexChange(index);
@@ -128,7 +133,7 @@ export function InkCanvas<Page extends InkPage>({
         ))}
         {size && <SelectionOverlay editor={editor} size={size} />}
       </View>
-      <CanvasInput editor={editor} isReadOnly={isReadOnly} onPullPastEnd={onPullPastEnd} />
+      <CanvasInput editor={editor} isReadOnly={isReadOnly} onOverscroll={onOverscroll} />
       {props.onPullPastEnd && <PullIndicator editor={editor} />}
       {!areControlsHidden && <ZoomBadge editor={editor} />}
       {size && !isReadOnly && <SelectionMenu editor={editor} size={size} />}

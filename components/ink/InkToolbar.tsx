@@ -44,7 +44,7 @@ const TOOL_ICONS: Record<Tool, Icon> = {
 };
 
 /** The canvas widths from which each of the four writing tools, and the colors and widths, fit. */
-const MIN_WIDTHS = { allTools: 700, quickStyle: 612, historyButtons: 812 };
+const MIN_WIDTHS = { allTools: 716, quickStyle: 628, historyButtons: 828 };
 
 interface InkToolbarProps {
   editor: InkEditor;

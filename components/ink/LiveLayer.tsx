@@ -16,6 +16,7 @@ import type { PageFrame } from '@/domains/ink/pageFrames';
 import { PATH_SCALE } from '@/domains/ink/paths';
 import { durationsMs, palettes } from '@/tokens';
 
+import { Z_INDEXES } from './layers';
 import { PageSvg } from './PageSvg';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
@@ -88,10 +89,11 @@ export function LiveLayer({ surfaceId, frame, hasGuides }: LiveLayerProps): Reac
   }, [surfaceId, frozenData, tailData, guideData, laserData, laserOpacity]);
 
   const dp = 1 / frame.scale;
+  const zIndex = opacity < 1 ? Z_INDEXES.liveHighlighter : Z_INDEXES.live;
   return (
     <>
       {/* The view's opacity, unlike the paths', does not darken where the two paths overlap. */}
-      <View style={[StyleSheet.absoluteFill, { opacity }]}>
+      <View style={[StyleSheet.absoluteFill, { opacity, zIndex }]}>
         <PageSvg frame={frame} testID="live-ink">
           <G transform={`scale(${PATH_SCALE})`} fill={color}>
             <LivePath data={frozenData} />
@@ -110,7 +112,10 @@ export function LiveLayer({ surfaceId, frame, hasGuides }: LiveLayerProps): Reac
         </PageSvg>
       </View>
       {hasLaser && (
-        <Animated.View testID="laser" style={[StyleSheet.absoluteFill, laserStyle]}>
+        <Animated.View
+          testID="laser"
+          style={[StyleSheet.absoluteFill, { zIndex: Z_INDEXES.live }, laserStyle]}
+        >
           <PageSvg frame={frame}>
             <G fill="none" stroke={LASER_COLOR} strokeLinecap="round" strokeLinejoin="round">
               <LivePath data={laserData} strokeWidth={14 * dp} strokeOpacity={0.22} />

@@ -27,7 +27,6 @@ import { ColorDot, ColorSwatch, listPaletteColors } from './ColorPicker';
 import { ToolbarDivider } from './ToolbarSurface';
 
 const QUICK_COLOR_COUNT = 4;
-const QUICK_COLOR_WIDTH = 40;
 
 const SIZES = [
   { name: 'thin', line: 2, circle: 10 },
@@ -98,7 +97,7 @@ export function QuickWritingStyle({
             key={name}
             name={name}
             color={color}
-            width={QUICK_COLOR_WIDTH}
+            width={MIN_TARGET_SIZE}
             isSelected={color === style.color}
             onPress={color === style.color ? onOpenOptions : () => updateStyle({ color })}
           />
@@ -186,7 +185,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.textPrimary,
   },
   eraserMode: {
-    width: QUICK_COLOR_COUNT * QUICK_COLOR_WIDTH,
+    width: QUICK_COLOR_COUNT * MIN_TARGET_SIZE,
     height: MIN_TARGET_SIZE,
     flexDirection: 'row',
     alignItems: 'center',

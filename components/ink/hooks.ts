@@ -60,11 +60,11 @@ export function useHasUnsavedInk(): boolean {
 /** While true, the read-only views below keep what they showed when it became true. */
 export const InkFreezeContext = createContext(false);
 
-/** Returns `value`, or while frozen, what it was when the freeze began or `surfaceId` changed. */
-export function useFreezable<Value>(surfaceId: string, value: Value): Value {
+/** Returns `value`, or while frozen, what it was when the freeze began or `key` changed. */
+export function useFreezable<Value>(key: string, value: Value): Value {
   const isFrozen = use(InkFreezeContext);
   // eslint-disable-next-line react-hooks/exhaustive-deps -- later values are deliberately ignored
-  const frozenValue = useMemo(() => value, [isFrozen, surfaceId]);
+  const frozenValue = useMemo(() => value, [isFrozen, key]);
   return isFrozen ? frozenValue : value;
 }
 

@@ -1,4 +1,10 @@
-export { InkFreezeContext, useHasUnsavedInk, useInkEditor, useVisibleRegion } from './hooks';
+export {
+  InkFreezeContext,
+  useFreezable,
+  useHasUnsavedInk,
+  useInkEditor,
+  useVisibleRegion,
+} from './hooks';
 export { InkCanvas } from './InkCanvas';
 export { InkHistoryButtons } from './InkHistoryButtons';
 export { InkPageView } from './InkPageView';

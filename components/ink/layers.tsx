@@ -1,15 +1,17 @@
 import IconPhoto from '@tabler/icons-react-native/IconPhoto';
-import { memo, useMemo, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { G, Path } from 'react-native-svg';
 
 import { getAttachmentUri } from '@/core/files';
 import { useServices } from '@/core/services';
-import type { Rect } from '@/domains/ink/geometry';
+import { inflateRect, intersectRects, type Rect } from '@/domains/ink/geometry';
 import { getImageRect, getImageSourceRect } from '@/domains/ink/imageGeometry';
 import type { Stroke, SurfaceContent, SurfaceImage } from '@/domains/ink/model';
 import type { PageFrame } from '@/domains/ink/pageFrames';
 import { buildInkPaths, PATH_SCALE, type InkPath, type PathDetail } from '@/domains/ink/paths';
+import { getRecentStrokes } from '@/domains/ink/recentStrokes';
+import { getItemsBounds } from '@/domains/ink/selection';
 import { findStrokes } from '@/domains/ink/spatialIndex';
 import { useAttachmentState } from '@/domains/sync/hooks';
 import { palettes } from '@/tokens';
@@ -23,6 +25,9 @@ const FINE_DETAIL_MIN_SCALE = 4;
 const THUMBNAIL_MAX_SCALE = 0.5;
 
 const MAX_MERGED_STROKE_COUNT = 80;
+
+/** The stacking order of a page's views, above its background and images. */
+export const Z_INDEXES = { liveHighlighter: 1, committedInk: 2, live: 3 } as const;
 
 const InkPathElement = memo(function InkPathElement({ data, color, width, opacity }: InkPath) {
   return <Path d={data} stroke={color} strokeWidth={width} strokeOpacity={opacity} />;
@@ -49,13 +54,12 @@ export const StrokePaths = memo(function StrokePaths({
   );
 });
 
-const InkLayer = memo(function InkLayer({
-  strokes,
-  frame,
-}: {
+interface StrokeLayerProps {
   strokes: readonly Stroke[];
   frame: PageFrame;
-}) {
+}
+
+const StrokeLayer = memo(function StrokeLayer({ strokes, frame }: StrokeLayerProps) {
   const isFine = frame.scale >= FINE_DETAIL_MIN_SCALE;
   const visibleStrokes = useMemo(
     () => (isFine ? findStrokes(strokes, frame.region) : strokes),
@@ -70,6 +74,29 @@ const InkLayer = memo(function InkLayer({
         maxMergeCount={frame.scale < THUMBNAIL_MAX_SCALE ? Infinity : MAX_MERGED_STROKE_COUNT}
       />
     </PageSvg>
+  );
+});
+
+/**
+ * Any change repaints the whole bitmap of an SVG view on the UI thread. The latest strokes have a
+ * small view of their own, so that lifting the pen does not repaint a full page.
+ */
+const CommittedInk = memo(function CommittedInk({ strokes, frame }: StrokeLayerProps) {
+  const [baseStrokes, setBaseStrokes] = useState(strokes);
+  const recentStrokes = getRecentStrokes(baseStrokes, strokes);
+  if (!recentStrokes) setBaseStrokes(strokes);
+  const recentRegion =
+    recentStrokes?.length && intersectRects(getItemsBounds(recentStrokes), frame.region);
+  return (
+    <View style={styles.committedInk}>
+      <StrokeLayer strokes={baseStrokes} frame={frame} />
+      {!!recentRegion && (
+        <StrokeLayer
+          strokes={recentStrokes}
+          frame={{ region: inflateRect(recentRegion, 1), scale: frame.scale }}
+        />
+      )}
+    </View>
   );
 });
 
@@ -127,13 +154,14 @@ export function SurfaceLayers({
       {content.images.map((image) => (
         <PlacedImage key={image.id} image={image} scale={frame.scale} />
       ))}
-      <InkLayer strokes={content.strokes} frame={frame} />
+      <CommittedInk strokes={content.strokes} frame={frame} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   absolute: { position: 'absolute' },
+  committedInk: { position: 'absolute', inset: 0, zIndex: Z_INDEXES.committedInk },
   clipped: { overflow: 'hidden' },
   placeholder: {
     flex: 1,

@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { InkPageView, useVisibleRegion } from '@/components/ink';
+import { InkPageView, useFreezable, useVisibleRegion } from '@/components/ink';
 import { useLiveQuery } from '@/core/db/useLiveQuery';
 import { getPageSize } from '@/domains/notebooks/paper';
 import { getNotebook, listPageIds } from '@/domains/notebooks/queries';
@@ -22,7 +22,7 @@ export function NotebookPageView({
   isFollowingZoom,
 }: NotebookPageViewProps): ReactElement {
   const orientation = useLiveQuery(getNotebook, notebookId)?.orientation;
-  const pageId = useLiveQuery(listPageIds, notebookId)[pageIndex];
+  const pageId = useFreezable(notebookId, useLiveQuery(listPageIds, notebookId)[pageIndex]);
   const visibleRegion = useVisibleRegion(pageId ?? '');
   const [bounds, setBounds] = useState({ width: 0, height: 0 });
   const page = useMemo(

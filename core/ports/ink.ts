@@ -12,11 +12,23 @@ export interface StylusSample {
   isBarrelButtonPressed: boolean;
 }
 
+/** A turn of a mouse wheel or a trackpad scroll, in dp. Positive deltas reveal what follows. */
+export interface WheelInput {
+  x: number;
+  y: number;
+  deltaX: number;
+  deltaY: number;
+  /** The Control key is held. */
+  isZoom: boolean;
+}
+
 export interface StylusInputViewProps {
   /** Receives every sample since the previous call, oldest first. */
   onSamples(samples: StylusSample[]): void;
   /** The Apple Pencil's double tap. */
   onDoubleTap(): void;
+  /** Not called on iOS, where gesture-handler reports scrolling as a pan without touches. */
+  onWheel(input: WheelInput): void;
   style: StyleProp<ViewStyle>;
   children: ReactNode;
 }

@@ -99,12 +99,23 @@ export function clampCamera(layout: DocumentLayout, { x, y, scale }: Camera): Ca
   };
 }
 
-export function clampScale({ fitScale }: DocumentLayout, scale: number): number {
+function clampScale({ fitScale }: DocumentLayout, scale: number): number {
   return clamp(scale, fitScale, fitScale * MAX_ZOOM);
 }
 
 export function toDocumentPoint(camera: Camera, { x, y }: Point): Point {
   return { x: (x - camera.x) / camera.scale, y: (y - camera.y) / camera.scale };
+}
+
+/** Returns the camera that shows at `to` what was at `from`. Only its scale is clamped. */
+export function getMovedCamera(
+  layout: DocumentLayout,
+  camera: Camera,
+  { from, to, scaleFactor }: { from: Point; to: Point; scaleFactor: number },
+): Camera {
+  const scale = clampScale(layout, camera.scale * scaleFactor);
+  const anchor = toDocumentPoint(camera, from);
+  return { x: to.x - anchor.x * scale, y: to.y - anchor.y * scale, scale };
 }
 
 /** Returns the camera whose document is the page alone. */

@@ -1,3 +1,5 @@
+import type { WheelInput } from '@/core/ports/ink';
+
 import type { PlacedPage } from './camera';
 import type { InkEditor } from './editor';
 import { containsPoint, toRect, type Point } from './geometry';
@@ -5,7 +7,7 @@ import { startErasing } from './gestures/eraserGesture';
 import { toPagePoint, type ToolGesture } from './gestures/gesture';
 import { startLaser } from './gestures/laserGesture';
 import { startLasso } from './gestures/lassoGesture';
-import { findGrip, startSelectionDrag } from './gestures/selectionGesture';
+import { findGrip, startDeselection, startSelectionDrag } from './gestures/selectionGesture';
 import { startWriting } from './gestures/writingGesture';
 import {
   INITIAL_INPUT_STATE,
@@ -14,15 +16,23 @@ import {
   type PointerInput,
 } from './palmRejection';
 import { fingerDrawingPreference } from './tools';
+import type { Overscroll } from './viewport';
+
+/** A wheel has no end event, so the canvas settles this long after its last turn. */
+export const WHEEL_TIMEOUT_MS = 150;
+
+/** The wheel distance that halves or doubles the zoom. */
+const WHEEL_ZOOM_DISTANCE_DP = 240;
 
 export interface InputOptions {
   isReadOnly: boolean;
-  onPullPastEnd(): void;
+  onOverscroll(overscroll: Overscroll): void;
 }
 
 export interface InputRouter {
   /** Throws when the edit that the sample completes cannot be stored. */
   handleInput(input: PointerInput): void;
+  handleWheel(input: WheelInput): void;
   /** Abandons the gesture in progress. */
   reset(): void;
 }
@@ -33,6 +43,7 @@ export function createInputRouter(editor: InkEditor, options: InputOptions): Inp
   const { preferences } = editor.services;
   let inputState = INITIAL_INPUT_STATE;
   let gesture: ToolGesture | null = null;
+  let wheelTimeoutId: ReturnType<typeof setTimeout> | undefined;
 
   function findPageUnder(position: Point): PlacedPage | undefined {
     const placed = viewport.findPageAt(position);
@@ -51,9 +62,10 @@ export function createInputRouter(editor: InkEditor, options: InputOptions): Inp
     if (grip) return startSelectionDrag(editor, grip, input);
     const { selection, tool: selectedTool } = editor.state.getState();
     const tool = input.isEraser ? 'eraser' : selectedTool;
+    if (selection && tool !== 'lasso' && viewport.findPageById(selection.surfaceId)) {
+      return startDeselection(editor);
+    }
     if (selection) editor.selectItems([]);
-    // The touch that dismisses a selection leaves no mark.
-    if (selection && tool !== 'lasso' && viewport.findPageById(selection.surfaceId)) return null;
     if (tool === 'eraser') return startErasing(editor);
     const placed = findPageUnder(input);
     if (!placed) return null;
@@ -84,9 +96,11 @@ export function createInputRouter(editor: InkEditor, options: InputOptions): Inp
         return disposeGesture();
       case 'navigationMove':
         return viewport.move(action.from, action.to, action.scaleFactor);
-      case 'navigationEnd':
-        if (viewport.release()) options.onPullPastEnd();
+      case 'navigationEnd': {
+        const overscroll = viewport.release();
+        if (overscroll) options.onOverscroll(overscroll);
         return;
+      }
       case 'navigationCancel':
         return viewport.stop();
       case 'tap':
@@ -99,6 +113,7 @@ export function createInputRouter(editor: InkEditor, options: InputOptions): Inp
   return {
     handleInput(input) {
       const isDown = input.phase === 'down';
+      if (isDown) clearTimeout(wheelTimeoutId);
       if (isDown && (input.device === 'pen' || inputState.mode.type === 'idle')) viewport.stop();
       if (isDown && input.device === 'pen' && preferences.get(fingerDrawingPreference) === null) {
         preferences.set(fingerDrawingPreference, false).catch(editor.onError);
@@ -107,7 +122,15 @@ export function createInputRouter(editor: InkEditor, options: InputOptions): Inp
       inputState = state;
       for (const action of actions) runInputAction(action, input);
     },
+    handleWheel({ x, y, deltaX, deltaY, isZoom }) {
+      if (inputState.mode.type !== 'idle') return;
+      if (isZoom) viewport.scroll({ x, y }, { x, y }, 2 ** (-deltaY / WHEEL_ZOOM_DISTANCE_DP));
+      else viewport.scroll({ x, y }, { x: x - deltaX, y: y - deltaY }, 1);
+      clearTimeout(wheelTimeoutId);
+      wheelTimeoutId = setTimeout(viewport.stop, WHEEL_TIMEOUT_MS);
+    },
     reset() {
+      clearTimeout(wheelTimeoutId);
       inputState = INITIAL_INPUT_STATE;
       disposeGesture();
       viewport.stop();

@@ -20,10 +20,14 @@ function createFinger(phase: Phase, changes: Partial<PointerInput> = {}): Pointe
   return { ...BASE_INPUT, phase, source: 'gestureHandler', device: 'finger', ...changes };
 }
 
-function getActions(inputs: PointerInput[], canFingerDraw: boolean): InputAction[] {
+function getActions(
+  inputs: PointerInput[],
+  canFingerDraw: boolean,
+  canPenDraw = true,
+): InputAction[] {
   let state = INITIAL_INPUT_STATE;
   return inputs.flatMap((input) => {
-    const result = reduceInput(state, input, canFingerDraw || input.device === 'pen');
+    const result = reduceInput(state, input, input.device === 'pen' ? canPenDraw : canFingerDraw);
     state = result.state;
     return result.actions;
   });
@@ -146,18 +150,32 @@ describe('two fingers', () => {
   });
 });
 
-it('prefers the samples of the stylus module when both sources report the pen', () => {
-  const inputs = (['down', 'move', 'up'] as const).flatMap((phase) => [
-    createPen(phase, { source: 'gestureHandler' }),
-    createPen(phase),
-  ]);
-  expect(getActionTypes(inputs)).toEqual([
-    'strokeStart',
-    'strokeCancel',
-    'strokeStart',
-    'strokeMove',
-    'strokeEnd',
-  ]);
+describe('a pen that gesture-handler also reports as a finger', () => {
+  const phases = ['down', 'move', 'up'] as const;
+
+  it('draws one stroke when the stylus module reports first', () => {
+    const inputs = phases.flatMap((phase) => [createPen(phase), createFinger(phase)]);
+    expect(getActionTypes(inputs)).toEqual(['strokeStart', 'strokeMove', 'strokeEnd']);
+  });
+
+  it('restarts the stroke when gesture-handler reports first', () => {
+    const inputs = phases.flatMap((phase) => [createFinger(phase), createPen(phase)]);
+    expect(getActionTypes(inputs)).toEqual([
+      'strokeStart',
+      'strokeCancel',
+      'strokeStart',
+      'strokeMove',
+      'strokeEnd',
+    ]);
+  });
+
+  it('scrolls as one pointer when it may not draw', () => {
+    const inputs = [createPen('down'), createFinger('down'), createPen('move', { y: 80 })];
+    expect(getActions(inputs, false, false).at(-1)).toMatchObject({
+      to: { y: 80 },
+      scaleFactor: 1,
+    });
+  });
 });
 
 it('never overlaps two strokes, whatever the input', () => {

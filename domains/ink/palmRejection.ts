@@ -52,13 +52,11 @@ interface Navigating {
 export interface InputState {
   mode: { type: 'idle' } | Drawing | Navigating;
   penUpMs: number;
-  hasModuleSamples: boolean;
 }
 
 export const INITIAL_INPUT_STATE: InputState = {
   mode: { type: 'idle' },
   penUpMs: -Infinity,
-  hasModuleSamples: false,
 };
 
 type Transition = [mode: InputState['mode'], ...actions: InputAction[]];
@@ -85,12 +83,24 @@ function startNavigating(fingers: PointerInput[], startMs: number, travel = 0): 
   };
 }
 
-/** A pen takes over from whatever a finger or a palm was doing. */
-function reducePenDown(mode: InputState['mode'], input: PointerInput): Transition {
-  const start = { type: 'strokeStart' } as const;
-  if (mode.type === 'idle') return [startDrawing(input), start];
+function startPointer(input: PointerInput, canDraw: boolean): [InputState['mode'], InputAction] {
+  if (canDraw) return [startDrawing(input), { type: 'strokeStart' }];
+  return [startNavigating([input], input.timeMs), { type: 'navigationStart' }];
+}
+
+/**
+ * A pen takes over from whatever a finger or a palm was doing. That includes the pen itself, which
+ * gesture-handler reports as a finger just before the stylus module does.
+ */
+function reducePenDown(
+  mode: InputState['mode'],
+  input: PointerInput,
+  canDraw: boolean,
+): Transition {
+  const [nextMode, start] = startPointer(input, canDraw);
+  if (mode.type === 'idle') return [nextMode, start];
   const type = mode.type === 'drawing' ? 'strokeCancel' : 'navigationCancel';
-  return [startDrawing(input), { type }, start];
+  return [nextMode, { type }, start];
 }
 
 function reduceDrawing(mode: Drawing, input: PointerInput): Transition {
@@ -131,6 +141,7 @@ function moveFinger(mode: Navigating, previous: PointerInput, input: PointerInpu
 
 function reduceNavigating(mode: Navigating, input: PointerInput): Transition {
   if (input.phase === 'down') {
+    if (mode.fingers.some(({ device }) => device === 'pen')) return [mode];
     const fingers = [...mode.fingers, input];
     const maxFingerCount = Math.max(mode.maxFingerCount, fingers.length);
     return [{ ...mode, fingers: fingers.slice(0, 2), maxFingerCount }];
@@ -165,13 +176,11 @@ function reduceMode(state: InputState, input: PointerInput, canDraw: boolean): T
     return [nextMode, ...cancellations, ...actions];
   }
 
-  if (input.phase === 'down' && input.device === 'pen' && canDraw)
-    return reducePenDown(mode, input);
+  if (input.phase === 'down' && input.device === 'pen') return reducePenDown(mode, input, canDraw);
   if (mode.type === 'drawing') return reduceDrawing(mode, input);
   if (mode.type === 'navigating') return reduceNavigating(mode, input);
   if (input.phase !== 'down' || input.timeMs - state.penUpMs < PALM_TIMEOUT_MS) return [mode];
-  if (canDraw) return [startDrawing(input), { type: 'strokeStart' }];
-  return [startNavigating([input], input.timeMs), { type: 'navigationStart' }];
+  return startPointer(input, canDraw);
 }
 
 /**
@@ -183,19 +192,8 @@ export function reduceInput(
   input: PointerInput,
   canDraw: boolean,
 ): { state: InputState; actions: InputAction[] } {
-  // Both sources report the pen. The module has more samples, and identifies it reliably.
-  const isDuplicate =
-    state.hasModuleSamples && input.source === 'gestureHandler' && input.device === 'pen';
-  if (isDuplicate) return { state, actions: [] };
   const [mode, ...actions] = reduceMode(state, input, canDraw);
   const hasPenLifted =
     state.mode.type === 'drawing' && mode.type === 'idle' && input.device === 'pen';
-  return {
-    state: {
-      mode,
-      penUpMs: hasPenLifted ? input.timeMs : state.penUpMs,
-      hasModuleSamples: state.hasModuleSamples || input.source === 'stylusModule',
-    },
-    actions,
-  };
+  return { state: { mode, penUpMs: hasPenLifted ? input.timeMs : state.penUpMs }, actions };
 }

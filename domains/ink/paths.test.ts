@@ -4,6 +4,7 @@ import { encodePoints } from './codec';
 import { createOutlineBuilder } from './liveOutline';
 import type { Stroke } from './model';
 import { buildInkPaths, PATH_SCALE } from './paths';
+import { getRecentStrokes, MAX_RECENT_STROKE_COUNT } from './recentStrokes';
 
 function createStroke(changes: Partial<Stroke> = {}): Stroke {
   const points = encodePoints(toPoints(1, 1, 2, 1));
@@ -58,6 +59,26 @@ describe('buildInkPaths', () => {
     const paths = buildInkPaths([createStroke({ points: risingPressure })], detail);
     const expectedWidths = Array.from({ length: 2 / step }, (_, index) => 1 + index * step);
     expect(paths.map(({ width }) => width * PATH_SCALE)).toEqual(expectedWidths);
+  });
+});
+
+describe('getRecentStrokes', () => {
+  const baseStrokes = [createStroke(), createStroke()];
+
+  it('returns the pen strokes added on top', () => {
+    const stroke = createStroke({ id: 'recent' });
+    expect(getRecentStrokes(baseStrokes, [...baseStrokes, stroke])).toEqual([stroke]);
+  });
+
+  it.each([
+    ['an erasure', baseStrokes.slice(0, 1)],
+    ['a highlighter stroke', [...baseStrokes, createStroke({ kind: 'highlighter' })]],
+    [
+      'too many strokes',
+      baseStrokes.concat(Array(MAX_RECENT_STROKE_COUNT + 1).fill(createStroke())),
+    ],
+  ])('returns null after %s', (_, strokes) => {
+    expect(getRecentStrokes(baseStrokes, strokes)).toBeNull();
   });
 });
 

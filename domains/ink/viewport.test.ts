@@ -2,6 +2,7 @@ import { createPages, createTestCanvas, type TestCanvas } from '@/test/createTes
 import { createTestServices, type TestServices } from '@/test/createTestServices';
 
 import { MAX_ZOOM, toDocumentPoint } from './camera';
+import { WHEEL_TIMEOUT_MS } from './inputRouter';
 import type { Viewport } from './viewport';
 
 const CENTER = { x: 324, y: 450 };
@@ -108,8 +109,8 @@ it('keeps the view when a page is inserted above it', () => {
 });
 
 it.each([
-  [-60, false],
-  [-200, true],
+  [-60, null],
+  [-200, 'pullPastEnd'],
 ])('answers a pull of %d dp past the last page with %s', (distance, expectedResult) => {
   viewport.configure({ ...canvas.options, pages: createPages(1) });
   dragBy(0, distance);
@@ -135,4 +136,46 @@ it('turns the page on a swipe in the single layout', () => {
   dragBy(-120, 0);
   viewport.release();
   expect(getFrames().mountedPages.map(({ placed }) => placed.index)).toEqual([1]);
+});
+
+it.each([
+  [120, 'swipePastFirstPage'],
+  [-120, 'swipePastLastPage'],
+])('answers a swipe of %d dp on the only page with %s', (distance, expectedResult) => {
+  viewport.configure({ ...canvas.options, pages: createPages(1), layout: 'single' });
+  dragBy(distance, 0);
+  expect(viewport.release()).toBe(expectedResult);
+});
+
+describe('a mouse wheel', () => {
+  const turnWheel = (deltaY: number, isZoom = false): void =>
+    canvas.sendWheel({ ...CENTER, deltaX: 0, deltaY, isZoom });
+
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  it('scrolls by its delta', () => {
+    const { y } = getCamera();
+    turnWheel(120);
+    expect(getCamera().y).toBe(y - 120);
+  });
+
+  it('stops at the start of the document', () => {
+    const { y } = getCamera();
+    turnWheel(-120);
+    expect(getCamera().y).toBe(y);
+  });
+
+  it('zooms with the Control key, and settles after the timeout', () => {
+    turnWheel(-240, true);
+    jest.advanceTimersByTime(WHEEL_TIMEOUT_MS);
+    expect(getFrames().view?.zoom).toBe(2);
+  });
+
+  it('is ignored while the pen writes', () => {
+    const { y } = getCamera();
+    canvas.sendInput('down', { x: 100, y: 100 });
+    turnWheel(120);
+    expect(getCamera().y).toBe(y);
+  });
 });

@@ -5,10 +5,10 @@ import type { Clock } from '@/core/ports/clock';
 
 import {
   clampCamera,
-  clampScale,
   createLayout,
   findCurrentPage,
   findNearestPage,
+  getMovedCamera,
   getView,
   getViewCamera,
   toDocumentPoint,
@@ -40,6 +40,9 @@ import {
 const PULL_DISTANCE_DP = 150;
 const PAGE_TURN_DISTANCE_DP = 70;
 
+/** A drag past an edge of the document: up past its end, or sideways past a single page. */
+export type Overscroll = 'pullPastEnd' | 'swipePastFirstPage' | 'swipePastLastPage';
+
 interface MotionState {
   camera: Camera;
   /** From 0 to 1, at which releasing adds a page. */
@@ -69,8 +72,10 @@ export interface Viewport {
   /** Makes the page current, scrolling only when it is off screen. */
   revealPage(pageId: string): void;
   move(from: Point, to: Point, scaleFactor: number): void;
-  /** Starts the momentum. Returns true when the document was pulled past its end. */
-  release(): boolean;
+  /** Like `move`, without overscroll or momentum. */
+  scroll(from: Point, to: Point, scaleFactor: number): void;
+  /** Starts the momentum, or turns the page. Returns the overscroll that the drag completed. */
+  release(): Overscroll | null;
   stop(): void;
   resetZoom(): void;
 }
@@ -201,11 +206,10 @@ export function createViewport(
   function move(from: Point, to: Point, scaleFactor: number): void {
     animation = null;
     const timeMs = clock.monotonicNow();
-    const scale = clampScale(layout, camera.scale * scaleFactor);
-    const anchor = toDocumentPoint(camera, from);
-    const x = to.x - anchor.x * scale + overscroll.x;
-    const y = to.y - anchor.y * scale + overscroll.y;
-    const clamped = clampCamera(layout, { x, y, scale });
+    const moved = getMovedCamera(layout, camera, { from, to, scaleFactor });
+    const x = moved.x + overscroll.x;
+    const y = moved.y + overscroll.y;
+    const clamped = clampCamera(layout, { ...moved, x, y });
     const isPinch = scaleFactor !== 1;
     if (isPinch) overscroll = ZERO;
     else if (layout.isContinuous) overscroll = { x: 0, y: y - clamped.y };
@@ -215,11 +219,33 @@ export function createViewport(
     moveCamera(clamped);
   }
 
+  function scroll(from: Point, to: Point, scaleFactor: number): void {
+    animation = null;
+    overscroll = ZERO;
+    moveCamera(getMovedCamera(layout, camera, { from, to, scaleFactor }));
+  }
+
+  function release(): Overscroll | null {
+    if (isSettled) return null;
+    const timeMs = clock.monotonicNow();
+    startAnimation(getReleaseVelocity(movements, timeMs), timeMs);
+    movements = [];
+    if (motion.getState().pullProgress === 1) return 'pullPastEnd';
+    if (Math.abs(overscroll.x) < PAGE_TURN_DISTANCE_DP) return null;
+    const pageIndex = options.pageIndex - Math.sign(overscroll.x);
+    if (pageIndex < 0) return 'swipePastFirstPage';
+    if (pageIndex >= options.pages.length) return 'swipePastLastPage';
+    configure({ ...options, pageIndex });
+    return null;
+  }
+
   return {
     motion,
     frames,
     configure,
     move,
+    scroll,
+    release,
     findPageById,
     findPageAt: (position) => findNearestPage(layout, toDocumentPoint(camera, position).y),
     getInsertionTarget() {
@@ -235,23 +261,12 @@ export function createViewport(
       const pageIndex = options.pages.findIndex(({ id }) => id === pageId);
       if (pageIndex >= 0) configure({ ...options, pageIndex });
     },
-    release() {
-      if (isSettled) return false;
-      const isPulled = motion.getState().pullProgress === 1;
-      const pageStep =
-        Math.abs(overscroll.x) >= PAGE_TURN_DISTANCE_DP ? -Math.sign(overscroll.x) : 0;
-      const timeMs = clock.monotonicNow();
-      startAnimation(getReleaseVelocity(movements, timeMs), timeMs);
-      movements = [];
-      if (pageStep !== 0) configure({ ...options, pageIndex: options.pageIndex + pageStep });
-      return isPulled;
-    },
     stop() {
       if (!isSettled) settle();
     },
     resetZoom() {
       const center = getCenter(toRect(options.size));
-      move(center, center, layout.fitScale / camera.scale);
+      scroll(center, center, layout.fitScale / camera.scale);
       settle();
     },
   };

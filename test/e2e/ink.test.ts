@@ -144,6 +144,13 @@ test('notebook: a pinch zooms without a mark, and ink lands under the pen', asyn
   expect(Math.hypot(x + width / 2 - 600, y + height / 2 - 400)).toBeLessThan(2);
 });
 
+test('notebook: a mouse wheel scrolls the pages', async ({ page }) => {
+  const { x, y } = await getBox(getInkPage(page));
+  await page.mouse.move(x + 100, y + 200);
+  await page.mouse.wheel(0, 120);
+  await expect.poll(async () => Math.round(y - (await getBox(getInkPage(page))).y)).toBe(120);
+});
+
 test('notebook: pulling past the last page with two fingers adds one', async ({ page }) => {
   const paths = [500, 620].map((x) =>
     tracePolyline(

@@ -89,6 +89,19 @@ describe('InkCanvas', () => {
     expect(onRender).toHaveBeenCalled();
   });
 
+  it('draws a new stroke in its own layer, leaving earlier ink unchanged', async () => {
+    addStroke(firstPage.id);
+    await renderEditor();
+    const earlierInk = JSON.stringify(screen.getByTestId('committed-ink').toJSON());
+    await sendSample('down', 100);
+    await sendSample('up', 100);
+    const layers = screen.getAllByTestId('committed-ink');
+    expect(layers.map((layer) => JSON.stringify(layer.toJSON()) === earlierInk)).toEqual([
+      true,
+      false,
+    ]);
+  });
+
   it('mounts and loads only the pages near the viewport', async () => {
     const selectArrays = jest.spyOn(services.connection, 'selectArrays');
     await renderEditor();

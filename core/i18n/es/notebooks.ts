@@ -41,7 +41,7 @@ export const notebooks: Translation<typeof english> = {
   },
   paper: {
     title: 'Papel',
-    type: { blank: 'Liso', lined: 'Rayas', grid: 'Cuadros', dotted: 'Puntos', music: 'Música' },
+    type: { blank: 'Liso', lined: 'Rayas', grid: 'Cuadrícula', dotted: 'Puntos', music: 'Música' },
     caption: {
       blank: 'Papel liso',
       lined: 'Papel rayado',
@@ -79,7 +79,7 @@ export const notebooks: Translation<typeof english> = {
     notSaved: 'Sin guardar',
     readOnly: 'Archivado',
     thumbnails: 'Miniaturas de las páginas',
-    lessonPanel: 'Panel de la clase',
+    lessonPanel: 'Panel de la sesión',
     noPagesTitle: 'Este cuaderno no tiene páginas',
     noPagesMessage: 'Se eliminaron o se movieron en otro dispositivo.',
   },

@@ -35,6 +35,7 @@ function readSamples(
 export function PreviewStylusInputView({
   onSamples,
   onDoubleTap,
+  onWheel,
   ...props
 }: StylusInputViewProps): ReactElement {
   const viewRef = useRef<ViewInstance>(null);
@@ -51,8 +52,16 @@ export function PreviewStylusInputView({
       };
       element.addEventListener(type, reportEvent, { capture: true, signal: controller.signal });
     }
+    const reportWheel = (event: WheelEvent): void => {
+      // Otherwise the browser zooms the whole preview.
+      event.preventDefault();
+      const { left, top } = element.getBoundingClientRect();
+      const { clientX, clientY, deltaX, deltaY, ctrlKey } = event;
+      onWheel({ x: clientX - left, y: clientY - top, deltaX, deltaY, isZoom: ctrlKey });
+    };
+    element.addEventListener('wheel', reportWheel, { signal: controller.signal });
     return () => controller.abort();
-  }, [onSamples]);
+  }, [onSamples, onWheel]);
 
   return <View ref={viewRef} {...props} />;
 }

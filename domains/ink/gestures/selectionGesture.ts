@@ -83,6 +83,11 @@ export function findGrip(editor: InkEditor, position: Point): Grip | null {
   );
 }
 
+/** A touch beside the selection leaves no mark, and dismisses it unless it becomes a pinch. */
+export function startDeselection(editor: InkEditor): ToolGesture {
+  return { move: () => undefined, commit: () => editor.selectItems([]), dispose: () => undefined };
+}
+
 /** Moves, resizes, rotates or crops the selection. A move ends on the page under the pointer. */
 export function startSelectionDrag(
   editor: InkEditor,
