@@ -21,10 +21,11 @@ export const areas = {
 
 export type AreaName = keyof typeof areas;
 
-/** First path segments of the detail screens that belong to one area wherever they are opened. */
+/** Leading path segments of the detail screens that belong to one area wherever they are opened. */
 const detailSegments: Partial<Record<AreaName, string[]>> = {
-  subjects: ['years', 'year', 'subject', 'group', 'unit'],
+  subjects: ['years', 'year', 'subject', 'group', 'unit', 'import/unit'],
   grades: [
+    'import/spreadsheet',
     'activity',
     'student',
     'students',
@@ -40,7 +41,9 @@ const detailSegments: Partial<Record<AreaName, string[]>> = {
 export function findAreaName(pathname: string): AreaName | undefined {
   const [, segment = ''] = pathname.split('/');
   return (Object.keys(areas) as AreaName[]).find(
-    (name) => areas[name].path === `/${segment}` || detailSegments[name]?.includes(segment),
+    (name) =>
+      areas[name].path === `/${segment}` ||
+      detailSegments[name]?.some((prefix) => `${pathname}/`.startsWith(`/${prefix}/`)),
   );
 }
 
