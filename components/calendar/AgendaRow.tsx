@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, Column, Text, useTheme, useWindowLayout, type Tone } from '@/components/ui';
+import { Badge, Column, Row, Text, useTheme, useWindowLayout, type Tone } from '@/components/ui';
 import { joinDetails } from '@/core/text';
 import { hasOverlap, type AgendaDay, type AgendaItem } from '@/domains/planner/agenda';
 import { formatGroupTitle } from '@/domains/school/labels';
@@ -52,6 +52,19 @@ export function AgendaRow({
   const occurrence = item.type === 'class' ? item.occurrence : null;
   const details =
     joinDetails(item.room, getItemSummary(item)) || (!isWide && occurrence?.group.subject.name);
+  const badges = (
+    <Row gap="xs" wrap style={styles.badges}>
+      {occurrence?.lesson?.isPinned && <IconPin size={17} color={colors.textSecondary} />}
+      {hasOverlap(item, day) && <Badge tone="error" label={t('status.overlap')} />}
+      {status && !(status === 'noPlan' && (isPast || isNow)) && (
+        <Badge
+          tone={statusTones[status]}
+          icon={status === 'done' ? IconCheck : undefined}
+          label={t(`status.${status}`)}
+        />
+      )}
+    </Row>
+  );
   return (
     <OptionalTouchable
       label={formatItemLabel(item, day)}
@@ -70,31 +83,24 @@ export function AgendaRow({
       </Column>
       <View style={[styles.bar, { backgroundColor: accents[getItemAccent(item)] }]} />
       <Column fill>
-        <Text
-          variant="bodyStrong"
-          numberOfLines={2}
-          color={status === 'cancelled' ? 'textSecondary' : 'textPrimary'}
-          style={status === 'cancelled' && styles.cancelled}
-        >
-          {occurrence && isWide ? formatGroupTitle(occurrence.group) : item.title}
-        </Text>
+        <Row gap="xs" justify="space-between" wrap>
+          <Text
+            variant="bodyStrong"
+            numberOfLines={2}
+            color={status === 'cancelled' ? 'textSecondary' : 'textPrimary'}
+            style={[styles.title, status === 'cancelled' && styles.cancelled]}
+          >
+            {occurrence && isWide ? formatGroupTitle(occurrence.group) : item.title}
+          </Text>
+          {!isWide && badges}
+        </Row>
         {!!details && (
-          <Text variant="secondary" color="textSecondary" numberOfLines={1}>
+          <Text variant="secondary" color="textSecondary" numberOfLines={isWide ? 1 : 2}>
             {details}
           </Text>
         )}
       </Column>
-      {occurrence?.lesson?.isPinned && <IconPin size={17} color={colors.textSecondary} />}
-      <Column gap="xs" align="flex-end">
-        {hasOverlap(item, day) && <Badge tone="error" label={t('status.overlap')} />}
-        {status && !(status === 'noPlan' && (isPast || isNow)) && (
-          <Badge
-            tone={statusTones[status]}
-            icon={status === 'done' ? IconCheck : undefined}
-            label={t(`status.${status}`)}
-          />
-        )}
-      </Column>
+      {isWide && badges}
     </OptionalTouchable>
   );
 }
@@ -109,5 +115,7 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   bar: { width: 4, alignSelf: 'stretch', marginVertical: 2, borderRadius: radii.pill },
+  title: { maxWidth: '100%' },
+  badges: { maxWidth: '100%' },
   cancelled: { textDecorationLine: 'line-through' },
 });

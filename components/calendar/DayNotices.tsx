@@ -1,11 +1,10 @@
-import IconBeach from '@tabler/icons-react-native/IconBeach';
-import IconFlag from '@tabler/icons-react-native/IconFlag';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconTile, ListCard, ListRow } from '@/components/ui';
-import { formatDayOff, getHolidayEvent, type AgendaDay } from '@/domains/planner/agenda';
+import { formatDayOff, type AgendaDay } from '@/domains/planner/agenda';
 
+import { eventIcons } from './agendaPresentation';
 import type { AgendaNavigation } from './useAgendaNavigation';
 
 interface DayNoticesProps {
@@ -29,15 +28,15 @@ export function DayNotices({
         <ListRow
           title={t('dayOff.title')}
           subtitle={formatDayOff(dayOff)}
-          leading={<IconTile icon={IconBeach} accent="amber" />}
-          onPress={navigation.getEventHandler(getHolidayEvent(day), day)}
+          leading={<IconTile {...eventIcons.holiday} />}
+          onPress={navigation.getDayOffHandler(day)}
         />
       )}
       {day.markers.map(({ title, event }) => (
         <ListRow
           key={event?.id ?? title}
           title={title}
-          leading={<IconTile icon={IconFlag} accent="indigo" />}
+          leading={<IconTile {...eventIcons.termDate} />}
           onPress={navigation.getEventHandler(event, day)}
         />
       ))}

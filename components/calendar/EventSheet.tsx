@@ -10,7 +10,6 @@ import {
   FormSheet,
   FormTextField,
   ListCard,
-  Row,
   runAction,
   SegmentedControl,
   showToast,
@@ -27,7 +26,7 @@ import {
 } from '@/domains/planner/events';
 import { eventKinds, type CalendarEvent } from '@/domains/planner/schema';
 
-import { FormDateField, FormTimeRangeFields } from './formFields';
+import { DatePair, FormDateField, FormRoomField, FormTimeRangeFields } from './formFields';
 import { showShiftToast } from './shiftFeedback';
 
 const DEFAULT_MEETING_TIMES = { startTime: '16:00', endTime: '17:00' };
@@ -103,6 +102,14 @@ export function EventSheet({
     if (endDate < date || endDate === previousDate) setValue('endDate', date);
   }
 
+  const startDateField = (
+    <FormDateField
+      control={control}
+      name="startDate"
+      label={t(isHoliday ? 'event.firstDay' : 'field.date')}
+      onChanged={followStartDate}
+    />
+  );
   return (
     <FormSheet
       title={t(event ? `event.kind.${kind}` : `event.add.${kind}`)}
@@ -125,27 +132,18 @@ export function EventSheet({
         placeholder={t(`event.placeholder.${kind}`)}
         autoFocus={!event}
       />
-      <Row gap="md" align="flex-start">
-        <FormDateField
-          fill
-          control={control}
-          name="startDate"
-          label={t(isHoliday ? 'event.firstDay' : 'field.date')}
-          onChanged={followStartDate}
+      {isHoliday ? (
+        <DatePair
+          start={startDateField}
+          end={<FormDateField control={control} name="endDate" label={t('event.lastDay')} />}
         />
-        {isHoliday && (
-          <FormDateField fill control={control} name="endDate" label={t('event.lastDay')} />
-        )}
-      </Row>
+      ) : (
+        startDateField
+      )}
       {kind === 'meeting' && (
         <>
           <FormTimeRangeFields control={control} />
-          <FormTextField
-            control={control}
-            name="location"
-            label={t('event.location')}
-            placeholder={t('field.roomPlaceholder')}
-          />
+          <FormRoomField control={control} name="location" label={t('event.location')} />
         </>
       )}
       {isHoliday && (

@@ -4,7 +4,7 @@ import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { openLesson } from '@/components/lessons/navigation';
-import { FormSheet, FormTextField, SelectField } from '@/components/ui';
+import { FormSheet, SelectField } from '@/components/ui';
 import type { CalendarDate } from '@/core/dates';
 import { useLiveQuery } from '@/core/db/useLiveQuery';
 import { useDatabase } from '@/core/services';
@@ -14,7 +14,7 @@ import { formatGroupTitle } from '@/domains/school/labels';
 import { listGroups } from '@/domains/school/queries';
 import type { SchoolYear } from '@/domains/school/schema';
 
-import { FormDateField, FormTimeRangeFields } from './formFields';
+import { FormDateField, FormRoomField, FormTimeRangeFields } from './formFields';
 
 interface ExtraClassSheetProps {
   year: SchoolYear;
@@ -75,12 +75,7 @@ export function ExtraClassSheet({
         maximumDate={year.endDate}
       />
       <FormTimeRangeFields control={control} />
-      <FormTextField
-        control={control}
-        name="room"
-        label={t('field.room')}
-        placeholder={t('field.roomPlaceholder')}
-      />
+      <FormRoomField control={control} name="room" />
     </FormSheet>
   );
 }

@@ -1,4 +1,9 @@
+import IconBeach from '@tabler/icons-react-native/IconBeach';
+import IconFlag from '@tabler/icons-react-native/IconFlag';
+import IconUsers from '@tabler/icons-react-native/IconUsers';
+
 import { i18n } from '@/core/i18n';
+import { formatDate } from '@/core/i18n/format';
 import { joinDetails } from '@/core/text';
 import {
   formatTimeRange,
@@ -7,8 +12,13 @@ import {
   type AgendaItem,
 } from '@/domains/planner/agenda';
 import { getPlanSummary } from '@/domains/planner/lessons';
-import { formatDate } from '@/core/i18n/format';
 import type { AccentName } from '@/tokens';
+
+export const eventIcons = {
+  meeting: { icon: IconUsers, accent: 'violet' },
+  holiday: { icon: IconBeach, accent: 'amber' },
+  termDate: { icon: IconFlag, accent: 'indigo' },
+} as const;
 
 export function getItemAccent(item: AgendaItem): AccentName {
   if (item.type === 'class') return item.occurrence.group.subject.color;

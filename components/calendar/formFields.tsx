@@ -6,10 +6,28 @@ import {
   type FieldValues,
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
-import { DateField, Row, TimeField } from '@/components/ui';
+import { Column, DateField, FormTextField, Row, TimeField } from '@/components/ui';
 import type { CalendarDate } from '@/core/dates';
+import { MAX_TITLE_LENGTH } from '@/core/validation';
 import { addMinutesToTime, getDurationMinutes, type TimeRange } from '@/domains/planner/dateRanges';
+
+/** Window width, in units of the text size, below which two dates do not fit side by side. */
+const MIN_DATE_PAIR_WIDTH = 340;
+
+/** Two date fields in a row, or in a column when large text would cut them short. */
+export function DatePair({ start, end }: { start: ReactElement; end: ReactElement }): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = width / fontScale < MIN_DATE_PAIR_WIDTH;
+  const Container = isStacked ? Column : Row;
+  return (
+    <Container gap="md" align={isStacked ? 'stretch' : 'flex-start'}>
+      <Column fill={!isStacked}>{start}</Column>
+      <Column fill={!isStacked}>{end}</Column>
+    </Container>
+  );
+}
 
 interface FormDateFieldProps<Values extends FieldValues> {
   control: Control<Values>;
@@ -17,7 +35,6 @@ interface FormDateFieldProps<Values extends FieldValues> {
   label: string;
   minimumDate?: CalendarDate;
   maximumDate?: CalendarDate;
-  fill?: boolean;
   /** Called after the form has the new `date`. */
   onChanged?: (date: CalendarDate, previousDate: CalendarDate) => void;
 }
@@ -77,5 +94,21 @@ export function FormTimeRangeFields<Values extends FieldValues & TimeRange>({
         onChange={end.field.onChange}
       />
     </Row>
+  );
+}
+
+/** Binds an optional room or place. */
+export function FormRoomField<Values extends FieldValues>({
+  label,
+  ...props
+}: Pick<FormDateFieldProps<Values>, 'control' | 'name'> & { label?: string }): ReactElement {
+  const { t } = useTranslation('planner');
+  return (
+    <FormTextField
+      {...props}
+      label={label ?? t('field.room')}
+      placeholder={t('field.roomPlaceholder')}
+      maxLength={MAX_TITLE_LENGTH}
+    />
   );
 }

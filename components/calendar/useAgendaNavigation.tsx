@@ -1,9 +1,11 @@
 import { useState, type ReactElement } from 'react';
 
 import { openLesson } from '@/components/lessons/navigation';
+import { YearSheet } from '@/components/school/YearSheet';
 import { openTimetableEditor } from '@/components/timetable/navigation';
 import type { AgendaDay, AgendaItem } from '@/domains/planner/agenda';
 import type { CalendarEvent } from '@/domains/planner/schema';
+import type { SchoolYear } from '@/domains/school/schema';
 
 import { EventSheet } from './EventSheet';
 
@@ -11,12 +13,15 @@ import { EventSheet } from './EventSheet';
 export interface AgendaNavigation {
   getItemHandler(item: AgendaItem, day: AgendaDay): (() => void) | undefined;
   getEventHandler(event: CalendarEvent | undefined, day: AgendaDay): (() => void) | undefined;
-  /** The sheet of the open event, for the screen to render. */
-  eventSheet: ReactElement | null;
+  /** Opens what makes the day a day off: its holiday, or the dates of the year and its terms. */
+  getDayOffHandler(day: AgendaDay): (() => void) | undefined;
+  /** The sheet of the open event or year, for the screen to render. */
+  sheet: ReactElement;
 }
 
 export function useAgendaNavigation(): AgendaNavigation {
   const [openEvent, setOpenEvent] = useState<CalendarEvent | null>(null);
+  const [openYear, setOpenYear] = useState<SchoolYear | null>(null);
 
   function getEventHandler(
     event: CalendarEvent | undefined,
@@ -32,6 +37,18 @@ export function useAgendaNavigation(): AgendaNavigation {
       if (item.type === 'meeting') return getEventHandler(item.event, day);
       return day.isReadOnly ? undefined : () => openTimetableEditor(item.slot.yearId);
     },
-    eventSheet: openEvent && <EventSheet event={openEvent} onClose={() => setOpenEvent(null)} />,
+    getDayOffHandler(day) {
+      const { dayOff, isReadOnly } = day;
+      if (dayOff?.reason === 'holiday') return getEventHandler(dayOff.event, day);
+      return dayOff?.reason === 'betweenTerms' && !isReadOnly
+        ? () => setOpenYear(dayOff.year)
+        : undefined;
+    },
+    sheet: (
+      <>
+        {openEvent && <EventSheet event={openEvent} onClose={() => setOpenEvent(null)} />}
+        {openYear && <YearSheet year={openYear} onClose={() => setOpenYear(null)} />}
+      </>
+    ),
   };
 }

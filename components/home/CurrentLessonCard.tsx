@@ -1,3 +1,4 @@
+import IconNote from '@tabler/icons-react-native/IconNote';
 import IconPlayerPlayFilled from '@tabler/icons-react-native/IconPlayerPlayFilled';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,13 +6,21 @@ import { View } from 'react-native';
 
 import { openClassMode, openLesson } from '@/components/lessons/navigation';
 import { formatResumePoint } from '@/components/lessons/resumeText';
-import { Button, Column, createThemedStyles, Row, runAction, Text } from '@/components/ui';
+import {
+  Button,
+  Column,
+  createThemedStyles,
+  Row,
+  runAction,
+  Text,
+  useTheme,
+} from '@/components/ui';
 import { useLiveQuery } from '@/core/db/useLiveQuery';
 import { useDatabase } from '@/core/services';
 import { joinDetails } from '@/core/text';
 import { formatTimeRange } from '@/domains/planner/agenda';
 import { countMinutesUntil } from '@/domains/planner/dateRanges';
-import { getPlanSummary, getResumePoint } from '@/domains/planner/lessons';
+import { getLastClassNote, getPlanSummary, getResumePoint } from '@/domains/planner/lessons';
 import type { CurrentLesson } from '@/domains/planner/occurrences';
 import { formatGroupTitle } from '@/domains/school/labels';
 import { applyOpacity, radii, shadows, spacing } from '@/tokens';
@@ -26,8 +35,10 @@ export function CurrentLessonCard({
   const { t } = useTranslation(['home', 'planner']);
   const database = useDatabase();
   const styles = useStyles();
+  const { colors } = useTheme();
   const { key, group, date, startTime, endTime, room, lesson, status } = occurrence;
   const resumePoint = useLiveQuery(getResumePoint, key);
+  const note = useLiveQuery(getLastClassNote, key);
   const isSameUnit = !lesson?.unitId || lesson.unitId === resumePoint?.material?.unitId;
   const details = joinDetails(
     room,
@@ -67,6 +78,14 @@ export function CurrentLessonCard({
           {details}
         </Text>
       </Column>
+      {!!note && (
+        <Row gap="sm" align="flex-start" style={styles.note}>
+          <IconNote size={18} color={colors.onPrimary} />
+          <Text variant="secondary" color="onPrimary" numberOfLines={3} style={styles.noteText}>
+            {t('planner:lesson.classNote', { note })}
+          </Text>
+        </Row>
+      )}
       <Row gap="sm" wrap>
         <Button
           variant="inverse"
@@ -101,6 +120,13 @@ const useStyles = createThemedStyles(({ colors }) => {
       borderRadius: radii.pill,
       backgroundColor: tint,
     },
+    note: {
+      paddingHorizontal: spacing.md,
+      paddingVertical: spacing.sm,
+      borderRadius: radii.input,
+      backgroundColor: tint,
+    },
+    noteText: { flex: 1 },
     dot: { width: 6, height: 6, borderRadius: radii.pill, backgroundColor: colors.onPrimary },
     button: { flexGrow: 1, paddingHorizontal: spacing.md },
     secondaryButton: {

@@ -66,10 +66,12 @@ export function DayStatusCard({
   day,
   year,
   nowMs,
+  onDayOffPress,
 }: {
   day: AgendaDay;
   year: SchoolYear;
   nowMs: number;
+  onDayOffPress: (() => void) | undefined;
 }): ReactElement {
   const { t } = useTranslation(['home', 'planner', 'school']);
   const next = useLiveQuery(findNextClassAfter, day.date);
@@ -101,8 +103,11 @@ export function DayStatusCard({
           onPress={() => openLesson(next.key)}
         />
       )}
+      {day.dayOff?.reason === 'betweenTerms' && (
+        <ListRow title={t('planner:dayOff.editTerms')} onPress={onDayOffPress} />
+      )}
       {day.date > year.endDate && (
-        <ListRow title={t('school:year.manage')} onPress={() => router.push('/years')} />
+        <ListRow title={t('school:year.manage')} onPress={() => router.navigate('/years')} />
       )}
     </ListCard>
   );

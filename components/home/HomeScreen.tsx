@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BackupReminder } from '@/components/backup/BackupReminder';
+import { UpcomingEvents } from '@/components/calendar/UpcomingEvents';
 import { NoSubjectsState } from '@/components/school/NoSubjectsState';
 import { NotebookShelf } from '@/components/school/NotebookShelf';
 import { NoYearState } from '@/components/school/NoYearState';
@@ -45,12 +46,13 @@ function RecentNotebooks(): ReactElement | null {
   );
 }
 
-/** Tasks and notebooks need no school year, so they are shown under the empty state. */
+/** Meetings, tasks and notebooks need no school year, so they are shown under the empty state. */
 function SetupContent({ children }: { children: ReactElement }): ReactElement {
   const hasTasks = useLiveQuery(listPendingTasks).length > 0;
   return (
     <>
       {children}
+      <UpcomingEvents />
       {hasTasks && <PendingTasks />}
       <RecentNotebooks />
     </>
@@ -84,7 +86,7 @@ function Home(): ReactElement {
       <>
         <Section
           title={t('common:navigation.subjects')}
-          action={{ label: year.name, onPress: () => router.push('/years') }}
+          action={{ label: year.name, onPress: () => router.navigate('/years') }}
         >
           {subjects.map((subject) => (
             <SubjectCard key={subject.id} subject={subject} today={today} />
@@ -110,7 +112,7 @@ function Home(): ReactElement {
             variant="outlined"
             icon={IconSearch}
             label={t('common:action.search')}
-            onPress={() => router.push('/search')}
+            onPress={() => router.navigate('/search')}
           />
         </>
       }

@@ -16,7 +16,7 @@ export function PendingTasks(): ReactElement {
   const label =
     tasks.length > MAX_TASK_COUNT ? `${t('allTasks')} (${tasks.length})` : t('allTasks');
   return (
-    <Section title={t('pendingTasks')} action={{ label, onPress: () => router.push('/tasks') }}>
+    <Section title={t('pendingTasks')} action={{ label, onPress: () => router.navigate('/tasks') }}>
       <ListCard>
         {tasks.slice(0, MAX_TASK_COUNT).map((task) => (
           <TaskRow key={task.id} task={task} />

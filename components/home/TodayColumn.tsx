@@ -35,7 +35,7 @@ export function TodayColumn({
   const { t } = useTranslation(['home', 'common']);
   const [day] = useLiveQuery(getAgenda, createDayRange(toCalendarDate(nowMs))).days;
   const currentLesson = useLiveQuery(getCurrentLesson, nowMs);
-  const hasTimetable = useLiveQuery(getTimetable, year.id).hasHistory;
+  const hasTimetable = !useLiveQuery(getTimetable, year.id).isEmpty;
   const navigation = useAgendaNavigation();
   if (!day) return null;
 
@@ -47,7 +47,15 @@ export function TodayColumn({
 
   function renderStatus(today: AgendaDay): ReactElement {
     if (currentLesson) return <CurrentLessonCard {...currentLesson} nowMs={nowMs} />;
-    if (hasTimetable) return <DayStatusCard day={today} year={year} nowMs={nowMs} />;
+    if (hasTimetable)
+      return (
+        <DayStatusCard
+          day={today}
+          year={year}
+          nowMs={nowMs}
+          onDayOffPress={navigation.getDayOffHandler(today)}
+        />
+      );
     return (
       <Card>
         <TimetableSetupState yearId={year.id} />
@@ -88,7 +96,7 @@ export function TodayColumn({
       {earlierItems.length > 0 && (
         <Section title={t('earlierToday')}>{renderItems(day, earlierItems, true)}</Section>
       )}
-      {navigation.eventSheet}
+      {navigation.sheet}
     </>
   );
 }

@@ -115,7 +115,7 @@ export function LessonMenu({
           {
             label: t('school:group.open'),
             icon: IconUsers,
-            onPress: () => router.push(`/group/${group.id}`),
+            onPress: () => router.navigate(`/group/${group.id}`),
           },
           otherGroups.length > 0 && {
             label: t('copy.action'),

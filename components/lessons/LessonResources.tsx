@@ -66,7 +66,7 @@ export function MaterialsSection({
       title={t('lesson.materials')}
       action={
         unit
-          ? { label: t('lesson.openUnit'), onPress: () => router.push(`/unit/${unit.id}`) }
+          ? { label: t('lesson.openUnit'), onPress: () => router.navigate(`/unit/${unit.id}`) }
           : undefined
       }
     >
@@ -108,7 +108,7 @@ export function MaterialsSection({
                   onChange={(isChecked) => setMaterialUsed(id, isChecked)}
                 />
               }
-              onPress={() => router.push(`/material/${id}`)}
+              onPress={() => router.navigate(`/material/${id}`)}
             />
           );
         })}

@@ -2,6 +2,7 @@ import IconBookmark from '@tabler/icons-react-native/IconBookmark';
 import IconChevronLeft from '@tabler/icons-react-native/IconChevronLeft';
 import IconChevronRight from '@tabler/icons-react-native/IconChevronRight';
 import IconHistory from '@tabler/icons-react-native/IconHistory';
+import IconNote from '@tabler/icons-react-native/IconNote';
 import IconPin from '@tabler/icons-react-native/IconPin';
 import IconPlayerPlayFilled from '@tabler/icons-react-native/IconPlayerPlayFilled';
 import type { ReactElement } from 'react';
@@ -27,7 +28,12 @@ import { formatDate } from '@/core/i18n/format';
 import { useDatabase } from '@/core/services';
 import { joinDetails } from '@/core/text';
 import { formatTimeRange } from '@/domains/planner/agenda';
-import { EMPTY_CONTENT, getResumePoint, updateLesson } from '@/domains/planner/lessons';
+import {
+  EMPTY_CONTENT,
+  getLastClassNote,
+  getResumePoint,
+  updateLesson,
+} from '@/domains/planner/lessons';
 import {
   getAdjacentOccurrences,
   getOccurrence,
@@ -113,8 +119,8 @@ function LessonNotices({
   const isResumeRecent = [occurrence, previous].some(
     (candidate) => candidate?.lesson?.id === resumePoint?.progress.lessonId,
   );
-  const resumeText =
-    isResumeRecent && joinDetails(formatResumePoint(resumePoint), resumePoint?.progress.note);
+  const resumeText = isResumeRecent && formatResumePoint(resumePoint);
+  const note = useLiveQuery(getLastClassNote, key);
   const lastHomework = previous?.lesson?.homework.trim();
   const restoreAction = {
     label: t('lesson.restore'),
@@ -139,6 +145,9 @@ function LessonNotices({
         />
       )}
       {!!resumeText && <Banner tone="neutral" icon={IconBookmark} message={resumeText} />}
+      {!!note && (
+        <Banner tone="neutral" icon={IconNote} message={t('lesson.classNote', { note })} />
+      )}
     </>
   );
 }
@@ -166,7 +175,7 @@ function OccurrenceScreen({ occurrence, onKeyChange }: OccurrenceProps): ReactEl
     <Screen
       hasBackButton
       title={group.name}
-      context={joinDetails(group.subject.name, t('lesson.title'))}
+      context={joinDetails(group.subject.name, isTablet && t('lesson.title'))}
       actions={
         <>
           {isTablet && startButton}

@@ -4,10 +4,10 @@ import type { Database } from '@/core/db/database';
 import { ensureLesson } from '@/domains/planner/lessons';
 
 export function openLesson(keyOrLessonId: string): void {
-  router.push(`/lesson/${keyOrLessonId}`);
+  router.navigate(`/lesson/${keyOrLessonId}`);
 }
 
-/** Class mode sets the lesson's status when it opens. */
+/** Class mode sets the status. Unlike `push`, `navigate` opens one screen on a double tap. */
 export function openClassMode(database: Database, keyOrLessonId: string): void {
-  router.push(`/class/${ensureLesson(database, keyOrLessonId)}`);
+  router.navigate(`/class/${ensureLesson(database, keyOrLessonId)}`);
 }

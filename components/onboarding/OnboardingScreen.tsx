@@ -99,7 +99,9 @@ function YearStep({ position, onNext }: StepProps): ReactElement {
   const [year] = useLiveQuery(listYears);
   const form = useYearForm(year ? getYearValues(database, year) : proposeNextYear(clock.now()));
   const saveYear = form.handleSubmit((values) => {
-    if (year) updateYear(database, year.id, values);
+    // Read again, because the second press of a double tap runs before `year` is updated.
+    const [storedYear] = listYears(database);
+    if (storedYear) updateYear(database, storedYear.id, values);
     else createYear(database, values);
     onNext();
   });

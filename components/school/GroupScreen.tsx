@@ -20,15 +20,14 @@ import {
 } from '@/components/ui';
 import { Columns } from '@/components/ui/Columns';
 import { GroupUnitsSection } from '@/components/units/GroupUnitsSection';
-import { toCalendarDate } from '@/core/dates';
 import { useLiveQuery } from '@/core/db/useLiveQuery';
 import { formatDate } from '@/core/i18n/format';
 import { joinDetails } from '@/core/text';
 import { useCurrentMinute } from '@/core/useCurrentMinute';
 import { listNotebooks } from '@/domains/notebooks/queries';
 import { getPlanSummary } from '@/domains/planner/lessons';
-import { isTakingPlace } from '@/domains/planner/occurrences';
-import { listOccurrencesFrom, listPlansWithoutClass } from '@/domains/planner/shifting';
+import { listUpcomingClasses } from '@/domains/planner/overview';
+import { listPlansWithoutClass } from '@/domains/planner/shifting';
 import { formatCurriculumLevel } from '@/domains/school/labels';
 import { getGroup, type GroupDetails } from '@/domains/school/queries';
 
@@ -42,8 +41,7 @@ const NEXT_CLASS_COUNT = 4;
 
 function NextClassesSection({ group }: { group: GroupDetails }): ReactElement {
   const { t } = useTranslation('school');
-  const today = toCalendarDate(useCurrentMinute());
-  const occurrences = useLiveQuery(listOccurrencesFrom, group.id, today).filter(isTakingPlace);
+  const occurrences = useLiveQuery(listUpcomingClasses, group.id, useCurrentMinute());
   return (
     <Section title={t('group.nextClasses')}>
       <ListCard>

@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormSheet, FormTextField, SelectField } from '@/components/ui';
+import { FormTextField, SelectField } from '@/components/ui';
+import { RecordSheet } from '@/components/ui/RecordSheet';
 import { useDatabase } from '@/core/services';
 import { curriculumLevels, inferCurriculumLevel } from '@/domains/school/curriculumLevels';
 import { formatCurriculumLevel } from '@/domains/school/labels';
@@ -23,17 +24,18 @@ interface GroupSheetProps {
 }
 
 export function GroupSheet({ subjectId, group, onClose }: GroupSheetProps): ReactElement {
-  const { t } = useTranslation(['school', 'common']);
+  const { t } = useTranslation('school');
   const database = useDatabase();
-  const { control, handleSubmit, formState, getValues, setValue } = useForm<GroupValues>({
+  const form = useForm<GroupValues>({
     resolver: zodResolver(groupSchema),
     defaultValues: { name: group?.name ?? '', curriculumLevel: group?.curriculumLevel },
   });
-  const saveGroup = handleSubmit((values) => {
+  const { control, formState, getValues, setValue } = form;
+
+  function saveGroup(values: GroupValues): void {
     if (group) updateGroup(database, group.id, values);
     else createGroup(database, subjectId, values);
-    onClose();
-  });
+  }
 
   /** The level of a new group follows its name, unless another level was chosen. */
   function changeName(name: string): void {
@@ -47,12 +49,12 @@ export function GroupSheet({ subjectId, group, onClose }: GroupSheetProps): Reac
   }
 
   return (
-    <FormSheet
+    <RecordSheet
       title={t(group ? 'group.edit' : 'group.new')}
-      submitLabel={group ? undefined : t('common:action.create')}
       width={440}
-      isDirty={formState.isDirty}
-      onSubmit={saveGroup}
+      form={form}
+      isNew={!group}
+      onSave={saveGroup}
       onClose={onClose}
     >
       <FormTextField
@@ -80,6 +82,6 @@ export function GroupSheet({ subjectId, group, onClose }: GroupSheetProps): Reac
           />
         )}
       />
-    </FormSheet>
+    </RecordSheet>
   );
 }

@@ -25,7 +25,9 @@ export function NoYearState(): ReactElement {
         message={t(isFirst ? 'year.emptyMessage' : 'year.allArchivedMessage')}
         action={{ label: t('year.create'), onPress: () => setIsCreating(true) }}
         secondaryAction={
-          isFirst ? undefined : { label: t('year.manage'), onPress: () => router.push('/years') }
+          isFirst
+            ? undefined
+            : { label: t('year.manage'), onPress: () => router.navigate('/years') }
         }
       />
       {isCreating && <YearSheet onClose={() => setIsCreating(false)} />}

@@ -6,7 +6,7 @@ import { Row } from '@/components/ui';
 import type { NotebookSummary } from '@/domains/notebooks/queries';
 import { spacing } from '@/tokens';
 
-const MIN_TILE_WIDTH = 96;
+const MIN_TILE_WIDTH = 90;
 
 interface NotebookShelfProps {
   notebooks: NotebookSummary[];

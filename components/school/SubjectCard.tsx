@@ -39,7 +39,7 @@ function GroupProgressRow({
     currentUnit?.title ??
     (unitCount === 0 ? t('group.noUnits') : t('count.units', { count: unitCount }));
   return (
-    <Touchable onPress={() => router.push(`/group/${group.id}`)} style={styles.group}>
+    <Touchable onPress={() => router.navigate(`/group/${group.id}`)} style={styles.group}>
       <Row gap="sm">
         <Text variant="labelStrong" numberOfLines={1} style={styles.groupName}>
           {group.name}
@@ -78,7 +78,7 @@ export function SubjectCard({
   );
   return (
     <Card style={subject.groups.length > 0 && styles.cardWithGroups}>
-      <Touchable onPress={() => router.push(`/subject/${subject.id}`)} style={styles.header}>
+      <Touchable onPress={() => router.navigate(`/subject/${subject.id}`)} style={styles.header}>
         <IconTile
           icon={getSubjectIcon(subject.icon)}
           accent={subject.color}

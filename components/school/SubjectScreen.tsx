@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   EmptyState,
-  IconButton,
   IconTile,
   ListCard,
   ListRow,
@@ -55,7 +54,7 @@ function GroupCard({ group }: { group: GroupDetails }): ReactElement {
             isFilled
           />
         }
-        onPress={() => router.push(`/group/${group.id}`)}
+        onPress={() => router.navigate(`/group/${group.id}`)}
       />
       {units.map((unit, index) => (
         <ListRow
@@ -66,7 +65,7 @@ function GroupCard({ group }: { group: GroupDetails }): ReactElement {
               {index + 1}
             </Text>
           }
-          onPress={() => router.push(`/unit/${unit.id}`)}
+          onPress={() => router.navigate(`/unit/${unit.id}`)}
         />
       ))}
     </ListCard>
@@ -88,7 +87,7 @@ export function SubjectScreen({ subjectId }: { subjectId: string }): ReactElemen
   };
   const actions = !year.isArchived && (
     <>
-      {isTablet ? <Button {...addAction} /> : <IconButton variant="primary" {...addAction} />}
+      {isTablet && <Button {...addAction} />}
       <RecordMenu
         kind="subject"
         record={subject}
@@ -102,6 +101,9 @@ export function SubjectScreen({ subjectId }: { subjectId: string }): ReactElemen
   return (
     <Screen hasBackButton title={subject.name} context={year.name} actions={actions}>
       <ArchivedBanner year={year} />
+      {!isTablet && !year.isArchived && groups.length > 0 && (
+        <Button variant="tonal" {...addAction} />
+      )}
       {groups.length === 0 ? (
         <EmptyState
           icon={IconUsers}

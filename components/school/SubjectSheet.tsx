@@ -4,15 +4,8 @@ import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import {
-  AccentPicker,
-  Field,
-  FormSheet,
-  FormTextField,
-  IconTile,
-  Row,
-  Touchable,
-} from '@/components/ui';
+import { AccentPicker, Field, FormTextField, IconTile, Row, Touchable } from '@/components/ui';
+import { RecordSheet } from '@/components/ui/RecordSheet';
 import { useLiveQuery } from '@/core/db/useLiveQuery';
 import { useDatabase } from '@/core/services';
 import {
@@ -20,6 +13,7 @@ import {
   listSubjects,
   subjectSchema,
   updateSubject,
+  type SubjectValues,
 } from '@/domains/school/repository';
 import type { Subject } from '@/domains/school/schema';
 import { accentNames, MIN_TARGET_SIZE } from '@/tokens';
@@ -34,10 +28,10 @@ interface SubjectSheetProps {
 }
 
 export function SubjectSheet({ yearId, subject, onClose }: SubjectSheetProps): ReactElement {
-  const { t } = useTranslation(['school', 'common']);
+  const { t } = useTranslation('school');
   const database = useDatabase();
   const usedColors = useLiveQuery(listSubjects, yearId).map(({ color }) => color);
-  const { control, handleSubmit, formState, setValue } = useForm({
+  const form = useForm<SubjectValues>({
     resolver: zodResolver(subjectSchema),
     defaultValues: {
       name: subject?.name ?? '',
@@ -45,19 +39,21 @@ export function SubjectSheet({ yearId, subject, onClose }: SubjectSheetProps): R
       icon: subject?.icon ?? 'book',
     },
   });
+  const { control, setValue } = form;
   const [color, icon] = useWatch({ control, name: ['color', 'icon'] });
-  const saveSubject = handleSubmit((values) => {
+
+  function saveSubject(values: SubjectValues): void {
     if (subject) updateSubject(database, subject.id, values);
-    else router.push(`/subject/${createSubject(database, yearId, values)}`);
-    onClose();
-  });
+    else router.navigate(`/subject/${createSubject(database, yearId, values)}`);
+  }
+
   return (
-    <FormSheet
+    <RecordSheet
       title={t(subject ? 'subject.edit' : 'subject.new')}
-      submitLabel={subject ? undefined : t('common:action.create')}
       width={440}
-      isDirty={formState.isDirty}
-      onSubmit={saveSubject}
+      form={form}
+      isNew={!subject}
+      onSave={saveSubject}
       onClose={onClose}
     >
       <FormTextField
@@ -92,6 +88,6 @@ export function SubjectSheet({ yearId, subject, onClose }: SubjectSheetProps): R
           ))}
         </Row>
       </Field>
-    </FormSheet>
+    </RecordSheet>
   );
 }

@@ -34,7 +34,7 @@ function YearSubjects({
   const yearsAction = {
     icon: IconCalendarStats,
     label: t('year.listTitle'),
-    onPress: () => router.push('/years'),
+    onPress: () => router.navigate('/years'),
   };
   const addAction = { icon: IconPlus, label: t('subject.new'), onPress: () => setIsCreating(true) };
   const actions = (

@@ -3,8 +3,8 @@ import { useRef, type ReactElement } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormDateField } from '@/components/calendar/formFields';
-import { Column, FormTextField, Row, Text } from '@/components/ui';
+import { DatePair, FormDateField } from '@/components/calendar/formFields';
+import { Column, FormTextField, Text } from '@/components/ui';
 import type { CalendarDate } from '@/core/dates';
 import { yearSchema, type YearValues } from '@/domains/school/repository';
 import { proposeTerms } from '@/domains/school/yearProposal';
@@ -46,22 +46,24 @@ export function YearFields({ form, hasProposedTerms }: YearFieldsProps): ReactEl
   return (
     <>
       <FormTextField control={control} name="name" label={t('year.name')} />
-      <Row gap="md" align="flex-start">
-        <FormDateField
-          fill
-          control={control}
-          name="startDate"
-          label={t('year.firstDay')}
-          onChanged={(...dates) => followYearDate('terms.0.startDate', ...dates)}
-        />
-        <FormDateField
-          fill
-          control={control}
-          name="endDate"
-          label={t('year.lastDay')}
-          onChanged={(...dates) => followYearDate('terms.2.endDate', ...dates)}
-        />
-      </Row>
+      <DatePair
+        start={
+          <FormDateField
+            control={control}
+            name="startDate"
+            label={t('year.firstDay')}
+            onChanged={(...dates) => followYearDate('terms.0.startDate', ...dates)}
+          />
+        }
+        end={
+          <FormDateField
+            control={control}
+            name="endDate"
+            label={t('year.lastDay')}
+            onChanged={(...dates) => followYearDate('terms.2.endDate', ...dates)}
+          />
+        }
+      />
       <Column>
         <Text role="heading" variant="bodyStrong">
           {t('year.terms')}
@@ -71,22 +73,25 @@ export function YearFields({ form, hasProposedTerms }: YearFieldsProps): ReactEl
         </Text>
       </Column>
       {TERM_OFFSETS.map((offset) => (
-        <Row key={offset} gap="md" align="flex-start">
-          <FormDateField
-            fill
-            control={control}
-            name={`terms.${offset}.startDate`}
-            label={t('year.termStart', { index: offset + 1 })}
-            onChanged={keepTerms}
-          />
-          <FormDateField
-            fill
-            control={control}
-            name={`terms.${offset}.endDate`}
-            label={t('year.termEnd', { index: offset + 1 })}
-            onChanged={keepTerms}
-          />
-        </Row>
+        <DatePair
+          key={offset}
+          start={
+            <FormDateField
+              control={control}
+              name={`terms.${offset}.startDate`}
+              label={t('year.termStart', { index: offset + 1 })}
+              onChanged={keepTerms}
+            />
+          }
+          end={
+            <FormDateField
+              control={control}
+              name={`terms.${offset}.endDate`}
+              label={t('year.termEnd', { index: offset + 1 })}
+              onChanged={keepTerms}
+            />
+          }
+        />
       ))}
     </>
   );

@@ -1,10 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormSheet } from '@/components/ui';
+import { RecordSheet } from '@/components/ui/RecordSheet';
 import { useServices } from '@/core/services';
 import { listYears } from '@/domains/school/queries';
-import { createYear, getYearValues, updateYear } from '@/domains/school/repository';
+import {
+  createYear,
+  getYearValues,
+  updateYear,
+  type YearValues,
+} from '@/domains/school/repository';
 import type { SchoolYear } from '@/domains/school/schema';
 import { proposeNextYear } from '@/domains/school/yearProposal';
 
@@ -18,26 +23,27 @@ export function YearSheet({
   year?: SchoolYear;
   onClose: () => void;
 }): ReactElement {
-  const { t } = useTranslation(['school', 'common']);
+  const { t } = useTranslation('school');
   const { database, clock } = useServices();
   const [initialValues] = useState(() =>
     year ? getYearValues(database, year) : proposeNextYear(clock.now(), listYears(database)),
   );
   const form = useYearForm(initialValues);
-  const saveYear = form.handleSubmit((values) => {
+
+  function saveYear(values: YearValues): void {
     if (year) updateYear(database, year.id, values);
     else createYear(database, values);
-    onClose();
-  });
+  }
+
   return (
-    <FormSheet
+    <RecordSheet
       title={t(year ? 'year.edit' : 'year.new')}
-      submitLabel={year ? undefined : t('common:action.create')}
-      isDirty={form.formState.isDirty}
-      onSubmit={saveYear}
+      form={form}
+      isNew={!year}
+      onSave={saveYear}
       onClose={onClose}
     >
       <YearFields form={form} hasProposedTerms={!year} />
-    </FormSheet>
+    </RecordSheet>
   );
 }

@@ -19,6 +19,7 @@ import {
   MenuButton,
   Screen,
   showToast,
+  useWindowLayout,
 } from '@/components/ui';
 import { NextYearSheet } from '@/components/units/NextYearSheet';
 import { toCalendarDate } from '@/core/dates';
@@ -37,6 +38,7 @@ import { YearSheet } from './YearSheet';
 function YearRow({ year, isCurrent }: { year: YearSummary; isCurrent: boolean }): ReactElement {
   const { t } = useTranslation(['school', 'common', 'units']);
   const database = useDatabase();
+  const { isTablet } = useWindowLayout();
   const [openSheet, setOpenSheet] = useState<'edit' | 'nextYear' | 'delete' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const { id, name, isArchived, subjects } = year;
@@ -101,10 +103,12 @@ function YearRow({ year, isCurrent }: { year: YearSummary; isCurrent: boolean })
         title={name}
         subtitle={`${dates}\n${counts}`}
         leading={
-          <IconTile
-            icon={isArchived ? IconArchive : IconCalendarStats}
-            accent={isArchived ? 'slate' : 'blue'}
-          />
+          isTablet && (
+            <IconTile
+              icon={isArchived ? IconArchive : IconCalendarStats}
+              accent={isArchived ? 'slate' : 'blue'}
+            />
+          )
         }
         trailing={
           (isCurrent || isArchived) && (
@@ -115,7 +119,7 @@ function YearRow({ year, isCurrent }: { year: YearSummary; isCurrent: boolean })
           )
         }
         control={menu}
-        onPress={() => router.push(`/year/${id}`)}
+        onPress={() => router.navigate(`/year/${id}`)}
       />
       {openSheet === 'edit' && <YearSheet year={year} onClose={closeSheet} />}
       {openSheet === 'nextYear' && <NextYearSheet yearId={id} onClose={closeSheet} />}

@@ -40,6 +40,13 @@ function ResultSection({
 }): ReactElement {
   const { t } = useTranslation('search');
   const { icon, accent, getPath } = searchKinds[kind];
+
+  /** An event opens in the timetable, which is a tab below this screen. */
+  function openResult(result: SearchResult): void {
+    if (kind === 'event') router.dismissTo(getPath(result));
+    else router.navigate(getPath(result));
+  }
+
   return (
     <Section title={t(`kind.${kind}`)}>
       <ListCard>
@@ -53,7 +60,7 @@ function ResultSection({
               result.group?.name,
               result.date && formatDate(result.date, 'medium'),
             )}
-            onPress={() => router.navigate(getPath(result))}
+            onPress={() => openResult(result)}
           />
         ))}
       </ListCard>

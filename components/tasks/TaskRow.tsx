@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { OptionalTouchable } from '@/components/calendar/OptionalTouchable';
 import {
   Badge,
   Checkbox,
@@ -10,7 +11,6 @@ import {
   runAction,
   showToast,
   Text,
-  Touchable,
   type Tone,
 } from '@/components/ui';
 import { toCalendarDate } from '@/core/dates';
@@ -64,7 +64,10 @@ export function TaskRow({ task, isInLesson, isReadOnly }: TaskRowProps): ReactEl
         disabled={isReadOnly}
         onChange={(isChecked) => runAction(() => toggleCompleted(isChecked))}
       />
-      <Touchable disabled={isReadOnly} onPress={() => setIsEditing(true)} style={styles.content}>
+      <OptionalTouchable
+        onPress={isReadOnly ? undefined : () => setIsEditing(true)}
+        style={styles.content}
+      >
         <Column fill>
           <Text
             numberOfLines={3}
@@ -88,7 +91,7 @@ export function TaskRow({ task, isInLesson, isReadOnly }: TaskRowProps): ReactEl
             tone={dueTones[getTaskSectionName(task, toCalendarDate(nowMs))]}
           />
         )}
-      </Touchable>
+      </OptionalTouchable>
       {isEditing && <TaskSheet task={task} onClose={() => setIsEditing(false)} />}
     </Row>
   );

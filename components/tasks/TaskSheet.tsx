@@ -14,15 +14,11 @@ import {
   FormTextField,
   Row,
   runAction,
-  SelectField,
   showToast,
 } from '@/components/ui';
 import { addCalendarDays, toCalendarDate, toLocalDate, type CalendarDate } from '@/core/dates';
-import { useLiveQuery } from '@/core/db/useLiveQuery';
 import { formatDate } from '@/core/i18n/format';
 import { useServices } from '@/core/services';
-import { joinDetails } from '@/core/text';
-import { getOccurrence, listOccurrences } from '@/domains/planner/occurrences';
 import {
   createTask,
   deleteTask,
@@ -32,14 +28,7 @@ import {
   type TaskDetails,
 } from '@/domains/planner/tasks';
 
-/** How far ahead a task can be linked to a class from this sheet. */
-const LESSON_CHOICE_DAY_COUNT = 14;
-
-interface TaskFieldProps {
-  today: CalendarDate;
-  value: string | null;
-  onChange: (value: string | null) => void;
-}
+import { LessonField, type TaskFieldProps } from './LessonField';
 
 function DueDateField({ today, value, onChange }: TaskFieldProps): ReactElement {
   const { t } = useTranslation(['tasks', 'common']);
@@ -82,32 +71,6 @@ function DueDateField({ today, value, onChange }: TaskFieldProps): ReactElement 
         />
       )}
     </Field>
-  );
-}
-
-function LessonField({ today, value, onChange }: TaskFieldProps): ReactElement | null {
-  const { t } = useTranslation('tasks');
-  const upcoming = useLiveQuery(listOccurrences, {
-    startDate: today,
-    endDate: addCalendarDays(today, LESSON_CHOICE_DAY_COUNT),
-  });
-  const selected = useLiveQuery(getOccurrence, value ?? '');
-  const occurrences =
-    selected && !upcoming.some(({ key }) => key === selected.key)
-      ? [selected, ...upcoming]
-      : upcoming;
-  if (occurrences.length === 0) return null;
-  const options = occurrences.map(({ key, group, date, startTime }) => ({
-    value: key,
-    label: joinDetails(formatDate(date, 'weekdayDay'), startTime, group.name),
-  }));
-  return (
-    <SelectField
-      label={t('form.lesson')}
-      options={[{ value: '', label: t('form.noLesson') }, ...options]}
-      value={selected?.key ?? ''}
-      onChange={(key) => onChange(key || null)}
-    />
   );
 }
 

@@ -29,6 +29,8 @@ import { QuickTaskInput } from './QuickTaskInput';
 import { TaskRow } from './TaskRow';
 import { TaskSheet } from './TaskSheet';
 
+const COMPLETED_PAGE_SIZE = 50;
+
 type ListItem =
   | { type: 'heading'; key: TaskSectionName; taskCount: number }
   | { type: 'task'; key: string; task: TaskDetails; isFirst: boolean; isLast: boolean };
@@ -68,12 +70,17 @@ interface TasksScreenProps {
 export function TasksScreen({ openTaskId, onTaskClose }: TasksScreenProps): ReactElement {
   const { t } = useTranslation('tasks');
   const styles = useStyles();
-  const sections = useLiveQuery(listTaskSections, toCalendarDate(useCurrentMinute()));
+  const [maxCompletedCount, setMaxCompletedCount] = useState(COMPLETED_PAGE_SIZE);
+  const sections = useLiveQuery(
+    listTaskSections,
+    toCalendarDate(useCurrentMinute()),
+    maxCompletedCount,
+  );
   const openTask = useLiveQuery(getTask, openTaskId ?? '');
   const [isCreating, setIsCreating] = useState(false);
   const pendingCount = sections.flatMap(({ name, tasks }) => (name === 'done' ? [] : tasks)).length;
-  const items = sections.flatMap(({ name, tasks }): ListItem[] => [
-    { type: 'heading', key: name, taskCount: tasks.length },
+  const items = sections.flatMap(({ name, tasks, taskCount }): ListItem[] => [
+    { type: 'heading', key: name, taskCount },
     ...tasks.map((task, index): ListItem => ({
       type: 'task',
       key: task.id,
@@ -116,6 +123,7 @@ export function TasksScreen({ openTaskId, onTaskClose }: TasksScreenProps): Reac
             keyExtractor={({ key }) => key}
             getItemType={({ type }) => type}
             renderItem={({ item }) => <TaskListItem item={item} />}
+            onEndReached={() => setMaxCompletedCount(maxCompletedCount + COMPLETED_PAGE_SIZE)}
             keyboardShouldPersistTaps="handled"
             maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={styles.listContent}

@@ -60,7 +60,7 @@ export function DayNumber({ day, isToday, isFilled, isMuted }: DayNumberProps): 
   );
 }
 
-/** One dot per entry, or a dash on a holiday. */
+/** One dot per entry, or a dash on a day off within the year. */
 export function DayDots({ day }: { day: AgendaDay }): ReactElement {
   const styles = useStyles();
   const { accents } = useTheme();
@@ -68,7 +68,9 @@ export function DayDots({ day }: { day: AgendaDay }): ReactElement {
   const dotAccents = [...day.markers.map(() => 'indigo' as const), ...items.map(getItemAccent)];
   return (
     <Row style={styles.dots}>
-      {day.dayOff?.reason === 'holiday' && <View style={[styles.dot, styles.dash]} />}
+      {day.dayOff && day.dayOff.reason !== 'outsideYear' && (
+        <View style={[styles.dot, styles.dash]} />
+      )}
       {dotAccents.slice(0, MAX_DOT_COUNT).map((accent, index) => (
         <View key={index} style={[styles.dot, { backgroundColor: accents[accent] }]} />
       ))}

@@ -13,8 +13,9 @@ import {
   getItemStatus,
   getItemSummary,
 } from '@/components/calendar/agendaPresentation';
+import { WIDE_LAYOUT_MIN_WIDTH } from '@/components/calendar/layout';
 import { OptionalTouchable } from '@/components/calendar/OptionalTouchable';
-import { createThemedStyles, Row, Text, useTheme } from '@/components/ui';
+import { createThemedStyles, Row, Text, useTheme, useWindowLayout } from '@/components/ui';
 import {
   formatDayOff,
   hasOverlap,
@@ -66,6 +67,7 @@ export function GridBlock({
   const { t } = useTranslation('planner');
   const styles = useStyles();
   const { accents } = useTheme();
+  const isWindowWide = useWindowLayout().width >= WIDE_LAYOUT_MIN_WIDTH;
   const status = getItemStatus(item);
   const isCancelled = status === 'cancelled';
   const isNow = timing === 'now' && item.type === 'class' && !isCancelled;
@@ -83,7 +85,11 @@ export function GridBlock({
       variant={isNarrow ? 'caption' : 'labelStrong'}
       color={isNow ? 'onPrimary' : 'textPrimary'}
       numberOfLines={summary && !isNarrow ? 1 : Math.max(1, spareLineCount + 1)}
-      style={[!isNarrow && styles.title, isCancelled && styles.cancelledTitle]}
+      style={[
+        !isNarrow && styles.title,
+        !isNarrow && isWindowWide && styles.wideTitle,
+        isCancelled && styles.cancelledTitle,
+      ]}
     >
       {item.title}
     </Text>
@@ -125,6 +131,7 @@ export function GridBlock({
       <View
         style={[
           styles.content,
+          isWindowWide && styles.wideContent,
           isNarrow && styles.narrowContent,
           detailLineCount < 1 && styles.centeredContent,
         ]}
@@ -182,7 +189,8 @@ export function DayOffBlock({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   block: { flex: 1, borderRadius: radii.input },
-  content: { flex: 1, paddingHorizontal: 11, paddingTop: VERTICAL_PADDING, overflow: 'hidden' },
+  content: { flex: 1, paddingHorizontal: 7, paddingTop: VERTICAL_PADDING, overflow: 'hidden' },
+  wideContent: { paddingHorizontal: 11 },
   narrowContent: { paddingHorizontal: 5, gap: 2 },
   centeredContent: { paddingTop: 0, justifyContent: 'center' },
   current: { backgroundColor: colors.primary, boxShadow: shadows.primary },
@@ -192,7 +200,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderStyle: 'dashed',
     borderColor: colors.outline,
   },
-  title: { flex: 1, fontSize: 14 },
+  title: { flex: 1 },
+  wideTitle: { fontSize: 14 },
   cancelledTitle: { textDecorationLine: 'line-through' },
   dayOff: {
     flex: 1,

@@ -4,9 +4,10 @@ import { View } from 'react-native';
 
 import { getItemAccent } from '@/components/calendar/agendaPresentation';
 import { Card, createThemedStyles, Row, Text, useTheme, useWindowLayout } from '@/components/ui';
+import { i18n } from '@/core/i18n';
 import { formatDate } from '@/core/i18n/format';
 import { joinDetails } from '@/core/text';
-import { formatDayOff, isCancelledItem, type AgendaDay } from '@/domains/planner/agenda';
+import { isCancelledItem, type AgendaDay } from '@/domains/planner/agenda';
 import { isWeekend } from '@/domains/planner/dateRanges';
 import { applyOpacity, radii, spacing, TINT_OPACITY, type AccentName } from '@/tokens';
 
@@ -14,15 +15,21 @@ import { DayCell, DayDots, DayNumber } from './DayCell';
 import type { DayPickerProps } from './WeekStrip';
 
 const DAYS_PER_WEEK = 7;
-const MAX_LINE_COUNT = 4;
+const MAX_LINE_COUNTS = { landscape: 4, portrait: 6 };
+
+function formatShortDayOff({ dayOff, weekday }: AgendaDay): string | null {
+  if (dayOff?.reason === 'holiday') return dayOff.event.title;
+  return dayOff?.reason === 'betweenTerms' && !isWeekend(weekday)
+    ? i18n.t('planner:dayOff.betweenTerms')
+    : null;
+}
 
 /** One-off entries come first, because the weekly ones are the same in every row. */
 function listLines(day: AgendaDay): { text: string; accent: AccentName }[] {
   const items = day.items.filter((item) => item.type !== 'slot' && !isCancelledItem(item));
+  const dayOffText = formatShortDayOff(day);
   return [
-    ...(day.dayOff?.reason === 'holiday'
-      ? [{ text: formatDayOff(day.dayOff), accent: 'amber' as const }]
-      : []),
+    ...(dayOffText ? [{ text: dayOffText, accent: 'amber' as const }] : []),
     ...day.markers.map(({ title }) => ({ text: title, accent: 'indigo' as const })),
     ...[
       ...items.filter(({ type }) => type === 'meeting'),
@@ -38,8 +45,10 @@ function DayLines({ day }: { day: AgendaDay }): ReactElement {
   const { t } = useTranslation('planner');
   const styles = useStyles();
   const { accents } = useTheme();
+  const { width, height } = useWindowLayout();
   const lines = listLines(day);
-  const visibleLines = lines.length > MAX_LINE_COUNT ? lines.slice(0, MAX_LINE_COUNT - 1) : lines;
+  const maxLineCount = MAX_LINE_COUNTS[height > width ? 'portrait' : 'landscape'];
+  const visibleLines = lines.length > maxLineCount ? lines.slice(0, maxLineCount - 1) : lines;
   return (
     <>
       {visibleLines.map(({ text, accent }, index) => (

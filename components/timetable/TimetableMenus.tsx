@@ -1,14 +1,12 @@
-import IconBeach from '@tabler/icons-react-native/IconBeach';
 import IconCalendarPlus from '@tabler/icons-react-native/IconCalendarPlus';
 import IconChalkboard from '@tabler/icons-react-native/IconChalkboard';
-import IconFlag from '@tabler/icons-react-native/IconFlag';
 import IconPencil from '@tabler/icons-react-native/IconPencil';
 import IconPrinter from '@tabler/icons-react-native/IconPrinter';
 import IconShare from '@tabler/icons-react-native/IconShare';
-import IconUsers from '@tabler/icons-react-native/IconUsers';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { eventIcons } from '@/components/calendar/agendaPresentation';
 import { EventSheet } from '@/components/calendar/EventSheet';
 import { ExtraClassSheet } from '@/components/calendar/ExtraClassSheet';
 import { MenuButton, runJob } from '@/components/ui';
@@ -20,6 +18,8 @@ import { buildWeekDocument } from '@/domains/planner/weekDocument';
 import type { SchoolYear } from '@/domains/school/schema';
 
 import { openTimetableEditor } from './navigation';
+
+const EVENT_MENU_KINDS = ['meeting', 'holiday', 'termDate'] as const;
 
 interface TimetableMenusProps {
   year: SchoolYear;
@@ -48,21 +48,11 @@ export function TimetableMenus({ year, date }: TimetableMenusProps): ReactElemen
           icon={IconCalendarPlus}
           label={t('event.addToCalendar')}
           items={[
-            {
-              label: t('event.add.meeting'),
-              icon: IconUsers,
-              onPress: () => setOpenSheet('meeting'),
-            },
-            {
-              label: t('event.add.holiday'),
-              icon: IconBeach,
-              onPress: () => setOpenSheet('holiday'),
-            },
-            {
-              label: t('event.add.termDate'),
-              icon: IconFlag,
-              onPress: () => setOpenSheet('termDate'),
-            },
+            ...EVENT_MENU_KINDS.map((kind) => ({
+              label: t(`event.add.${kind}`),
+              icon: eventIcons[kind].icon,
+              onPress: () => setOpenSheet(kind),
+            })),
             {
               label: t('extra.add'),
               icon: IconChalkboard,

@@ -5,6 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { WIDE_LAYOUT_MIN_WIDTH } from '@/components/calendar/layout';
+import { UpcomingEvents } from '@/components/calendar/UpcomingEvents';
 import { useAgendaNavigation } from '@/components/calendar/useAgendaNavigation';
 import { NoYearState } from '@/components/school/NoYearState';
 import {
@@ -21,7 +22,12 @@ import { useLiveQuery } from '@/core/db/useLiveQuery';
 import { formatDate } from '@/core/i18n/format';
 import { joinDetails } from '@/core/text';
 import { useCurrentMinute } from '@/core/useCurrentMinute';
-import { formatDaysRange, getAgenda, selectVisibleDays } from '@/domains/planner/agenda';
+import {
+  formatDaysRange,
+  getAgenda,
+  hasOwnEntries,
+  selectVisibleDays,
+} from '@/domains/planner/agenda';
 import { containsDate, getMonthGridRange, getWeekRange } from '@/domains/planner/dateRanges';
 import { getTimetable } from '@/domains/planner/timetable';
 import { getCurrentYear, listYears } from '@/domains/school/queries';
@@ -58,13 +64,13 @@ function Calendar({
   const isWeek = view === 'week';
   const agenda = useLiveQuery(getAgenda, isWeek ? getWeekRange(date) : getMonthGridRange(date));
   const year = agenda.year ?? defaultYear;
-  const needsSetup = !useLiveQuery(getTimetable, year.id).hasHistory && !year.isArchived;
+  const needsSetup = useLiveQuery(getTimetable, year.id).isEmpty && !year.isArchived;
   const navigation = useAgendaNavigation();
 
   const weekDays = selectVisibleDays(agenda.days, isTablet ? undefined : date);
   const selectedDay = agenda.days.find((day) => day.date === date);
   const term = agenda.terms.find((candidate) => containsDate(candidate, date));
-  const isEmpty = needsSetup && isWeek && agenda.days.every((day) => day.items.length === 0);
+  const isEmpty = needsSetup && isWeek && !agenda.days.some(hasOwnEntries);
   const isHeaderWide = width >= WIDE_LAYOUT_MIN_WIDTH;
 
   function stepDate(direction: 1 | -1): void {
@@ -155,9 +161,11 @@ function Calendar({
           action={{ label: t('setup.action'), onPress: () => openTimetableEditor(year.id) }}
         />
       )}
-      {!year.isArchived && <OverflowBanners yearId={year.id} />}
+      {!year.isArchived && (
+        <OverflowBanners yearId={year.id} displacedClasses={agenda.displacedClasses} />
+      )}
       {renderView()}
-      {navigation.eventSheet}
+      {navigation.sheet}
     </Screen>
   );
 }
@@ -171,6 +179,7 @@ export function TimetableScreen(props: TimetableScreenProps): ReactElement {
   return (
     <Screen title={t('navigation.timetable')}>
       <NoYearState />
+      <UpcomingEvents />
     </Screen>
   );
 }

@@ -8,7 +8,7 @@ import type { AgendaNavigation } from '@/components/calendar/useAgendaNavigation
 import { Card, Column, createThemedStyles, Row, Text, useTheme } from '@/components/ui';
 import { toCalendarDate, toTimeOfDay } from '@/core/dates';
 import { formatDate } from '@/core/i18n/format';
-import { getHolidayEvent, getItemTiming, type AgendaDay } from '@/domains/planner/agenda';
+import { getItemTiming, type AgendaDay } from '@/domains/planner/agenda';
 import { containsTime, type TimeRange } from '@/domains/planner/dateRanges';
 import { assignColumns, createTimeAxis } from '@/domains/planner/gridLayout';
 import type { Period } from '@/domains/planner/schema';
@@ -139,10 +139,7 @@ export function WeekGrid({ days, periods, nowMs, navigation }: WeekGridProps): R
           {days.map((day) => (
             <Column key={day.date} fill>
               {day.dayOff && (
-                <DayOffBlock
-                  dayOff={day.dayOff}
-                  onPress={navigation.getEventHandler(getHolidayEvent(day), day)}
-                />
+                <DayOffBlock dayOff={day.dayOff} onPress={navigation.getDayOffHandler(day)} />
               )}
               {assignColumns(day.items).map(({ item, columnIndex, columnCount }) => (
                 <View

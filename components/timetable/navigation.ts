@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
 
 export function openTimetableEditor(yearId: string): void {
-  router.push(`/timetable-editor/${yearId}`);
+  router.navigate(`/timetable-editor/${yearId}`);
 }

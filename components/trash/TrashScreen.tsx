@@ -28,9 +28,9 @@ import { useProjectionMode } from '@/core/projectionMode';
 import { useDatabase, useServices } from '@/core/services';
 import { joinDetails } from '@/core/text';
 import { useCurrentMinute } from '@/core/useCurrentMinute';
-import { purgeRecord } from '@/domains/trash/purge';
 import {
   listTrashItems,
+  purgeTrashItems,
   restoreRecord,
   RETENTION_DAY_COUNT,
   trashTables,
@@ -108,10 +108,7 @@ export function TrashScreen(): ReactElement {
   const [itemsToPurge, setItemsToPurge] = useState<TrashItem[]>([]);
 
   function purgeItems(): Promise<void> {
-    return purgeWithFiles(services, () => {
-      for (const { kind, id } of itemsToPurge)
-        purgeRecord(services.database, trashTables[kind], id);
-    });
+    return purgeWithFiles(services, () => purgeTrashItems(services.database, itemsToPurge));
   }
 
   const emptyButton = (

@@ -159,6 +159,13 @@ function seedLessons(database: Database): void {
     resumeMaterialId: createDemoId('material:balanceMethod'),
     resumePage: 4,
   });
+  saveLessonProgress(database, getLessonId('2027-01-18', '10:20'), {
+    status: 'done',
+    note: selectText(
+      'Go over the units of volume again',
+      'Volver a repasar las unidades de volumen',
+    ),
+  });
 }
 
 function seedEvents(database: Database): void {

@@ -6,6 +6,7 @@ import {
 } from '@/test/fixtures/planner';
 
 import {
+  formatDayOff,
   formatDaysRange,
   getAgenda,
   hasOverlap,
@@ -39,6 +40,19 @@ describe('getAgenda', () => {
 
   it('marks the first day of a term', () => {
     expect(listVisibleDays('2027-01-08').at(-1)?.markers).toEqual([{ title: 'Term 2 starts' }]);
+  });
+
+  it('says when classes resume on a day between terms', () => {
+    const [monday] = listVisibleDays('2027-01-04');
+    expect(formatDayOff(monday!.dayOff!)).toBe('Term 2 starts on 8 January');
+  });
+
+  it('reports a plan that stays on a day off', () => {
+    fixture.writePlans({ '2027-01-21': 'A' });
+    fixture.addHoliday('2027-01-21', '2027-01-21', false);
+    expect(getAgenda(fixture.database, getWeekRange('2027-01-19')).displacedClasses).toMatchObject([
+      { date: '2027-01-21' },
+    ]);
   });
 
   it('flags a class and a meeting that overlap', () => {

@@ -14,6 +14,7 @@ import {
   type DateRange,
   type TimeRange,
 } from './dateRanges';
+import { hasPlanContent } from './lessons';
 import { buildOccurrences, type Occurrence } from './occurrences';
 import { listPeriods } from './periods';
 import type { CalendarEvent, Period, TimetableSlot } from './schema';
@@ -57,6 +58,8 @@ interface Agenda {
   year: SchoolYear | null;
   terms: Term[];
   periods: Period[];
+  /** Classes that hold a plan although their date has become a day off. */
+  displacedClasses: Occurrence[];
 }
 
 function listMarkers({ years, events }: SchoolCalendar, date: CalendarDate): DayMarker[] {
@@ -130,11 +133,19 @@ export function getAgenda(database: Database, range: DateRange): Agenda {
     year: entry?.year ?? null,
     terms: entry?.terms ?? [],
     periods: entry ? listPeriods(database, entry.year.id) : [],
+    displacedClasses: occurrences.filter(
+      ({ isOnDayOff, lesson }) => isOnDayOff && hasPlanContent(lesson),
+    ),
   };
 }
 
 export function isCancelledItem(item: AgendaItem): boolean {
   return item.type === 'class' && item.occurrence.isCancelled;
+}
+
+/** Whether the day has anything that the teacher added. */
+export function hasOwnEntries({ items, markers, dayOff }: AgendaDay): boolean {
+  return items.length > 0 || markers.some(({ event }) => event) || dayOff?.reason === 'holiday';
 }
 
 export function hasOverlap(item: AgendaItem, day: AgendaDay): boolean {
@@ -154,10 +165,17 @@ export function selectVisibleDays(days: AgendaDay[], requiredDate?: CalendarDate
   );
 }
 
+/** Why a day has no classes. */
 export function formatDayOff(dayOff: DayOff): string {
-  return dayOff.reason === 'holiday'
-    ? dayOff.event.title
-    : i18n.t(`planner:dayOff.${dayOff.reason}`);
+  if (dayOff.reason === 'holiday') return dayOff.event.title;
+  if (dayOff.reason === 'outsideYear') return i18n.t('planner:dayOff.outsideYear');
+  const { nextTerm } = dayOff;
+  return nextTerm
+    ? i18n.t('planner:dayOff.beforeTerm', {
+        index: nextTerm.index,
+        date: formatDate(nextTerm.startDate, 'dayMonth'),
+      })
+    : i18n.t('planner:dayOff.afterTerms');
 }
 
 /** 18–22 January, or 28 Dec – 1 Jan. */
@@ -178,10 +196,6 @@ const REFERENCE_MONDAY = '2026-01-05';
 /** Names an ISO weekday. */
 export function formatWeekday(weekday: number, style: 'weekday' | 'weekdayShort'): string {
   return formatDate(addCalendarDays(REFERENCE_MONDAY, weekday - 1), style);
-}
-
-export function getHolidayEvent({ dayOff }: AgendaDay): CalendarEvent | undefined {
-  return dayOff?.reason === 'holiday' ? dayOff.event : undefined;
 }
 
 export type ItemTiming = 'past' | 'now' | 'future';

@@ -1,6 +1,7 @@
-import { eq } from 'drizzle-orm';
+import { and, asc, eq, gte, isNull } from 'drizzle-orm';
 import { z } from 'zod';
 
+import type { CalendarDate } from '@/core/dates';
 import type { Database } from '@/core/db/database';
 import type { RowValues } from '@/core/db/transaction';
 import { i18n } from '@/core/i18n';
@@ -9,7 +10,7 @@ import { titleSchema } from '@/core/validation';
 import type { DateRange } from './dateRanges';
 import { hasPlanContent } from './lessons';
 import { listOccurrences, type Occurrence } from './occurrences';
-import { calendarEvents, eventKinds } from './schema';
+import { calendarEvents, eventKinds, type CalendarEvent } from './schema';
 import { isMovable, shiftPlans, sumShiftResults, type ShiftResult } from './shifting';
 import { createLessonScopes, runUndoable, type Undoable } from './undo';
 import { timeRangeShape, validateTimeRange } from './validation';
@@ -58,6 +59,16 @@ function toColumns({
       ? { startTime, endTime, location }
       : { startTime: null, endTime: null, location: '' }),
   };
+}
+
+/** The events that have not ended before `today`, in chronological order. */
+export function listUpcomingEvents({ orm }: Database, today: CalendarDate): CalendarEvent[] {
+  return orm
+    .select()
+    .from(calendarEvents)
+    .where(and(gte(calendarEvents.endDate, today), isNull(calendarEvents.deletedAt)))
+    .orderBy(asc(calendarEvents.startDate), asc(calendarEvents.startTime))
+    .all();
 }
 
 /** The classes whose plans a holiday over `range` would displace. */

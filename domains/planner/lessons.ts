@@ -1,4 +1,4 @@
-import { and, desc, eq, isNotNull, isNull, lte, sql } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, isNull, lte, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 
 import type { Database } from '@/core/db/database';
@@ -146,41 +146,55 @@ export function listLessonMaterials(database: Database, keyOrLessonId: string): 
 
 export interface ResumePoint {
   progress: LessonProgress;
-  /** Null when the class had no material, or the material is deleted. */
+  /** Null when the material is deleted. */
   material: Material | null;
 }
 
-/** Where the teacher stopped in this occurrence or, failing that, in the group's latest earlier one. */
-export function getResumePoint(database: Database, keyOrLessonId: string): ResumePoint | null {
+/** The progress of this occurrence or of the group's latest earlier one that meets `condition`. */
+function findLatestProgress(
+  database: Database,
+  keyOrLessonId: string,
+  condition: SQL | undefined,
+): LessonProgress | undefined {
   const occurrence = getOccurrence(database, keyOrLessonId);
-  if (!occurrence) return null;
-  const hasResumeData = sql`(${isNotNull(lessonProgress.resumeMaterialId)} or ${lessonProgress.note} <> '')`;
+  if (!occurrence) return undefined;
   const isNotLater = lte(
     sql`${lessons.date} || 'T' || ${lessons.startTime}`,
     getStartDateTime(occurrence),
   );
-  const row = database.orm
+  return database.orm
     .select({ progress: lessonProgress })
     .from(lessons)
     .innerJoin(
       lessonProgress,
       and(eq(lessonProgress.lessonId, lessons.id), isNull(lessonProgress.deletedAt)),
     )
-
     .where(
       and(
         eq(lessons.groupId, occurrence.group.id),
         isNull(lessons.deletedAt),
         isNotLater,
-        hasResumeData,
+        condition,
       ),
     )
     .orderBy(desc(lessons.date), desc(lessons.startTime))
     .limit(1)
-    .get();
-  if (!row) return null;
-  return {
-    progress: row.progress,
-    material: getMaterial(database, row.progress.resumeMaterialId ?? ''),
-  };
+    .get()?.progress;
+}
+
+/** Where the teacher stopped in this occurrence or, failing that, in the group's latest earlier one. */
+export function getResumePoint(database: Database, keyOrLessonId: string): ResumePoint | null {
+  const progress = findLatestProgress(
+    database,
+    keyOrLessonId,
+    isNotNull(lessonProgress.resumeMaterialId),
+  );
+  return progress
+    ? { progress, material: getMaterial(database, progress.resumeMaterialId ?? '') }
+    : null;
+}
+
+/** The note written on ending the group's latest taught class up to this occurrence, or ''. */
+export function getLastClassNote(database: Database, keyOrLessonId: string): string {
+  return findLatestProgress(database, keyOrLessonId, eq(lessonProgress.status, 'done'))?.note ?? '';
 }

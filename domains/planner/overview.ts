@@ -1,12 +1,17 @@
 import { and, count, desc, eq, inArray, isNull, lte } from 'drizzle-orm';
 
-import { addCalendarDays, type CalendarDate } from '@/core/dates';
+import { addCalendarDays, toCalendarDate, toTimeOfDay, type CalendarDate } from '@/core/dates';
 import type { Database } from '@/core/db/database';
 import { getCurrentYear, listGroups, type GroupDetails } from '@/domains/school/queries';
 import { listUnits } from '@/domains/units/queries';
 import { units, type Unit } from '@/domains/units/schema';
 
-import { listOccurrences, type Occurrence } from './occurrences';
+import {
+  isTakingPlace,
+  listGroupOccurrences,
+  listOccurrences,
+  type Occurrence,
+} from './occurrences';
 import { lessons } from './schema';
 import { listUnscheduledLessons } from './shifting';
 
@@ -26,6 +31,18 @@ export function findNextClassAfter(database: Database, today: CalendarDate): Occ
     startDate = addCalendarDays(endDate, 1);
   }
   return null;
+}
+
+/** The group's classes that take place and have not ended at `nowMs`. */
+export function listUpcomingClasses(
+  database: Database,
+  groupId: string,
+  nowMs: number,
+): Occurrence[] {
+  const now = `${toCalendarDate(nowMs)}T${toTimeOfDay(nowMs)}`;
+  return listGroupOccurrences(database, groupId).filter(
+    (occurrence) => isTakingPlace(occurrence) && `${occurrence.date}T${occurrence.endTime}` > now,
+  );
 }
 
 interface UnitProgress {

@@ -15,7 +15,9 @@ export interface SchoolCalendar {
 }
 
 export type DayOff =
-  { reason: 'holiday'; event: CalendarEvent } | { reason: 'betweenTerms' | 'outsideYear' };
+  | { reason: 'holiday'; event: CalendarEvent }
+  | { reason: 'betweenTerms'; year: SchoolYear; nextTerm: Term | undefined }
+  | { reason: 'outsideYear' };
 
 export function listSlots({ orm }: Database, yearId: string): TimetableSlot[] {
   return orm
@@ -68,10 +70,11 @@ export function findDayOff({ years, events }: SchoolCalendar, date: CalendarDate
   const holiday = events.find((event) => event.kind === 'holiday' && containsDate(event, date));
   if (holiday) return { reason: 'holiday', event: holiday };
   const runningYears = years.filter(({ year }) => containsDate(year, date));
-  if (runningYears.length === 0) return { reason: 'outsideYear' };
-  return runningYears.some(({ terms }) => isInTerm(terms, date))
-    ? null
-    : { reason: 'betweenTerms' };
+  const [entry] = runningYears;
+  if (!entry) return { reason: 'outsideYear' };
+  if (runningYears.some(({ terms }) => isInTerm(terms, date))) return null;
+  const nextTerm = entry.terms.find(({ startDate }) => startDate > date);
+  return { reason: 'betweenTerms', year: entry.year, nextTerm };
 }
 
 export function isSlotValid(slot: TimetableSlot, date: CalendarDate): boolean {

@@ -158,7 +158,12 @@ export function placePlans(
     }
     storeOverflow(database, groupId, overflow);
   });
-  return { movedCount: moves.length, overflowCount: overflow.length };
+  // A plan that changes row but not date and time, as after a change of room, has not moved.
+  const rescheduledMoves = moves.filter(
+    ({ plan: { lesson }, target }) =>
+      target?.date !== lesson.date || target.startTime !== lesson.startTime,
+  );
+  return { movedCount: rescheduledMoves.length, overflowCount: overflow.length };
 }
 
 /** Shifts the group's plans from `startDateTime` on. An `offset` of 0 moves only what has to move. */

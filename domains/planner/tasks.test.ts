@@ -31,6 +31,17 @@ it('groups tasks as overdue, today, upcoming, no date and done', () => {
   expect(sections).toEqual(['overdue A', 'today B', 'upcoming C', 'noDate D', 'done E']);
 });
 
+it('counts the completed tasks beyond maxCompletedCount', () => {
+  const { database, services } = fixture;
+  for (const title of ['A', 'B', 'C']) {
+    services.clock.advance(1000);
+    setTaskCompleted(database, createTask(database, { title }), true);
+  }
+  expect(listTaskSections(database, '2027-01-19', 2)).toMatchObject([
+    { name: 'done', taskCount: 3, tasks: [{ title: 'C' }, { title: 'B' }] },
+  ]);
+});
+
 it('rejects a blank title', () => {
   expect(() => createTask(fixture.database, { title: '  ' })).toThrow('Fill in this field.');
 });

@@ -1,4 +1,4 @@
-import { and, asc, desc, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, asc, count, desc, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 
 import type { CalendarDate } from '@/core/dates';
@@ -22,9 +22,6 @@ export interface TaskDetails extends Task {
   /** Null without a lesson, and when the lesson is deleted, directly or through its group. */
   lesson: { date: CalendarDate | null; groupName: string } | null;
 }
-
-/** The most recently completed tasks that the list shows. Search finds the older ones. */
-const MAX_COMPLETED_TASK_COUNT = 200;
 
 const NO_LIMIT = -1;
 const DUE_ORDER = [
@@ -84,24 +81,40 @@ export function getTaskSectionName(
   return dueDate < today ? 'overdue' : 'upcoming';
 }
 
-/** The sections that have tasks. */
+interface TaskSection {
+  name: TaskSectionName;
+  tasks: TaskDetails[];
+  /** Greater than the length of `tasks` when completed tasks are left out. */
+  taskCount: number;
+}
+
+/** The sections that have tasks, with the `maxCompletedCount` most recently completed ones. */
 export function listTaskSections(
   database: Database,
   today: CalendarDate,
-): { name: TaskSectionName; tasks: TaskDetails[] }[] {
-  const completedTasks = selectTasks(
-    database,
-    isNotNull(tasks.completedAt),
-    [desc(tasks.completedAt)],
-    MAX_COMPLETED_TASK_COUNT,
-  );
-  const allTasks = [...listPendingTasks(database), ...completedTasks];
+  maxCompletedCount = NO_LIMIT,
+): TaskSection[] {
+  const isCompleted = isNotNull(tasks.completedAt);
+  const completedCount =
+    database.orm
+      .select({ rowCount: count() })
+      .from(tasks)
+      .where(and(isCompleted, isNull(tasks.deletedAt)))
+      .get()?.rowCount ?? 0;
+  const loadedTasks = [
+    ...listPendingTasks(database),
+    ...selectTasks(database, isCompleted, [desc(tasks.completedAt)], maxCompletedCount),
+  ];
   return taskSectionNames
-    .map((name) => ({
-      name,
-      tasks: allTasks.filter((task) => getTaskSectionName(task, today) === name),
-    }))
-    .filter((section) => section.tasks.length > 0);
+    .map((name) => {
+      const sectionTasks = loadedTasks.filter((task) => getTaskSectionName(task, today) === name);
+      return {
+        name,
+        tasks: sectionTasks,
+        taskCount: name === 'done' ? completedCount : sectionTasks.length,
+      };
+    })
+    .filter(({ taskCount }) => taskCount > 0);
 }
 
 function toColumns(

@@ -3,34 +3,17 @@ import { z } from 'zod';
 
 import { addCalendarDays, toCalendarDate, toTimeOfDay, type CalendarDate } from '@/core/dates';
 import type { Database } from '@/core/db/database';
+import type { Transaction } from '@/core/db/transaction';
 import { i18n } from '@/core/i18n';
 import { MAX_TITLE_LENGTH } from '@/core/validation';
 import { listGroups } from '@/domains/school/queries';
 
 import { areOverlapping } from './dateRanges';
-import { insertLesson, updateLesson } from './lessons';
-import type { Occurrence } from './occurrences';
+import { migrateLessons } from './lessonMigration';
 import { savePeriods, type PeriodTimes } from './periods';
-import {
-  lessons,
-  periods,
-  slotKinds,
-  timetableSlots,
-  type Lesson,
-  type TimetableSlot,
-} from './schema';
+import { periods, slotKinds, timetableSlots, type TimetableSlot } from './schema';
 import { isSlotValid, listSlots } from './schoolCalendar';
-import {
-  isAvailable,
-  listOccurrencesFrom,
-  listTaskIds,
-  listUnscheduledLessons,
-  placePlans,
-  queuePlans,
-  sumShiftResults,
-  writePlan,
-  type ShiftResult,
-} from './shifting';
+import { listOccurrencesFrom, sumShiftResults, type ShiftResult } from './shifting';
 import { createLessonScopes, runUndoable, type Undoable } from './undo';
 import { timeRangeShape, validateTimeRange } from './validation';
 
@@ -60,8 +43,9 @@ function toDraft({
   return { kind, groupId, title, weekday, startTime, endTime, room };
 }
 
-function areSlotsEqual(first: SlotDraft, second: SlotDraft): boolean {
-  return JSON.stringify(toDraft(first)) === JSON.stringify(toDraft(second));
+/** Equal for two slots that differ at most in their validity. */
+function serializeSlot(slot: SlotDraft): string {
+  return JSON.stringify(toDraft(slot));
 }
 
 /** The name of a slot without a group. */
@@ -85,145 +69,144 @@ function listVisibleSlots(database: Database, yearId: string): TimetableSlot[] {
   );
 }
 
-export interface Timetable {
-  /** The latest version of the timetable, which lasts until the end of the year. */
+/** Inclusive dates. Null stands for the start or the end of the year. */
+export type Validity = Pick<TimetableSlot, 'validFrom' | 'validUntil'>;
+
+/** Dates that sort before and after every date of a year. */
+const MIN_DATE = '0000-01-01';
+const MAX_DATE = '9999-12-31';
+
+/** The weekly slots between two changes of the timetable. */
+export interface TimetableVersion extends Validity {
   slots: SlotDraft[];
-  /** When that version takes effect, or null when the timetable has never changed. */
-  lastChangeDate: CalendarDate | null;
-  hasHistory: boolean;
+}
+
+interface Timetable {
+  /** Chronological, covering the whole year without gaps. */
+  versions: TimetableVersion[];
+  /** True until a slot is saved. */
+  isEmpty: boolean;
+}
+
+function haveSameSlots(first: SlotDraft[], second: SlotDraft[]): boolean {
+  const serialize = (slots: SlotDraft[]): string => slots.map(serializeSlot).sort().join();
+  return serialize(first) === serialize(second);
 }
 
 export function getTimetable(database: Database, yearId: string): Timetable {
-  const slots = listVisibleSlots(database, yearId);
-  const changeDates = slots.flatMap(({ validFrom, validUntil }) =>
-    validUntil ? addCalendarDays(validUntil, 1) : (validFrom ?? []),
-  );
-  return {
-    slots: slots.filter(({ validUntil }) => validUntil === null).map(toDraft),
-    lastChangeDate: changeDates.sort().at(-1) ?? null,
-    hasHistory: slots.length > 0,
-  };
+  const storedSlots = listVisibleSlots(database, yearId);
+  const boundaryDates = storedSlots.flatMap(({ validFrom, validUntil }) => [
+    ...(validFrom ? [validFrom] : []),
+    ...(validUntil ? [addCalendarDays(validUntil, 1)] : []),
+  ]);
+  const versions: TimetableVersion[] = [];
+  for (const validFrom of [null, ...[...new Set(boundaryDates)].sort()]) {
+    const slots = storedSlots
+      .filter((slot) => isSlotValid(slot, validFrom ?? MIN_DATE))
+      .map(toDraft);
+    const previous = versions.at(-1);
+    if (previous && haveSameSlots(previous.slots, slots)) continue;
+    if (previous && validFrom) previous.validUntil = addCalendarDays(validFrom, -1);
+    versions.push({ slots, validFrom, validUntil: null });
+  }
+  return { versions, isEmpty: storedSlots.length === 0 };
 }
 
-/** Makes `drafts` the timetable from `fromDate` on, keeping the slots that do not change. */
+function isOverlappingValidity(first: Validity, second: Validity): boolean {
+  return (
+    (first.validFrom ?? MIN_DATE) <= (second.validUntil ?? MAX_DATE) &&
+    (second.validFrom ?? MIN_DATE) <= (first.validUntil ?? MAX_DATE)
+  );
+}
+
+/** The start dates of the other versions that a save of `editedVersion` over `validity` erases. */
+export function listReplacedChangeDates(
+  versions: TimetableVersion[],
+  editedVersion: TimetableVersion,
+  validity: Validity,
+): CalendarDate[] {
+  return versions
+    .filter(
+      (version) =>
+        version !== editedVersion &&
+        !getPartBefore(version, validity) &&
+        isOverlappingValidity(version, validity),
+    )
+    .flatMap(({ validFrom }) => validFrom ?? []);
+}
+
+function getPartBefore({ validFrom }: Validity, replaced: Validity): Validity | null {
+  return replaced.validFrom && (validFrom ?? MIN_DATE) < replaced.validFrom
+    ? { validFrom, validUntil: addCalendarDays(replaced.validFrom, -1) }
+    : null;
+}
+
+function getPartAfter({ validUntil }: Validity, replaced: Validity): Validity | null {
+  return replaced.validUntil && (validUntil ?? MAX_DATE) > replaced.validUntil
+    ? { validFrom: addCalendarDays(replaced.validUntil, 1), validUntil }
+    : null;
+}
+
+/** Makes the slot valid throughout `validity` too. It keeps its id, and so its lessons. */
+function extendSlot(transaction: Transaction, slot: TimetableSlot, validity: Validity): void {
+  const { validFrom } = getPartBefore(slot, validity) ?? validity;
+  const { validUntil } = getPartAfter(slot, validity) ?? validity;
+  if (validFrom !== slot.validFrom || validUntil !== slot.validUntil)
+    transaction.update(timetableSlots, slot.id, { validFrom, validUntil });
+}
+
+/** Removes `validity` from the slot's dates. A slot that continues on both sides becomes two. */
+function trimSlot(transaction: Transaction, slot: TimetableSlot, validity: Validity): void {
+  const [firstPart, secondPart] = [
+    getPartBefore(slot, validity),
+    getPartAfter(slot, validity),
+  ].filter((part) => part !== null);
+  if (firstPart) transaction.update(timetableSlots, slot.id, firstPart);
+  else transaction.softDelete(timetableSlots, slot.id);
+  if (secondPart)
+    transaction.insert(timetableSlots, { ...toDraft(slot), yearId: slot.yearId, ...secondPart });
+}
+
+/** Makes `drafts` the timetable during `validity`, keeping the slots that do not change. */
 function replaceSlots(
   database: Database,
   yearId: string,
   drafts: SlotDraft[],
-  fromDate: CalendarDate | null,
+  validity: Validity,
 ): void {
   const newDrafts = [...drafts];
-  const affectedSlots = listVisibleSlots(database, yearId).filter(
-    ({ validUntil }) => !fromDate || !validUntil || validUntil >= fromDate,
+  const affectedSlots = listVisibleSlots(database, yearId).filter((slot) =>
+    isOverlappingValidity(slot, validity),
   );
   database.runTransaction((transaction) => {
     for (const slot of affectedSlots) {
-      const draftIndex = slot.validUntil
-        ? -1
-        : newDrafts.findIndex((draft) => areSlotsEqual(draft, slot));
-      const startsEarlier = fromDate !== null && (slot.validFrom ?? '') < fromDate;
-      if (draftIndex >= 0) {
-        newDrafts.splice(draftIndex, 1);
-        if (!startsEarlier && slot.validFrom !== fromDate)
-          transaction.update(timetableSlots, slot.id, { validFrom: fromDate });
-      } else if (startsEarlier) {
-        transaction.update(timetableSlots, slot.id, { validUntil: addCalendarDays(fromDate, -1) });
+      const draftIndex = newDrafts.findIndex(
+        (draft) => serializeSlot(draft) === serializeSlot(slot),
+      );
+      if (draftIndex < 0) {
+        trimSlot(transaction, slot, validity);
       } else {
-        transaction.softDelete(timetableSlots, slot.id);
+        newDrafts.splice(draftIndex, 1);
+        extendSlot(transaction, slot, validity);
       }
     }
     transaction.insertMany(
       timetableSlots,
-      newDrafts.map((draft) => ({ ...slotSchema.parse(draft), yearId, validFrom: fromDate })),
+      newDrafts.map((draft) => ({ ...slotSchema.parse(draft), yearId, ...validity })),
     );
   });
-}
-
-/** Moves a pinned plan to the group's new class of the same date, or keeps it as a class of its own. */
-function carryOverPin(database: Database, lesson: Lesson, sameDayClasses: Occurrence[]): void {
-  const target =
-    sameDayClasses.find(({ startTime }) => startTime === lesson.startTime) ?? sameDayClasses[0];
-  if (!target)
-    return database.runTransaction((transaction) => transaction.restore(lessons, lesson.id));
-  writePlan(
-    database,
-    { lesson, taskIds: listTaskIds(database, lesson.id) },
-    insertLesson(database, target),
-  );
-  updateLesson(database, target.key, { isPinned: true, isCancelled: lesson.isCancelled });
-}
-
-function carryOverCancellation(
-  database: Database,
-  lesson: Lesson,
-  sameDayClasses: Occurrence[],
-): void {
-  const target = sameDayClasses.find(({ startTime }) => startTime === lesson.startTime);
-  if (target) updateLesson(database, target.key, { isCancelled: true });
-}
-
-/** Deletes the rows of the classes that the timetable no longer has, carrying over their flags. */
-function removeObsoleteLessons(
-  database: Database,
-  oldOccurrences: Occurrence[],
-  slots: TimetableSlot[],
-): void {
-  const obsoleteLessons = oldOccurrences.flatMap(({ lesson, slotId, date, status }) => {
-    const isObsolete =
-      slotId &&
-      status === 'planned' &&
-      !slots.some((slot) => slot.id === slotId && isSlotValid(slot, date));
-    return lesson && isObsolete ? lesson : [];
-  });
-  database.runTransaction((transaction) =>
-    obsoleteLessons.forEach(({ id }) => transaction.softDelete(lessons, id)),
-  );
-  for (const lesson of obsoleteLessons.filter(
-    ({ isPinned, isCancelled }) => isPinned || isCancelled,
-  )) {
-    const sameDayClasses = listOccurrencesFrom(database, lesson.groupId, lesson.date ?? '').filter(
-      (occurrence) => occurrence.date === lesson.date && !occurrence.lesson,
-    );
-    if (lesson.isPinned) carryOverPin(database, lesson, sameDayClasses);
-    else carryOverCancellation(database, lesson, sameDayClasses);
-  }
-}
-
-function listKeys(occurrences: Occurrence[]): string {
-  return occurrences.map(({ key }) => key).join();
-}
-
-/** The plan of the group's n-th old class goes to its n-th new class. */
-function migratePlans(
-  database: Database,
-  groupId: string,
-  oldOccurrences: Occurrence[],
-  startDateTime: string,
-): ShiftResult {
-  const oldClassCount = oldOccurrences.filter(isAvailable).length;
-  const unscheduledPlans = listUnscheduledLessons(database, groupId).map((lesson) => ({
-    lesson,
-    taskIds: listTaskIds(database, lesson.id),
-    minIndex: oldClassCount,
-  }));
-  const queue = [...queuePlans(database, oldOccurrences, 0), ...unscheduledPlans];
-  return placePlans(
-    database,
-    groupId,
-    queue,
-    listOccurrencesFrom(database, groupId, startDateTime).filter(isAvailable),
-  );
 }
 
 /**
- * Replaces the timetable from `fromDate` on, or for the whole year when it is null. Lessons that
- * began before now, or before `fromDate`, stay as they are.
+ * Replaces the timetable from `validFrom` to `validUntil`, where null is the start or the end of the
+ * year. Lessons that began before now, or before `validFrom`, stay as they are.
  */
 export function saveTimetable(
   database: Database,
   yearId: string,
   draft: { slots: SlotDraft[]; periods: PeriodTimes[] },
-  fromDate: CalendarDate | null,
+  validFrom: CalendarDate | null,
+  validUntil: CalendarDate | null = null,
 ): Undoable<ShiftResult> {
   const groupIds = listGroups(database, yearId).map(({ id }) => id);
   const scopes = [
@@ -233,20 +216,17 @@ export function saveTimetable(
   ];
   return runUndoable(database, scopes, ({ nowMs }) => {
     const now = `${toCalendarDate(nowMs)}T${toTimeOfDay(nowMs)}`;
-    const startDateTime = fromDate && fromDate > now ? fromDate : now;
+    const startDateTime = validFrom && validFrom > now ? validFrom : now;
     const oldSchedules = groupIds.map((groupId) => ({
       groupId,
+      startDateTime,
       occurrences: listOccurrencesFrom(database, groupId, startDateTime),
     }));
     savePeriods(database, yearId, draft.periods);
-    replaceSlots(database, yearId, draft.slots, fromDate);
+    replaceSlots(database, yearId, draft.slots, { validFrom, validUntil });
     const slots = listSlots(database, yearId);
-    const results = oldSchedules.flatMap(({ groupId, occurrences }) => {
-      removeObsoleteLessons(database, occurrences, slots);
-      const isUnchanged =
-        listKeys(occurrences) === listKeys(listOccurrencesFrom(database, groupId, startDateTime));
-      return isUnchanged ? [] : migratePlans(database, groupId, occurrences, startDateTime);
-    });
-    return sumShiftResults(results);
+    return sumShiftResults(
+      oldSchedules.map((schedule) => migrateLessons(database, schedule, slots)),
+    );
   });
 }

@@ -57,7 +57,7 @@ export const groupSchema = z.object({
 });
 
 export type YearValues = z.infer<typeof yearSchema>;
-type SubjectValues = z.infer<typeof subjectSchema>;
+export type SubjectValues = z.infer<typeof subjectSchema>;
 export type GroupValues = z.infer<typeof groupSchema>;
 
 function saveTerms(database: Database, yearId: string, termDates: YearValues['terms']): void {

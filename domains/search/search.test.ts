@@ -5,7 +5,10 @@ import { demoGroupIds, demoSubjectIds, demoYearId } from '@/dev/demo/ids';
 import { seedSchool } from '@/dev/demo/school';
 import { createTask } from '@/domains/planner/tasks';
 import { lessons } from '@/domains/planner/schema';
+import { createSubject, createYear } from '@/domains/school/repository';
 import { subjects } from '@/domains/school/schema';
+import { proposeYear } from '@/domains/school/yearProposal';
+import { createUnit } from '@/domains/units/repository';
 import { createTestServices } from '@/test/createTestServices';
 
 import { searchRecords } from './search';
@@ -42,6 +45,19 @@ it('finds text stored with combining accents', () => {
 it('returns the matching line of a lesson plan', () => {
   insertLesson('1. Homework\n2. The balance method');
   expect(searchTitles('balance')).toEqual(['2. The balance method']);
+});
+
+it('finds a subject in a year that has no groups', () => {
+  const yearId = createYear(database, proposeYear(2027));
+  createSubject(database, yearId, { name: 'Música', color: 'rose', icon: 'music' });
+  expect(searchTitles('musica', yearId)).toEqual(['Música']);
+});
+
+it('finds a unit with its group', () => {
+  createUnit(database, { groupId: demoGroupIds.eso2B, title: 'Fractions' });
+  expect(searchRecords(database, 'frac', demoYearId)).toMatchObject([
+    { kind: 'unit', title: 'Fractions', group: { name: '2º ESO B' } },
+  ]);
 });
 
 it('omits the lessons of a deleted subject', () => {

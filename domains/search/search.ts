@@ -1,4 +1,5 @@
 import { and, desc, eq, inArray, isNull, ne, sql } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import type { Database } from '@/core/db/database';
 import { createTextMatcher } from '@/core/text';
@@ -7,7 +8,7 @@ import { activities, students } from '@/domains/gradebook/schema';
 import { notebooks, pages } from '@/domains/notebooks/schema';
 import { calendarEvents, lessons, tasks } from '@/domains/planner/schema';
 import { rubrics } from '@/domains/rubrics/schema';
-import { listGroups, type GroupDetails } from '@/domains/school/queries';
+import { listGroups, listYears, type GroupDetails } from '@/domains/school/queries';
 import { subjects } from '@/domains/school/schema';
 import { ideas } from '@/domains/tools/schema';
 import { materials, units } from '@/domains/units/schema';
@@ -28,24 +29,35 @@ interface Match {
 interface SearchScope {
   orm: Database['orm'];
   query: string;
-  groups: GroupDetails[];
+  yearIds: string[];
   groupIds: string[];
 }
 
 /** A query that `searchRecords` still limits. */
 type MatchQuery = { limit(count: number): { all(): Match[] } };
 
+/** The source of a table whose rows belong to a group and are searched by one column. */
+function createGroupSource(
+  table: typeof units | typeof students | typeof activities,
+  title: SQLiteColumn,
+): (scope: SearchScope) => MatchQuery {
+  return ({ orm, query, groupIds }) =>
+    orm
+      .select({ id: table.id, title: sql<string>`${title}`, groupId: table.groupId })
+      .from(table)
+      .where(
+        and(inArray(table.groupId, groupIds), isNull(table.deletedAt), matchWords(query, title)),
+      );
+}
+
 const sources = {
-  subject: ({ orm, query, groups }) =>
+  subject: ({ orm, query, yearIds }) =>
     orm
       .select({ id: subjects.id, title: subjects.name })
       .from(subjects)
       .where(
         and(
-          inArray(
-            subjects.yearId,
-            groups.map(({ year }) => year.id),
-          ),
+          inArray(subjects.yearId, yearIds),
           isNull(subjects.deletedAt),
           matchWords(query, subjects.name),
         ),
@@ -74,17 +86,7 @@ const sources = {
           matchWords(query, pages.bookmarkName),
         ),
       ),
-  unit: ({ orm, query, groupIds }) =>
-    orm
-      .select({ id: units.id, title: units.title, groupId: units.groupId })
-      .from(units)
-      .where(
-        and(
-          inArray(units.groupId, groupIds),
-          isNull(units.deletedAt),
-          matchWords(query, units.title),
-        ),
-      ),
+  unit: createGroupSource(units, units.title),
   material: ({ orm, query, groupIds }) =>
     orm
       .select({
@@ -137,28 +139,8 @@ const sources = {
       .from(calendarEvents)
       .where(and(isNull(calendarEvents.deletedAt), matchWords(query, calendarEvents.title)))
       .orderBy(desc(calendarEvents.endDate)),
-  student: ({ orm, query, groupIds }) =>
-    orm
-      .select({ id: students.id, title: students.displayName, groupId: students.groupId })
-      .from(students)
-      .where(
-        and(
-          inArray(students.groupId, groupIds),
-          isNull(students.deletedAt),
-          matchWords(query, students.displayName),
-        ),
-      ),
-  activity: ({ orm, query, groupIds }) =>
-    orm
-      .select({ id: activities.id, title: activities.title, groupId: activities.groupId })
-      .from(activities)
-      .where(
-        and(
-          inArray(activities.groupId, groupIds),
-          isNull(activities.deletedAt),
-          matchWords(query, activities.title),
-        ),
-      ),
+  student: createGroupSource(students, students.displayName),
+  activity: createGroupSource(activities, activities.title),
   rubric: ({ orm, query }) =>
     orm
       .select({ id: rubrics.id, title: rubrics.title })
@@ -195,7 +177,8 @@ export function searchRecords(
 ): SearchResult[] {
   if (query.trim() === '') return [];
   const groups = listGroups(database, yearId ?? undefined);
-  const scope = { orm: database.orm, query, groups, groupIds: groups.map(({ id }) => id) };
+  const yearIds = yearId ? [yearId] : listYears(database).map(({ id }) => id);
+  const scope = { orm: database.orm, query, yearIds, groupIds: groups.map(({ id }) => id) };
   const isMatch = createTextMatcher(query);
 
   const groupResults = groups

@@ -3,11 +3,13 @@ import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import type { SyncedTable } from '@/core/db/columns';
 import type { Database } from '@/core/db/database';
+import { exams } from '@/domains/exams/schema';
 import { activities, students } from '@/domains/gradebook/schema';
 import { notebooks, pages } from '@/domains/notebooks/schema';
 import { groups, schoolYears, subjects } from '@/domains/school/schema';
 import { units } from '@/domains/units/schema';
 
+import { purgeRecord } from './purge';
 import { listRelations } from './relations';
 
 export const RETENTION_DAY_COUNT = 30;
@@ -21,6 +23,7 @@ export const trashTables = {
   unit: units,
   student: students,
   activity: activities,
+  exam: exams,
 };
 
 export type TrashKind = keyof typeof trashTables;
@@ -60,6 +63,7 @@ const trashColumns: Record<TrashKind, TrashColumns> = {
   unit: { title: units.title, parent: { key: units.groupId, ...groupParent } },
   student: { title: students.displayName, parent: { key: students.groupId, ...groupParent } },
   activity: { title: activities.title, parent: { key: activities.groupId, ...groupParent } },
+  exam: { title: exams.title, parent: { key: exams.groupId, ...groupParent } },
 };
 
 function listItemsOfKind({ orm }: Database, kind: TrashKind): TrashItem[] {
@@ -86,6 +90,14 @@ export function listTrashItems(database: Database): TrashItem[] {
   return (Object.keys(trashTables) as TrashKind[])
     .flatMap((kind) => listItemsOfKind(database, kind))
     .sort((first, second) => second.deletedAt - first.deletedAt);
+}
+
+/** Purges those of `items` that are still deleted: sync may have restored one since it was listed. */
+export function purgeTrashItems(database: Database, items: TrashItem[]): void {
+  const requestedIds = new Set(items.map(({ id }) => id));
+  for (const { kind, id } of listTrashItems(database)) {
+    if (requestedIds.has(id)) purgeRecord(database, trashTables[kind], id);
+  }
 }
 
 /** Restores the row, and any deleted ancestor that would still hide it. */

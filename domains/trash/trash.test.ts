@@ -2,6 +2,7 @@ import { purgedRecords } from '@/core/db/schema';
 import { getAttachmentUri } from '@/core/files';
 import { demoGroupIds, demoSubjectIds } from '@/dev/demo/ids';
 import { seedSchool } from '@/dev/demo/school';
+import { exams } from '@/domains/exams/schema';
 import { getNotebook } from '@/domains/notebooks/queries';
 import { createNotebook } from '@/domains/notebooks/repository';
 import { getGroup } from '@/domains/school/queries';
@@ -11,7 +12,7 @@ import { createTestServices } from '@/test/createTestServices';
 
 import { purgeExpiredRecords } from './expiry';
 import { purgeRecord } from './purge';
-import { listTrashItems, restoreRecord } from './repository';
+import { listTrashItems, purgeTrashItems, restoreRecord } from './repository';
 import { purgeWithFiles, removeUnusedFiles } from './unusedFiles';
 
 const DAY_MS = 86_400_000;
@@ -55,6 +56,22 @@ function checkDaily(dayCount) {
     purgeExpiredRecords(database);
   }
 }
+
+it('does not purge an item that was restored after it was listed', () => {
+  softDelete(groups, groupId);
+  const items = listTrashItems(database);
+  restoreRecord(database, groups, groupId);
+  purgeTrashItems(database, items);
+  expect(getGroup(database, groupId)).not.toBeNull();
+});
+
+it('lists a deleted exam', () => {
+  const examId = database.runTransaction((transaction) =>
+    transaction.insert(exams, { title: 'Fractions', heading: '', instructions: '', createdAt: 0 }),
+  );
+  softDelete(exams, examId);
+  expect(listTrashItems(database)).toMatchObject([{ kind: 'exam', title: 'Fractions' }]);
+});
 
 it('lists a deleted group with its subject', () => {
   softDelete(groups, groupId);

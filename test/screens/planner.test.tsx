@@ -1,9 +1,16 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
-import { setYearArchived } from '@/domains/school/repository';
+import { endClass } from '@/domains/classMode/classSession';
+import { saveEvent } from '@/domains/planner/events';
+import { ensureLesson } from '@/domains/planner/lessons';
+import { listPendingTasks } from '@/domains/planner/tasks';
+import { getTimetable } from '@/domains/planner/timetable';
+import { listGroups } from '@/domains/school/queries';
+import { deleteSchoolRecord, setYearArchived } from '@/domains/school/repository';
 import { onboardingCompletedPreference } from '@/domains/settings/preferences';
 
-import { createPlannerFixture, type PlannerFixture } from '../fixtures/planner';
+import { createEventValues, createPlannerFixture, type PlannerFixture } from '../fixtures/planner';
 import { createScreenServices, renderApp } from './renderApp';
 
 let services: Awaited<ReturnType<typeof createScreenServices>>;
@@ -38,6 +45,92 @@ describe('Home', () => {
 
     expect(screen.getByText('That’s all for today')).toBeOnTheScreen();
   });
+
+  it('shows the note of the previous class', async () => {
+    endClass(
+      fixture.database,
+      ensureLesson(fixture.database, fixture.getClass('2027-01-19').key),
+      null,
+      'Finish exercise 4',
+    );
+    services.clock.setTime('2027-01-21T08:00');
+    await renderApp(services);
+    expect(screen.getByText('Your note: Finish exercise 4')).toBeOnTheScreen();
+  });
+
+  it('opens one class screen on a double tap of Start class', async () => {
+    services.clock.setTime('2027-01-19T08:40');
+    await renderApp(services);
+    const button = screen.getByRole('button', { name: 'Start class' });
+
+    await act(() => Promise.all([fireEvent.press(button), fireEvent.press(button)]));
+    await act(() => router.back());
+
+    expect(router.canGoBack()).toBe(false);
+  });
+
+  it('opens the term dates from a day between terms', async () => {
+    services.clock.setTime('2027-01-05T08:00');
+    await renderApp(services);
+    await fireEvent.press(screen.getByRole('button', { name: 'Change term dates' }));
+    expect(screen.getByText('Edit school year')).toBeOnTheScreen();
+  });
+
+  it('lists a meeting when there is no school year', async () => {
+    deleteSchoolRecord(fixture.database, 'year', fixture.yearId);
+    saveEvent(
+      fixture.database,
+      createEventValues({ kind: 'meeting', title: 'Staff meeting', startDate: '2027-02-01' }),
+    );
+    await renderApp(services);
+    expect(screen.getByText('Staff meeting')).toBeOnTheScreen();
+  });
+});
+
+async function selectMenuItem(name: string | RegExp): Promise<void> {
+  await fireEvent.press(screen.getByRole('menuitem', { name }));
+  await act(() => jest.advanceTimersByTime(1000));
+}
+
+it('links a task to the last class of the year', async () => {
+  await renderApp(services, '/tasks');
+  await fireEvent.press(screen.getByRole('button', { name: 'New task' }));
+  await fireEvent.changeText(screen.getByLabelText('Task'), 'Collect the books');
+  await fireEvent.press(screen.getByRole('button', { name: /^For a lesson with/ }));
+  await selectMenuItem('Mathematics · 2º ESO B');
+  await fireEvent.press(screen.getByRole('button', { name: /^Lesson/ }));
+  await selectMenuItem('Tue 22 Jun · 08:30');
+  await fireEvent.press(screen.getAllByRole('button', { name: 'Add task' }).at(-1)!);
+
+  expect(listPendingTasks(fixture.database)).toMatchObject([{ lesson: { date: '2027-06-22' } }]);
+});
+
+it('starts next year with the groups of this one', async () => {
+  await renderApp(services, '/years');
+  await fireEvent.press(screen.getByRole('button', { name: 'Options for 2026–27' }));
+  await selectMenuItem('Start next year from this one');
+  await fireEvent.press(screen.getByRole('button', { name: 'Start the year' }));
+
+  expect(await screen.findByText('2027–28')).toBeOnTheScreen();
+  expect(listGroups(fixture.database).map(({ year, name }) => `${year.name} ${name}`)).toEqual([
+    '2027–28 2º ESO B',
+    '2026–27 2º ESO B',
+  ]);
+});
+
+it('keeps a scheduled timetable when the current one is edited', async () => {
+  fixture.setWeekdays([1], '2027-03-01');
+  await renderApp(services, `/timetable-editor/${fixture.yearId}`);
+  await fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+  await fireEvent.press(screen.getByRole('button', { name: 'Add on Friday at 08:30' }));
+  await fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await fireEvent.press(screen.getByRole('button', { name: 'Change timetable' }));
+
+  expect(getTimetable(fixture.database, fixture.yearId).versions).toMatchObject([
+    { validFrom: null },
+    { validFrom: '2027-01-20', slots: [{ weekday: 2 }, { weekday: 4 }, { weekday: 5 }] },
+    { validFrom: '2027-03-01', slots: [{ weekday: 1 }] },
+  ]);
 });
 
 describe('the lesson plan', () => {

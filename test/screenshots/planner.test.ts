@@ -1,6 +1,13 @@
 import { createDemoId, demoGroupIds, demoSubjectIds, demoYearId } from '@/dev/demo/ids';
 
-import { getButton, installApp, restartApp, selectMenuItem, setCondition } from '../e2e/preview';
+import {
+  getButton,
+  installApp,
+  pickDateTime,
+  restartApp,
+  selectMenuItem,
+  setCondition,
+} from '../e2e/preview';
 import { defineScreenshots } from './defineScreenshots';
 
 defineScreenshots('onboarding', async ({ page, text, capture }) => {
@@ -17,6 +24,11 @@ defineScreenshots('onboarding', async ({ page, text, capture }) => {
   await capture('onboarding', 'sync');
   await getButton(page, text.sync.action.notNow).click();
   await capture('home', 'empty');
+  await getButton(page, text.common.navigation.create).click();
+  await getButton(page, text.common.create.meeting).click();
+  await page.getByRole('textbox', { name: text.planner.field.title }).fill('Claustro');
+  await getButton(page, text.common.action.save).click();
+  await capture('home', 'meeting-without-year');
   await getButton(page, text.school.year.create).click();
   await getButton(page, text.common.action.create).click();
   await getButton(page, text.school.subject.add).click();
@@ -54,6 +66,17 @@ defineScreenshots('timetable', async ({ page, text, capture }) => {
   await getButton(page, text.common.action.done).click();
   await getButton(page, text.common.action.save).click();
   await capture('timetable-editor', 'change-date');
+  await pickDateTime(page, planner.change.dateLabel, '2027-03-01');
+  await getButton(page, planner.change.submit).click();
+  await restartApp(page, `/timetable-editor/${demoYearId}`);
+  await capture('timetable-editor', 'versions');
+  await getButton(page, planner.editor.otherTime).click();
+  await getButton(page, text.common.action.done).click();
+  await getButton(page, text.common.action.save).click();
+  await page.getByRole('checkbox').click();
+  await capture('timetable-editor', 'replace-warning');
+  await restartApp(page, '/timetable?date=2027-01-05');
+  await capture('timetable', 'between-terms');
 });
 
 defineScreenshots('school', async ({ page, text, capture }) => {
@@ -71,12 +94,18 @@ defineScreenshots('school', async ({ page, text, capture }) => {
   await restartApp(page, '/tasks');
   await capture('tasks', 'default');
   await getButton(page, text.tasks.new).click();
+  await getButton(page, new RegExp(`^${text.tasks.form.group}`)).click();
+  await selectMenuItem(page, '2º ESO B');
   await capture('tasks', 'form');
   await restartApp(page, '/');
+  await setCondition(page, 'clock', '2027-01-19T11:30');
+  await capture('home', 'next-with-note');
   await setCondition(page, 'clock', '2027-01-19T18:00');
   await capture('home', 'finished');
   await setCondition(page, 'clock', '2027-01-22T09:00');
   await capture('home', 'day-off');
+  await setCondition(page, 'clock', '2027-03-23T09:00');
+  await capture('home', 'between-terms');
 });
 
 defineScreenshots('overflow', async ({ page, text, capture }) => {

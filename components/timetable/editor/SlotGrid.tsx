@@ -24,6 +24,9 @@ import { getSlotTypeId, type SlotType } from './slotTypes';
 
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
+/** Five columns of a phone have no room for larger text. */
+const MAX_GRID_FONT_SCALE = 1.1;
+
 /** The periods, and one more row for each other time that a slot uses. */
 function listRows(periods: PeriodTimes[], slots: SlotDraft[]): PeriodTimes[] {
   const rows = [...periods];
@@ -83,7 +86,8 @@ export function SlotGrid({
         <Text
           variant={isTablet ? 'labelStrong' : 'caption'}
           align="center"
-          numberOfLines={2}
+          numberOfLines={isTablet ? 2 : 3}
+          maxFontSizeMultiplier={isTablet ? undefined : MAX_GRID_FONT_SCALE}
           style={styles.text}
         >
           {title}
@@ -110,7 +114,12 @@ export function SlotGrid({
         style={[styles.cell, !row.isBreak && styles.emptyCell]}
       >
         {row.isBreak ? (
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          <Text
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+          >
             {t('slotKind.break')}
           </Text>
         ) : (
@@ -140,13 +149,13 @@ export function SlotGrid({
           style={!row.isBreak && styles.classRow}
         >
           <Column justify="center" style={styles.times}>
-            <Text variant="mono" maxFontSizeMultiplier={1.1} style={styles.time}>
+            <Text variant="mono" maxFontSizeMultiplier={MAX_GRID_FONT_SCALE} style={styles.time}>
               {row.startTime}
             </Text>
             <Text
               variant="mono"
               color="textSecondary"
-              maxFontSizeMultiplier={1.1}
+              maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
               style={styles.time}
             >
               {row.endTime}

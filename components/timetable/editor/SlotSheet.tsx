@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormTimeRangeFields } from '@/components/calendar/formFields';
+import { FormRoomField, FormTimeRangeFields } from '@/components/calendar/formFields';
 import { Button, FormSheet, FormTextField, SelectField } from '@/components/ui';
 import { MAX_TITLE_LENGTH } from '@/core/validation';
 import { formatWeekday } from '@/domains/planner/agenda';
@@ -80,13 +80,7 @@ export function SlotSheet({
         )}
       />
       <FormTimeRangeFields control={control} />
-      <FormTextField
-        control={control}
-        name="room"
-        label={t('field.room')}
-        placeholder={t('field.roomPlaceholder')}
-        maxLength={MAX_TITLE_LENGTH}
-      />
+      <FormRoomField control={control} name="room" />
       {onRemove && (
         <Button
           variant="secondary"

@@ -19,11 +19,10 @@ import {
 } from '@/components/ui';
 import { addCalendarDays, toCalendarDate, type CalendarDate } from '@/core/dates';
 import { useLiveQuery } from '@/core/db/useLiveQuery';
-import { formatDate } from '@/core/i18n/format';
 import { useServices } from '@/core/services';
 import { MAX_TITLE_LENGTH } from '@/core/validation';
 import { formatWeekday } from '@/domains/planner/agenda';
-import { clampDate, type TimeRange } from '@/domains/planner/dateRanges';
+import type { TimeRange } from '@/domains/planner/dateRanges';
 import {
   calculatePeriodTimes,
   listPeriods,
@@ -36,6 +35,8 @@ import {
   getTimetable,
   saveTimetable,
   type SlotDraft,
+  type TimetableVersion,
+  type Validity,
 } from '@/domains/planner/timetable';
 import { listGroups } from '@/domains/school/queries';
 import { getYear } from '@/domains/school/repository';
@@ -48,30 +49,44 @@ import { SlotSheet } from './SlotSheet';
 import { SlotTypePicker } from './SlotTypePicker';
 import { getSlotTypeId, listSlotTypes } from './slotTypes';
 import { useDiscardGuard } from './useDiscardGuard';
+import { VersionPicker } from './VersionPicker';
 
 const DEFAULT_FREE_TIMES: TimeRange = { startTime: '16:00', endTime: '17:00' };
 
-function TimetableEditor({ year }: { year: SchoolYear }): ReactElement {
+function hasEnded({ validUntil }: TimetableVersion, date: CalendarDate): boolean {
+  return validUntil !== null && validUntil < date;
+}
+
+interface VersionEditorProps {
+  year: SchoolYear;
+  versions: TimetableVersion[];
+  /** The one of `versions` to edit. */
+  version: TimetableVersion;
+  onVersionChange: (version: TimetableVersion) => void;
+}
+
+function VersionEditor({
+  year,
+  versions,
+  version,
+  onVersionChange,
+}: VersionEditorProps): ReactElement {
   const { t } = useTranslation(['planner', 'common']);
   const { database, clock, haptics } = useServices();
   const { isTablet } = useWindowLayout();
   const groups = useLiveQuery(listGroups, year.id);
-  const [stored] = useState(() => ({
-    ...getTimetable(database, year.id),
-    periods: listPeriods(database, year.id),
-  }));
-  const [initialPeriods] = useState(() => calculatePeriodTimes(toSchoolDay(stored.periods)));
+  const storedPeriods = useLiveQuery(listPeriods, year.id);
+  const [initialPeriods] = useState(() => calculatePeriodTimes(toSchoolDay(storedPeriods)));
   const [periods, setPeriods] = useState(initialPeriods);
-  const [slots, setSlots] = useState(stored.slots);
+  const [slots, setSlots] = useState(version.slots);
   const [chosenTypeId, setChosenTypeId] = useState<string>();
   const [roomsByTypeId, setRoomsByTypeId] = useState<Record<string, string>>({});
   const [editedSlot, setEditedSlot] = useState<SlotDraft | null>(null);
   const [openSheet, setOpenSheet] = useState<'periods' | 'changeDate' | null>(
-    stored.periods.length === 0 && groups.length > 0 ? 'periods' : null,
+    storedPeriods.length === 0 && groups.length > 0 ? 'periods' : null,
   );
-  const { leaveScreen, discardSheet } = useDiscardGuard(
-    slots !== stored.slots || periods !== initialPeriods,
-  );
+  const isDirty = slots !== version.slots || periods !== initialPeriods;
+  const { leaveScreen, discardSheet } = useDiscardGuard(isDirty);
 
   const types = listSlotTypes(groups);
   const type = types.find(({ id }) => id === chosenTypeId) ?? types[0];
@@ -84,8 +99,6 @@ function TimetableEditor({ year }: { year: SchoolYear }): ReactElement {
     overlappingSlots.some((slot) => slot.weekday === weekday),
   );
   const tomorrow = addCalendarDays(toCalendarDate(clock.now()), 1);
-  const futureChangeDate =
-    stored.lastChangeDate && stored.lastChangeDate >= tomorrow ? stored.lastChangeDate : null;
 
   function createDraft(weekday: number, { startTime, endTime }: TimeRange): SlotDraft {
     return {
@@ -128,17 +141,19 @@ function TimetableEditor({ year }: { year: SchoolYear }): ReactElement {
     setOpenSheet(null);
   }
 
-  function saveChanges(fromDate: CalendarDate | null): void {
-    const change = saveTimetable(database, year.id, { slots, periods }, fromDate);
+  function saveChanges({ validFrom, validUntil }: Validity): void {
+    const change = saveTimetable(database, year.id, { slots, periods }, validFrom, validUntil);
     setOpenSheet(null);
     leaveScreen();
     showShiftToast(change, t('editor.saved'));
   }
 
   function requestSave(): void {
-    if (slots === stored.slots) leaveScreen();
-    else if (stored.hasHistory && year.startDate < tomorrow) setOpenSheet('changeDate');
-    else runAction(() => saveChanges(null));
+    const hasHistory =
+      versions.length > 1 || (version.slots.length > 0 && year.startDate < tomorrow);
+    if (!isDirty) leaveScreen();
+    else if (hasHistory) setOpenSheet('changeDate');
+    else runAction(() => saveChanges(version));
   }
 
   return (
@@ -156,11 +171,12 @@ function TimetableEditor({ year }: { year: SchoolYear }): ReactElement {
           action={{ label: t('common:navigation.subjects'), onPress: () => openArea('subjects') }}
         />
       )}
-      {!!futureChangeDate && (
-        <Banner
-          message={t('editor.futureVersion', { date: formatDate(futureChangeDate, 'dayMonth') })}
-        />
-      )}
+      <VersionPicker
+        versions={versions.filter((candidate) => !hasEnded(candidate, tomorrow))}
+        selectedVersion={version}
+        isLocked={isDirty}
+        onSelect={onVersionChange}
+      />
       <Text variant="secondary" color="textSecondary">
         {t('editor.hint')}
       </Text>
@@ -224,13 +240,36 @@ function TimetableEditor({ year }: { year: SchoolYear }): ReactElement {
       {openSheet === 'changeDate' && (
         <ChangeDateSheet
           year={year}
-          initialDate={clampDate(year, futureChangeDate ?? tomorrow)}
+          versions={versions}
+          version={version}
+          tomorrow={tomorrow}
           onSubmit={saveChanges}
           onClose={() => setOpenSheet(null)}
         />
       )}
       {discardSheet}
     </Screen>
+  );
+}
+
+/** Starts with the version that is in force tomorrow. */
+function TimetableEditor({ year }: { year: SchoolYear }): ReactElement | undefined {
+  const { database, clock } = useServices();
+  const [{ versions }] = useState(() => getTimetable(database, year.id));
+  const [version, setVersion] = useState(() => {
+    const tomorrow = addCalendarDays(toCalendarDate(clock.now()), 1);
+    return versions.find((candidate) => !hasEnded(candidate, tomorrow));
+  });
+  return (
+    version && (
+      <VersionEditor
+        key={version.validFrom}
+        year={year}
+        versions={versions}
+        version={version}
+        onVersionChange={setVersion}
+      />
+    )
   );
 }
 

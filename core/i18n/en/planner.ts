@@ -9,6 +9,9 @@ export const planner = {
   dayOff: {
     title: 'No classes',
     betweenTerms: 'Between terms',
+    beforeTerm: 'Term {{index}} starts on {{date}}',
+    afterTerms: 'The last term has ended',
+    editTerms: 'Change term dates',
     outsideYear: 'Outside the school year',
   },
   slotKind: {
@@ -70,7 +73,9 @@ export const planner = {
     filledCell: '{{title}} on {{weekday}} at {{time}}',
     otherTime: 'Add at another time',
     overlaps: 'Some entries overlap on: {{weekdays}}.',
-    futureVersion: 'This is the timetable that starts on {{date}}.',
+    version: 'Timetable to edit',
+    versionUntil: 'Until {{date}}',
+    versionFrom: 'From {{date}}',
     newSlot: 'New weekly entry',
     editSlot: 'Weekly entry',
     slotType: 'Group or activity',
@@ -87,6 +92,9 @@ export const planner = {
       'Earlier weeks stay as they were. Your future plans move, in order, onto the new classes.',
     wholeYearHint:
       'For correcting a mistake. Past lessons that you wrote in stay where they are, and future plans move, in order, onto the new classes.',
+    keepNext: 'Keep the timetable that starts on {{date}}',
+    replaces_one: 'This replaces the timetable that starts on {{dates}}.',
+    replaces_other: 'This replaces the timetables that start on: {{dates}}.',
     submit: 'Change timetable',
   },
   periods: {
@@ -124,6 +132,7 @@ export const planner = {
     displaced_other: '{{count}} planned lessons fall on these days.',
     saved: 'Saved to the calendar',
     deleted: 'Removed from the calendar',
+    upcoming: 'On your calendar',
     addToCalendar: 'Add to the calendar',
   },
   extra: {
@@ -144,6 +153,8 @@ export const planner = {
     title: 'Plans without a class',
     notice_one: '{{count}} plan of {{name}} has no class left in the year.',
     notice_other: '{{count}} plans of {{name}} have no class left in the year.',
+    displaced_one: '{{count}} plan falls on a day without classes.',
+    displaced_other: '{{count}} plans fall on days without classes.',
     view: 'View',
     overflow: 'No class left in the year',
     dayOff: '{{date}} is now a day off',
@@ -165,6 +176,7 @@ export const planner = {
     lastHomework: 'Homework set last time · {{date}}',
     stoppedAt: 'You stopped at {{title}}',
     stoppedAtPage: 'You stopped at {{title}}, page {{page}}',
+    classNote: 'Your note: {{note}}',
     tasks: 'Tasks',
     materials: 'Materials',
     openUnit: 'Open unit',

@@ -23,7 +23,8 @@ export const tasks = {
     dueDate: 'Due',
     pickDate: 'Pick a date',
     lesson: 'Lesson',
-    noLesson: 'None',
+    group: 'For a lesson with',
+    noGroup: 'No group',
   },
   empty: {
     title: 'Nothing to do',

@@ -2,7 +2,7 @@ export const trash = {
   title: 'Recently deleted',
   empty: 'Nothing has been deleted',
   explanation:
-    'Deleted notebooks, pages, years, subjects, groups, units, students and activities stay here for 30 days.',
+    'Deleted notebooks, pages, years, subjects, groups, units, students, activities and exams stay here for 30 days.',
   daysLeft_one: '1 day left',
   daysLeft_other: '{{count}} days left',
   restore: 'Restore',
@@ -25,5 +25,6 @@ export const trash = {
     unit: 'Unit',
     student: 'Student',
     activity: 'Activity',
+    exam: 'Exam',
   },
 };

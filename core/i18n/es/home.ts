@@ -9,7 +9,7 @@ export const home: Translation<typeof english> = {
   startsInMinutes: 'en {{count}} min',
   startsInHours: 'en {{hours}} h {{minutes}} min',
   laterToday: 'Más tarde',
-  earlierToday: 'Hoy, antes',
+  earlierToday: 'Clases anteriores',
   pendingTasks: 'Tareas pendientes',
   allTasks: 'Ver todas',
   recentNotebooks: 'Cuadernos recientes',

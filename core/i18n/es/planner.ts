@@ -11,7 +11,10 @@ export const planner: Translation<typeof english> = {
   termEnds: 'Acaba la {{index}}.ª evaluación',
   dayOff: {
     title: 'No hay clase',
-    betweenTerms: 'Vacaciones',
+    betweenTerms: 'Entre evaluaciones',
+    beforeTerm: 'La {{index}}.ª evaluación empieza el {{date}}',
+    afterTerms: 'Ya ha acabado la última evaluación',
+    editTerms: 'Cambiar las fechas de las evaluaciones',
     outsideYear: 'Fuera del curso',
   },
   slotKind: {
@@ -73,7 +76,9 @@ export const planner: Translation<typeof english> = {
     filledCell: '{{title}}, {{weekday}} a las {{time}}',
     otherTime: 'Añadir a otra hora',
     overlaps: 'Hay horas que se solapan: {{weekdays}}.',
-    futureVersion: 'Este es el horario que empieza el {{date}}.',
+    version: 'Horario que editas',
+    versionUntil: 'Hasta el {{date}}',
+    versionFrom: 'Desde el {{date}}',
     newSlot: 'Nueva hora semanal',
     editSlot: 'Hora semanal',
     slotType: 'Grupo o actividad',
@@ -90,6 +95,9 @@ export const planner: Translation<typeof english> = {
       'Las semanas anteriores quedan como estaban. Lo que tengas programado pasa, en orden, a las nuevas clases.',
     wholeYearHint:
       'Para corregir un error. Las sesiones pasadas en las que escribiste no se mueven, y lo programado pasa, en orden, a las nuevas clases.',
+    keepNext: 'Mantener el horario que empieza el {{date}}',
+    replaces_one: 'Sustituirá al horario que empieza el {{dates}}.',
+    replaces_other: 'Sustituirá a los horarios que empiezan en estas fechas: {{dates}}.',
     submit: 'Cambiar horario',
   },
   periods: {
@@ -127,6 +135,7 @@ export const planner: Translation<typeof english> = {
     displaced_other: 'Hay {{count}} sesiones programadas en estos días.',
     saved: 'Guardado en el calendario',
     deleted: 'Eliminado del calendario',
+    upcoming: 'En tu calendario',
     addToCalendar: 'Añadir al calendario',
   },
   extra: {
@@ -147,6 +156,8 @@ export const planner: Translation<typeof english> = {
     title: 'Sesiones sin fecha',
     notice_one: '{{count}} sesión de {{name}} ya no cabe en el curso.',
     notice_other: '{{count}} sesiones de {{name}} ya no caben en el curso.',
+    displaced_one: '{{count}} sesión programada cae en un día sin clase.',
+    displaced_other: '{{count}} sesiones programadas caen en días sin clase.',
     view: 'Ver',
     overflow: 'Ya no cabe en el curso',
     dayOff: '{{date}} ya no es lectivo',
@@ -169,6 +180,7 @@ export const planner: Translation<typeof english> = {
     lastHomework: 'Deberes de la última clase · {{date}}',
     stoppedAt: 'Te quedaste en {{title}}',
     stoppedAtPage: 'Te quedaste en {{title}}, página {{page}}',
+    classNote: 'Apuntaste: {{note}}',
     tasks: 'Tareas',
     materials: 'Materiales',
     openUnit: 'Abrir unidad',

@@ -145,7 +145,7 @@ export const school: Translation<typeof english> = {
     title: '¿Eliminar {{name}}?',
     contents:
       'Se eliminará también: {{contents}}, con sus materiales, sus notas y sus horas del horario. Los cuadernos y las tareas se conservan.',
-    restorable: 'Podrás recuperarlo durante 30 días en Eliminado recientemente.',
+    restorable: 'Podrás recuperarlo durante 30 días desde la Papelera.',
     done: 'Se ha eliminado {{name}}',
   },
 };

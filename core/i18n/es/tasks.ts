@@ -25,8 +25,9 @@ export const tasks: Translation<typeof english> = {
     titlePlaceholder: 'Corregir los exámenes',
     dueDate: 'Fecha límite',
     pickDate: 'Otra fecha',
-    lesson: 'Clase',
-    noLesson: 'Ninguna',
+    lesson: 'Sesión',
+    group: 'Para una sesión con',
+    noGroup: 'Ningún grupo',
   },
   empty: {
     title: 'Nada pendiente',

@@ -5,7 +5,7 @@ export const trash: Translation<typeof english> = {
   title: 'Papelera',
   empty: 'La papelera está vacía',
   explanation:
-    'Los cuadernos, páginas, cursos, materias, grupos, unidades, alumnos y actividades que elimines se guardan aquí 30 días.',
+    'Los cuadernos, páginas, cursos, materias, grupos, unidades, alumnos, actividades y exámenes que elimines se guardan aquí 30 días.',
   daysLeft_one: 'Queda 1 día',
   daysLeft_other: 'Quedan {{count}} días',
   restore: 'Recuperar',
@@ -29,5 +29,6 @@ export const trash: Translation<typeof english> = {
     unit: 'Unidad',
     student: 'Alumno',
     activity: 'Actividad',
+    exam: 'Examen',
   },
 };
