@@ -23,3 +23,12 @@ test('recently deleted: restores a deleted notebook', async ({ page }) => {
   await page.getByRole('link', { name: 'Notebooks' }).click();
   await expect(getButton(page, 'Options for Equations')).toBeVisible();
 });
+
+test('search: opens a calendar event in its week', async ({ page }) => {
+  await installApp(page, 'demo');
+  await getButton(page, 'Search').click();
+  await page.getByRole('searchbox').fill('carnival');
+  await getButton(page, /^Carnival/).click();
+
+  await expect(getText(page, '8–12 February · Term 2')).toBeVisible();
+});
