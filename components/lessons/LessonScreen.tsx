@@ -175,7 +175,7 @@ function OccurrenceScreen({ occurrence, onKeyChange }: OccurrenceProps): ReactEl
     <Screen
       hasBackButton
       title={group.name}
-      context={joinDetails(group.subject.name, isTablet && t('lesson.title'))}
+      context={group.subject.name}
       actions={
         <>
           {isTablet && startButton}

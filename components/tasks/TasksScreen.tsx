@@ -89,6 +89,12 @@ export function TasksScreen({ openTaskId, onTaskClose }: TasksScreenProps): Reac
       isLast: index === tasks.length - 1,
     })),
   ]);
+
+  function loadMoreCompletedTasks(): void {
+    if (sections.some(({ tasks, taskCount }) => tasks.length < taskCount))
+      setMaxCompletedCount(maxCompletedCount + COMPLETED_PAGE_SIZE);
+  }
+
   return (
     <Screen
       hasBackButton
@@ -123,7 +129,7 @@ export function TasksScreen({ openTaskId, onTaskClose }: TasksScreenProps): Reac
             keyExtractor={({ key }) => key}
             getItemType={({ type }) => type}
             renderItem={({ item }) => <TaskListItem item={item} />}
-            onEndReached={() => setMaxCompletedCount(maxCompletedCount + COMPLETED_PAGE_SIZE)}
+            onEndReached={loadMoreCompletedTasks}
             keyboardShouldPersistTaps="handled"
             maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={styles.listContent}

@@ -175,6 +175,7 @@ export function DayOffBlock({
             <Rect width={8} height={16} fill={colors.surfaceVariant} opacity={0.7} />
           </Pattern>
         </Defs>
+        <Rect width="100%" height="100%" fill={colors.surfaceVariant} opacity={0.4} />
         <Rect width="100%" height="100%" fill={`url(#${patternId})`} />
       </Svg>
       <Text variant="bodyStrong" align="center" style={styles.dayOffText}>
@@ -209,7 +210,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: radii.input,
-    backgroundColor: applyOpacity(colors.surfaceVariant, 0.4),
+    backgroundColor: colors.surface,
   },
   dayOffText: { paddingHorizontal: spacing.sm },
 }));

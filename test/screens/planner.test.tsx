@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { endClass } from '@/domains/classMode/classSession';
@@ -109,7 +109,8 @@ it('starts next year with the groups of this one', async () => {
   await renderApp(services, '/years');
   await fireEvent.press(screen.getByRole('button', { name: 'Options for 2026–27' }));
   await selectMenuItem('Start next year from this one');
-  await fireEvent.press(screen.getByRole('button', { name: 'Start the year' }));
+  // Unlike `fireEvent`, `userEvent` does not await the handler, which waits for a fake timer.
+  await userEvent.press(screen.getByRole('button', { name: 'Start the year' }));
 
   expect(await screen.findByText('2027–28')).toBeOnTheScreen();
   expect(listGroups(fixture.database).map(({ year, name }) => `${year.name} ${name}`)).toEqual([

@@ -22,7 +22,7 @@ export const planner: Translation<typeof english> = {
     duty: 'Guardia',
     meeting: 'Reunión de departamento',
     break: 'Recreo',
-    other: 'Otra actividad',
+    other: 'Otro',
   },
   status: {
     noPlan: 'Sin programar',
@@ -53,8 +53,8 @@ export const planner: Translation<typeof english> = {
     emptyDayTitle: 'Nada este día',
     emptyDayMessage: 'No hay clases ni reuniones.',
     moreItems: '+{{count}} más',
-    dayLabel_one: '{{date}}, {{count}} actividad',
-    dayLabel_other: '{{date}}, {{count}} actividades',
+    dayLabel_one: '{{date}}, {{count}} evento',
+    dayLabel_other: '{{date}}, {{count}} eventos',
   },
   setup: {
     title: 'Prepara tu horario',
@@ -81,7 +81,7 @@ export const planner: Translation<typeof english> = {
     versionFrom: 'Desde el {{date}}',
     newSlot: 'Nueva hora semanal',
     editSlot: 'Hora semanal',
-    slotType: 'Grupo o actividad',
+    slotType: 'Grupo u otra hora',
     removeSlot: 'Quitar del horario',
     saved: 'Horario guardado',
     roomFor: 'Aula habitual de {{name}}',
@@ -169,7 +169,7 @@ export const planner: Translation<typeof english> = {
     deleted: 'Sesión eliminada',
   },
   lesson: {
-    title: 'Programación',
+    title: 'Ver sesión',
     start: 'Empezar clase',
     resume: 'Retomar clase',
     plan: 'Plan de la sesión',

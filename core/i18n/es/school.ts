@@ -139,7 +139,7 @@ export const school: Translation<typeof english> = {
     notebooks: 'Cuadernos',
     newNotebook: 'Nuevo cuaderno',
     noNotebooks: 'Aquí aparecen los cuadernos de este grupo.',
-    openGradebook: 'Abrir cuaderno de notas',
+    openGradebook: 'Abrir Notas',
   },
   deletion: {
     title: '¿Eliminar {{name}}?',
