@@ -8,6 +8,7 @@ import {
   type PermissionResponse,
 } from 'expo-audio';
 
+import { reportError } from '@/core/errorReporting';
 import type {
   Microphone,
   MicrophonePermission,
@@ -17,9 +18,10 @@ import type {
 
 const SAMPLE_RATE = 16_000;
 
-function toPermission({ granted, status }: PermissionResponse): MicrophonePermission {
+function toPermission({ granted, status, canAskAgain }: PermissionResponse): MicrophonePermission {
   if (granted) return 'granted';
-  return status === 'undetermined' ? 'undetermined' : 'denied';
+  if (status === 'undetermined') return 'undetermined';
+  return canAskAgain ? 'requestable' : 'denied';
 }
 
 /** On iOS a stream selects the record-only audio category and does not restore the previous one. */
@@ -31,10 +33,14 @@ function selectPlaybackMode(): Promise<void> {
   });
 }
 
+/** A stream that opened before this settles would lose its recording category. */
+let playbackModeRestoration: Promise<void> = Promise.resolve();
+
 const microphone: Microphone = {
   getPermission: async () => toPermission(await getRecordingPermissionsAsync()),
   requestPermission: async () => toPermission(await requestRecordingPermissionsAsync()),
   async openStream(onSamples) {
+    await playbackModeRestoration;
     const stream = new AudioModule.AudioStream({
       sampleRate: SAMPLE_RATE,
       channels: 1,
@@ -47,7 +53,7 @@ const microphone: Microphone = {
       subscription.remove();
       stream.stop();
       stream.release();
-      void selectPlaybackMode();
+      playbackModeRestoration = selectPlaybackMode().catch(reportError);
     }
     try {
       await stream.start();

@@ -5,13 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Row, runAction, showToast, Text, useWindowLayout } from '@/components/ui';
+import { Row, runAction, showToast, Text, usePreference, useWindowLayout } from '@/components/ui';
 import { useLiveQuery } from '@/core/db/useLiveQuery';
 import { i18n } from '@/core/i18n';
 import { useServices } from '@/core/services';
 import { useKeepAwake } from '@/core/useKeepAwake';
 import { playAlarm, subscribeToDeadline } from '@/domains/timer/alarm';
 import { CHIME_DURATION_MS } from '@/domains/timer/chime';
+import { getDeadlineMs, timerPreference } from '@/domains/timer/timer';
 import { restoreChallengeRun, useChallengeStore } from '@/domains/tools/challengeRun';
 import {
   selectLiveZone,
@@ -37,7 +38,6 @@ function ListeningIndicator(): ReactElement {
     useNoiseStore((state) => state.groupId),
   );
   const StatusIcon = zone ? IconMicrophone : IconMicrophoneOff;
-  useKeepAwake(true);
   return (
     <View style={[styles.indicatorArea, { top, right: right + spacing.sm }]}>
       <Row
@@ -59,6 +59,9 @@ function ListeningIndicator(): ReactElement {
 export function ToolServices(): ReactElement | null {
   const services = useServices();
   const hasSession = useNoiseStore((state) => state.status !== 'off');
+  const [timer] = usePreference(timerPreference);
+  // A sleeping device neither listens nor chimes.
+  useKeepAwake(hasSession || getDeadlineMs(timer) !== null);
 
   useEffect(
     () =>

@@ -1,4 +1,8 @@
-export type MicrophonePermission = 'undetermined' | 'granted' | 'denied';
+/**
+ * - `denied`: only the system settings can grant it.
+ * - `requestable`: not granted, but Android prompts again, as after one refusal or "Only this time".
+ */
+export type MicrophonePermission = 'undetermined' | 'granted' | 'denied' | 'requestable';
 
 /** About 100 ms of mono audio, from -1 to 1. */
 export interface AudioSamples {

@@ -68,6 +68,16 @@ it('does not render the timer’s controls on a tick', async () => {
   expect(onControlsRender).not.toHaveBeenCalled();
 });
 
+it('asks for the microphone again after a one-time permission expires', async () => {
+  const services = await createScreenServices();
+  services.microphone.permission = 'requestable';
+  await renderApp(services, '/tool/noise');
+
+  await fireEvent.press(await screen.findByRole('button', { name: 'Allow the microphone now' }));
+
+  expect(await screen.findByRole('button', { name: 'Stop listening' })).toBeOnTheScreen();
+});
+
 it('celebrates a full jar, then empties it', async () => {
   const services = await createScreenServices();
   const groupId = insertTaughtGroup(services.database);

@@ -59,7 +59,7 @@ export function MicrophoneGate({ title, onGrant, children }: MicrophoneGateProps
           }}
         />
       )}
-      {permission === 'denied' && (
+      {(permission === 'denied' || permission === 'requestable') && (
         <EmptyState
           icon={IconMicrophoneOff}
           accent="amber"
@@ -69,6 +69,11 @@ export function MicrophoneGate({ title, onGrant, children }: MicrophoneGateProps
             label: t('common:action.openSettings'),
             onPress: () => runAction(device.openSystemSettings),
           }}
+          secondaryAction={
+            permission === 'requestable'
+              ? { label: t('microphone.askAgain'), onPress: () => runAction(requestPermission) }
+              : undefined
+          }
         />
       )}
     </Screen>

@@ -25,6 +25,7 @@ export const tools = {
     explainTitle: 'Pauta listens to the noise level',
     explainMessage:
       'The microphone only measures how loud the room is. No sound is recorded, stored or sent anywhere.',
+    askAgain: 'Allow the microphone now',
     deniedTitle: 'Microphone access needed',
     deniedMessage:
       'Allow the microphone for Pauta in Settings, then come back. It only measures the level: no sound is recorded.',

@@ -33,6 +33,7 @@ export const tools: Translation<typeof english> = {
     explainTitle: 'Pauta escucha el nivel de ruido',
     explainMessage:
       'El micrófono solo mide el volumen del aula. No se graba, guarda ni envía ningún sonido.',
+    askAgain: 'Permitir el micrófono ahora',
     deniedTitle: 'Se necesita acceso al micrófono',
     deniedMessage:
       'Permite el micrófono para Pauta en Ajustes y vuelve. Solo mide el nivel: no se graba ningún sonido.',

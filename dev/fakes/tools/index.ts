@@ -13,7 +13,7 @@ export function createPreviewToolsAdapters({ files }: PreviewBase): ToolsAdapter
   defineCondition({
     name: 'microphone',
     label: 'Microphone permission',
-    values: ['undetermined', 'granted', 'denied'],
+    values: ['undetermined', 'granted', 'denied', 'requestable'],
     apply: (value) => (microphone.permission = value as MicrophonePermission),
   });
   defineCondition({

@@ -14,7 +14,7 @@ export function createSineBuffer(amplitude: number): AudioSamples {
 
 export interface FakeMicrophone extends Microphone {
   permission: MicrophonePermission;
-  /** The user's answer to the system prompt, which appears only while undetermined. */
+  /** The user's answer to the system prompt, which appears only while undetermined or requestable. */
   promptResult: 'granted' | 'denied';
   /** While true, as during a phone call, streams receive nothing and none can be opened. */
   isInterrupted: boolean;
@@ -32,7 +32,8 @@ export function createFakeMicrophone(): FakeMicrophone {
     getOpenStreamCount: () => listeners.size,
     getPermission: async () => microphone.permission,
     async requestPermission() {
-      if (microphone.permission === 'undetermined') microphone.permission = microphone.promptResult;
+      if (['undetermined', 'requestable'].includes(microphone.permission))
+        microphone.permission = microphone.promptResult;
       return microphone.permission;
     },
     async openStream(onSamples) {
