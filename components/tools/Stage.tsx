@@ -13,12 +13,18 @@ export interface StageSize {
 const UNMEASURED_SIZE = { width: 320, height: 320 };
 
 /** Fills its parent and centers content that scales with the measured size. */
-export function Stage({ children }: { children: (size: StageSize) => ReactNode }): ReactElement {
+export function Stage({
+  minHeight,
+  children,
+}: {
+  minHeight?: number;
+  children: (size: StageSize) => ReactNode;
+}): ReactElement {
   const [layout, setLayout] = useState(UNMEASURED_SIZE);
   const { width, height } = layout;
   return (
     <View
-      style={[styles.stage, layout === UNMEASURED_SIZE && styles.hidden]}
+      style={[styles.stage, { minHeight }, layout === UNMEASURED_SIZE && styles.hidden]}
       onLayout={({ nativeEvent }) => nativeEvent.layout.height > 0 && setLayout(nativeEvent.layout)}
     >
       <View style={[StyleSheet.absoluteFill, styles.content]}>

@@ -48,8 +48,11 @@ export function ToolLayout({
 }: ToolLayoutProps): ReactElement {
   const { t } = useTranslation('tools');
   const styles = useStyles();
-  const { width, height } = useWindowLayout();
-  const [isEnlarged, setIsEnlarged] = useState(false);
+  const { width, height, isTablet } = useWindowLayout();
+  const [prefersEnlarged, setPrefersEnlarged] = useState(false);
+  // On a phone in portrait the other tools already fill the width, which limits their size.
+  const canEnlarge = isTablet || width > height || tool === 'noise';
+  const isEnlarged = canEnlarge && prefersEnlarged;
   const groupId = group?.id ?? null;
   const hasSidePanel = width > height && !isEnlarged;
   const hasBottomPanel = width <= height && !isEnlarged;
@@ -67,11 +70,13 @@ export function ToolLayout({
 
   const actions = (
     <>
-      <IconButton
-        icon={isEnlarged ? IconArrowsMinimize : IconArrowsMaximize}
-        label={t(isEnlarged ? 'showOptions' : 'enlarge')}
-        onPress={() => setIsEnlarged(!isEnlarged)}
-      />
+      {canEnlarge && (
+        <IconButton
+          icon={isEnlarged ? IconArrowsMinimize : IconArrowsMaximize}
+          label={t(isEnlarged ? 'showOptions' : 'enlarge')}
+          onPress={() => setPrefersEnlarged(!isEnlarged)}
+        />
+      )}
       <ProjectButton content={{ kind: 'tool', tool, groupId }} />
     </>
   );
@@ -82,7 +87,7 @@ export function ToolLayout({
       <TeacherControls fill>
         <Screen
           title={t(`name.${tool}`)}
-          context={group ? formatGroupTitle(group) : undefined}
+          context={isTablet && group ? formatGroupTitle(group) : group?.name}
           hasBackButton
           actions={actions}
           isScrollable={hasBottomPanel}

@@ -56,7 +56,7 @@ test('noise: the session is in the history after the app is killed', async ({ pa
   await restartApp(page, '/tool/history');
 
   await expect(getText(page, /^19 Jan, 10:2\d$/)).toBeVisible();
-  await expect(getText(page, '5 min · 60 / 75 dB')).toBeVisible();
+  await expect(getText(page, '5 min · 60/75 dB')).toBeVisible();
 });
 
 test('challenge: staying green puts the prize in the jar', async ({ page }) => {

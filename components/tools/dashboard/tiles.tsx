@@ -33,6 +33,9 @@ import { openTool } from '../openTool';
 import { Stage } from '../Stage';
 import { PrizeWheel } from '../wheel/PrizeWheel';
 
+/** Large text makes a tile taller instead of shrinking its picture below this. */
+const MIN_PICTURE_HEIGHT = 80;
+
 /** Without a group, the queries match no row and the tiles show their empty state. */
 interface GroupProps {
   groupId: string | null;
@@ -53,7 +56,7 @@ function Tile({
     >
       <Card gap="sm" style={styles.card}>
         <Column>
-          <Text variant="section" numberOfLines={2}>
+          <Text variant="section" numberOfLines={1} adjustsFontSizeToFit>
             {t(`name.${tool}`)}
           </Text>
           <Text variant="secondary" color="textSecondary" numberOfLines={2}>
@@ -74,7 +77,9 @@ export function JarTile({ groupId }: GroupProps): ReactElement {
     : t('jar.progress', { marbleCount: jar.marbleCount, count: jar.target });
   return (
     <Tile tool="jar" groupId={groupId} subtitle={subtitle}>
-      <Stage>{({ side }) => <MarbleJar key={groupId} jar={jar} height={side * 0.96} />}</Stage>
+      <Stage minHeight={MIN_PICTURE_HEIGHT}>
+        {({ side }) => <MarbleJar key={groupId} jar={jar} height={side * 0.96} />}
+      </Stage>
     </Tile>
   );
 }
@@ -88,7 +93,9 @@ export function WheelTile({ groupId }: GroupProps): ReactElement {
       : t(`wheel.count.${source}`, { count: entries.length });
   return (
     <Tile tool="wheel" groupId={groupId} subtitle={subtitle}>
-      <Stage>{({ side }) => <PrizeWheel entries={entries} size={side * 0.94} />}</Stage>
+      <Stage minHeight={MIN_PICTURE_HEIGHT}>
+        {({ side }) => <PrizeWheel entries={entries} size={side * 0.94} />}
+      </Stage>
     </Tile>
   );
 }
@@ -98,7 +105,7 @@ export function TimerTile(): ReactElement {
   const [timer] = usePreference(timerPreference);
   return (
     <Tile tool="timer" groupId={null} subtitle={t(`timerStatus.${getTimerStatus(timer)}`)}>
-      <Stage>{({ side }) => <TimerDial size={side * 0.9} />}</Stage>
+      <Stage minHeight={MIN_PICTURE_HEIGHT}>{({ side }) => <TimerDial size={side * 0.9} />}</Stage>
     </Tile>
   );
 }
@@ -127,7 +134,7 @@ export function ChallengeTile({ groupId }: GroupProps): ReactElement {
       : t(`challenge.${run?.outcome ?? 'idleTitle'}`);
   return (
     <Tile tool="challenges" groupId={groupId} subtitle={status}>
-      <Stage>
+      <Stage minHeight={MIN_PICTURE_HEIGHT}>
         {({ side }) => (
           <IconTile icon={IconTrophy} accent="amber" size={Math.min(96, side * 0.8)} />
         )}

@@ -40,7 +40,7 @@ export const settings: Translation<typeof english> = {
     withPendingChanges:
       'Hay cambios sin sincronizar que se perderán. Tu carpeta y tus otros dispositivos conservan el resto.',
     acknowledge: 'Entiendo que no se puede deshacer',
-    confirm: 'Borrarlo todo',
+    confirm: 'Borrar todo',
     progress: 'Borrando…',
     done: 'Se han borrado todos los datos de este dispositivo',
     incomplete: 'No se ha podido borrar todo. Vuelve a intentarlo.',
