@@ -6,31 +6,29 @@ import { expect, getButton, getText, installApp, PHONE_VIEWPORT, test } from './
 
 const MAX_TAB_COUNT = 150;
 
-/** Reaches `target` with the Tab key alone, and presses Enter on it. */
-async function activateWithKeyboard(page: Page, target: Locator): Promise<void> {
-  await target.evaluate((element) => element.setAttribute('data-target', ''));
-  const isFocused = () => page.evaluate(() => document.activeElement?.hasAttribute('data-target'));
+async function focusWithTabKey(page: Page, target: Locator): Promise<void> {
+  const isFocused = () => target.evaluate((element) => element === document.activeElement);
   for (let count = 0; count < MAX_TAB_COUNT && !(await isFocused()); count++)
     await page.keyboard.press('Tab');
   await expect(target).toBeFocused();
-  await target.evaluate((element) => element.removeAttribute('data-target'));
-  await page.keyboard.press('Enter');
 }
 
 test('computer: the keyboard opens a class of the timetable', async ({ page }) => {
   await installApp(page, 'demo', '/timetable');
 
-  await activateWithKeyboard(page, getButton(page, /^2º ESO B · Tue/).first());
+  await focusWithTabKey(page, getButton(page, /^2º ESO B · Tue/).first());
+  await page.keyboard.press('Enter');
 
   await expect(page.getByRole('textbox', { name: 'Homework' })).toBeVisible();
 });
 
 test('computer: the keyboard adds and completes a task', async ({ page }) => {
   await installApp(page, 'empty', '/tasks');
-  await activateWithKeyboard(page, page.getByRole('textbox', { name: 'Add a task' }).last());
+  await focusWithTabKey(page, page.getByRole('textbox', { name: 'Add a task' }).last());
   await page.keyboard.type('Order chalk\n');
 
-  await activateWithKeyboard(page, page.getByRole('checkbox', { name: 'Order chalk' }).last());
+  await focusWithTabKey(page, page.getByRole('checkbox', { name: 'Order chalk' }).last());
+  await page.keyboard.press('Enter');
 
   await expect(getText(page, 'Task done')).toBeVisible();
 });
@@ -40,7 +38,8 @@ test('computer: a grade typed from the keyboard stays when the window narrows', 
 }) => {
   await installApp(page, 'demo', `/grades?groupId=${demoGroupIds.eso2B}`);
   const cell = getButton(page, /^Alonso Ruiz, Marta, Equations/);
-  await activateWithKeyboard(page, cell);
+  await focusWithTabKey(page, cell);
+  await page.keyboard.press('Enter');
   await page.keyboard.type('3,5\n');
 
   await page.setViewportSize(PHONE_VIEWPORT);

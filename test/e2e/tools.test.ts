@@ -36,6 +36,13 @@ test('acceptance 7: a denied microphone shows a message and a Settings link, and
   await expect(getButton(page, 'Start listening')).toBeVisible();
 });
 
+test('noise: the light shows the approximate level with its disclaimer', async ({ page }) => {
+  await startListening(page);
+
+  await expect(page.getByTestId('noise-level')).toHaveText(/^≈\d\d$/);
+  await expect(getText(page, /indicative only: not a certified measurement/)).toBeVisible();
+});
+
 test('noise: the indicator shows on other screens until the session stops', async ({ page }) => {
   await startListening(page);
   await getButton(page, 'Back').click();

@@ -175,7 +175,7 @@ export const guide = {
     project: {
       title: 'Project without showing your controls',
       steps: [
-        'Connect the projector by cable, AirPlay or casting, and start a class or tap Project.',
+        'Connect the projector by cable, AirPlay or casting, and start a class or tap “Project”.',
         'The class sees only the material. Blank or freeze the projector with one tap.',
         'If it shows your whole screen, or stays black with the lock on, turn on “My screen is being mirrored” in Settings.',
       ].join('\n'),
@@ -207,15 +207,15 @@ export const guide = {
     wheel: {
       title: 'Draw a prize or a student',
       steps: [
-        'Open the prize wheel and choose Prizes or Students.',
+        'Open the prize wheel and choose “Prizes” or “Students”.',
         'Turn on “Don’t repeat” so that everyone gets a turn.',
-        'Tap Spin, or the wheel itself.',
+        'Tap “Spin”, or the wheel itself.',
       ].join('\n'),
     },
     timer: {
       title: 'Time an activity',
       steps: [
-        'Open the timer, choose the minutes and tap Start.',
+        'Open the timer, choose the minutes and tap “Start”.',
         'It is the same timer in class mode and beside your notebooks.',
         'It chimes at the end while Pauta is on screen.',
       ].join('\n'),
@@ -247,7 +247,7 @@ export const guide = {
     weights: {
       title: 'Decide how much each type counts',
       steps: [
-        'In Grades, open the group’s weights.',
+        'In Grades, choose “Weights” in the group’s options.',
         'Share 100 between exams, daily work, submissions and projects.',
         'A type with no grades yet is left out of the average.',
       ].join('\n'),
@@ -295,7 +295,7 @@ export const guide = {
     trash: {
       title: 'Recover something you deleted',
       steps: [
-        'Right after deleting, tap Undo.',
+        'Right after deleting, tap “Undo”.',
         'Later, open Recently deleted and restore it.',
         'Notebooks, pages, groups, units, students and activities stay there for 30 days.',
       ].join('\n'),

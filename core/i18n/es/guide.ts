@@ -43,7 +43,7 @@ export const guide: Translation<typeof english> = {
       title: 'Crear un curso',
       steps: [
         'Abre Cursos y añade uno.',
-        'Revisa el primer y el último día y las fechas de los tres trimestres.',
+        'Revisa el primer y el último día y las fechas de las tres evaluaciones.',
         'Cuando termine, archívalo: se conserva todo, solo para consulta.',
       ].join('\n'),
     },
@@ -72,7 +72,7 @@ export const guide: Translation<typeof english> = {
       ].join('\n'),
     },
     cancel: {
-      title: 'Cancelar una clase y desplazar la programación',
+      title: 'Cancelar una clase',
       steps: [
         'Abre la clase y, en sus opciones, elige «Cancelar esta clase».',
         'Con «Cancelar y desplazar la programación», cada sesión posterior avanza una clase.',
@@ -152,7 +152,7 @@ export const guide: Translation<typeof english> = {
       ].join('\n'),
     },
     shareUnit: {
-      title: 'Copiar una unidad o enviarla a otro docente',
+      title: 'Copiar o compartir una unidad',
       steps: [
         'En las opciones de la unidad, elige «Copiar a otro grupo» o «Compartir como archivo».',
         'El archivo lleva los materiales, sin alumnos ni notas.',
@@ -160,7 +160,7 @@ export const guide: Translation<typeof english> = {
       ].join('\n'),
     },
     nextYear: {
-      title: 'Empezar el próximo curso a partir de este',
+      title: 'Preparar el próximo curso',
       steps: [
         'En Cursos, abre las opciones del curso.',
         'Elige «Empezar el próximo curso a partir de este».',
@@ -178,7 +178,7 @@ export const guide: Translation<typeof english> = {
     project: {
       title: 'Proyectar sin enseñar tus controles',
       steps: [
-        'Conecta el proyector por cable, AirPlay o de forma inalámbrica, y empieza una clase o toca Proyectar.',
+        'Conecta el proyector por cable, AirPlay o de forma inalámbrica, y empieza una clase o toca «Proyectar».',
         'La clase solo ve el material. Oscurece o congela el proyector con un toque.',
         'Si muestra toda tu pantalla, o se queda en negro con el bloqueo activado, activa «Estoy duplicando mi pantalla» en Ajustes.',
       ].join('\n'),
@@ -188,11 +188,11 @@ export const guide: Translation<typeof english> = {
       steps: [
         'Abre el semáforo y permite el micrófono. No se graba ningún sonido.',
         'Con la clase trabajando en calma, ajusta la sensibilidad hasta que ronde los 45.',
-        'Fija dónde empiezan el ámbar y el rojo. Cada sesión queda en el historial de ruido.',
+        'Fija dónde empiezan el ámbar y el rojo. Cada medición queda en el historial de ruido.',
       ].join('\n'),
     },
     jar: {
-      title: 'Premiar el trabajo en calma con canicas',
+      title: 'Premiar la calma con canicas',
       steps: [
         'Abre el tarro de canicas y fija el objetivo y la recompensa.',
         'Enciende el semáforo: cada minuto en verde gana una canica.',
@@ -210,15 +210,15 @@ export const guide: Translation<typeof english> = {
     wheel: {
       title: 'Sortear un premio o un alumno',
       steps: [
-        'Abre la ruleta y elige Premios o Alumnado.',
+        'Abre la ruleta y elige «Premios» o «Alumnado».',
         'Activa «No repetir» para que le toque a todo el mundo.',
-        'Toca Girar, o la propia ruleta.',
+        'Toca «Girar», o la propia ruleta.',
       ].join('\n'),
     },
     timer: {
       title: 'Cronometrar una actividad',
       steps: [
-        'Abre el temporizador, elige los minutos y toca Iniciar.',
+        'Abre el temporizador, elige los minutos y toca «Iniciar».',
         'Es el mismo en el modo clase y junto a tus cuadernos.',
         'Suena al terminar si Pauta está en pantalla.',
       ].join('\n'),
@@ -250,7 +250,7 @@ export const guide: Translation<typeof english> = {
     weights: {
       title: 'Decidir cuánto cuenta cada tipo',
       steps: [
-        'En Notas, abre la ponderación del grupo.',
+        'En Notas, abre «Ponderación» en las opciones del grupo.',
         'Reparte 100 entre exámenes, trabajo diario, entregas y proyectos.',
         'Un tipo que aún no tiene notas no entra en la media.',
       ].join('\n'),
@@ -298,7 +298,7 @@ export const guide: Translation<typeof english> = {
     trash: {
       title: 'Recuperar algo que has eliminado',
       steps: [
-        'Justo después de eliminarlo, toca Deshacer.',
+        'Justo después de eliminarlo, toca «Deshacer».',
         'Más tarde, abre la Papelera y restáuralo.',
         'Los cuadernos, páginas, grupos, unidades, alumnos y actividades se quedan ahí 30 días.',
       ].join('\n'),
@@ -312,7 +312,7 @@ export const guide: Translation<typeof english> = {
       ].join('\n'),
     },
     lock: {
-      title: 'Bloquear Pauta con tu cara o tu huella',
+      title: 'Bloquear Pauta',
       steps: [
         'En Ajustes, activa «Bloqueo biométrico».',
         'Pauta lo pide al abrirse y tras un minuto fuera.',
