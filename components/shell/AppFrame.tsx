@@ -2,8 +2,15 @@ import { StatusBar } from 'expo-status-bar';
 import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ColorSchemeContext, FeedbackHost, useOverlayStore, usePreference } from '@/components/ui';
+import {
+  ColorSchemeContext,
+  FeedbackHost,
+  useOverlayStore,
+  usePreference,
+  WindowInsetsContext,
+} from '@/components/ui';
 import { i18n, selectLanguage } from '@/core/i18n';
 import { useServices } from '@/core/services';
 import { appearancePreference, languagePreference } from '@/domains/settings/preferences';
@@ -12,6 +19,7 @@ import { palettes } from '@/tokens';
 /** Applies the language and the appearance, and hosts what is shared by every route. */
 export function AppFrame({ children }: { children: ReactNode }): ReactElement {
   const { device } = useServices();
+  const insets = useSafeAreaInsets();
   const [language] = usePreference(languagePreference);
   const [appearance] = usePreference(appearancePreference);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
@@ -26,11 +34,13 @@ export function AppFrame({ children }: { children: ReactNode }): ReactElement {
 
   return (
     <ColorSchemeContext value={scheme}>
-      <GestureHandlerRootView style={{ flex: 1, backgroundColor: palettes[scheme].background }}>
-        <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-        {children}
-        {!isCovered && <FeedbackHost toastPosition="bottom" />}
-      </GestureHandlerRootView>
+      <WindowInsetsContext value={insets}>
+        <GestureHandlerRootView style={{ flex: 1, backgroundColor: palettes[scheme].background }}>
+          <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+          {children}
+          {!isCovered && <FeedbackHost toastPosition="bottom" />}
+        </GestureHandlerRootView>
+      </WindowInsetsContext>
     </ColorSchemeContext>
   );
 }

@@ -1,6 +1,6 @@
 import { usePathname } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ClassBar } from '@/components/classMode/ClassBar';
 import { Column, useWindowLayout } from '@/components/ui';
@@ -25,7 +25,8 @@ export function NavigationFrame({ children }: { children: ReactNode }): ReactEle
     <Column fill style={isTablet && { flexDirection: 'row' }}>
       {isTablet && <NavigationRail {...barProps} />}
       <Column fill>
-        <Column fill>{children}</Column>
+        {/* Its own provider, so that screens add no inset where they meet a bar. */}
+        <SafeAreaProvider>{children}</SafeAreaProvider>
         <ClassBar paddingBottom={isTablet ? insets.bottom : spacing.md} />
       </Column>
       {!isTablet && <TabBar {...barProps} />}

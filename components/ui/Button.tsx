@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { MIN_TARGET_SIZE, radii, spacing, type Palette } from '@/tokens';
 
@@ -49,7 +49,11 @@ export function Button({
       ]}
       {...props}
     >
-      {LeadingIcon && <LeadingIcon size={isCompact ? 18 : 20} color={colors[foreground]} />}
+      {LeadingIcon && (
+        <View>
+          <LeadingIcon size={isCompact ? 18 : 20} color={colors[foreground]} />
+        </View>
+      )}
       <Text
         variant={isCompact ? 'labelStrong' : 'bodyStrong'}
         color={foreground}

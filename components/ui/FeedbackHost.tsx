@@ -3,7 +3,6 @@ import IconCircleCheck from '@tabler/icons-react-native/IconCircleCheck';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MIN_TARGET_SIZE, palettes, radii, shadows, spacing } from '@/tokens';
 
@@ -15,6 +14,7 @@ import { ProgressBar } from './ProgressBar';
 import { Text } from './Text';
 import { useTheme, useWindowLayout } from './theme';
 import { Touchable } from './Touchable';
+import { useWindowInsets } from './windowInsets';
 
 const TOAST_DURATION_MS = 6000;
 /** Clears the phone's tab bar and its create button. */
@@ -91,7 +91,7 @@ function JobDialog({ job }: { job: Job }): ReactElement {
 /** Shows the toast and the running job. The topmost overlay, or else the root layout, mounts it. */
 export function FeedbackHost({ toastPosition }: { toastPosition: 'top' | 'bottom' }): ReactElement {
   const { toast, job } = useFeedbackStore();
-  const insets = useSafeAreaInsets();
+  const insets = useWindowInsets();
   const bottom = insets.bottom + (useWindowLayout().isTablet ? spacing.xxxl : PHONE_TOAST_OFFSET);
   return (
     <>

@@ -6,7 +6,6 @@ import {
   type RefObject,
 } from 'react';
 import { ScrollView, type ViewInstance, type ViewStyle } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, shadows, spacing } from '@/tokens';
 
@@ -14,6 +13,7 @@ import { Appear } from './Appear';
 import { Overlay } from './Overlay';
 import { Sheet } from './Sheet';
 import { createThemedStyles, useWindowLayout } from './theme';
+import { useWindowInsets } from './windowInsets';
 
 export interface PopoverProps {
   /** Heading of the sheet on phones, and accessible name on tablets. */
@@ -45,7 +45,7 @@ function AnchoredPopover({
 }: PopoverProps): ReactElement {
   const styles = useStyles();
   const window = useWindowLayout();
-  const insets = useSafeAreaInsets();
+  const insets = useWindowInsets();
   const [position, setPosition] = useState<ViewStyle>({ left: -width });
 
   useLayoutEffect(() => {

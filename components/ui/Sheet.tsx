@@ -2,7 +2,6 @@ import IconX from '@tabler/icons-react-native/IconX';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, shadows, spacing } from '@/tokens';
 
@@ -13,6 +12,7 @@ import { Overlay } from './Overlay';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { createThemedStyles, useWindowLayout } from './theme';
+import { useWindowInsets } from './windowInsets';
 
 export interface SheetProps {
   title: string;
@@ -40,7 +40,7 @@ export function Sheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const { isTablet } = useWindowLayout();
-  const insets = useSafeAreaInsets();
+  const insets = useWindowInsets();
   const frameStyle = isTablet
     ? [styles.dialog, { width, marginBottom: insets.bottom + spacing.xl }]
     : [

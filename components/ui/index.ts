@@ -38,3 +38,4 @@ export * from './theme';
 export * from './tone';
 export * from './Touchable';
 export * from './usePreference';
+export * from './windowInsets';
