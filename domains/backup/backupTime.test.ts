@@ -1,0 +1,39 @@
+import { clearSyncState } from '@/domains/sync/syncState';
+import { createSyncDevice } from '@/test/createSyncDevice';
+import { createPage } from '@/test/syncSteps';
+
+import { isBackupDue, saveBackupTime } from './backupTime';
+
+const DAY_MS = 86_400_000;
+
+let tablet;
+
+beforeEach(async () => {
+  tablet = await createSyncDevice();
+});
+
+describe('reminder', () => {
+  const isDueAfter = (dayCount) =>
+    isBackupDue(tablet.database, tablet.clock.now() + dayCount * DAY_MS);
+
+  beforeEach(() => {
+    createPage(tablet);
+  });
+
+  it('never shows while sync is on', () => {
+    expect(isDueAfter(100)).toBe(false);
+  });
+
+  it('shows when work is over 30 days old and has no backup', () => {
+    clearSyncState(tablet.database);
+
+    expect([isDueAfter(30), isDueAfter(31)]).toEqual([false, true]);
+  });
+
+  it('counts from the last backup', () => {
+    clearSyncState(tablet.database);
+    saveBackupTime(tablet.database, tablet.clock.now() + 20 * DAY_MS);
+
+    expect([isDueAfter(50), isDueAfter(51)]).toEqual([false, true]);
+  });
+});
