@@ -1,6 +1,7 @@
 import { parseExeLearningJson } from './exeLearningJson';
 import type { Source } from './sourceFiles';
 import { parseSubjectJson } from './subjectJson';
+import { VALENCIAN_FAULTS, validateBlocks } from './validateBlocks';
 
 function createSource(overrides: Partial<Source>): Source {
   const fields = {
@@ -62,6 +63,14 @@ describe('parseSubjectJson', () => {
     expect(block?.criteria[0]?.competenceCodes).toEqual(['CPSAA1', 'STEM2']);
   });
 
+  it('returns a first letter that the source moved into the code', () => {
+    const json = createSubjectJson('eso', { curso: 1 })
+      .replace('"1.1"', '"1.1.s"')
+      .replace('Sumar', 'umar');
+    const [block] = parseSubjectJson(json, createSource({}));
+    expect(block?.criteria).toMatchObject([{ code: '1.1', text: 'Sumar peras.' }]);
+  });
+
   it('leaves out an excluded criterion and marks its block as incomplete', () => {
     const json = createSubjectJson('bachillerato', { curso: 1 }, ['cri-1-9-2', 'cri-1-9-3']);
     const [block] = parseSubjectJson(
@@ -77,6 +86,7 @@ describe('parseExeLearningJson', () => {
     ['es-cn', { codigo: 'SFQ02CE1.4', descripcion: 'Medir.' }, '1.4'],
     ['es-ga', { codigo: 'CR01', descripcion: 'CA2.3. Medir.' }, 'CA2.3'],
     ['es-vc', { codigo: 'CR01', descripcion: 'Medir.' }, null],
+    ['es-vc', { codigo: 'CR01', descripcion: 'Medir. Criteri d’avaluació' }, null],
   ] as const)('reads the official code of %s', (scope, criterion, code) => {
     const [block] = parseExeLearningJson(
       createRegionJson('ESO', '2º ESO', criterion),
@@ -92,4 +102,15 @@ describe('parseExeLearningJson', () => {
     });
     expect(parseExeLearningJson(json, createSource({ scope: 'es-vc' }))).toEqual([]);
   });
+});
+
+it.each([
+  ['Comptar les peres i les pomes de la cistella de casa', 1],
+  ['Comptar les peres i les pomes de la cistella de', 0],
+  ['pomes de la cistella de casa, amb ajuda del professorat.', 0],
+  ['Comptar les peres de la cistella. • Nombres naturals.', 0],
+])('validates the Valencian row "%s"', (descripcion, expectedBlockCount) => {
+  const json = createRegionJson('ESO', '2n ESO', { codigo: '', descripcion });
+  const drafts = parseExeLearningJson(json, createSource({ scope: 'es-vc' }));
+  expect(validateBlocks(drafts, VALENCIAN_FAULTS).blocks).toHaveLength(expectedBlockCount);
 });

@@ -1,5 +1,6 @@
 import {
   createCatalogueFile,
+  getStage,
   type BlockDraft,
   type CatalogueFile,
 } from '@/domains/curriculum/catalogueFile';
@@ -11,7 +12,7 @@ import { createLexicon, type Lexicon } from './gazette/lexicon';
 import { parseGazette } from './gazette/parseGazette';
 import type { Source } from './sourceFiles';
 import { parseSubjectJson } from './subjectJson';
-import { validateBlocks, type ValidationResult } from './validateBlocks';
+import { VALENCIAN_FAULTS, validateBlocks, type ValidationResult } from './validateBlocks';
 
 export interface SourceText {
   source: Source;
@@ -40,9 +41,19 @@ function parseJsonSource({ source, text }: SourceText): BlockDraft[] {
   return parse(text, source).filter((block) => block.criteria.length > 0);
 }
 
+/** Valencian ESO is the one structured source with cut rows and table text. */
+function validateJsonBlocks({ scope }: Source, blocks: BlockDraft[]): ValidationResult {
+  const unreliableBlocks = blocks.filter(
+    ({ levels }) => scope === 'es-vc' && getStage(levels) === 'eso',
+  );
+  const result = validateBlocks(unreliableBlocks, VALENCIAN_FAULTS);
+  const reliableBlocks = blocks.filter((block) => !unreliableBlocks.includes(block));
+  return { ...result, blocks: [...reliableBlocks, ...result.blocks] };
+}
+
 function parseSource({ source, text }: SourceText, lexicon: Lexicon): ValidationResult {
   if (source.path.endsWith('.json'))
-    return { blocks: parseJsonSource({ source, text }), omissions: [] };
+    return validateJsonBlocks(source, parseJsonSource({ source, text }));
   return validateBlocks(
     source.stages.flatMap((stage) => {
       const { annex, ...format } = extractAnnex(text, source.scope, stage);

@@ -1,8 +1,8 @@
 // Parses the one-subject files of elprofedelabata/curriculo-lomloe.
-import type { BlockDraft, Stage } from '@/domains/curriculum/catalogueFile';
+import type { BlockDraft, CriterionDraft, Stage } from '@/domains/curriculum/catalogueFile';
 
 import { normalizeDescriptors } from './descriptors';
-import excludedCriteria from './excludedCriteria.json';
+import { isExcludedRow } from './exclusions';
 import { createLevels, formatAgeVariant, getCycleYears } from './levels';
 import type { Source } from './sourceFiles';
 
@@ -38,7 +38,17 @@ interface SubjectFile {
 const AGE_BEFORE_SECOND_CYCLE = 2;
 
 function getText(localizedText: LocalizedText): string {
-  return (Object.values(localizedText)[0] ?? '').normalize('NFC').replace(/^[.\s]+|\s+$/g, '');
+  return (Object.values(localizedText)[0] ?? '').normalize('NFC').replace(/^[.,\s]+|\s+$/g, '');
+}
+
+/** Some Aragonese rows have the first letter of the text in the code: `2.1.e`, `xpresar…`. */
+function parseCodeAndText(
+  code: string | null,
+  text: string,
+): Pick<CriterionDraft, 'code' | 'text'> {
+  const [, number, initial] = /^(\d+\.\d+)\.([a-z])$/.exec(code ?? '') ?? [];
+  if (!number || !initial || !/^\p{Ll}/u.test(text)) return { code, text };
+  return { code: number, text: `${initial.toUpperCase()}${text}` };
 }
 
 function getYears(stage: Stage, { curso, ciclo }: LevelEntry): number[] {
@@ -54,10 +64,9 @@ function getVariant({ variante, cursoEnCiclo }: LevelEntry): string | null {
 
 export function parseSubjectJson(json: string, source: Source): BlockDraft[] {
   const file = JSON.parse(json) as SubjectFile;
-  const excludedIds = (excludedCriteria as Record<string, string[]>)[source.path] ?? [];
   const competences = file.competenciasEspecificas;
   return file.desarrollos.map((entry) => {
-    const rows = entry.criteriosEvaluacion.filter(({ id }) => !excludedIds.includes(id));
+    const rows = entry.criteriosEvaluacion.filter(({ id }) => !isExcludedRow(source, id));
     return {
       subject: getText(file.materia.nombre),
       variant: getVariant(entry),
@@ -73,8 +82,7 @@ export function parseSubjectJson(json: string, source: Source): BlockDraft[] {
       criteria: rows.map((row) => {
         const competence = competences.find(({ id }) => id === row.competenciaEspecificaRef);
         return {
-          code: row.codigoOficial,
-          text: getText(row.texto),
+          ...parseCodeAndText(row.codigoOficial, getText(row.texto)),
           specificCompetenceCode: competence?.codigoOficial ?? null,
           competenceCodes: normalizeDescriptors(
             row.descriptoresOperativosRefs ?? competence?.descriptoresOperativosRefs ?? [],

@@ -16,7 +16,10 @@ const MAX_TEXT_LENGTH = 1000;
 /** A block that loses a larger share of its criteria is left out whole. */
 const MAX_OMITTED_FRACTION = 1 / 3;
 
-const TEXT_FAULTS: Record<string, (text: string) => boolean> = {
+/** Tests of a criterion's text, by the name of the fault that each finds. */
+type TextFaults = Record<string, (text: string) => boolean>;
+
+const GAZETTE_FAULTS = {
   'uncertain column or level': (text) => text.includes(UNCERTAIN_MARK),
   'page header or heading': (text) =>
     /BOCM|BOLETÍN|NPE:|Núm\. ?\d|Pág\. ?\d|Página \d|Competencia específica|Criterios de evaluación|Saberes básicos|\p{Lu}{4,} \p{Lu}{2,} \p{Lu}{4,}/u.test(
@@ -33,10 +36,21 @@ const TEXT_FAULTS: Record<string, (text: string) => boolean> = {
     ) ||
     /\. \p{Lu}[^.]*[^.)]$/u.test(text),
   'excessive length': (text) => text.length > MAX_TEXT_LENGTH,
+} satisfies TextFaults;
+
+/** A missing full stop is no fault: Biologia i Geologia has none. */
+export const VALENCIAN_FAULTS: TextFaults = {
+  'heading or syllabus': (text) =>
+    /•|^Bloc \d|Compet[eè]ncia específica|Criteris d.avaluació/.test(text),
+  'embedded code': (text) => /\s(C\d\.\d|\d\.) \p{Lu}/u.test(text),
+  'incomplete sentence': (text) =>
+    !/^\p{Lu}/u.test(text) || /\s(de|del|el|la|les|i|en)$|\. \p{Lu}[^.]*$|^[^.]{0,42}$/u.test(text),
+  'text after the full stop': GAZETTE_FAULTS['text after the full stop'],
+  'excessive length': GAZETTE_FAULTS['excessive length'],
 };
 
-function findTextFault(text: string): string | undefined {
-  return Object.entries(TEXT_FAULTS).find(([, hasFault]) => hasFault(text))?.[0];
+function findTextFault(text: string, faults: TextFaults): string | undefined {
+  return Object.entries(faults).find(([, hasFault]) => hasFault(text))?.[0];
 }
 
 /** Gazettes skip or repeat a number now and then, but never return to an earlier competence. */
@@ -52,14 +66,17 @@ function hasNumberingGap(criteria: CriterionDraft[]): boolean {
   );
 }
 
-/** Checks blocks that were parsed from running text, and leaves out what fails. */
-export function validateBlocks(drafts: BlockDraft[]): ValidationResult {
+/** Leaves out the criteria that have one of `faults`, and the blocks that are unreliable. */
+export function validateBlocks(
+  drafts: BlockDraft[],
+  faults: TextFaults = GAZETTE_FAULTS,
+): ValidationResult {
   const result: ValidationResult = { blocks: [], omissions: [] };
   const acceptedLabels = new Set<string>();
   for (const draft of drafts) {
     const label = `${draft.levels.join('+')} ${getBlockName(draft)}`;
     const criteria = draft.criteria.filter(({ code, text }) => {
-      const fault = findTextFault(text);
+      const fault = findTextFault(text, faults);
       if (fault) result.omissions.push(`${label} ${code}: ${fault}: ${text}`);
       return !fault;
     });
@@ -80,7 +97,7 @@ export function validateBlocks(drafts: BlockDraft[]): ValidationResult {
     result.blocks.push({
       ...draft,
       criteria,
-      isIncomplete: omittedCount > 0 || hasNumberingGap(criteria),
+      isIncomplete: draft.isIncomplete || omittedCount > 0 || hasNumberingGap(criteria),
     });
   }
   return result;

@@ -9,9 +9,9 @@ export const curriculum: Translation<typeof english> = {
   loading: 'Preparando los criterios oficiales…',
   level: {
     infantil: 'Infantil, {{years}} ciclo',
-    primaria: '{{years}} Primaria',
-    eso: '{{years}} ESO',
-    bachillerato: '{{years}} Bachillerato',
+    primaria: '{{years}} de Primaria',
+    eso: '{{years}} de ESO',
+    bachillerato: '{{years}} de Bachillerato',
   },
   keyCompetence: {
     CCL: 'Comunicación lingüística',
