@@ -22,7 +22,13 @@ export function createSyncAdapters(): SyncAdapters {
     connectivity: {
       isOnline: async () => isOnline(await getNetworkStateAsync()),
       subscribe(listener) {
-        const subscription = addNetworkStateListener((state) => listener(isOnline(state)));
+        let wasOnline: boolean | undefined;
+        // Android also reports each change of a network's capabilities, such as its signal strength.
+        const subscription = addNetworkStateListener((state) => {
+          if (isOnline(state) === wasOnline) return;
+          wasOnline = isOnline(state);
+          listener(wasOnline);
+        });
         return () => subscription.remove();
       },
     },

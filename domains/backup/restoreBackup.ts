@@ -16,6 +16,7 @@ import { rebuildOutbox } from '../sync/outbox';
 import type { SyncRecord } from '../sync/recordCodec';
 import { compactHistory, hasRow, iterateRecords, readRecord } from '../sync/recordStorage';
 import { getTable } from '../sync/tables';
+import { annotations } from '../units/schema';
 import { saveBackupTime } from './backupTime';
 import type { BackupServices } from './format';
 import {
@@ -33,6 +34,7 @@ import {
 export type RestoreMode = 'keepNewer' | 'revert';
 
 const PAGES_TABLE_NAME = getTableName(pages);
+const ANNOTATIONS_TABLE_NAME = getTableName(annotations);
 
 /** The new version does not descend from the one it replaces, which is kept as a lost value. */
 function restampIfOutdated(transaction: Transaction, record: SyncRecord): SyncRecord {
@@ -43,11 +45,14 @@ function restampIfOutdated(transaction: Transaction, record: SyncRecord): SyncRe
   return { ...record, hlcTimestamp, baseHlcTimestamps: compactHistory(history, hlcTimestamp) };
 }
 
+/** The rows that would take `record` with them to Recently deleted. */
 function listOwnerKeys(orm: Orm, record: SyncRecord): string[] {
   const surfaceId = record.values?.surfaceId;
-  return typeof surfaceId === 'string' && hasRow(orm, PAGES_TABLE_NAME, surfaceId)
-    ? [getRecordKey(PAGES_TABLE_NAME, surfaceId)]
-    : listParentKeys(record, { isRequiredOnly: true });
+  if (typeof surfaceId !== 'string') return listParentKeys(record, { isRequiredOnly: true });
+  if (hasRow(orm, PAGES_TABLE_NAME, surfaceId)) return [getRecordKey(PAGES_TABLE_NAME, surfaceId)];
+  // A deleted annotation does not hide its ink, so the ink belongs to the material.
+  const annotation = readRecord(orm, ANNOTATIONS_TABLE_NAME, surfaceId);
+  return annotation ? listOwnerKeys(orm, annotation) : [];
 }
 
 /** Tombstones only the roots, so that each can be recovered whole from Recently deleted. */

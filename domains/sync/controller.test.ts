@@ -1,3 +1,4 @@
+import { SyncStoreError } from '@/core/ports/sync';
 import { createTask } from '@/domains/planner/tasks';
 import { createSyncDevice, dumpRecords } from '@/test/createSyncDevice';
 import { createMixedData, listTaskTitles } from '@/test/syncSteps';
@@ -178,4 +179,39 @@ it('allows the automatic purge only soon after a sync', () => {
 
   expect(canPurgeExpiredRecords(tablet.database, nowMs)).toBe(true);
   expect(canPurgeExpiredRecords(tablet.database, nowMs + 3_600_000)).toBe(false);
+});
+
+it('forbids the automatic purge while changes from a newer version are unread', async () => {
+  tablet.cloud.files.set(`v999.record.tasks.id.${'0'.repeat(32)}.json`, new Uint8Array(1));
+
+  await controller.requestSync();
+
+  expect(canPurgeExpiredRecords(tablet.database, tablet.clock.now())).toBe(false);
+});
+
+describe('replacing a whole file whose download failed', () => {
+  beforeEach(async () => {
+    await publishFromPhone('Only in the directory');
+    tablet.syncStore.beforeOperation = (operation) => {
+      if (operation === 'read') throw new SyncStoreError('refused', 'download failed');
+    };
+    await controller.requestSync();
+  });
+
+  it('keeps the file while it cannot be read', async () => {
+    await controller.replaceDamagedFiles();
+
+    tablet.syncStore.beforeOperation = null;
+    await controller.requestSync();
+    expect(listTaskTitles(tablet)).toContain('Only in the directory');
+  });
+
+  it('keeps the file when it has arrived since the report', async () => {
+    tablet.syncStore.beforeOperation = null;
+
+    await controller.replaceDamagedFiles();
+
+    await controller.requestSync();
+    expect(listTaskTitles(tablet)).toContain('Only in the directory');
+  });
 });

@@ -8,11 +8,11 @@ import { CancellationError, isStorageFullError } from '@/core/errors';
 import { SyncStoreError, type SyncStoreFailure } from '@/core/ports/sync';
 import type { Services } from '@/core/services';
 
-import { runSync, type SyncReport } from './engine';
+import { hasUnmergedRecords, removeCorruptFiles, runSync, type SyncReport } from './engine';
 import { createGuardedStore } from './guardedStore';
 import { getLastSequence } from './outbox';
 import type { SyncEngineServices, SyncProgress } from './session';
-import { clearSyncState, getSyncState, saveLastSyncTime, saveSyncDirectory } from './syncState';
+import { clearSyncState, getSyncState, saveSyncDirectory, saveSyncResult } from './syncState';
 
 /** A sync starts this long after the latest edit, so it does not run between two pen strokes. */
 export const EDIT_DELAY_MS = 3000;
@@ -91,7 +91,7 @@ function createSyncController(services: SyncControllerServices): SyncController 
             activity.setState(({ downloadCount }) => ({ downloadCount: downloadCount + 1 })),
         },
       );
-      saveLastSyncTime(database);
+      saveSyncResult(database, { isBehind: hasUnmergedRecords(report) });
       activity.setState({ report, pauseReason: null });
     } catch (error) {
       if (!(error instanceof CancellationError))
@@ -173,7 +173,8 @@ function createSyncController(services: SyncControllerServices): SyncController 
     replaceDamagedFiles: () =>
       runWhileSuspended(async () => {
         const store = createGuardedStore(syncStore, new AbortController().signal);
-        for (const name of activity.getState().report?.damagedNames ?? []) await store.remove(name);
+        const damagedNames = activity.getState().report?.damagedNames ?? [];
+        await removeCorruptFiles({ ...services, syncStore: store }, damagedNames);
       }),
   };
 }

@@ -1,4 +1,5 @@
 import { syncAttachmentFiles } from './attachments';
+import { calculateContentHash } from './content';
 import { listIndexEntries } from './fileIndex';
 import { parseFileName, type SyncFile } from './fileNames';
 import { removeExpiredLostValues } from './lostValues';
@@ -18,6 +19,11 @@ export interface SyncReport {
   damagedNames: string[];
   /** True when the directory holds files that need a newer app. They are left untouched. */
   hasNewerFiles: boolean;
+}
+
+/** True when the directory may hold records that the run could not import. */
+export function hasUnmergedRecords(report: SyncReport): boolean {
+  return report.hasNewerFiles || report.damagedNames.length > 0 || report.waitingRecordCount > 0;
 }
 
 export interface SyncOptions {
@@ -72,6 +78,25 @@ async function findChanges(session: Session): Promise<DirectoryChanges> {
     }
   }
   return changes;
+}
+
+/**
+ * Removes the files whose bytes do not match their name. A file that the store cannot read may be
+ * whole, and the only copy, so it stays.
+ */
+export async function removeCorruptFiles(
+  services: Pick<SyncEngineServices, 'digestSha256' | 'syncStore'>,
+  names: string[],
+): Promise<void> {
+  for (const name of names) {
+    const bytes = await services.syncStore.read(name).catch(() => null);
+    if (
+      bytes &&
+      (await calculateContentHash(services, bytes)) !== parseFileName(name)?.contentHash
+    ) {
+      await services.syncStore.remove(name);
+    }
+  }
 }
 
 /** Exchanges changes with the directory once. It can be interrupted at any point and run again. */

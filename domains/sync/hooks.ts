@@ -6,7 +6,7 @@ import { getAttachmentUri } from '@/core/files';
 import { useServices } from '@/core/services';
 
 import { getSyncController, type SyncActivity, type SyncController } from './controller';
-import type { SyncReport } from './engine';
+import { hasUnmergedRecords, type SyncReport } from './engine';
 import { countPendingChanges } from './outbox';
 import { getSyncState, type SyncState } from './syncState';
 
@@ -28,8 +28,7 @@ function getStoredSummary(database: Database): (SyncState & { pendingCount: numb
 }
 
 function isIncomplete(report: SyncReport): boolean {
-  const { damagedNames, hasNewerFiles, missingAttachmentCount, waitingRecordCount } = report;
-  return hasNewerFiles || damagedNames.length + missingAttachmentCount + waitingRecordCount > 0;
+  return hasUnmergedRecords(report) || report.missingAttachmentCount > 0;
 }
 
 function selectPhase(summary: Omit<SyncSummary, 'phase'>): SyncPhase {

@@ -1,9 +1,11 @@
 import type { Database } from '@/core/db/database';
+import { getLocalState, setLocalState } from '@/core/db/localState';
 
 import { rebuildOutbox } from './outbox';
 import { syncFiles, syncState } from './schema';
 
 const RECENT_SYNC_MS = 10 * 60 * 1000;
+const IS_BEHIND_KEY = 'syncIsBehind';
 
 export type SyncState = typeof syncState.$inferSelect;
 
@@ -32,14 +34,18 @@ export function saveSyncDirectory(database: Database, directoryName: string): vo
   });
 }
 
-export function saveLastSyncTime(database: Database): void {
-  database.runTransaction(({ orm, nowMs }) =>
-    orm.update(syncState).set({ lastSyncAt: nowMs }).run(),
-  );
+/** `isBehind` says that the run left records of the directory unmerged. */
+export function saveSyncResult(database: Database, { isBehind }: { isBehind: boolean }): void {
+  database.runTransaction(({ orm, nowMs }) => {
+    orm.update(syncState).set({ lastSyncAt: nowMs }).run();
+    setLocalState(orm, IS_BEHIND_KEY, String(isBehind));
+  });
 }
 
 /** A device that is behind must not purge a record that another one may have restored. */
 export function canPurgeExpiredRecords(database: Database, nowMs: number): boolean {
   const state = getSyncState(database);
-  return !state || Math.abs(nowMs - (state.lastSyncAt ?? 0)) < RECENT_SYNC_MS;
+  if (!state) return true;
+  const isRecent = Math.abs(nowMs - (state.lastSyncAt ?? 0)) < RECENT_SYNC_MS;
+  return isRecent && getLocalState(database.orm, IS_BEHIND_KEY) === 'false';
 }

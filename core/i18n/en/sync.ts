@@ -77,7 +77,7 @@ export const sync = {
     replace: 'Replace',
     replaceTitle: 'Replace the unreadable files?',
     replaceMessage:
-      'They are removed from the folder, and any device that holds their content sends it again at its next sync. If none does, that content is lost.',
+      'Those that are damaged are removed from the folder, and any device that holds their content sends it again at its next sync. If none does, that content is lost.',
     waitingRecords_one: '{{count}} change is waiting for others that haven’t arrived yet.',
     waitingRecords_other: '{{count}} changes are waiting for others that haven’t arrived yet.',
     waitingFiles_one: '{{count}} file hasn’t arrived yet. Open Pauta on the device that added it.',
