@@ -56,6 +56,7 @@ export function LibraryScreen(): ReactElement {
         { value: 'bookmarks', label: t('bookmark.title') },
       ]}
       value={view}
+      isDense={!isTablet}
       onChange={setView}
     />
   );

@@ -45,16 +45,18 @@ export function NotebookTile({ notebook, width, control }: NotebookTileProps): R
           title={notebook.title}
           caption={notebook.group?.name ?? t(`paper.caption.${notebook.paper.type}`)}
         />
-        <Column style={!!control && styles.beforeControl}>
-          <Text variant="bodyStrong" numberOfLines={1}>
+        <Column>
+          <Text variant="bodyStrong" numberOfLines={1} style={!!control && styles.beforeControl}>
             {notebook.title}
           </Text>
-          <Text variant="secondary" color="textSecondary" numberOfLines={1}>
+          <Text variant="secondary" color="textSecondary" numberOfLines={2}>
             {details}
           </Text>
         </Column>
       </Touchable>
-      {!!control && <View style={styles.control}>{control}</View>}
+      {!!control && (
+        <View style={[styles.control, { top: width / COVER_ASPECT_RATIO }]}>{control}</View>
+      )}
     </View>
   );
 }
@@ -81,7 +83,7 @@ export function NewNotebookTile({
 const useStyles = createThemedStyles(({ colors }) => ({
   tile: { gap: spacing.md },
   beforeControl: { paddingRight: spacing.xl },
-  control: { position: 'absolute', right: -spacing.md, bottom: 0 },
+  control: { position: 'absolute', right: -spacing.md },
   newTile: {
     aspectRatio: COVER_ASPECT_RATIO,
     alignItems: 'center',

@@ -8,7 +8,7 @@ import { getPage } from '@/domains/notebooks/queries';
 
 import { PaperShapes } from './PaperView';
 
-const MIN_LINE_WIDTH_DP = 0.35;
+const MIN_LINE_WIDTH_DP = 0.22;
 
 function PagePaper({ page, frame }: { page: InkPage; frame: PageFrame }): ReactElement {
   const paper = useLiveQuery(getPage, page.id)?.paper;

@@ -66,6 +66,7 @@ export function PaperPicker({ value, onChange }: PaperPickerProps): ReactElement
                   align="center"
                   numberOfLines={1}
                   color={isSelected ? 'primaryText' : 'textSecondary'}
+                  style={styles.typeLabel}
                 >
                   {t(`paper.type.${type}`)}
                 </Text>
@@ -106,6 +107,8 @@ export function PaperPicker({ value, onChange }: PaperPickerProps): ReactElement
 
 const useStyles = createThemedStyles(({ colors }) => ({
   type: { flex: 1, gap: 2 },
+  // With large text a label may be wider than its sample.
+  typeLabel: { alignSelf: 'center', maxWidth: '130%' },
   ring: { padding: 2, borderRadius: radii.input - 1, borderWidth: 2, borderColor: 'transparent' },
   selectedRing: { borderColor: colors.primaryText },
   sample: {

@@ -53,7 +53,7 @@ export function EditorHeader({
           numberOfLines={1}
         >
           {hasUnsavedInk
-            ? joinDetails(t('editor.notSaved'), position)
+            ? joinDetails(isTablet && position, t('editor.notSaved'))
             : joinDetails(position, restingStatus)}
         </Text>
       </Column>

@@ -84,6 +84,12 @@ export function PageOverviewSheet({
     onClose();
   }
 
+  function getSubtitle(): string {
+    if (selectedIds) return t('page.selectedCount', { count: selectedIds.length });
+    if (tab === 'pages' && !isReadOnly) return t('page.reorderHint');
+    return t('pageCount', { count: pageIds.length });
+  }
+
   const tabs = (
     <SegmentedControl<OverviewTab>
       label={t('library.view')}
@@ -93,16 +99,14 @@ export function PageOverviewSheet({
         ...(isReadOnly ? [] : [{ value: 'deleted' as const, label: t('page.deletedTab') }]),
       ]}
       value={tab}
+      isDense
       onChange={setTab}
     />
   );
   const selectionHeader = selectedIds && (
-    <Row gap="md">
-      <Text variant="bodyStrong" aria-live="polite" style={styles.fill}>
-        {t('page.selectedCount', { count: selectedIds.length })}
-      </Text>
+    <Row justify="space-between">
       <Button
-        variant="text"
+        variant="secondary"
         isCompact
         label={t('page.selectAll')}
         onPress={() => setSelection(pageIds)}
@@ -156,11 +160,7 @@ export function PageOverviewSheet({
   return (
     <Sheet
       title={notebook.title}
-      subtitle={
-        tab === 'pages' && !isReadOnly && !selectedIds
-          ? t('page.reorderHint')
-          : t('pageCount', { count: pageIds.length })
-      }
+      subtitle={getSubtitle()}
       width={960}
       isFullHeight
       footer={tab === 'pages' && footer}
@@ -193,6 +193,5 @@ export function PageOverviewSheet({
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   command: { flex: 1, minHeight: 48, alignItems: 'center', justifyContent: 'center', gap: 2 },
 });

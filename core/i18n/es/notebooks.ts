@@ -41,7 +41,7 @@ export const notebooks: Translation<typeof english> = {
   },
   paper: {
     title: 'Papel',
-    type: { blank: 'Liso', lined: 'Rayas', grid: 'Cuadrícula', dotted: 'Puntos', music: 'Música' },
+    type: { blank: 'Liso', lined: 'Rayas', grid: 'Cuadros', dotted: 'Puntos', music: 'Música' },
     caption: {
       blank: 'Papel liso',
       lined: 'Papel rayado',
