@@ -19,7 +19,7 @@ import { palettes } from '@/tokens';
 import { PageSvg } from './PageSvg';
 
 /** From this many dp per point, the vertices and width steps of normal detail would show. */
-const FINE_DETAIL_MIN_SCALE = 4;
+const FINE_DETAIL_MIN_SCALE = 3;
 
 /** Below this scale a page is a thumbnail, which is drawn with as few views as possible. */
 const THUMBNAIL_MAX_SCALE = 0.5;

@@ -1,4 +1,5 @@
 import { decodePoints, UNITS_PER_POINT } from './codec';
+import { clamp } from './geometry';
 import { memoizeByIdentity } from './memoize';
 import { getDrawnWidth, interpolatePoint, type InkPoint, type Stroke } from './model';
 import { roundCorners } from './smoothing';
@@ -14,20 +15,29 @@ export interface InkPath {
 /** Converts path units to points. */
 export const PATH_SCALE = 1 / UNITS_PER_POINT;
 
-/** `fine` rounds the vertices and halves the width steps, for high zoom. */
+/** `fine` rounds the vertices and has smaller width steps, for high zoom. */
 export type PathDetail = 'normal' | 'fine';
 
 export const STROKE_OPACITY = { pen: 1, highlighter: 0.4 } as const;
 
-const WIDTH_STEP_UNITS = { normal: 4, fine: 2 } as const;
+/** A width step is this fraction of the nominal width, so that a wide pen needs no more paths. */
+const WIDTH_STEP_FRACTION = 1 / 8;
+const MIN_WIDTH_STEP_UNITS = 2;
+const MAX_WIDTH_STEP_UNITS = { normal: 8, fine: 2 } as const;
 
 /** Limits the number of paths of a very wide stroke. */
 const MAX_WIDTH_STEP_COUNT = 32;
 
 /** A polyline keeps its width until the exact one is this many steps away, which shrinks PDFs. */
-const WIDTH_HYSTERESIS = 0.75;
+const WIDTH_HYSTERESIS = 0.6;
 
 type PathDataByWidth = Map<number, string>;
+
+function getWidthStep(nominalUnits: number, detail: PathDetail): number {
+  const proportionalStep = Math.round(nominalUnits * WIDTH_STEP_FRACTION);
+  const step = clamp(proportionalStep, MIN_WIDTH_STEP_UNITS, MAX_WIDTH_STEP_UNITS[detail]);
+  return Math.max(step, Math.ceil(nominalUnits / MAX_WIDTH_STEP_COUNT));
+}
 
 /** Splits a centerline into polylines whose constant widths are multiples of a step. */
 function tracePolylines(
@@ -40,9 +50,7 @@ function tracePolylines(
   if (!firstPoint) return dataByWidth;
   const nominalUnits = nominalWidth * UNITS_PER_POINT;
   const isConstant = points.every(({ pressure }) => pressure === firstPoint.pressure);
-  const step = isConstant
-    ? 1
-    : Math.max(WIDTH_STEP_UNITS[detail], Math.ceil(nominalUnits / MAX_WIDTH_STEP_COUNT));
+  const step = isConstant ? 1 : getWidthStep(nominalUnits, detail);
 
   let penX = Math.round(firstPoint.x * UNITS_PER_POINT);
   let penY = Math.round(firstPoint.y * UNITS_PER_POINT);

@@ -1,14 +1,21 @@
-import { getDistance, projectOntoSegment } from './geometry';
+import { clamp, getDistance, projectOntoSegment } from './geometry';
 import { interpolatePoint, type InkPoint } from './model';
 
-/** The largest displacement of a stroke's centerline or edge, in points. */
-const STORAGE_TOLERANCE_PT = 0.05;
+/** The same displacement shows more in a thin stroke, so the tolerance follows the width. */
+const TOLERANCE_PER_WIDTH = 0.045;
+const MIN_TOLERANCE_PT = 0.03;
+const MAX_TOLERANCE_PT = 0.06;
+
+/** The largest displacement of a stored stroke's centerline or edge, in points. */
+export function getStorageTolerance(nominalWidth: number): number {
+  return clamp(nominalWidth * TOLERANCE_PER_WIDTH, MIN_TOLERANCE_PT, MAX_TOLERANCE_PT);
+}
 
 /** Douglas–Peucker simplification over position and radius. It keeps both ends. */
 export function simplifyPoints(
   points: readonly InkPoint[],
   nominalWidth: number,
-  tolerance = STORAGE_TOLERANCE_PT,
+  tolerance = getStorageTolerance(nominalWidth),
 ): InkPoint[] {
   const keptIndexes = new Set([0, points.length - 1]);
   const ranges: [number, number][] = [[0, points.length - 1]];

@@ -77,9 +77,6 @@ export function createSmoother(): Smoother {
   };
 }
 
-/** The farthest that the removal of jitter moves a sample. */
-const MAX_JITTER_PT = 0.065;
-
 function averageNeighbors(points: readonly InkPoint[]): InkPoint[] {
   return points.map((point, index) => {
     const previous = points[index - 1];
@@ -91,21 +88,22 @@ function averageNeighbors(points: readonly InkPoint[]): InkPoint[] {
 }
 
 /** Flattens the steps that a digitizer's grid leaves in slow strokes. */
-function removeJitter(points: readonly InkPoint[]): InkPoint[] {
+function removeJitter(points: readonly InkPoint[], maxJitterPt: number): InkPoint[] {
   return averageNeighbors(averageNeighbors(points)).map((averaged, index) => {
     const point = points[index] ?? averaged;
     return interpolatePoint(
       point,
       averaged,
-      Math.min(1, MAX_JITTER_PT / getDistance(point, averaged)),
+      Math.min(1, maxJitterPt / getDistance(point, averaged)),
     );
   });
 }
 
-export function smoothSamples(samples: readonly InkPoint[]): InkPoint[] {
+/** Returns a curve through the samples, from which no sample is farther than `maxJitterPt`. */
+export function smoothSamples(samples: readonly InkPoint[], maxJitterPt: number): InkPoint[] {
   const smoother = createSmoother();
   const finalPoints = samples.flatMap((sample) => smoother.addSample(sample));
-  return removeJitter([...finalPoints, ...smoother.getPendingPoints()]);
+  return removeJitter([...finalPoints, ...smoother.getPendingPoints()], maxJitterPt);
 }
 
 /** The farthest that rounding moves a vertex. */

@@ -29,6 +29,12 @@ it('keeps every sample within 0.15 pt of the stored centerline', () => {
   );
 });
 
+it('follows the samples of a thin pen more closely than those of a wide one', () => {
+  const samples = traceCircle(8, 300);
+  const [thin, wide] = [0.6, 3].map((width) => storePoints(samples, { width }).length);
+  expect(thin).toBeGreaterThan(wide!);
+});
+
 it('stores densely sampled writing in under 1.5 bytes per sample', () => {
   const points = traceCircle(8, 250);
   expect(

@@ -1,6 +1,6 @@
 import { encodePoints } from './codec';
 import { NEUTRAL_PRESSURE, type InkPoint, type StrokeStyle } from './model';
-import { simplifyPoints } from './simplify';
+import { getStorageTolerance, simplifyPoints } from './simplify';
 import { smoothSamples } from './smoothing';
 
 /** A stroke as it was drawn. */
@@ -17,5 +17,6 @@ export function encodeStroke({ kind, width, points, isPolyline }: StrokeInput): 
     kind === 'highlighter'
       ? points.map(({ x, y }) => ({ x, y, pressure: NEUTRAL_PRESSURE }))
       : points;
-  return encodePoints(simplifyPoints(isPolyline ? samples : smoothSamples(samples), width));
+  const curve = isPolyline ? samples : smoothSamples(samples, getStorageTolerance(width));
+  return encodePoints(simplifyPoints(curve, width));
 }

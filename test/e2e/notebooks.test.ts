@@ -123,6 +123,12 @@ test('notebook: undo reverts a page deletion and then the stroke before it', asy
   await expect(getInkPaths(page, 1)).toHaveCount(0);
 });
 
+test('notebook: a thumbnail opens its page', async ({ page }) => {
+  await installApp(page, 'demo', EQUATIONS_PATH);
+  await getButton(page, 'Page 1').click();
+  await expect(getInkPage(page, 0)).toBeInViewport({ ratio: 0.5 });
+});
+
 test('notebook: holding and dragging a page reorders it', async ({ page }) => {
   await installApp(page, 'demo', EQUATIONS_PATH);
   await getButton(page, 'All pages').click();

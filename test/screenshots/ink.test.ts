@@ -61,7 +61,7 @@ defineScreenshots('ink', async ({ page, text: { ink, common }, capture }) => {
 
   await getToolButton(page, ink.tool.highlighter).click();
   await setCondition(page, 'storage', 'full');
-  await drawWithPen(page, traceInPercent(10, 40, 40, 40));
+  await drawWithPen(page, traceInPercent(10, 36, 40, 36), () => capture('ink', 'highlighting'));
   await capture('ink', 'unsaved');
   await setCondition(page, 'storage', 'available');
   await getButton(page, common.action.retry).click();
