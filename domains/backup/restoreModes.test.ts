@@ -5,9 +5,11 @@ import { notebooks } from '@/domains/notebooks/schema';
 import { createTask, deleteTask } from '@/domains/planner/tasks';
 import { listLostValues } from '@/domains/sync/lostValues';
 import { purgeRecord } from '@/domains/trash/purge';
+import { ensureAnnotation } from '@/domains/units/annotations';
 import { createBackupBytes, openBytes, restoreBytes } from '@/test/backupSteps';
 import { createSyncDevice, syncInOrder } from '@/test/createSyncDevice';
 import {
+  attachVideo,
   createGradeCell,
   createPage,
   drawStroke,
@@ -98,6 +100,18 @@ describe('with work that is newer than the backup', () => {
     expect(getNotebook(tablet.database, notebookId)).toBeNull();
     restoreNotebook(tablet.database, notebookId);
     expect(listStrokeColors(tablet, pageId)).toEqual(['blue']);
+  });
+
+  it('keeps the ink on a material that a revert moves to Recently deleted', async () => {
+    const { materialId } = await attachVideo(tablet, new Uint8Array(1));
+    const surfaceId = tablet.database.runTransaction((transaction) =>
+      ensureAnnotation(transaction, materialId, 0),
+    );
+    drawStroke(tablet, surfaceId, 'blue');
+
+    await restoreBytes(tablet, bytes, 'revert');
+
+    expect(listStrokeColors(tablet, surfaceId)).toEqual(['blue']);
   });
 
   it('brings a purged notebook back on every device when asked to revert', async () => {
