@@ -10,8 +10,8 @@ module.exports = {
     'scripts/slideViewer/page.ts',
     '**/*.test.{ts,tsx}',
   ],
-  // markdown-it requires punycode without declaring it.
-  ignoreDependencies: ['punycode'],
+  // markdown-it requires punycode without declaring it, and scripts/buildFonts.mts reads the font.
+  ignoreDependencies: ['punycode', '@expo-google-fonts/plus-jakarta-sans'],
   ignoreExportsUsedInFile: { interface: true, type: true },
   ignoreBinaries: ['ktlint', 'pdftoppm'],
 };

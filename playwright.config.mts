@@ -6,7 +6,7 @@ const port = Number(process.env.TEST_PREVIEW_PORT ?? 8090);
 
 export default defineConfig({
   fullyParallel: true,
-  workers: process.env.TEST_WORKER_COUNT ? Number(process.env.TEST_WORKER_COUNT) : '75%',
+  workers: process.env.TEST_WORKER_COUNT ? Number(process.env.TEST_WORKER_COUNT) : '100%',
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 180_000,
