@@ -94,6 +94,17 @@ describe('grades', () => {
     },
   );
 
+  it('reads a comma-separated file whose feedback has semicolons', () => {
+    const bytes = encodeLines(
+      'Alumno,Tema 1,Feedback',
+      'Ana,7,"Bien, sigue&nbsp;"',
+      'Leo,4,Repasa; ven a tutoría',
+    );
+    expect(describeImport(bytes, 'grades').activities).toEqual([
+      { title: 'Tema 1', values: [7, 4] },
+    ]);
+  });
+
   it('skips and flags a row that an unquoted decimal comma has shifted', () => {
     expect(
       describeImport(encodeLines('Alumno,Tema 1,Tema 2', 'Ana,7,5,8', 'Leo,4,6'), 'grades'),

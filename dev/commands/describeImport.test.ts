@@ -87,6 +87,12 @@ describe('refusals', () => {
     CFB.utils.cfb_add(container, '/EncryptedPackage', [0]);
     return Uint8Array.from(CFB.write(container, { type: 'buffer' }));
   }
+  function createOversizedArchive(): Uint8Array {
+    const bytes = Buffer.from(createWorkbook({ Notas: GRADE_ROWS }));
+    const unpackedSizeOffset = bytes.indexOf('PK\x01\x02') + 24;
+    bytes.writeUInt32LE(2 ** 31, unpackedSizeOffset);
+    return bytes;
+  }
   const createNameLines = (count: number): string[] =>
     Array.from({ length: count }, (_, index) => `Gil, Ana ${index}`);
 
@@ -97,6 +103,7 @@ describe('refusals', () => {
     ['damaged', () => Uint8Array.from({ length: 4000 }, (_, index) => (index * 37) % 256)],
     ['empty', () => encodeLines(';;', '')],
     ['fileTooLarge', () => new Uint8Array(21 * 1024 * 1024)],
+    ['fileTooLarge', createOversizedArchive],
     ['tooManyRows', () => encodeLines(...createNameLines(20_001))],
     ['rowLimitExceeded', () => encodeLines('Alumno', ...createNameLines(201))],
   ])('refuses with %s', (code, createBytes) => {

@@ -14,12 +14,13 @@ const DELIMITER_LINE_PATTERN = /^"?sep=(.)"?\n/i;
 /** The two ways to keep a spreadsheet from interpreting text: `="1.10"` and `'=text`. */
 const TEXT_GUARD_PATTERN = /^="(.*)"$|^'([=+\-@].*)$/s;
 
+function parseSample(text: string, delimiter: string): string[][] {
+  return Papa.parse<string[]>(text, { delimiter, preview: SAMPLE_ROW_COUNT, skipEmptyLines: true })
+    .data;
+}
+
 function isDelimiter(text: string, delimiter: string): boolean {
-  const { data: records } = Papa.parse<string[]>(text, {
-    delimiter,
-    preview: SAMPLE_ROW_COUNT,
-    skipEmptyLines: true,
-  });
+  const records = parseSample(text, delimiter);
   const splitRecords = records.filter((fields) => fields.length > 1);
   const maxFieldCount = Math.max(0, ...splitRecords.map((fields) => fields.length));
   const widestRecords = splitRecords.filter((fields) => fields.length === maxFieldCount);
@@ -32,14 +33,19 @@ function isDelimiter(text: string, delimiter: string): boolean {
   return nameRecords.length * 2 < splitRecords.length;
 }
 
+/** Prefers a delimiter that gives every record the same fields: another may occur in free text. */
+function detectDelimiter(text: string): string {
+  const candidates = DELIMITERS.filter((delimiter) => isDelimiter(text, delimiter));
+  const isUniform = (delimiter: string): boolean =>
+    new Set(parseSample(text, delimiter).map((fields) => fields.length)).size === 1;
+  return candidates.find(isUniform) ?? candidates[0] ?? UNIT_SEPARATOR;
+}
+
 /** Reads CSV or tab-separated text. Every cell stays text. */
 export function readDelimitedText(rawText: string): Sheet {
   const fullText = rawText.replace(/\r+\n|\r/g, '\n');
   const text = fullText.replace(DELIMITER_LINE_PATTERN, '');
-  const delimiter =
-    DELIMITER_LINE_PATTERN.exec(fullText)?.[1] ??
-    DELIMITERS.find((candidate) => isDelimiter(text, candidate)) ??
-    UNIT_SEPARATOR;
+  const delimiter = DELIMITER_LINE_PATTERN.exec(fullText)?.[1] ?? detectDelimiter(text);
 
   const rows: SheetRow[] = [];
   let rowNumber = 0;

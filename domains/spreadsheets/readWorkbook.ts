@@ -1,4 +1,5 @@
 import { analyse } from 'chardet';
+import { unzipSync } from 'fflate';
 import { decode as decodeHtmlEntities } from 'html-entities';
 import type { CellObject, WorkBook, WorkSheet } from 'xlsx';
 
@@ -20,8 +21,12 @@ const ENCODING_SAMPLE_BYTE_COUNT = 256 * 1024;
 const BINARY_SAMPLE_BYTE_COUNT = 4096;
 
 const PDF_SIGNATURE = '%PDF';
-/** Zip (xlsx, ods) and compound file (xls, encrypted xlsx). */
-const WORKBOOK_SIGNATURES = ['PK\x03\x04', '\xd0\xcf\x11\xe0'];
+/** xlsx and ods. */
+const ZIP_SIGNATURE = 'PK\x03\x04';
+/** xls and encrypted xlsx. */
+const COMPOUND_FILE_SIGNATURE = '\xd0\xcf\x11\xe0';
+/** The xlsx library unpacks a whole workbook into memory. */
+const MAX_UNPACKED_BYTE_COUNT = 150 * 1024 * 1024;
 const MARKUP_PATTERN = /^\s*(?=<)[^]*?<(\w+:)?table\b/i;
 const CONTROL_CHARACTER_PATTERN = /[\x01-\x08\x0e-\x1f]/;
 /** Text may hold a stray control character. In binary data about one byte in ten is one. */
@@ -112,10 +117,29 @@ function readVisibleSheets(content: Uint8Array | string): Sheet[] {
   });
 }
 
+/** Sums the sizes that the archive declares, without unpacking any entry. */
+function getUnpackedByteCount(bytes: Uint8Array): number {
+  let byteCount = 0;
+  try {
+    unzipSync(bytes, {
+      filter({ originalSize }) {
+        byteCount += originalSize;
+        return false;
+      },
+    });
+  } catch (cause) {
+    throw new FileRefusalError('damaged', { cause });
+  }
+  return byteCount;
+}
+
 function readSheets(bytes: Uint8Array): Sheet[] {
   const signature = String.fromCharCode(...bytes.subarray(0, PDF_SIGNATURE.length));
   if (signature === PDF_SIGNATURE) throw new FileRefusalError('pdf');
-  if (WORKBOOK_SIGNATURES.includes(signature)) return readVisibleSheets(bytes);
+  if (signature === ZIP_SIGNATURE && getUnpackedByteCount(bytes) > MAX_UNPACKED_BYTE_COUNT)
+    throw new FileRefusalError('fileTooLarge');
+  if (signature === ZIP_SIGNATURE || signature === COMPOUND_FILE_SIGNATURE)
+    return readVisibleSheets(bytes);
   if (isBinary(bytes)) throw new FileRefusalError('damaged');
   const text = decodeText(bytes);
   return MARKUP_PATTERN.test(text)

@@ -31,7 +31,7 @@ const DECIMAL_PATTERN = /^[+-]?(\d+\.?\d*|\.\d+)$/;
 export function createTextCell(rawText: string): Cell | undefined {
   const text = rawText
     .normalize('NFC')
-    .replace(/[\0-\x08\x0e-\x1f\u200b-\u200f\u00ad\ufeff]/g, '')
+    .replace(/[\0-\x08\x0e-\x1f\u200b\u200e\u200f\u00ad\ufeff]/g, '')
     .replace(COMPATIBILITY_PATTERN, (character) => character.normalize('NFKC'))
     .replace(/\r\n?/g, '\n')
     .trim();
