@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, ScrollView, View } from 'react-native';
+import { BackHandler, Platform, ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Appear, createThemedStyles, hideToast, runAction, useWindowLayout } from '@/components/ui';
@@ -19,6 +19,7 @@ function KeypadDock(selection: Selection): ReactElement {
   useEffect(() => hideToast(), []);
 
   useEffect(() => {
+    if (Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       runAction(entry.closeEntry);
       return true;
