@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useLastGroup } from '@/components/gradebook/useLastGroup';
 import { OptionalGroupField } from '@/components/notebooks/OptionalGroupField';
 import { DateField, FormSheet, FormTextField, showToast } from '@/components/ui';
 import { useDatabase } from '@/core/services';
@@ -15,12 +16,13 @@ import type { Exam } from '@/domains/exams/schema';
 export function ExamSheet({ exam, onClose }: { exam?: Exam; onClose: () => void }): ReactElement {
   const { t } = useTranslation(['exams', 'common']);
   const database = useDatabase();
+  const lastGroup = useLastGroup();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(examFormSchema),
     defaultValues: exam ?? {
       title: '',
       heading: listExams(database)[0]?.heading ?? '',
-      groupId: null,
+      groupId: lastGroup?.id ?? null,
       date: null,
       instructions: '',
     },
@@ -52,6 +54,7 @@ export function ExamSheet({ exam, onClose }: { exam?: Exam; onClose: () => void 
         name="title"
         label={t('header.title')}
         placeholder={t('header.titlePlaceholder')}
+        autoFocus={!exam}
       />
       <FormTextField control={control} name="heading" label={t('header.heading')} />
       <Controller

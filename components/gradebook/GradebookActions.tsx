@@ -15,6 +15,7 @@ import { useGroupSpreadsheetItems } from '@/components/spreadsheets/menuItems';
 import { Button, IconButton, MenuButton, useWindowLayout, type MenuItems } from '@/components/ui';
 import { useLiveQuery } from '@/core/db/useLiveQuery';
 import { joinDetails } from '@/core/text';
+import { countActiveStudents } from '@/domains/gradebook/students';
 import { listCurrentGroups } from '@/domains/school/queries';
 
 import { useIsReadOnly, useStructure, useToday } from './GradebookProvider';
@@ -24,10 +25,15 @@ export function GroupSwitcher(): ReactElement | null {
   const { t } = useTranslation('gradebook');
   const { group } = useStructure();
   const groups = useLiveQuery(listCurrentGroups, useToday());
+  const studentCounts = useLiveQuery(countActiveStudents);
   if (groups.every(({ id }) => id === group.id)) return null;
   const items = groups.map(({ id, name, subject, year }) => ({
     label: name,
-    description: joinDetails(subject.name, year.id !== group.year.id && year.name),
+    description: joinDetails(
+      subject.name,
+      t('students.count', { count: studentCounts[id] ?? 0 }),
+      year.id !== group.year.id && year.name,
+    ),
     isSelected: id === group.id,
     onPress: () => router.setParams({ groupId: id }),
   }));

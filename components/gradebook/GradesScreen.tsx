@@ -10,6 +10,7 @@ import { getGroup, listCurrentGroups } from '@/domains/school/queries';
 import { GradebookProvider, useToday } from './GradebookProvider';
 import { GroupGradebook } from './GroupGradebook';
 import { NoGroupsState } from './NoGroupsState';
+import { useLastGroup } from './useLastGroup';
 
 /** The gradebook of `groupId` or, without it, of the current group that was opened last. */
 export function GradesScreen({
@@ -20,11 +21,11 @@ export function GradesScreen({
   periodId?: string;
 }): ReactElement {
   const { t } = useTranslation();
-  const [lastGroupId, setLastGroupId] = usePreference(lastGroupPreference);
+  const lastGroup = useLastGroup();
+  const [, setLastGroupId] = usePreference(lastGroupPreference);
   const requestedGroup = useLiveQuery(getGroup, groupId ?? '');
   const currentGroups = useLiveQuery(listCurrentGroups, useToday());
-  const group =
-    requestedGroup ?? currentGroups.find(({ id }) => id === lastGroupId) ?? currentGroups[0];
+  const group = requestedGroup ?? lastGroup ?? currentGroups[0];
 
   useEffect(() => {
     if (groupId) setLastGroupId(groupId);

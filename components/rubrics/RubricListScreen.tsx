@@ -5,6 +5,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useLastGroup } from '@/components/gradebook/useLastGroup';
 import {
   Button,
   EmptyState,
@@ -25,16 +26,17 @@ function openRubric(rubricId: string): void {
   router.push(`/rubric/${rubricId}`);
 }
 
-function openImport(): void {
-  router.push('/import/spreadsheet?kind=rubric');
-}
-
 export function RubricListScreen(): ReactElement {
   const { t } = useTranslation('rubrics');
   const rubrics = useLiveQuery(listRubrics);
   const [isCreating, setIsCreating] = useState(false);
   const createAction = { label: t('new'), onPress: () => setIsCreating(true) };
-  const importAction = { label: t('import'), onPress: openImport };
+  const groupId = useLastGroup()?.id;
+  const importAction = {
+    label: t('import'),
+    onPress: () =>
+      router.push({ pathname: '/import/spreadsheet', params: { kind: 'rubric', groupId } }),
+  };
   return (
     <Screen
       title={t('title')}
@@ -71,7 +73,9 @@ export function RubricListScreen(): ReactElement {
           <Button variant="text" icon={IconFileSpreadsheet} {...importAction} />
         </>
       )}
-      {isCreating && <RubricSheet onSaved={openRubric} onClose={() => setIsCreating(false)} />}
+      {isCreating && (
+        <RubricSheet groupId={groupId} onSaved={openRubric} onClose={() => setIsCreating(false)} />
+      )}
     </Screen>
   );
 }

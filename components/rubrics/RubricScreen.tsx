@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ActivitySheet } from '@/components/gradebook/activities/ActivitySheet';
 import { openRubricScoring } from '@/components/gradebook/navigation';
+import { useLastGroup } from '@/components/gradebook/useLastGroup';
 import {
   Banner,
   Button,
@@ -37,6 +38,7 @@ export function RubricScreen({ rubricId }: { rubricId: string }): ReactElement {
   const navigation = useNavigation<{ setParams(params: { id: string }): void }>();
   const rubric = useLiveQuery(getRubric, rubricId);
   const activities = useLiveQuery(listRubricActivities, rubricId);
+  const lastGroup = useLastGroup();
   const [openSheet, setOpenSheet] = useState<'rubric' | 'activity' | null>(null);
   const isListed = rubric?.deletedAt === null;
   if (!rubric || (!isListed && activities.length === 0)) return <MissingState />;
@@ -86,14 +88,19 @@ export function RubricScreen({ rubricId }: { rubricId: string }): ReactElement {
       {openSheet === 'rubric' && (
         <RubricSheet
           rubric={rubric}
-          groupId={activities.at(-1)?.groupId}
+          groupId={activities.at(-1)?.groupId ?? lastGroup?.id}
           onSaved={(id) => navigation.setParams({ id })}
           onClose={() => setOpenSheet(null)}
         />
       )}
       {openSheet === 'activity' && (
         <ActivitySheet
-          initialValues={{ title: rubric.title, type: 'project', rubricId }}
+          initialValues={{
+            title: rubric.title,
+            type: 'project',
+            rubricId,
+            ...(lastGroup && { groupId: lastGroup.id }),
+          }}
           onCreated={(activityId, values) => values.rubricId && openRubricScoring(activityId)}
           onClose={() => setOpenSheet(null)}
         />

@@ -1,4 +1,4 @@
-import { and, asc, eq, isNull } from 'drizzle-orm';
+import { and, asc, count, eq, isNull } from 'drizzle-orm';
 import { z } from 'zod';
 
 import type { Database } from '@/core/db/database';
@@ -62,15 +62,21 @@ export function listActiveStudents(database: Database, groupId: string): Student
   return listStudents(database, groupId).filter((student) => !student.isWithdrawn);
 }
 
+/** By group id. A group without active students has no entry. */
+export function countActiveStudents({ orm }: Database): Record<string, number> {
+  const rows = orm
+    .select({ groupId: students.groupId, studentCount: count() })
+    .from(students)
+    .where(and(isNull(students.deletedAt), eq(students.isWithdrawn, false)))
+    .groupBy(students.groupId)
+    .all();
+  return Object.fromEntries(rows.map(({ groupId, studentCount }) => [groupId, studentCount]));
+}
+
 /** The groups, of every year, whose list can be copied. */
 export function listGroupsWithStudents(database: Database): GroupDetails[] {
-  const isActive = and(isNull(students.deletedAt), eq(students.isWithdrawn, false));
-  const rows = database.orm
-    .selectDistinct({ groupId: students.groupId })
-    .from(students)
-    .where(isActive)
-    .all();
-  return listGroups(database).filter(({ id }) => rows.some(({ groupId }) => groupId === id));
+  const studentCounts = countActiveStudents(database);
+  return listGroups(database).filter(({ id }) => id in studentCounts);
 }
 
 export function getStudent({ orm }: Database, studentId: string): Student | null {

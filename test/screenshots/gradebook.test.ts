@@ -90,7 +90,7 @@ defineScreenshots(
     await capture('gradebook', 'menu');
 
     await restartApp(page, `/subject/${demoSubjectIds.mathematics}`);
-    await getButton(page, school.group.add).click();
+    await getButton(page, school.group.new).click();
     await page.getByRole('dialog').getByRole('textbox').first().fill('2º ESO D');
     await getButton(page, common.action.create).click();
     await getText(page, '2º ESO D').click();

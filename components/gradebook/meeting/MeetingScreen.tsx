@@ -24,6 +24,7 @@ import { buildMeeting, type Meeting } from '@/domains/gradebook/meeting';
 import { formatGroupTitle } from '@/domains/school/labels';
 import { spacing } from '@/tokens';
 
+import { GroupSwitcher } from '../GradebookActions';
 import { GradebookProvider, useIsReadOnly, usePeriodId, useStructure } from '../GradebookProvider';
 import { useIsShort, useIsSpacious, useIsWide } from '../layout';
 import { Notices } from '../Notices';
@@ -137,6 +138,7 @@ function MeetingPage({ requestedPeriodId }: { requestedPeriodId?: string }): Rea
     <Screen
       title={t('meeting.title')}
       context={formatGroupTitle(group)}
+      titleAccessory={<GroupSwitcher />}
       hasBackButton
       isScrollable={false}
       actions={

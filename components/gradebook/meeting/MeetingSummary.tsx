@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Column, Row, Text, useWindowLayout } from '@/components/ui';
+import { getAverage } from '@/domains/gradebook/gradebook';
 import { formatMarkPassCount, formatPassRate } from '@/domains/gradebook/labels';
 import type { Meeting } from '@/domains/gradebook/meeting';
 import { useGradePresenter } from '@/domains/gradebook/presenter';
@@ -35,13 +36,14 @@ function Figure({
 
 /** The pass rate, the group's average and the distribution of the marks. */
 export function MeetingSummary({
-  meeting: { statistics, groupAverage, rows },
+  meeting: { statistics, groupAverage, rows, periodId },
 }: {
   meeting: Meeting;
 }): ReactElement {
   const { t } = useTranslation('gradebook');
   const { isTablet } = useWindowLayout();
   const { presentText, presentAverage } = useGradePresenter();
+  const gradedCount = rows.filter(({ record }) => getAverage(record, periodId) !== null).length;
   const Layout = isTablet ? Row : Column;
   return (
     <Layout gap="lg">
@@ -54,7 +56,7 @@ export function MeetingSummary({
         <Figure
           title={t('summary.groupAverage')}
           value={presentAverage(groupAverage).text}
-          detail={t('students.count', { count: rows.length })}
+          detail={presentText(t('summary.gradedCount', { gradedCount, totalCount: rows.length }))}
         />
       </Row>
       <Column fill={isTablet} style={styles.chart}>

@@ -148,6 +148,7 @@ export const gradebook = {
     periodAverage: '{{period}} average',
     passCount: '{{passCount}} of {{gradedCount}} pass',
     markPassCount: '{{passCount}} of {{gradedCount}}, by official mark',
+    gradedCount: '{{gradedCount}} of {{totalCount}} graded',
     passRate: 'Pass rate',
     groupAverage: 'Group average',
     noGrades: 'No grades yet',

@@ -152,6 +152,7 @@ export const gradebook: Translation<typeof english> = {
     periodAverage: 'Media {{period}}',
     passCount: 'Aprueban {{passCount}} de {{gradedCount}}',
     markPassCount: '{{passCount}} de {{gradedCount}}, por calificación oficial',
+    gradedCount: '{{gradedCount}} de {{totalCount}} con notas',
     passRate: 'Aprobados',
     groupAverage: 'Media del grupo',
     noGrades: 'Aún no hay notas',
