@@ -119,5 +119,6 @@ test('noise: the projector follows the light, without controls', async ({ page }
   await setCondition(page, 'room', 'loud');
 
   await expect(display.getByText('Too loud')).toBeVisible();
+  await expect(display.getByText(/not a certified measurement/)).toBeVisible();
   await expect(display.getByRole('button')).toHaveCount(0);
 });

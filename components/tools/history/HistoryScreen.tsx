@@ -59,7 +59,7 @@ function SessionRow({
       title={title}
       subtitle={joinDetails(
         durationSec < 60 ? `${durationSec} s` : `${Math.round(durationSec / 60)} min`,
-        `${amberDb}/${redDb} dB`,
+        `${amberDb}/${redDb}\u00A0dB`,
       )}
       trailing={
         <Badge
