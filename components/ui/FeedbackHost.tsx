@@ -10,6 +10,7 @@ import { Appear } from './Appear';
 import { Button } from './Button';
 import { Card } from './Card';
 import { hideToast, runAction, useFeedbackStore, type Job, type Toast } from './feedback';
+import { useOverlayStore } from './overlayStore';
 import { ProgressBar } from './ProgressBar';
 import { Text } from './Text';
 import { useTheme, useWindowLayout } from './theme';
@@ -19,6 +20,7 @@ import { useWindowInsets } from './windowInsets';
 const TOAST_DURATION_MS = 6000;
 /** Clears the phone's tab bar and its create button. */
 const PHONE_TOAST_OFFSET = 92;
+const FOOTER_TOAST_OFFSET = 64;
 
 function ToastBubble({ toast }: { toast: Toast }): ReactElement {
   const { t } = useTranslation();
@@ -92,7 +94,11 @@ function JobDialog({ job }: { job: Job }): ReactElement {
 export function FeedbackHost({ toastPosition }: { toastPosition: 'top' | 'bottom' }): ReactElement {
   const { toast, job } = useFeedbackStore();
   const insets = useWindowInsets();
-  const bottom = insets.bottom + (useWindowLayout().isTablet ? spacing.xxxl : PHONE_TOAST_OFFSET);
+  const footerOffset = useOverlayStore((state) =>
+    state.footerCount > 0 ? FOOTER_TOAST_OFFSET : 0,
+  );
+  const bottom =
+    insets.bottom + footerOffset + (useWindowLayout().isTablet ? spacing.xxxl : PHONE_TOAST_OFFSET);
   return (
     <>
       {job && <JobDialog job={job} />}

@@ -12,6 +12,7 @@ import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { createThemedStyles, useWindowLayout } from './theme';
+import { ToastClearance } from './ToastClearance';
 
 /** Goes back, or to Home when the screen was opened by a link. */
 export function navigateBack(): void {
@@ -112,6 +113,7 @@ export function Screen({
         {!!footer && (
           <Row gap="sm" style={[styles.footer, widthStyle]}>
             {footer}
+            <ToastClearance />
           </Row>
         )}
       </KeyboardAvoidingView>

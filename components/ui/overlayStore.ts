@@ -5,9 +5,15 @@ interface OverlayState {
   overlayIds: string[];
   /** True while the app is locked: a native modal would otherwise show above the lock. */
   isConcealed: boolean;
+  /** Number of focused screens with controls at the bottom, which a toast must not cover. */
+  footerCount: number;
 }
 
-export const useOverlayStore = create<OverlayState>(() => ({ overlayIds: [], isConcealed: false }));
+export const useOverlayStore = create<OverlayState>(() => ({
+  overlayIds: [],
+  isConcealed: false,
+  footerCount: 0,
+}));
 
 /** iOS presents one view controller at a time, and ignores a request made during a dismissal. */
 const DISMISSAL_DELAY_MS = 120;
