@@ -16,7 +16,7 @@ import {
   runAction,
   showToast,
 } from '@/components/ui';
-import { addCalendarDays, toCalendarDate, toLocalDate, type CalendarDate } from '@/core/dates';
+import { addCalendarDays, toCalendarDate, toLocalDate } from '@/core/dates';
 import { formatDate } from '@/core/i18n/format';
 import { useServices } from '@/core/services';
 import {

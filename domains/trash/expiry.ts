@@ -3,8 +3,9 @@ import { lt } from 'drizzle-orm';
 import type { SyncedTable } from '@/core/db/columns';
 import type { Database } from '@/core/db/database';
 import { getLocalState, setLocalState } from '@/core/db/localState';
+import { examQuestions } from '@/domains/exams/schema';
 import { surfaceImages } from '@/domains/ink/schema';
-import { tasks } from '@/domains/planner/schema';
+import { calendarEvents, tasks } from '@/domains/planner/schema';
 import { ideas } from '@/domains/tools/schema';
 import { materials } from '@/domains/units/schema';
 
@@ -24,6 +25,8 @@ const expiringTables: SyncedTable[] = [
   ...Object.values(trashTables),
   materials,
   surfaceImages,
+  examQuestions,
+  calendarEvents,
   tasks,
   ideas,
 ];
