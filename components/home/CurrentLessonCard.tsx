@@ -67,7 +67,7 @@ export function CurrentLessonCard({
           </Text>
         </Row>
         <Text variant="mono" color="onPrimary">
-          {formatCountdown()}
+          {status === 'done' ? t('planner:status.done') : formatCountdown()}
         </Text>
       </Row>
       <Column gap="xs">
@@ -90,7 +90,7 @@ export function CurrentLessonCard({
         <Button
           variant="inverse"
           icon={IconPlayerPlayFilled}
-          label={t(status === 'inProgress' ? 'planner:lesson.resume' : 'planner:lesson.start')}
+          label={t(status === 'planned' ? 'planner:lesson.start' : 'planner:lesson.resume')}
           style={styles.button}
           onPress={() => runAction(() => openClassMode(database, key))}
         />

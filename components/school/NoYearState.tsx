@@ -1,3 +1,4 @@
+import IconCloudDownload from '@tabler/icons-react-native/IconCloudDownload';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +8,7 @@ import { useLiveQuery } from '@/core/db/useLiveQuery';
 import { useCurrentMinute } from '@/core/useCurrentMinute';
 import { listYears } from '@/domains/school/queries';
 import { proposeNextYear } from '@/domains/school/yearProposal';
+import { useSyncSummary } from '@/domains/sync/hooks';
 
 import { YearSheet } from './YearSheet';
 
@@ -16,7 +18,17 @@ export function NoYearState(): ReactElement {
   const [isCreating, setIsCreating] = useState(false);
   const years = useLiveQuery(listYears);
   const { name } = proposeNextYear(useCurrentMinute(), years);
+  const syncSummary = useSyncSummary();
   const isFirst = years.length === 0;
+  // A year created now would duplicate the one that is about to arrive.
+  if (isFirst && syncSummary?.phase === 'syncing' && syncSummary.lastSyncAt === null)
+    return (
+      <EmptyState
+        icon={IconCloudDownload}
+        title={t('year.syncingTitle')}
+        message={t('year.syncingMessage')}
+      />
+    );
   return (
     <>
       <EmptyState

@@ -43,7 +43,7 @@ function YearRow({ year, isCurrent }: { year: YearSummary; isCurrent: boolean })
   const closeSheet = (): void => setOpenSheet(null);
   const { id, name, isArchived, subjects } = year;
   const groups = subjects.flatMap((subject) => subject.groups);
-  const dates = `${formatDate(year.startDate, 'short')} – ${formatDate(year.endDate, 'medium')}`;
+  const dates = `${formatDate(year.startDate, 'medium')} – ${formatDate(year.endDate, 'medium')}`;
   const counts = joinDetails(
     t('count.subjects', { count: subjects.length }),
     t('count.groups', { count: groups.length }),

@@ -1,7 +1,8 @@
-import { lt } from 'drizzle-orm';
+import { and, lt } from 'drizzle-orm';
 
 import type { SyncedTable } from '@/core/db/columns';
 import type { Database } from '@/core/db/database';
+import { formatHlc } from '@/core/db/hlc';
 import { getLocalState, setLocalState } from '@/core/db/localState';
 import { examQuestions } from '@/domains/exams/schema';
 import { surfaceImages } from '@/domains/ink/schema';
@@ -44,11 +45,13 @@ export function purgeExpiredRecords(database: Database): void {
   database.runTransaction(({ orm, nowMs }) => {
     const cutoffMs = nowMs - RETENTION_MS;
     if (updateClockStableSince(database, nowMs) > cutoffMs) return;
+    // `deletedAt` comes from the deleting device's clock, which may be behind; its HLC catches up on sync.
+    const cutoffHlc = formatHlc({ timeMs: cutoffMs, counter: 0, deviceId: '' });
     for (const table of expiringTables) {
       const expiredRows = orm
         .select({ id: table.id })
         .from(table)
-        .where(lt(table.deletedAt, cutoffMs))
+        .where(and(lt(table.deletedAt, cutoffMs), lt(table.hlcTimestamp, cutoffHlc)))
         .all();
       for (const { id } of expiredRows) purgeRecord(database, table, String(id));
     }

@@ -140,6 +140,16 @@ it('purges a row once it has been deleted for over 30 days', () => {
   expect(listTrashItems(database)).toEqual([]);
 });
 
+it('keeps a row whose deletedAt comes from a clock that is a year behind', () => {
+  checkDaily(40);
+  database.runTransaction((transaction) =>
+    transaction.update(groups, groupId, { deletedAt: transaction.nowMs - 365 * DAY_MS }),
+  );
+
+  checkDaily(1);
+  expect(listTrashItems(database)).toHaveLength(1);
+});
+
 it('purges nothing after the clock jumps a year forward', () => {
   checkDaily(40);
   softDelete(groups, groupId);

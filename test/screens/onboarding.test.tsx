@@ -2,8 +2,9 @@ import { act, fireEvent, screen, userEvent } from '@testing-library/react-native
 
 import { createBackup } from '@/domains/backup/createBackup';
 import { listYears } from '@/domains/school/queries';
+import { onboardingCompletedPreference } from '@/domains/settings/preferences';
 import { runSync } from '@/domains/sync/engine';
-import { getSyncState } from '@/domains/sync/syncState';
+import { getSyncState, saveSyncDirectory } from '@/domains/sync/syncState';
 
 import { createSyncDevice } from '../createSyncDevice';
 import { createPlannerFixture } from '../fixtures/planner';
@@ -47,6 +48,17 @@ it('brings the year of another device by sync', async () => {
 
   expect(await screen.findByText('1 group')).toBeOnTheScreen();
   expect(listYears(services.database)).toHaveLength(1);
+});
+
+it('does not offer a first year until the first sync ends', async () => {
+  jest.spyOn(services.syncStore, 'list').mockReturnValue(new Promise(() => undefined));
+  saveSyncDirectory(services.database, 'School');
+  await services.preferences.set(onboardingCompletedPreference, true);
+
+  await renderApp(services);
+
+  expect(screen.getByText('Looking for your work')).toBeOnTheScreen();
+  expect(screen.queryByText('Create your first school year')).toBeNull();
 });
 
 it('brings the year of a backup', async () => {

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 
 import { endClass } from '@/domains/classMode/classSession';
 import { saveEvent } from '@/domains/planner/events';
-import { ensureLesson } from '@/domains/planner/lessons';
+import { ensureLesson, setLessonStatus } from '@/domains/planner/lessons';
 import { listPendingTasks } from '@/domains/planner/tasks';
 import { getTimetable } from '@/domains/planner/timetable';
 import { listGroups } from '@/domains/school/queries';
@@ -56,6 +56,13 @@ describe('Home', () => {
     services.clock.setTime('2027-01-21T08:00');
     await renderApp(services);
     expect(screen.getByText('Your note: Finish exercise 4')).toBeOnTheScreen();
+  });
+
+  it('offers to resume a class that was ended early', async () => {
+    setLessonStatus(fixture.database, fixture.getClass('2027-01-19').key, 'done');
+    services.clock.setTime('2027-01-19T09:15');
+    await renderApp(services);
+    expect(screen.getByRole('button', { name: 'Resume class' })).toBeOnTheScreen();
   });
 
   it('opens one class screen on a double tap of Start class', async () => {

@@ -66,6 +66,8 @@ export const school = {
     create: 'Create school year',
     emptyTitle: 'Create your first school year',
     emptyMessage: 'Add its dates, then your subjects and groups. Everything stays on your devices.',
+    syncingTitle: 'Looking for your work',
+    syncingMessage: 'If the folder holds a school year, it will appear here shortly.',
     allArchivedTitle: 'Ready for a new school year?',
     allArchivedMessage:
       'Your earlier years are archived. Create a new one, or start it from one of them.',

@@ -70,6 +70,8 @@ export const school: Translation<typeof english> = {
     emptyTitle: 'Crea tu primer curso',
     emptyMessage:
       'Pon sus fechas y después tus materias y grupos. Todo se queda en tus dispositivos.',
+    syncingTitle: 'Buscando tu trabajo',
+    syncingMessage: 'Si la carpeta contiene un curso, aparecerá aquí en cuanto llegue.',
     allArchivedTitle: '¿Empezamos un curso nuevo?',
     allArchivedMessage:
       'Tus cursos anteriores están archivados. Crea uno nuevo o empiézalo a partir de uno de ellos.',
