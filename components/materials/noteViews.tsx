@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, View, type ScrollViewInstance } from 'react-native';
 
+import { useAreControlsHidden } from '@/components/projection/useProjection';
 import { createThemedStyles, Text, useWindowLayout } from '@/components/ui';
 import type { Size } from '@/domains/ink/geometry';
 import type { Material } from '@/domains/units/schema';
@@ -15,7 +16,12 @@ const PROJECTED_FONT_SIZE_PER_WIDTH = 1 / 40;
 
 export function NotePane({ material }: { material: Material }): ReactElement {
   const styles = useStyles();
-  const { isTablet } = useWindowLayout();
+  const { isTablet, width } = useWindowLayout();
+  const isProjected = useAreControlsHidden();
+  const fontSize = Math.max(
+    isTablet ? 19 : 16,
+    isProjected ? width * PROJECTED_FONT_SIZE_PER_WIDTH : 0,
+  );
   const publishViewState = useViewStatePublisher(material.id);
   return (
     <ScrollView
@@ -27,8 +33,10 @@ export function NotePane({ material }: { material: Material }): ReactElement {
         publishViewState({ scrollFraction: contentOffset.y / scrollRange });
       }}
     >
-      <View style={[styles.sheet, isTablet && styles.tabletSheet]}>
-        <MarkdownText text={material.body ?? ''} fontSize={isTablet ? 19 : 16} />
+      <View
+        style={[styles.sheet, isTablet && styles.tabletSheet, isProjected && styles.fullWidthSheet]}
+      >
+        <MarkdownText text={material.body ?? ''} fontSize={fontSize} />
       </View>
     </ScrollView>
   );
@@ -83,5 +91,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   tabletSheet: { paddingHorizontal: 56, paddingVertical: 36 },
+  fullWidthSheet: { maxWidth: '100%' },
   projected: { backgroundColor: colors.surface },
 }));

@@ -68,17 +68,18 @@ test('class mode: Next page continues into the next material', async ({ page }) 
   await expect(getText(page, 'Page 1 of 12')).toBeVisible();
 });
 
-test('class mode: a swipe moves from a note to the next material', async ({ page }) => {
+test('class mode: swipes cross between a note and a PDF', async ({ page }) => {
   await installApp(page, 'demo');
   await startClass(page);
-  await dragFingers(
-    page,
-    tracePolyline([
-      { x: 600, y: 420 },
-      { x: 300, y: 420 },
-    ]),
-  );
-  await expect(getText(page, 'Page 1 of 12')).toBeVisible();
+  const leftwardSwipe = tracePolyline([
+    { x: 600, y: 420 },
+    { x: 300, y: 420 },
+  ]);
+  await dragFingers(page, leftwardSwipe);
+  await expect(page.getByTestId('pdf-page-1')).toBeVisible();
+
+  await dragFingers(page, leftwardSwipe.toReversed());
+  await expect(page.getByRole('radio', { name: 'Warm-up' })).toBeChecked();
 });
 
 test('class mode: writing on a blank page is kept in the group’s board', async ({ page }) => {

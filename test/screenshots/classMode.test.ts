@@ -54,6 +54,7 @@ defineScreenshots('class mode', async ({ page, isPhone, text, capture }) => {
   await getButton(page, classMode.end.button).click();
   await capture('class-mode', 'end');
   await getButton(page, classMode.end.confirm).click();
+  await page.waitForURL('/');
 
   await setCondition(page, 'clock', '2027-01-19T12:45');
   await restartApp(page, '/');

@@ -28,7 +28,7 @@ export const classMode: Translation<typeof english> = {
     button: 'Terminar',
     title: 'Terminar la clase',
     position: 'La próxima vez podrás seguir desde {{position}}.',
-    note: 'Nota para la próxima clase (opcional)',
+    note: 'Observaciones para la próxima clase (opcional)',
     notePlaceholder: 'Llegamos al ejercicio 4…',
     confirm: 'Terminar clase',
     done: 'Clase terminada',

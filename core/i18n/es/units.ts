@@ -6,7 +6,7 @@ export const units: Translation<typeof english> = {
     pdf: 'PDF',
     slides: 'Presentación',
     link: 'Enlace',
-    note: 'Nota',
+    note: 'Apunte',
     notebook: 'Cuaderno',
     image: 'Imagen',
     photo: 'Foto',
@@ -37,7 +37,7 @@ export const units: Translation<typeof english> = {
     materials: 'Materiales',
     orderHint: 'El modo clase los muestra en este orden.',
     emptyTitle: 'Aún no hay nada',
-    emptyMessage: 'Añade los PDF, presentaciones, enlaces y notas con los que das esta unidad.',
+    emptyMessage: 'Añade los PDF, presentaciones, enlaces y apuntes con los que das esta unidad.',
     archived: 'Este curso está archivado y sus unidades no se pueden cambiar. Sí puedes copiarlas.',
   },
   material: {
@@ -74,8 +74,8 @@ export const units: Translation<typeof english> = {
     offlineMessage: 'Los enlaces necesitan internet. Comprueba la conexión y la dirección.',
   },
   note: {
-    addTitle: 'Nueva nota',
-    editTitle: 'Editar nota',
+    addTitle: 'Nuevo apunte',
+    editTitle: 'Editar apunte',
     body: 'Texto',
     mode: 'Vista',
     write: 'Escribir',
@@ -86,7 +86,7 @@ export const units: Translation<typeof english> = {
     italic: 'Cursiva',
     bulletList: 'Lista con viñetas',
     numberedList: 'Lista numerada',
-    empty: 'Esta nota está vacía.',
+    empty: 'Este apunte está vacío.',
   },
   viewer: {
     opening: 'Abriendo…',
@@ -150,7 +150,7 @@ export const units: Translation<typeof english> = {
     share: 'Compartir como archivo',
     shareSubtitle: 'Tu compañero o compañera lo abre con Pauta.',
     contents: 'Qué llevará el archivo',
-    privacy: 'No se incluyen alumnos, calificaciones, trazos borrados ni páginas eliminadas.',
+    privacy: 'No se incluyen alumnos, notas, trazos borrados ni páginas eliminadas.',
     notOnDevice: 'No está en este dispositivo',
     exporting: 'Creando el archivo de la unidad…',
     import: 'Importar un archivo de unidad',
@@ -171,7 +171,7 @@ export const units: Translation<typeof english> = {
   },
   nextYear: {
     title: 'Empezar el próximo curso a partir de este',
-    subtitle: 'Se copian las unidades y sus materiales. El alumnado y sus calificaciones, no.',
+    subtitle: 'Se copian las unidades y sus materiales. Los alumnos y las notas, no.',
     newYear:
       'Crea el curso {{name}}, del {{startDate}} al {{endDate}}. Después podrás cambiar las fechas.',
     existingYear: 'Añade los grupos al curso {{name}}, que ya has creado.',
