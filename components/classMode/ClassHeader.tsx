@@ -29,8 +29,10 @@ import { CompactClassClock } from './ClassClock';
 
 /** The width from which the title and every button fit on one line. */
 const SINGLE_LINE_MIN_WIDTH = 740;
+/** The width from which the large title and the badge fit too. */
+const WIDE_HEADER_MIN_WIDTH = 880;
+
 const TIMER_SIZE = 54;
-const BADGE_MIN_WIDTH = 880;
 
 interface ClassHeaderProps {
   occurrence: Occurrence;
@@ -57,6 +59,7 @@ export function ClassHeader({
   const isTimerActive = useTimerControls().status !== 'idle';
   const hasClock = !(isTablet && isPanelOpen);
   const isSingleLine = availableWidth >= SINGLE_LINE_MIN_WIDTH;
+  const isWide = availableWidth >= WIDE_HEADER_MIN_WIDTH;
   const toolItems = toolNames.map((name) => ({
     label: t(`tools:name.${name}`),
     onPress: () => openTool(name, occurrence.group.id),
@@ -88,15 +91,13 @@ export function ClassHeader({
           <Text variant="label" color="textSecondary" numberOfLines={1}>
             {isTablet ? formatGroupTitle(occurrence.group) : occurrence.group.name}
           </Text>
-          <Text role="heading" variant={isTablet ? 'heading' : 'section'} numberOfLines={1}>
+          <Text role="heading" variant={isWide ? 'heading' : 'section'} numberOfLines={1}>
             {title}
           </Text>
         </Column>
         {isTimerActive && !isPanelOpen && <TimerDial size={TIMER_SIZE} />}
         {isSingleLine && hasClock && <CompactClassClock occurrence={occurrence} />}
-        {availableWidth >= BADGE_MIN_WIDTH && isOnDisplay && (
-          <Badge tone="success" label={t('projection:projecting')} />
-        )}
+        {isWide && isOnDisplay && <Badge tone="success" label={t('projection:projecting')} />}
         {isSingleLine && buttons}
         <Button variant="destructive" label={t('end.button')} onPress={onEnd} />
       </Row>

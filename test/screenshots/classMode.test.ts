@@ -47,6 +47,7 @@ defineScreenshots('class mode', async ({ page, isPhone, text, capture }) => {
   await restartApp(page, DEMO_PDF_PATH);
   await connectDisplay(page);
   await getButton(page, projection.project).click();
+  await page.getByTestId('pdf-page-1').waitFor();
   await capture('material', 'projecting');
   await setCondition(page, 'display', 'disconnected');
   await restartApp(page, '/');

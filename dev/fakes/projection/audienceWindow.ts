@@ -19,7 +19,10 @@ export function openAudienceWindow(
 
   const { head, body } = audienceWindow.document;
   head.append(Object.assign(document.createElement('base'), { href: location.origin }));
-  const rules = [...document.styleSheets].flatMap(({ cssRules }) => [...cssRules]);
+  // react-native-web keeps its own sheet up to date in this window; a copy would override it.
+  const rules = [...document.styleSheets]
+    .filter(({ ownerNode }) => (ownerNode as Element).id !== 'react-native-stylesheet')
+    .flatMap(({ cssRules }) => [...cssRules]);
   const textContent = rules.map(({ cssText }) => cssText).join('\n');
   head.append(Object.assign(document.createElement('style'), { textContent }));
   const rootTag = body.appendChild(Object.assign(document.createElement('div'), { id: 'root' }));
