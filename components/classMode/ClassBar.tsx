@@ -4,7 +4,7 @@ import { useNavigationState } from 'expo-router/react-navigation';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PictureToggles } from '@/components/projection/ProjectButton';
 import {
@@ -91,7 +91,8 @@ export function ClassBarLayout({ routeName, children }: ClassBarLayoutProps): Re
   if (ROUTE_NAMES_WITHOUT_BAR.includes(routeName)) return children;
   return (
     <Column fill>
-      {children}
+      {/* Its own provider, so that the screen adds no inset where it meets the bar. */}
+      <SafeAreaProvider>{children}</SafeAreaProvider>
       <ClassBar hasReturnButton={!isAboveClass} paddingBottom={insets.bottom} />
     </Column>
   );

@@ -98,7 +98,7 @@ function RunningClass({
             onBlankPage={stage.showBlankPage}
             onEnd={() => setIsEnding(true)}
           />
-          {previousPosition && !stage.boardPage && (
+          {previousPosition && stage.position && !stage.boardPage && (
             <Banner
               message={t('continueFrom', { position: formatPosition(previousPosition) })}
               action={{ label: t('continue'), onPress: () => stage.showPosition(previousPosition) }}

@@ -16,6 +16,7 @@ import { type ClassPosition } from '@/domains/classMode/position';
 import { listPageIds } from '@/domains/notebooks/queries';
 import { radii } from '@/tokens';
 
+import { formatPosition } from './formatPosition';
 import { MaterialStrip } from './MaterialStrip';
 import type { ClassStage } from './useClassStage';
 
@@ -145,18 +146,30 @@ export function ClassStageView({
   const { t } = useTranslation('classMode');
   if (stage.boardPage) return <BoardStage stage={stage} boardPage={stage.boardPage} />;
   if (stage.position) return <MaterialStage stage={stage} position={stage.position} />;
+  const { previousPosition } = stage;
+  const writeAction = { label: t('empty.write'), onPress: stage.showBlankPage };
   return (
     <ScrollView contentContainerStyle={styles.empty}>
-      <EmptyState
-        icon={IconChalkboard}
-        title={t('empty.title')}
-        message={t('empty.message')}
-        action={{ label: t('empty.write'), onPress: stage.showBlankPage }}
-        secondaryAction={{
-          label: t('empty.openPlan'),
-          onPress: () => router.dismissTo(`/lesson/${lessonId}`),
-        }}
-      />
+      {previousPosition ? (
+        <EmptyState
+          icon={IconChalkboard}
+          title={t('empty.continueTitle')}
+          message={t('continueFrom', { position: formatPosition(previousPosition) })}
+          action={{ label: t('continue'), onPress: () => stage.showPosition(previousPosition) }}
+          secondaryAction={writeAction}
+        />
+      ) : (
+        <EmptyState
+          icon={IconChalkboard}
+          title={t('empty.title')}
+          message={t('empty.message')}
+          action={writeAction}
+          secondaryAction={{
+            label: t('empty.openPlan'),
+            onPress: () => router.dismissTo(`/lesson/${lessonId}`),
+          }}
+        />
+      )}
     </ScrollView>
   );
 }

@@ -10,7 +10,12 @@ import { TimerCard } from '@/components/timer/TimerCard';
 import { Column, createThemedStyles, Sheet, Text, useWindowLayout } from '@/components/ui';
 import { useLiveQuery } from '@/core/db/useLiveQuery';
 import { useCurrentMinute } from '@/core/useCurrentMinute';
-import { getCurrentLesson, type Occurrence } from '@/domains/planner/occurrences';
+import { getLastClassNote } from '@/domains/planner/lessons';
+import {
+  getAdjacentOccurrences,
+  getCurrentLesson,
+  type Occurrence,
+} from '@/domains/planner/occurrences';
 import { listLessonTasks } from '@/domains/planner/tasks';
 import { spacing } from '@/tokens';
 
@@ -30,12 +35,37 @@ function PanelSection({ title, children }: { title: string; children: ReactNode 
   );
 }
 
+/** What the group's previous class left for this one. */
+function PreviousClassDetails({ occurrenceKey }: { occurrenceKey: string }): ReactElement {
+  const { t } = useTranslation('classMode');
+  const homework = useLiveQuery(
+    getAdjacentOccurrences,
+    occurrenceKey,
+  ).previous?.lesson?.homework.trim();
+  const note = useLiveQuery(getLastClassNote, occurrenceKey);
+  return (
+    <>
+      {!!homework && (
+        <PanelSection title={t('panel.dueHomework')}>
+          <Text>{homework}</Text>
+        </PanelSection>
+      )}
+      {!!note && (
+        <PanelSection title={t('panel.lastNote')}>
+          <Text>{note}</Text>
+        </PanelSection>
+      )}
+    </>
+  );
+}
+
 function LessonDetails({ occurrence }: { occurrence: Occurrence }): ReactElement {
   const { t } = useTranslation('classMode');
   const { lesson, key } = occurrence;
   const tasks = useLiveQuery(listLessonTasks, lesson?.id ?? key);
   return (
     <>
+      <PreviousClassDetails occurrenceKey={key} />
       {(['plan', 'homework'] as const).map((field) => {
         const text = lesson?.[field].trim();
         return (

@@ -73,6 +73,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   content: { flexGrow: 1, gap: spacing.sm },
   card: {
     width: CARD_WIDTH,
+    maxWidth: 320,
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,4 +1,6 @@
 import { CancellationError } from '@/core/errors';
+import { getWeights, setWeights } from '@/domains/gradebook/weights';
+import { listPeriods, savePeriods } from '@/domains/planner/periods';
 import { getYear } from '@/domains/school/repository';
 import { listGroups } from '@/domains/school/queries';
 import { listUnits } from '@/domains/units/queries';
@@ -38,6 +40,24 @@ describe('startNextYear', () => {
 
     expect(copy?.criterionIds).toEqual(['criterion-1']);
     expect(describeContents(services, copy!.id)).toEqual(describeContents(services, unitId));
+  });
+
+  it('copies the weights of a group', async () => {
+    const { database, copyGroups, group } = await createYearFixture();
+    const weights = { exam: 550, dailyWork: 150, submission: 200, project: 100 };
+    setWeights(database, group.id, weights);
+
+    const [nextGroup] = listGroups(database, await copyGroups(group));
+
+    expect(getWeights(database, nextGroup!.id)).toEqual(weights);
+  });
+
+  it('copies the period times', async () => {
+    const { database, copyGroups, group, yearId } = await createYearFixture();
+    const periodTimes = [{ startTime: '08:15', endTime: '09:10', isBreak: false }];
+    savePeriods(database, yearId, periodTimes);
+
+    expect(listPeriods(database, await copyGroups(group))).toMatchObject(periodTimes);
   });
 
   it('adds to the next year when it exists', async () => {

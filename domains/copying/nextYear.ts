@@ -5,6 +5,8 @@ import type { Database } from '@/core/db/database';
 import { throwIfAborted } from '@/core/errors';
 import { setGroupCurriculum } from '@/domains/curriculum/repository';
 import { groupCurricula } from '@/domains/curriculum/schema';
+import { getWeights, setWeights } from '@/domains/gradebook/weights';
+import { listPeriods, savePeriods } from '@/domains/planner/periods';
 import { listGroups, listYears, type GroupDetails } from '@/domains/school/queries';
 import { createGroup, createSubject, createYear, listSubjects } from '@/domains/school/repository';
 import type { SchoolYear } from '@/domains/school/schema';
@@ -23,6 +25,7 @@ interface SourceGroup extends GroupDetails {
 }
 
 export interface NextYearPlan {
+  sourceYearId: string;
   /** Null when the next year has not been created. */
   existingYear: SchoolYear | null;
   proposedYear: ReturnType<typeof proposeYear>;
@@ -65,7 +68,12 @@ export function planNextYear(database: Database, yearId: string): NextYearPlan |
   const sourceGroups = listGroups(database, yearId).map((group) =>
     planGroup(database, group, nextGroups),
   );
-  return { existingYear, proposedYear: proposeYear(calendarYear), sourceGroups };
+  return {
+    sourceYearId: yearId,
+    existingYear,
+    proposedYear: proposeYear(calendarYear),
+    sourceGroups,
+  };
 }
 
 /** The criteria of the copied units belong to the curriculum subject that the teacher chose. */
@@ -78,7 +86,16 @@ function copyCurriculumChoice(database: Database, sourceGroupId: string, groupId
   if (choice) setGroupCurriculum(database, groupId, choice.blockId);
 }
 
-/** Copies the group and its subject, without units. */
+/** The new year keeps the school's period times, but no timetable. */
+function createNextYear(database: Database, { sourceYearId, proposedYear }: NextYearPlan): string {
+  return database.runTransaction(() => {
+    const yearId = createYear(database, proposedYear);
+    savePeriods(database, yearId, listPeriods(database, sourceYearId));
+    return yearId;
+  });
+}
+
+/** Copies the group with its subject and weights, without units. */
 function copyGroup(database: Database, source: GroupDetails, yearId: string): TargetGroup {
   return database.runTransaction(() => {
     const subjectId =
@@ -87,6 +104,7 @@ function copyGroup(database: Database, source: GroupDetails, yearId: string): Ta
     const { name, curriculumLevel } = source;
     const id = createGroup(database, subjectId, { name, curriculumLevel });
     copyCurriculumChoice(database, source.id, id);
+    setWeights(database, id, getWeights(database, source.id));
     return { id, curriculumLevel };
   });
 }
@@ -103,7 +121,7 @@ export async function startNextYear(
 ): Promise<string> {
   const sources = plan.sourceGroups.filter(({ id }) => groupIds.includes(id));
   const unitIds = sources.flatMap(({ pendingUnitIds }) => pendingUnitIds);
-  const yearId = plan.existingYear?.id ?? createYear(database, plan.proposedYear);
+  const yearId = plan.existingYear?.id ?? createNextYear(database, plan);
   for (const source of sources) {
     throwIfAborted(options.signal);
     const group = source.existingGroup ?? copyGroup(database, source, yearId);

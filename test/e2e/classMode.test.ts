@@ -78,7 +78,13 @@ test('class mode: swipes cross between a note and a PDF', async ({ page }) => {
   await dragFingers(page, leftwardSwipe);
   await expect(page.getByTestId('pdf-page-1')).toBeVisible();
 
-  await dragFingers(page, leftwardSwipe.toReversed());
+  // One finger writes on a PDF until a stylus has been used.
+  const rightwardSwipe = leftwardSwipe.toReversed();
+  await dragFingers(
+    page,
+    rightwardSwipe,
+    rightwardSwipe.map(({ x, y }) => ({ x, y: y + 80 })),
+  );
   await expect(page.getByRole('radio', { name: 'Warm-up' })).toBeChecked();
 });
 

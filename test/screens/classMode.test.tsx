@@ -19,6 +19,16 @@ import { createScreenServices, renderApp } from './renderApp';
 
 const groupId = demoGroupIds.eso2B;
 
+function createLesson(database, date) {
+  return createExtraClass(database, {
+    groupId,
+    date,
+    startTime: '10:20',
+    endTime: '11:15',
+    room: '',
+  });
+}
+
 async function createLessonFixture() {
   const services = await createScreenServices();
   const { database } = services;
@@ -30,13 +40,7 @@ async function createLessonFixture() {
     notebookId: createNotebook(database, { title: 'Notes' }),
   });
   const noteId = addNoteMaterial(database, unitId, { title: 'Warm-up', body: 'Think of a number' });
-  const lessonId = createExtraClass(database, {
-    groupId,
-    date: '2027-01-19',
-    startTime: '10:20',
-    endTime: '11:15',
-    room: '',
-  });
+  const lessonId = createLesson(database, '2027-01-19');
   updateLesson(database, lessonId, { unitId });
   return { services, lessonId, noteId };
 }
@@ -134,4 +138,15 @@ it('closes the panel’s sheet when mirroring starts', async () => {
   await act(() => services.externalDisplay.setStatus({ isScreenCaptured: true }));
 
   expect(screen.queryByText('No plan yet')).toBeNull();
+});
+
+it('shows the homework that the previous class set', async () => {
+  const { services, lessonId } = await createLessonFixture();
+  updateLesson(services.database, createLesson(services.database, '2027-01-18'), {
+    homework: 'Page 84',
+  });
+  await renderApp(services, `/class/${lessonId}`);
+  await openPanel();
+
+  expect(screen.getByText('Page 84')).toBeOnTheScreen();
 });

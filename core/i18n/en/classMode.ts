@@ -18,6 +18,7 @@ export const classMode = {
     title: 'No materials for this class',
     message:
       'Write on a blank page, or choose a unit in the lesson plan to bring its materials here.',
+    continueTitle: 'Continue from the last class?',
     write: 'Write on a blank page',
     openPlan: 'Open the lesson plan',
   },
@@ -32,6 +33,8 @@ export const classMode = {
   },
   panel: {
     title: 'Lesson panel',
+    dueHomework: 'Homework set last time',
+    lastNote: 'Note from last class',
     plan: 'Plan',
     planEmpty: 'No plan yet',
     homework: 'Homework',

@@ -21,6 +21,7 @@ export const classMode: Translation<typeof english> = {
     title: 'Esta clase no tiene materiales',
     message:
       'Escribe en una página en blanco, o elige una unidad en la sesión para traer aquí sus materiales.',
+    continueTitle: '¿Sigues donde lo dejaste?',
     write: 'Escribir en una página en blanco',
     openPlan: 'Abrir la sesión',
   },
@@ -35,6 +36,8 @@ export const classMode: Translation<typeof english> = {
   },
   panel: {
     title: 'Panel de la sesión',
+    dueHomework: 'Deberes de la última clase',
+    lastNote: 'Observaciones de la última clase',
     plan: 'Plan',
     planEmpty: 'Aún sin plan',
     homework: 'Deberes',
