@@ -2,7 +2,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { CheckMark, Column, createThemedStyles, Row, Text, Touchable } from '@/components/ui';
+import {
+  CheckMark,
+  Column,
+  createThemedStyles,
+  Row,
+  Text,
+  Touchable,
+  useWindowLayout,
+} from '@/components/ui';
 import type { Criterion } from '@/domains/curriculum/repository';
 import { MIN_TARGET_SIZE, radii, spacing } from '@/tokens';
 
@@ -22,24 +30,32 @@ interface CriterionContentProps {
   isCompact?: boolean;
 }
 
-export function CriterionContent({ criterion, isCompact }: CriterionContentProps): ReactElement {
+function CriterionText({ criterion, isCompact }: CriterionContentProps): ReactElement {
   const { t } = useTranslation('curriculum');
+  return (
+    <Column gap="xs">
+      <Text
+        variant={isCompact ? 'secondary' : 'body'}
+        color={criterion.text ? 'textPrimary' : 'textSecondary'}
+        numberOfLines={isCompact ? 2 : undefined}
+      >
+        {criterion.text || t('unresolved')}
+      </Text>
+      {!isCompact && criterion.competenceCodes.length > 0 && (
+        <Text variant="caption" color="textSecondary">
+          {criterion.competenceCodes.join(' · ')}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+export function CriterionContent({ criterion, isCompact }: CriterionContentProps): ReactElement {
   return (
     <Row fill gap="md" align="flex-start">
       <CriterionCode code={criterion.code} />
-      <Column fill gap="xs">
-        <Text
-          variant={isCompact ? 'secondary' : 'body'}
-          color={criterion.text ? 'textPrimary' : 'textSecondary'}
-          numberOfLines={isCompact ? 2 : undefined}
-        >
-          {criterion.text || t('unresolved')}
-        </Text>
-        {!isCompact && criterion.competenceCodes.length > 0 && (
-          <Text variant="caption" color="textSecondary">
-            {criterion.competenceCodes.join(' · ')}
-          </Text>
-        )}
+      <Column fill>
+        <CriterionText criterion={criterion} isCompact={isCompact} />
       </Column>
     </Row>
   );
@@ -57,6 +73,7 @@ export function CriterionOption({
   onToggle,
 }: CriterionOptionProps): ReactElement {
   const styles = useStyles();
+  const { isTablet } = useWindowLayout();
   return (
     <Touchable
       role="checkbox"
@@ -64,8 +81,16 @@ export function CriterionOption({
       onPress={onToggle}
       style={[styles.option, isChecked && styles.checkedOption]}
     >
-      <CriterionContent criterion={criterion} />
-      <CheckMark isChecked={isChecked} />
+      <Row gap="md" align="flex-start" justify="space-between">
+        {isTablet ? (
+          <CriterionContent criterion={criterion} />
+        ) : (
+          <CriterionCode code={criterion.code} />
+        )}
+        <CheckMark isChecked={isChecked} />
+      </Row>
+      {/* An official text is several lines long, so it takes the whole width of a phone. */}
+      {!isTablet && <CriterionText criterion={criterion} />}
     </Touchable>
   );
 }
@@ -80,9 +105,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   option: {
     minHeight: MIN_TARGET_SIZE,
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    gap: spacing.md,
+    gap: spacing.xs,
     marginBottom: spacing.sm,
     padding: spacing.md,
     borderRadius: radii.input,

@@ -105,7 +105,7 @@ export const sync: Translation<typeof english> = {
     empty: 'No hay cambios sustituidos',
     count_one: '{{count}} cambio que puedes recuperar',
     count_other: '{{count}} cambios que puedes recuperar',
-    replaced: 'Sustituido',
+    replaced: 'Anterior',
     current: 'Actual',
     restore: 'Recuperar',
     discard: 'Descartar',
