@@ -79,12 +79,19 @@ export function RestoreSheet({ backup, onConfirm, onClose }: RestoreSheetProps):
       })}
       onClose={onClose}
       footer={
-        <Button
-          fill
-          variant={mode === 'revert' ? 'destructive' : 'primary'}
-          label={t('restore.confirm')}
-          onPress={() => onConfirm(mode)}
-        />
+        <Column fill gap="sm">
+          {mode === 'revert' && (
+            <Banner
+              tone="warning"
+              message={t(isSyncOn ? 'restore.revertSyncWarning' : 'restore.revertWarning')}
+            />
+          )}
+          <Button
+            variant={mode === 'revert' ? 'destructive' : 'primary'}
+            label={t('restore.confirm')}
+            onPress={() => onConfirm(mode)}
+          />
+        </Column>
       }
     >
       <BackupContents backup={backup} />
@@ -116,19 +123,13 @@ export function RestoreSheet({ backup, onConfirm, onClose }: RestoreSheetProps):
           ))}
         </Column>
       )}
-      {mode === 'revert' && (
-        <Banner
-          tone="warning"
-          message={t(isSyncOn ? 'restore.revertSyncWarning' : 'restore.revertWarning')}
-        />
-      )}
     </Sheet>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   tile: { padding: spacing.md, borderRadius: radii.input, backgroundColor: colors.surfaceVariant },
-  countTile: { flexGrow: 1, flexBasis: '30%' },
+  countTile: { flexGrow: 1, minWidth: '30%' },
   filesTile: { width: '100%' },
   option: {
     flexDirection: 'row',
