@@ -33,6 +33,8 @@ function createScreenProject(platform) {
 module.exports = {
   // The first screen test of a run transforms every route.
   testTimeout: 180_000,
+  maxWorkers: '100%',
+  workerIdleMemoryLimit: '2GB',
   projects: [
     {
       displayName: 'domain',
