@@ -9,6 +9,7 @@ import { PageNavigator } from '@/components/materials/PageNavigator';
 import { NotebookPane } from '@/components/notebooks/NotebookPane';
 import { TeacherControls } from '@/components/projection/TeacherControls';
 import { Column, EmptyState, useWindowLayout } from '@/components/ui';
+import { ToastClearance } from '@/components/ui/ToastClearance';
 import { useLiveQuery } from '@/core/db/useLiveQuery';
 import { useDatabase } from '@/core/services';
 import type { BoardPage } from '@/domains/classMode/board';
@@ -49,6 +50,7 @@ function StageFrame({ stage, children, ...navigatorProps }: StageFrameProps): Re
             onSelect={stage.showMaterial}
           />
         )}
+        <ToastClearance />
       </TeacherControls>
     </Column>
   );
