@@ -15,7 +15,7 @@ import { useGroupSpreadsheetItems } from '@/components/spreadsheets/menuItems';
 import { Button, IconButton, MenuButton, useWindowLayout, type MenuItems } from '@/components/ui';
 import { useLiveQuery } from '@/core/db/useLiveQuery';
 import { joinDetails } from '@/core/text';
-import { countActiveStudents } from '@/domains/gradebook/students';
+import { countStudentsByGroup } from '@/domains/gradebook/students';
 import { listCurrentGroups } from '@/domains/school/queries';
 
 import { useIsReadOnly, useStructure, useToday } from './GradebookProvider';
@@ -25,7 +25,7 @@ export function GroupSwitcher(): ReactElement | null {
   const { t } = useTranslation('gradebook');
   const { group } = useStructure();
   const groups = useLiveQuery(listCurrentGroups, useToday());
-  const studentCounts = useLiveQuery(countActiveStudents);
+  const studentCounts = useLiveQuery(countStudentsByGroup);
   if (groups.every(({ id }) => id === group.id)) return null;
   const items = groups.map(({ id, name, subject, year }) => ({
     label: name,

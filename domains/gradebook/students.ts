@@ -62,8 +62,8 @@ export function listActiveStudents(database: Database, groupId: string): Student
   return listStudents(database, groupId).filter((student) => !student.isWithdrawn);
 }
 
-/** By group id. A group without active students has no entry. */
-export function countActiveStudents({ orm }: Database): Record<string, number> {
+/** Counts the active students, by group id. A group without any has no entry. */
+export function countStudentsByGroup({ orm }: Database): Record<string, number> {
   const rows = orm
     .select({ groupId: students.groupId, studentCount: count() })
     .from(students)
@@ -75,7 +75,7 @@ export function countActiveStudents({ orm }: Database): Record<string, number> {
 
 /** The groups, of every year, whose list can be copied. */
 export function listGroupsWithStudents(database: Database): GroupDetails[] {
-  const studentCounts = countActiveStudents(database);
+  const studentCounts = countStudentsByGroup(database);
   return listGroups(database).filter(({ id }) => id in studentCounts);
 }
 
