@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { createBackup } from '@/domains/backup/createBackup';
 import { listYears } from '@/domains/school/queries';
@@ -8,6 +8,7 @@ import { getSyncState, saveSyncDirectory } from '@/domains/sync/syncState';
 
 import { createSyncDevice } from '../createSyncDevice';
 import { createPlannerFixture } from '../fixtures/planner';
+import { pressTwice } from './pressTwice';
 import { createScreenServices, renderApp } from './renderApp';
 
 let services: Awaited<ReturnType<typeof createScreenServices>>;
@@ -31,9 +32,8 @@ it('turns sync on in the last step', async () => {
 it('creates one year on a double tap of Continue', async () => {
   await renderApp(services);
   await pressButtons('Get started', 'Continue');
-  const button = screen.getByRole('button', { name: 'Continue' });
 
-  await act(() => Promise.all([fireEvent.press(button), fireEvent.press(button)]));
+  await pressTwice('Continue');
 
   expect(listYears(services.database)).toHaveLength(1);
 });

@@ -11,6 +11,7 @@ import { deleteSchoolRecord, setYearArchived } from '@/domains/school/repository
 import { onboardingCompletedPreference } from '@/domains/settings/preferences';
 
 import { createEventValues, createPlannerFixture, type PlannerFixture } from '../fixtures/planner';
+import { pressTwice } from './pressTwice';
 import { createScreenServices, renderApp } from './renderApp';
 
 let services: Awaited<ReturnType<typeof createScreenServices>>;
@@ -68,9 +69,8 @@ describe('Home', () => {
   it('opens one class screen on a double tap of Start class', async () => {
     services.clock.setTime('2027-01-19T08:40');
     await renderApp(services);
-    const button = screen.getByRole('button', { name: 'Start class' });
 
-    await act(() => Promise.all([fireEvent.press(button), fireEvent.press(button)]));
+    await pressTwice('Start class');
     await act(() => router.back());
 
     expect(router.canGoBack()).toBe(false);
