@@ -145,6 +145,8 @@ export function defineSeptemberTests(getTablet: () => Page): void {
     await setCondition(tablet, 'clock', '2026-09-24T08:31');
     await openArea(tablet, 'home');
     await pressButtons(tablet, planner.lesson.start);
+    await expect(getActiveText(tablet, 'Ejercicios 1 a 5')).toBeVisible();
+    await expect(getActiveText(tablet, 'Falta el ejercicio 4')).toBeVisible();
     await pressButtons(tablet, classMode.continue);
 
     await expect(getActiveText(tablet, '2 / 3')).toBeVisible();
