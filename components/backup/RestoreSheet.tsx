@@ -129,7 +129,7 @@ export function RestoreSheet({ backup, onConfirm, onClose }: RestoreSheetProps):
 
 const useStyles = createThemedStyles(({ colors }) => ({
   tile: { padding: spacing.md, borderRadius: radii.input, backgroundColor: colors.surfaceVariant },
-  countTile: { flexGrow: 1, minWidth: '30%' },
+  countTile: { flexGrow: 1, flexBasis: '30%', alignItems: 'center', paddingHorizontal: spacing.xs },
   filesTile: { width: '100%' },
   option: {
     flexDirection: 'row',
