@@ -72,6 +72,7 @@ export function SwitchRow({
   const { colors } = useTheme();
   const control = (
     <Switch
+      accessible
       aria-label={rowProps.title}
       value={value}
       onValueChange={onChange}
