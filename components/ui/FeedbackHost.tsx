@@ -21,6 +21,8 @@ const TOAST_DURATION_MS = 6000;
 /** Clears the phone's tab bar and its create button. */
 const PHONE_TOAST_OFFSET = 92;
 const FOOTER_TOAST_OFFSET = 64;
+/** Clears the header of a full-height sheet. */
+const SHEET_TOAST_OFFSET = 84;
 
 function ToastBubble({ toast }: { toast: Toast }): ReactElement {
   const { t } = useTranslation();
@@ -106,7 +108,7 @@ export function FeedbackHost({ toastPosition }: { toastPosition: 'top' | 'bottom
         <View
           style={[
             styles.toastArea,
-            toastPosition === 'top' ? { top: insets.top + spacing.sm } : { bottom },
+            toastPosition === 'top' ? { top: insets.top + SHEET_TOAST_OFFSET } : { bottom },
           ]}
         >
           <ToastBubble toast={toast} />
