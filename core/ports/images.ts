@@ -8,6 +8,25 @@ export interface EncodedImage {
   height: number;
 }
 
+export interface ImageRegion {
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+}
+
+/** Converts a region in fractions of an image to whole pixels that lie inside it. */
+export function toPixelRegion(
+  region: ImageRegion,
+  size: { width: number; height: number },
+): ImageRegion {
+  const width = Math.max(1, Math.floor(region.width * size.width));
+  const height = Math.max(1, Math.floor(region.height * size.height));
+  const x = Math.max(0, Math.min(Math.round(region.x * size.width), size.width - width));
+  const y = Math.max(0, Math.min(Math.round(region.y * size.height), size.height - height));
+  return { x, y, width, height };
+}
+
 export interface Images {
   pickImage(source: 'library' | 'camera'): Promise<ImagePickResult>;
   /**
@@ -15,4 +34,6 @@ export interface Images {
    * the image cannot be decoded.
    */
   encodeJpeg(uri: string, maxDimension: number): Promise<EncodedImage>;
+  /** Encodes only `region`, given in fractions of the image. */
+  cropJpeg(uri: string, region: ImageRegion): Promise<EncodedImage>;
 }

@@ -1,8 +1,27 @@
 import type { FileStorage } from '@/core/ports/fileStorage';
-import type { Images } from '@/core/ports/images';
+import { toPixelRegion, type EncodedImage, type Images } from '@/core/ports/images';
 
 import { defineCondition } from '../previewControls';
 import { chooseFiles } from './documents';
+
+async function decodeImage(files: FileStorage, uri: string): Promise<ImageBitmap> {
+  return createImageBitmap(new Blob([(await files.readBytes(uri)).slice()]));
+}
+
+async function encodeBitmap(
+  files: FileStorage,
+  bitmap: ImageBitmap,
+  scale: number,
+): Promise<EncodedImage> {
+  const width = Math.round(bitmap.width * scale);
+  const height = Math.round(bitmap.height * scale);
+  const canvas = new OffscreenCanvas(width, height);
+  canvas.getContext('2d')?.drawImage(bitmap, 0, 0, width, height);
+  const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality: 0.85 });
+  const uri = `${files.cacheDirectoryUri}ImageManipulator/${crypto.randomUUID()}.jpg`;
+  await files.writeBytes(uri, new Uint8Array(await blob.arrayBuffer()));
+  return { uri, width, height };
+}
 
 export function createPreviewImages(files: FileStorage): Images {
   let isCameraDenied = false;
@@ -18,19 +37,18 @@ export function createPreviewImages(files: FileStorage): Images {
       const [file] = await chooseFiles(files, 'image/*', false);
       return file ? { status: 'picked', uri: file.uri } : { status: 'cancelled' };
     },
-    async encodeJpeg(sourceUri, maxDimension) {
-      const bitmap = await createImageBitmap(
-        new Blob([(await files.readBytes(sourceUri)).slice()]),
+    async encodeJpeg(uri, maxDimension) {
+      const bitmap = await decodeImage(files, uri);
+      return encodeBitmap(
+        files,
+        bitmap,
+        Math.min(1, maxDimension / Math.max(bitmap.width, bitmap.height)),
       );
-      const scale = Math.min(1, maxDimension / Math.max(bitmap.width, bitmap.height));
-      const width = Math.round(bitmap.width * scale);
-      const height = Math.round(bitmap.height * scale);
-      const canvas = new OffscreenCanvas(width, height);
-      canvas.getContext('2d')?.drawImage(bitmap, 0, 0, width, height);
-      const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality: 0.85 });
-      const uri = `${files.cacheDirectoryUri}ImageManipulator/${crypto.randomUUID()}.jpg`;
-      await files.writeBytes(uri, new Uint8Array(await blob.arrayBuffer()));
-      return { uri, width, height };
+    },
+    async cropJpeg(uri, region) {
+      const bitmap = await decodeImage(files, uri);
+      const { x, y, width, height } = toPixelRegion(region, bitmap);
+      return encodeBitmap(files, await createImageBitmap(bitmap, x, y, width, height), 1);
     },
   };
 }

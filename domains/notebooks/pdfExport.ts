@@ -6,7 +6,7 @@ import { renderPdf } from '@/core/print/pdf';
 import { loadPdfLib } from '@/core/print/pdfLib';
 import type { Services } from '@/core/services';
 import type { SurfaceContent } from '@/domains/ink/model';
-import { loadSurface } from '@/domains/ink/repository';
+import { loadSurfaceForExport, type SurfaceExportServices } from '@/domains/ink/exportContent';
 
 import { getPageSize, type PageSize } from './paper';
 import { addOutline, type OutlineEntry } from './pdfOutline';
@@ -21,7 +21,7 @@ export const MAX_BATCH_PAGE_COUNT = 10;
 /** Images are inlined in the HTML, so a batch also ends when it holds this many bytes of them. */
 const MAX_BATCH_IMAGE_BYTES = 4_000_000;
 
-type ExportServices = Pick<Services, 'database' | 'files' | 'printing' | 'random'>;
+type ExportServices = SurfaceExportServices & Pick<Services, 'printing'>;
 
 interface ExportRequest {
   notebook: Notebook;
@@ -47,15 +47,15 @@ function countImageBytes(
 }
 
 /** Loads as many of the first `pages` as fit in one batch. */
-function loadBatch(
+async function loadBatch(
   services: ExportServices,
   pages: NumberedPage[],
   hasPaper: boolean,
-): PrintPage[] {
+): Promise<PrintPage[]> {
   const batch: PrintPage[] = [];
   let imageByteCount = 0;
   for (const page of pages.slice(0, MAX_BATCH_PAGE_COUNT)) {
-    const content = loadSurface(services.database, page.id);
+    const content = await loadSurfaceForExport(services, page.id);
     batch.push({ content, paper: hasPaper ? page.paper : null });
     imageByteCount += countImageBytes(services, content, page.number);
     if (imageByteCount >= MAX_BATCH_IMAGE_BYTES) break;
@@ -114,7 +114,7 @@ export async function exportNotebookPdf(
   while (pdf.getPageCount() < pages.length) {
     await yieldToEventLoop();
     throwIfAborted(signal);
-    const batch = loadBatch(services, pages.slice(pdf.getPageCount()), hasPaper);
+    const batch = await loadBatch(services, pages.slice(pdf.getPageCount()), hasPaper);
     const batchPdf = await pdfLib.PDFDocument.load(
       await renderBatch(services, batch, getPageSize(notebook.orientation)),
     );

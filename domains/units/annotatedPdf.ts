@@ -6,11 +6,10 @@ import { createExportUri, getAttachmentUri } from '@/core/files';
 import { i18n } from '@/core/i18n';
 import type { FileStorage } from '@/core/ports/fileStorage';
 import { loadPdfLib } from '@/core/print/pdfLib';
-import type { Services } from '@/core/services';
 import { getImageSourceRect } from '@/domains/ink/imageGeometry';
 import type { SurfaceContent, SurfaceImage } from '@/domains/ink/model';
 import { buildInkPaths, PATH_SCALE } from '@/domains/ink/paths';
-import { loadSurface } from '@/domains/ink/repository';
+import { loadSurfaceForExport, type SurfaceExportServices } from '@/domains/ink/exportContent';
 
 import { listAnnotations } from './annotations';
 import { getPageGeometry, loadPdf } from './pdfPages';
@@ -81,7 +80,7 @@ async function loadOriginal(files: FileStorage, material: Material): Promise<PDF
 
 /** Draws the ink as vectors over the original, and resolves to the URI of the new PDF. */
 export async function exportAnnotatedPdf(
-  services: Pick<Services, 'database' | 'files' | 'random'>,
+  services: SurfaceExportServices,
   material: Material,
   { signal, onProgress }: JobOptions = {},
 ): Promise<string> {
@@ -89,7 +88,7 @@ export async function exportAnnotatedPdf(
   const document = await loadOriginal(files, material);
   const annotations = listAnnotations(database, material.id);
   for (const [index, { id, pageIndex }] of annotations.entries()) {
-    await drawSurface(files, document.getPage(pageIndex), loadSurface(database, id));
+    await drawSurface(files, document.getPage(pageIndex), await loadSurfaceForExport(services, id));
     onProgress?.((index + 1) / annotations.length);
     await yieldToEventLoop();
     throwIfAborted(signal);

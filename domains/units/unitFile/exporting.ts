@@ -6,7 +6,7 @@ import { createExportUri, createTemporaryDirectoryUri, getAttachmentUri } from '
 import { i18n } from '@/core/i18n';
 import type { FileStorage } from '@/core/ports/fileStorage';
 import type { Services } from '@/core/services';
-import { loadSurface } from '@/domains/ink/repository';
+import { loadSurfaceForExport, type SurfaceExportServices } from '@/domains/ink/exportContent';
 import { getNotebook, listPages } from '@/domains/notebooks/queries';
 
 import { listAnnotations } from '../annotations';
@@ -22,7 +22,7 @@ import {
   UNIT_FILE_EXTENSION,
 } from './format';
 
-type ExportServices = Pick<Services, 'archives' | 'database' | 'files' | 'random'>;
+type ExportServices = SurfaceExportServices & Pick<Services, 'archives'>;
 
 export interface ExportRequest {
   includesAnnotations: boolean;
@@ -77,7 +77,7 @@ class EntryWriter {
 
   /** Returns null for an empty surface. */
   async writeSurface(surfaceId: string): Promise<string | null> {
-    const content = loadSurface(this.services.database, surfaceId);
+    const content = await loadSurfaceForExport(this.services, surfaceId);
     if (content.strokes.length === 0 && content.images.length === 0) return null;
     await yieldToEventLoop();
     const strokes = content.strokes.map((row) => ({ ...row, points: fromByteArray(row.points) }));
