@@ -10,16 +10,25 @@ import { strokes, surfaceImages } from '@/domains/ink/schema';
 import { listPageSizes } from './pdfPages';
 import { annotations, type Annotation, type Material } from './schema';
 
+const PAGE_DIGIT_COUNT = 6;
+
+/** The page index replaces the last digits of one UUID, so a long PDF costs a single hash. */
+function createAnnotationIdFactory(materialId: string): (pageIndex: number) => string {
+  const prefix = createDeterministicId('annotation', materialId).slice(0, -PAGE_DIGIT_COUNT);
+  return (pageIndex) => prefix + pageIndex.toString(16).padStart(PAGE_DIGIT_COUNT, '0');
+}
+
 /** Two devices that annotate the same page write to the same surface. */
 export function createAnnotationId(materialId: string, pageIndex: number): string {
-  return createDeterministicId('annotation', materialId, String(pageIndex));
+  return createAnnotationIdFactory(materialId)(pageIndex);
 }
 
 /** The surfaces of a material; none when it cannot be annotated. Reads no ink. */
 export function listInkPages({ id, pageRuns }: Pick<Material, 'id' | 'pageRuns'>): InkPage[] {
+  const createPageId = createAnnotationIdFactory(id);
   return listPageSizes(pageRuns ?? []).map((size, pageIndex) => ({
     ...size,
-    id: createAnnotationId(id, pageIndex),
+    id: createPageId(pageIndex),
   }));
 }
 
