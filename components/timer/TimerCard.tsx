@@ -1,4 +1,5 @@
 import IconChevronDown from '@tabler/icons-react-native/IconChevronDown';
+import { millisecondsInMinute } from 'date-fns/constants';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,12 +14,7 @@ import {
   useTheme,
 } from '@/components/ui';
 import { useServices } from '@/core/services';
-import {
-  MINUTE_MS,
-  setTimerMinutes,
-  setTimerMode,
-  TIMER_PRESET_MINUTES,
-} from '@/domains/timer/timer';
+import { setTimerMinutes, setTimerMode, TIMER_PRESET_MINUTES } from '@/domains/timer/timer';
 import { radii, spacing } from '@/tokens';
 
 import { TimerDial } from './TimerDial';
@@ -35,7 +31,7 @@ export function TimerCard(): ReactElement {
   const presetItems = [
     ...TIMER_PRESET_MINUTES.map((count) => ({
       label: t('minutes', { count }),
-      isSelected: isCountdown && timer.presetMs === count * MINUTE_MS,
+      isSelected: isCountdown && timer.presetMs === count * millisecondsInMinute,
       onPress: () => setTimerMinutes(services, count),
     })),
     {

@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,7 +16,6 @@ import {
 import { useServices } from '@/core/services';
 import {
   MAX_TIMER_MINUTES,
-  MINUTE_MS,
   setTimerMinutes,
   setTimerMode,
   TIMER_PRESET_MINUTES,
@@ -30,7 +30,7 @@ export function TimerScreen(): ReactElement {
   const isCountdown = timer.mode === 'countdown';
   const durationProps = {
     label: t('duration'),
-    value: timer.presetMs / MINUTE_MS,
+    value: timer.presetMs / millisecondsInMinute,
     onChange: (minuteCount: number) => runAction(() => setTimerMinutes(services, minuteCount)),
   };
   const controls = (

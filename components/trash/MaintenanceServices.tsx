@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { useEffect } from 'react';
 
 import { useLiveQuery } from '@/core/db/useLiveQuery';
@@ -10,14 +11,13 @@ import { removeUnusedFiles } from '@/domains/trash/unusedFiles';
 
 /** Keeps the clean-up out of the start-up. */
 const START_DELAY_MS = 20_000;
-const DAY_MS = 86_400_000;
 
 /** Purges expired records once a day, and removes unused files once a launch. */
 export function MaintenanceServices(): null {
   const services = useServices();
   const nowMs = useCurrentMinute();
   const canPurge = useLiveQuery(canPurgeExpiredRecords, nowMs);
-  const dayIndex = Math.floor(nowMs / DAY_MS);
+  const dayIndex = Math.floor(nowMs / millisecondsInDay);
 
   useEffect(() => {
     if (!canPurge) return;

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { getTableName, sql, type SQL } from 'drizzle-orm';
 
 import type { SyncedTable } from '@/core/db/columns';
@@ -8,7 +9,6 @@ import { listSyncedTables } from '@/domains/trash/relations';
 
 /** 52 weeks, so that every date keeps its weekday. */
 const YEAR_DAY_COUNT = 364;
-const DAY_MS = 86_400_000;
 
 function listColumnNames({ orm }: Database, table: SyncedTable): string[] {
   return orm
@@ -24,8 +24,8 @@ function shiftColumn(name: string, isKey: boolean, yearOffset: number): SQL {
   if (isKey)
     return sql`substr(${column}, 1, 14) || ${`8${String(yearOffset).padStart(2, '0')}`} || substr(${column}, 18)`;
   if (/date$|^valid_/.test(name)) return sql`date(${column}, ${`-${dayCount} days`})`;
-  if (name === 'completed_at') return sql`created_at - ${dayCount * DAY_MS}`;
-  if (name.endsWith('_at')) return sql`${column} - ${dayCount * DAY_MS}`;
+  if (name === 'completed_at') return sql`created_at - ${dayCount * millisecondsInDay}`;
+  if (name.endsWith('_at')) return sql`${column} - ${dayCount * millisecondsInDay}`;
   return name === 'is_archived' ? sql`1` : sql`${column}`;
 }
 

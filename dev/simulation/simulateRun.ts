@@ -1,5 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { getAttachmentUri } from '@/core/files';
 import { SyncStoreError } from '@/core/ports/sync';
 import { CHUNK_BYTE_COUNT } from '@/domains/sync/content';
@@ -14,9 +16,8 @@ import { createSeededRandom, type SeededRandom } from './random';
 const DEVICE_COUNT = 3;
 const STEP_COUNT = 120;
 const MAX_SETTLING_ROUND_COUNT = 8;
-const DAY_MS = 86_400_000;
 /** Less than the 30 days for which a lost value is kept, so that none expires during a run. */
-const MAX_CLOCK_JUMP_MS = DAY_MS;
+const MAX_CLOCK_JUMP_MS = millisecondsInDay;
 
 interface RunResult {
   divergences: string[];
@@ -162,7 +163,8 @@ export async function simulateRun(seed: number, setUpSql?: string): Promise<RunR
   for (let index = 0; index < DEVICE_COUNT; index++) {
     const device = await createSimulatedDevice(world.cloud, random);
     if (setUpSql) device.connection.run(setUpSql, []);
-    if (random.isBelow(0.3)) device.clock.advance((random.createInteger(730) - 365) * DAY_MS);
+    if (random.isBelow(0.3))
+      device.clock.advance((random.createInteger(730) - 365) * millisecondsInDay);
     // Sometimes a device brings data of its own.
     if (index === 0 || random.isBelow(0.1)) recordEdit(world, device, createInitialData);
     if (random.isBelow(0.8)) await runSync(device);

@@ -1,10 +1,10 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { clearSyncState } from '@/domains/sync/syncState';
 import { createSyncDevice } from '@/test/createSyncDevice';
 import { createPage } from '@/test/syncSteps';
 
 import { isBackupDue, saveBackupTime } from './backupTime';
-
-const DAY_MS = 86_400_000;
 
 let tablet;
 
@@ -14,7 +14,7 @@ beforeEach(async () => {
 
 describe('reminder', () => {
   const isDueAfter = (dayCount) =>
-    isBackupDue(tablet.database, tablet.clock.now() + dayCount * DAY_MS);
+    isBackupDue(tablet.database, tablet.clock.now() + dayCount * millisecondsInDay);
 
   beforeEach(() => {
     createPage(tablet);
@@ -32,7 +32,7 @@ describe('reminder', () => {
 
   it('counts from the last backup', () => {
     clearSyncState(tablet.database);
-    saveBackupTime(tablet.database, tablet.clock.now() + 20 * DAY_MS);
+    saveBackupTime(tablet.database, tablet.clock.now() + 20 * millisecondsInDay);
 
     expect([isDueAfter(50), isDueAfter(51)]).toEqual([false, true]);
   });

@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { grades } from '@/domains/gradebook/schema';
 import { createTask, deleteTask, updateTask } from '@/domains/planner/tasks';
 import { tasks } from '@/domains/planner/schema';
@@ -18,8 +20,6 @@ import {
 
 import { runSync } from './engine';
 import { listLostValues, restoreLostValue } from './lostValues';
-
-const DAY_MS = 86_400_000;
 
 let tablet;
 let phone;
@@ -50,7 +50,7 @@ async function gradeConcurrently(cell, tabletGrade, laterPhoneGrade) {
 describe('last write per record', () => {
   it('lets the tablet correct a grade from a phone whose clock is a year ahead', async () => {
     const cell = await shareGradeCell();
-    phone.clock.advance(365 * DAY_MS);
+    phone.clock.advance(365 * millisecondsInDay);
     setGrade(phone, cell, 4);
     await syncInOrder(phone, tablet);
 
@@ -197,7 +197,7 @@ describe('lost values', () => {
   it('drops a lost value after 30 days', async () => {
     await gradeConcurrently(await shareGradeCell(), 5, 8);
 
-    tablet.clock.advance(30 * DAY_MS);
+    tablet.clock.advance(30 * millisecondsInDay);
     expect(listLostGrades(tablet)).toEqual([5]);
     tablet.clock.advance(1);
     expect(listLostGrades(tablet)).toEqual([]);

@@ -1,11 +1,13 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import { reportError } from '@/core/errorReporting';
 import type { Services } from '@/core/services';
 
 import { createChimeWav } from './chime';
-import { getDeadlineMs, MINUTE_MS, pauseTimer, timerPreference, type TimerServices } from './timer';
+import { getDeadlineMs, pauseTimer, timerPreference, type TimerServices } from './timer';
 
 /** A countdown that ended longer ago than this, in the background, finishes silently. */
-const MAX_ALARM_DELAY_MS = MINUTE_MS;
+const MAX_ALARM_DELAY_MS = millisecondsInMinute;
 
 export async function playAlarm({
   files,

@@ -1,3 +1,5 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import { createToolFixture } from '@/test/fixtures/classTools';
 
 import { playAlarm, subscribeToDeadline } from './alarm';
@@ -6,7 +8,6 @@ import {
   formatClockDuration,
   getTimerReading,
   getTimerStatus,
-  MINUTE_MS,
   pauseTimer,
   resetTimer,
   setTimerMode,
@@ -39,7 +40,7 @@ it('does not count the time while paused', async () => {
   await startTimer(services);
   services.clock.advance(10_000);
   await pauseTimer(services);
-  services.clock.advance(MINUTE_MS);
+  services.clock.advance(millisecondsInMinute);
   await startTimer(services);
   expect(getSeconds()).toBe(290);
 });
@@ -64,7 +65,7 @@ it('raises the alarm once, at the extended deadline', async () => {
   await startTimer(services);
   await addTimerMinute(services);
 
-  advanceTime(6 * MINUTE_MS - 1);
+  advanceTime(6 * millisecondsInMinute - 1);
   expect(onAlarm).not.toHaveBeenCalled();
   advanceTime(1);
   services.lifecycle.setState('active');
@@ -76,7 +77,7 @@ it('finishes silently when the deadline passed long ago in the background', asyn
   subscribeToDeadline(services, onAlarm);
   await startTimer(services);
 
-  services.clock.advance(60 * MINUTE_MS);
+  services.clock.advance(60 * millisecondsInMinute);
   services.lifecycle.setState('active');
 
   expect(getTimerStatus(services.preferences.get(timerPreference))).toBe('finished');
@@ -86,7 +87,7 @@ it('finishes silently when the deadline passed long ago in the background', asyn
 it('runs for one more minute when extended after finishing', async () => {
   subscribeToDeadline(services, jest.fn());
   await startTimer(services);
-  advanceTime(6 * MINUTE_MS);
+  advanceTime(6 * millisecondsInMinute);
   await addTimerMinute(services);
   services.clock.advance(1000);
   expect(getSeconds()).toBe(59);

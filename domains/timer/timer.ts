@@ -1,9 +1,9 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { z } from 'zod';
 
 import { definePreference } from '@/core/preferences';
 import type { Services } from '@/core/services';
 
-export const MINUTE_MS = 60_000;
 export const MAX_TIMER_MINUTES = 180;
 export const TIMER_PRESET_MINUTES = [1, 2, 3, 5, 10, 15, 20, 30];
 
@@ -31,7 +31,7 @@ function createTimer(mode: Timer['mode'], presetMs: number): Timer {
 export const timerPreference = definePreference(
   'timer',
   timerSchema,
-  createTimer('countdown', 5 * MINUTE_MS),
+  createTimer('countdown', 5 * millisecondsInMinute),
 );
 
 export function getElapsedMs(timer: Timer, nowMs: number): number {
@@ -112,13 +112,13 @@ export function setTimerMode(services: TimerServices, mode: Timer['mode']): Prom
 }
 
 export function setTimerMinutes(services: TimerServices, minuteCount: number): Promise<void> {
-  return updateTimer(services, () => createTimer('countdown', minuteCount * MINUTE_MS));
+  return updateTimer(services, () => createTimer('countdown', minuteCount * millisecondsInMinute));
 }
 
 /** Extends the countdown. A finished one runs again for that minute. */
 export function addTimerMinute(services: TimerServices): Promise<void> {
   return updateTimer(services, (timer, nowMs) => ({
-    durationMs: timer.durationMs + MINUTE_MS,
+    durationMs: timer.durationMs + millisecondsInMinute,
     resumedAtMs: getTimerStatus(timer) === 'finished' ? nowMs : timer.resumedAtMs,
   }));
 }

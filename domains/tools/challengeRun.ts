@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { create } from 'zustand';
 
 import type { Database } from '@/core/db/database';
@@ -108,7 +109,9 @@ export function advanceChallenge(database: Database, zone: NoiseZone, durationMs
 }
 
 export function selectCanFinish({ run, elapsedMs }: ChallengeState): boolean {
-  return run?.challenge.kind === 'limitRed' && elapsedMs >= MIN_CLASS_MINUTES * 60_000;
+  return (
+    run?.challenge.kind === 'limitRed' && elapsedMs >= MIN_CLASS_MINUTES * millisecondsInMinute
+  );
 }
 
 /** Ends the class: a `limitRed` challenge that is still under its limit is won. */

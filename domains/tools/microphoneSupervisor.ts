@@ -1,9 +1,11 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import type { AudioSamples, MicrophoneStream } from '@/core/ports/tools';
 import type { Services } from '@/core/services';
 
 /** A stream that delivers nothing for this long was interrupted, and is reopened. */
 export const BUFFER_TIMEOUT_MS = 2000;
-export const MAX_BACKGROUND_MS = 15 * 60_000;
+export const MAX_BACKGROUND_MS = 15 * millisecondsInMinute;
 
 interface SupervisorListeners {
   onSamples(buffer: AudioSamples): void;

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { and, lt } from 'drizzle-orm';
 
 import type { SyncedTable } from '@/core/db/columns';
@@ -13,10 +14,9 @@ import { materials } from '@/domains/units/schema';
 import { purgeRecord } from './purge';
 import { RETENTION_DAY_COUNT, trashTables } from './repository';
 
-const DAY_MS = 86_400_000;
-const RETENTION_MS = RETENTION_DAY_COUNT * DAY_MS;
+const RETENTION_MS = RETENTION_DAY_COUNT * millisecondsInDay;
 /** A longer gap between two checks cannot be told apart from a clock that was set forward. */
-const MAX_CHECK_GAP_MS = 7 * DAY_MS;
+const MAX_CHECK_GAP_MS = 7 * millisecondsInDay;
 
 const LAST_CHECK_KEY = 'purgeLastCheckMs';
 const STABLE_SINCE_KEY = 'purgeClockStableSinceMs';

@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { purgedRecords } from '@/core/db/schema';
 import { getAttachmentUri } from '@/core/files';
 import { demoGroupIds, demoSubjectIds } from '@/dev/demo/ids';
@@ -15,7 +17,6 @@ import { purgeRecord } from './purge';
 import { listTrashItems, purgeTrashItems, restoreRecord } from './repository';
 import { purgeWithFiles, removeUnusedFiles } from './unusedFiles';
 
-const DAY_MS = 86_400_000;
 const FILE_PATH = 'attachments/worksheet.pdf';
 const groupId = demoGroupIds.eso2B;
 
@@ -52,7 +53,7 @@ function insertMaterial(materialGroupId) {
 
 function checkDaily(dayCount) {
   for (let dayIndex = 0; dayIndex < dayCount; dayIndex++) {
-    services.clock.advance(DAY_MS);
+    services.clock.advance(millisecondsInDay);
     purgeExpiredRecords(database);
   }
 }
@@ -143,7 +144,7 @@ it('purges a row once it has been deleted for over 30 days', () => {
 it('keeps a row whose deletedAt comes from a clock that is a year behind', () => {
   checkDaily(40);
   database.runTransaction((transaction) =>
-    transaction.update(groups, groupId, { deletedAt: transaction.nowMs - 365 * DAY_MS }),
+    transaction.update(groups, groupId, { deletedAt: transaction.nowMs - 365 * millisecondsInDay }),
   );
 
   checkDaily(1);
@@ -153,7 +154,7 @@ it('keeps a row whose deletedAt comes from a clock that is a year behind', () =>
 it('purges nothing after the clock jumps a year forward', () => {
   checkDaily(40);
   softDelete(groups, groupId);
-  services.clock.advance(365 * DAY_MS);
+  services.clock.advance(365 * millisecondsInDay);
 
   checkDaily(5);
   expect(listTrashItems(database)).toHaveLength(1);
