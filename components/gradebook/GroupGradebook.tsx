@@ -10,7 +10,7 @@ import {
   listZeroWeightActivities,
   YEAR_PERIOD,
 } from '@/domains/gradebook/gradebook';
-import { listPeriods } from '@/domains/gradebook/labels';
+import { listGradingPeriods } from '@/domains/gradebook/labels';
 import { spacing } from '@/tokens';
 
 import { ActivityList } from './activities/ActivityList';
@@ -105,7 +105,7 @@ function ViewContent({ view, periodId, onAddActivity }: ViewContentProps): React
   if (!hasGrid) return <ActivityList periodId={periodId} />;
 
   if (periodId === YEAR_PERIOD) {
-    const summaries = listPeriods(structure.terms).map(({ id }) => (
+    const summaries = listGradingPeriods(structure.terms).map(({ id }) => (
       <GroupSummary key={id} periodId={id} />
     ));
     return (

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SegmentedControl } from '@/components/ui';
 import { YEAR_PERIOD } from '@/domains/gradebook/gradebook';
-import { listPeriods } from '@/domains/gradebook/labels';
+import { listGradingPeriods } from '@/domains/gradebook/labels';
 
 import { useStructure } from './GradebookProvider';
 import { useIsWide } from './layout';
@@ -16,7 +16,7 @@ interface PeriodControlProps {
 export function PeriodControl({ periodId, onChange }: PeriodControlProps): ReactElement {
   const { t } = useTranslation('gradebook');
   const isWide = useIsWide();
-  const options = listPeriods(useStructure().terms).map(({ id, name, shortName }) => ({
+  const options = listGradingPeriods(useStructure().terms).map(({ id, name, shortName }) => ({
     value: id,
     label: isWide || id === YEAR_PERIOD ? name : shortName,
   }));

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge, Checkbox, ListCard, ListRow, Section, Text } from '@/components/ui';
 import { formatDecimal } from '@/core/i18n/format';
 import { joinDetails } from '@/core/text';
-import { getPeriod } from '@/domains/gradebook/labels';
+import { getGradingPeriod } from '@/domains/gradebook/labels';
 import { DEFAULT_MAXIMUM_SCORE } from '@/domains/spreadsheets/gradeValues';
 import type { ColumnTarget, ImportPlan } from '@/domains/spreadsheets/importPlan';
 import type { GradeColumn, TableMapping } from '@/domains/spreadsheets/mapping';
@@ -42,7 +42,7 @@ export function GradeColumnList({
         ? t('mapping.existingActivity', { title: activity.title })
         : t('mapping.newActivity'),
       !activity && t(`gradebook:type.${column.type}`),
-      getPeriod(plan.structure.terms, activity?.termId ?? termId ?? '').name,
+      getGradingPeriod(plan.structure.terms, activity?.termId ?? termId ?? '').name,
       column.maximumScore !== DEFAULT_MAXIMUM_SCORE &&
         t('mapping.outOf', { maximumScore: formatDecimal(column.maximumScore) }),
     );

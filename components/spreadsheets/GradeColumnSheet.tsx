@@ -14,7 +14,7 @@ import {
 import { formatDecimal } from '@/core/i18n/format';
 import { joinDetails } from '@/core/text';
 import { getPeriodActivities, YEAR_PERIOD } from '@/domains/gradebook/gradebook';
-import { getPeriod } from '@/domains/gradebook/labels';
+import { getGradingPeriod } from '@/domains/gradebook/labels';
 import { activityTypes } from '@/domains/gradebook/schema';
 import { gradeColumnFormSchema } from '@/domains/spreadsheets/gradeColumnForm';
 import type { ColumnTarget, ImportPlan } from '@/domains/spreadsheets/importPlan';
@@ -57,7 +57,7 @@ export function GradeColumnSheet({
     )
     .map(({ id, title, termId }) => ({
       value: id,
-      label: joinDetails(title, getPeriod(terms, termId).name),
+      label: joinDetails(title, getGradingPeriod(terms, termId).name),
     }));
 
   return (

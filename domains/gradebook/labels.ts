@@ -11,7 +11,7 @@ import type { Weights } from './weights';
 
 const t = i18n.getFixedT(null, 'gradebook');
 
-export interface Period {
+export interface GradingPeriod {
   id: string;
   /** Term 2, or Year. */
   name: string;
@@ -19,14 +19,14 @@ export interface Period {
   shortName: string;
 }
 
-const getYearPeriod = (): Period => ({
+const getYearPeriod = (): GradingPeriod => ({
   id: YEAR_PERIOD,
   name: t('period.year'),
   shortName: t('period.final'),
 });
 
 /** The terms, then the year. */
-export function listPeriods(terms: readonly Term[]): Period[] {
+export function listGradingPeriods(terms: readonly Term[]): GradingPeriod[] {
   const termPeriods = terms.map(({ id, index }) => ({
     id,
     name: i18n.t('term', { index }),
@@ -35,8 +35,8 @@ export function listPeriods(terms: readonly Term[]): Period[] {
   return [...termPeriods, getYearPeriod()];
 }
 
-export function getPeriod(terms: readonly Term[], periodId: string): Period {
-  return listPeriods(terms).find(({ id }) => id === periodId) ?? getYearPeriod();
+export function getGradingPeriod(terms: readonly Term[], periodId: string): GradingPeriod {
+  return listGradingPeriods(terms).find(({ id }) => id === periodId) ?? getYearPeriod();
 }
 
 function formatPercent(percent: number): string {

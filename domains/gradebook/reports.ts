@@ -15,8 +15,8 @@ import {
   formatActivityKind,
   formatMarkPassCount,
   formatPassRate,
-  getPeriod,
-  listPeriods,
+  getGradingPeriod,
+  listGradingPeriods,
 } from './labels';
 import { buildMeeting, buildMeetingRow, type MeetingRow, type MeetingSource } from './meeting';
 import { unmaskedPresenter, type PresentedValue } from './presenter';
@@ -80,7 +80,7 @@ function describeSource({ gradebook, periodId, today }: MeetingSource): string {
   return joinDetails(
     group.subject.name,
     group.name,
-    getPeriod(terms, periodId).name,
+    getGradingPeriod(terms, periodId).name,
     group.year.name,
     formatDate(today, 'long'),
   );
@@ -92,7 +92,7 @@ export function buildGroupReport(source: MeetingSource): PrintDocument {
     periodId,
   } = source;
   const { rows, statistics, groupAverage } = buildMeeting(source);
-  const periods = listPeriods(structure.terms);
+  const periods = listGradingPeriods(structure.terms);
   const renderRow = (row: MeetingRow): Html =>
     html`<tr>
       <td class="secondary">${row.student.listNumber}</td>
@@ -127,7 +127,7 @@ export function buildGroupReport(source: MeetingSource): PrintDocument {
   const title = joinDetails(
     t('report.group'),
     structure.group.name,
-    getPeriod(structure.terms, periodId).name,
+    getGradingPeriod(structure.terms, periodId).name,
   );
   return { title, pageSize: A4_LANDSCAPE, styles, body };
 }
@@ -154,7 +154,7 @@ function renderTermGrades(
       </td>
     </tr>`;
   });
-  return html`<h2>${getPeriod(structure.terms, termId).name}</h2>
+  return html`<h2>${getGradingPeriod(structure.terms, termId).name}</h2>
     <table>
       <thead>
         <tr>
@@ -186,7 +186,7 @@ export function buildStudentReports(
       html`<section>
         ${renderHeader(row.student.displayName, describeSource(source))}
         <div class="tiles">
-          ${listPeriods(structure.terms).map(({ id, name }) => renderTile(name, renderValue(presentAverage(getAverage(row.record, id)))))}
+          ${listGradingPeriods(structure.terms).map(({ id, name }) => renderTile(name, renderValue(presentAverage(getAverage(row.record, id)))))}
           ${renderTile(t('meeting.officialMark'), renderMark(row))}
         </div>
         ${
@@ -206,7 +206,7 @@ export function buildStudentReports(
   const title = joinDetails(
     t('report.student'),
     subject,
-    getPeriod(structure.terms, periodId).name,
+    getGradingPeriod(structure.terms, periodId).name,
   );
   return { title, pageSize: A4_PORTRAIT, styles, body: html`${sections}` };
 }

@@ -17,7 +17,7 @@ import {
   YEAR_PERIOD,
 } from '@/domains/gradebook/gradebook';
 import type { Gradebook, StudentRecord } from '@/domains/gradebook/gradebook';
-import { listPeriods, type Period } from '@/domains/gradebook/labels';
+import { listGradingPeriods, type GradingPeriod } from '@/domains/gradebook/labels';
 import type { Activity } from '@/domains/gradebook/schema';
 import { listRubricCriterionIds } from '@/domains/rubrics/repository';
 import type { RubricContent } from '@/domains/rubrics/schema';
@@ -56,7 +56,10 @@ function createStudentSheet(
   return { name, rows: [...headingRows, ...studentRows] };
 }
 
-function createActivityColumn({ id, title, type, guidanceOnly }: Activity, term: Period): Column {
+function createActivityColumn(
+  { id, title, type, guidanceOnly }: Activity,
+  term: GradingPeriod,
+): Column {
   const typeLabel = joinDetails(
     i18n.t(`gradebook:type.${type}`),
     guidanceOnly && i18n.t('gradebook:activity.guidanceOnly'),
@@ -71,7 +74,7 @@ function createActivityColumn({ id, title, type, guidanceOnly }: Activity, term:
   };
 }
 
-function createAverageColumn({ id, shortName }: Period): Column {
+function createAverageColumn({ id, shortName }: GradingPeriod): Column {
   return {
     headings: [t('export.average', { period: shortName })],
     getValue: (record) => convertHundredths(getAverage(record, id)),
@@ -80,7 +83,7 @@ function createAverageColumn({ id, shortName }: Period): Column {
 
 /** Each term's activities and average, then the final average. The importer reads this layout back. */
 export function buildGradesSheet(gradebook: Gradebook): ExportSheet {
-  const columns = listPeriods(gradebook.structure.terms).flatMap((period) => {
+  const columns = listGradingPeriods(gradebook.structure.terms).flatMap((period) => {
     const activities =
       period.id === YEAR_PERIOD ? [] : getPeriodActivities(gradebook.structure, period.id);
     return [
@@ -125,7 +128,7 @@ export function buildGroupSheets(database: Database, gradebook: Gradebook): Expo
       t('export.averages'),
       gradebook,
       [],
-      listPeriods(gradebook.structure.terms).map(createAverageColumn),
+      listGradingPeriods(gradebook.structure.terms).map(createAverageColumn),
     ),
     ...createOutcomeSheets(t('export.criteria'), outcomes.criteria),
     ...createOutcomeSheets(t('export.competences'), [

@@ -13,7 +13,7 @@ import { useLiveQuery } from '@/core/db/useLiveQuery';
 import { joinDetails } from '@/core/text';
 import { getActivity } from '@/domains/gradebook/activities';
 import { getRecordGrade } from '@/domains/gradebook/gradebook';
-import { getPeriod } from '@/domains/gradebook/labels';
+import { getGradingPeriod } from '@/domains/gradebook/labels';
 import { useGradePresenter } from '@/domains/gradebook/presenter';
 import type { Activity, Student } from '@/domains/gradebook/schema';
 import { spacing } from '@/tokens';
@@ -79,7 +79,7 @@ function ActivityColumn({ activity }: { activity: Activity }): ReactElement {
     <KeypadFrame>
       <Screen
         title={activity.title}
-        context={joinDetails(group.name, getPeriod(terms, activity.termId).name)}
+        context={joinDetails(group.name, getGradingPeriod(terms, activity.termId).name)}
         hasBackButton
         isScrollable={false}
         isNarrow

@@ -32,7 +32,7 @@ import {
   updateActivity,
   type ActivityValues,
 } from '@/domains/gradebook/activities';
-import { formatWeight, getPeriod } from '@/domains/gradebook/labels';
+import { formatWeight, getGradingPeriod } from '@/domains/gradebook/labels';
 import { activityTypes, type Activity } from '@/domains/gradebook/schema';
 import { getWeights } from '@/domains/gradebook/weights';
 import { formatGroupTitle } from '@/domains/school/labels';
@@ -209,7 +209,10 @@ function ActivityForm({
             render={({ field, fieldState }) => (
               <SelectField
                 label={t('period.label')}
-                options={terms.map(({ id }) => ({ value: id, label: getPeriod(terms, id).name }))}
+                options={terms.map(({ id }) => ({
+                  value: id,
+                  label: getGradingPeriod(terms, id).name,
+                }))}
                 value={field.value}
                 error={fieldState.error?.message}
                 onChange={field.onChange}

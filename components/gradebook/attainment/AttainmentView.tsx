@@ -15,7 +15,7 @@ import {
 import { calculateOutcomeGrade, type Outcome } from '@/domains/gradebook/attainment';
 import { calculateMeanOfAverages } from '@/domains/gradebook/averages';
 import { getRecord } from '@/domains/gradebook/gradebook';
-import { getPeriod } from '@/domains/gradebook/labels';
+import { getGradingPeriod } from '@/domains/gradebook/labels';
 import type { Student } from '@/domains/gradebook/schema';
 
 import { useGradebook } from '../GradebookProvider';
@@ -96,7 +96,7 @@ export function AttainmentView({
       {selectedStudent && (
         <Sheet
           title={selectedStudent.displayName}
-          subtitle={getPeriod(terms, periodId).name}
+          subtitle={getGradingPeriod(terms, periodId).name}
           footer={
             <Button
               fill

@@ -20,7 +20,7 @@ import { formatDate } from '@/core/i18n/format';
 import { useDatabase } from '@/core/services';
 import { joinDetails } from '@/core/text';
 import { updateAssessments, type AssessmentChange } from '@/domains/gradebook/assessments';
-import { getPeriod } from '@/domains/gradebook/labels';
+import { getGradingPeriod } from '@/domains/gradebook/labels';
 import { getMarkScale } from '@/domains/gradebook/marks';
 import type { MeetingRow } from '@/domains/gradebook/meeting';
 import { useGradePresenter } from '@/domains/gradebook/presenter';
@@ -174,7 +174,7 @@ export function CommentCell({ row, periodId }: MeetingCellProps): ReactElement {
       {isEditing && (
         <CommentSheet
           title={displayName}
-          subtitle={joinDetails(t('meeting.title'), getPeriod(terms, periodId).name)}
+          subtitle={joinDetails(t('meeting.title'), getGradingPeriod(terms, periodId).name)}
           label={t('entry.comment')}
           initialText={row.comment}
           onSave={(comment) =>

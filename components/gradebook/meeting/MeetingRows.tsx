@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Column, createThemedStyles, Row, Text, Touchable, useWindowLayout } from '@/components/ui';
-import { listPeriods } from '@/domains/gradebook/labels';
+import { listGradingPeriods } from '@/domains/gradebook/labels';
 import { MIN_TARGET_SIZE, spacing } from '@/tokens';
 
 import { useStructure } from '../GradebookProvider';
@@ -49,7 +49,7 @@ export function MeetingHeader(): ReactElement {
   return (
     <Row style={[styles.row, styles.header]}>
       <Column fill>{renderTitle(t('grid.student'))}</Column>
-      {listPeriods(useStructure().terms).map(({ id, shortName }) => (
+      {listGradingPeriods(useStructure().terms).map(({ id, shortName }) => (
         <View key={id} style={columnStyles.average}>
           {renderTitle(shortName)}
         </View>
@@ -68,7 +68,7 @@ export function WideMeetingRow(props: MeetingCellProps): ReactElement {
   return (
     <Row style={styles.row}>
       <NameCell {...props} />
-      {listPeriods(useStructure().terms).map(({ id }) => (
+      {listGradingPeriods(useStructure().terms).map(({ id }) => (
         <AverageButton
           key={id}
           student={props.row.student}
@@ -93,7 +93,7 @@ export function StackedMeetingRow(props: MeetingCellProps): ReactElement {
   const styles = useStyles();
   const { isTablet } = useWindowLayout();
   const columnStyles = useColumnStyles();
-  const averages = listPeriods(useStructure().terms).map(({ id, shortName }) => (
+  const averages = listGradingPeriods(useStructure().terms).map(({ id, shortName }) => (
     <Column key={id} align="center" style={isTablet ? columnStyles.average : styles.average}>
       <Text variant="caption" color="textSecondary" style={styles.averageTitle}>
         {shortName}

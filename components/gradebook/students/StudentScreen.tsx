@@ -21,7 +21,7 @@ import { useLiveQuery } from '@/core/db/useLiveQuery';
 import { joinDetails } from '@/core/text';
 import { calculateOutcomeGrade } from '@/domains/gradebook/attainment';
 import { getAverage } from '@/domains/gradebook/gradebook';
-import { listPeriods } from '@/domains/gradebook/labels';
+import { listGradingPeriods } from '@/domains/gradebook/labels';
 import { useGradePresenter } from '@/domains/gradebook/presenter';
 import type { Student } from '@/domains/gradebook/schema';
 import { getStudent } from '@/domains/gradebook/students';
@@ -51,7 +51,7 @@ function TermProgress({ studentId }: { studentId: string }): ReactElement {
   const { t } = useTranslation('gradebook');
   const { presentAverage } = useGradePresenter();
   const record = useRecord(studentId);
-  const columns = listPeriods(useStructure().terms).map(({ id, shortName }) => ({
+  const columns = listGradingPeriods(useStructure().terms).map(({ id, shortName }) => ({
     ...presentAverage(getAverage(record, id)),
     label: shortName,
   }));

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/ui';
 import { YEAR_PERIOD } from '@/domains/gradebook/gradebook';
-import { listPeriods } from '@/domains/gradebook/labels';
+import { listGradingPeriods } from '@/domains/gradebook/labels';
 
 import { useStructure } from '../GradebookProvider';
 import { openStudent } from '../navigation';
@@ -17,7 +17,7 @@ const MIN_COLUMN_WIDTH = 110;
 export function YearGrid(): ReactElement {
   const { t } = useTranslation('gradebook');
   const { terms } = useStructure();
-  const periods = listPeriods(terms);
+  const periods = listGradingPeriods(terms);
   return (
     <FrozenTable
       columnCount={terms.length}

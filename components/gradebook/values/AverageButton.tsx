@@ -4,7 +4,7 @@ import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Touchable } from '@/components/ui';
 import { getAverage } from '@/domains/gradebook/gradebook';
-import { getPeriod } from '@/domains/gradebook/labels';
+import { getGradingPeriod } from '@/domains/gradebook/labels';
 import { useGradePresenter } from '@/domains/gradebook/presenter';
 import type { Student } from '@/domains/gradebook/schema';
 import { MIN_TARGET_SIZE } from '@/tokens';
@@ -31,7 +31,7 @@ export function AverageButton({
   const [isOpen, setIsOpen] = useState(false);
   const hundredths = getAverage(useRecord(student.id), periodId);
   const { label, isFailing } = useGradePresenter().presentAverage(hundredths);
-  const column = `${t('grid.average')} ${getPeriod(useStructure().terms, periodId).name}`;
+  const column = `${t('grid.average')} ${getGradingPeriod(useStructure().terms, periodId).name}`;
   const value = isFailing ? `${label}, ${t('value.failing')}` : label;
   return (
     <>

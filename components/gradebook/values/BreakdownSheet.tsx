@@ -7,7 +7,7 @@ import { joinDetails } from '@/core/text';
 import { calculateBreakdown } from '@/domains/gradebook/averages';
 import { roundToHundredths } from '@/domains/gradebook/fractions';
 import { getAverage, getPeriodActivities, YEAR_PERIOD } from '@/domains/gradebook/gradebook';
-import { formatWeight, getPeriod } from '@/domains/gradebook/labels';
+import { formatWeight, getGradingPeriod } from '@/domains/gradebook/labels';
 import { useGradePresenter } from '@/domains/gradebook/presenter';
 import type { Student } from '@/domains/gradebook/schema';
 
@@ -113,7 +113,7 @@ function YearBreakdown({ studentId }: { studentId: string }): ReactElement {
         {terms.map(({ id }) => (
           <ListRow
             key={id}
-            title={getPeriod(terms, id).name}
+            title={getGradingPeriod(terms, id).name}
             trailing={<AveragePill hundredths={getAverage(record, id)} isSubtle />}
           />
         ))}
@@ -140,7 +140,10 @@ interface BreakdownSheetProps {
 
 export function BreakdownSheet({ student, periodId, onClose }: BreakdownSheetProps): ReactElement {
   const { t } = useTranslation('gradebook');
-  const subtitle = joinDetails(student.displayName, getPeriod(useStructure().terms, periodId).name);
+  const subtitle = joinDetails(
+    student.displayName,
+    getGradingPeriod(useStructure().terms, periodId).name,
+  );
   return (
     <Sheet title={t('breakdown.title')} subtitle={subtitle} onClose={onClose}>
       <HiddenWhileProjecting>

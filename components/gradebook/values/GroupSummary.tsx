@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Card, Row, Text } from '@/components/ui';
 import { getAverage, getRecord } from '@/domains/gradebook/gradebook';
-import { formatPassCount, getPeriod } from '@/domains/gradebook/labels';
+import { formatPassCount, getGradingPeriod } from '@/domains/gradebook/labels';
 import { getMarkScale } from '@/domains/gradebook/marks';
 import { useGradePresenter } from '@/domains/gradebook/presenter';
 import { calculateStatistics } from '@/domains/gradebook/statistics';
@@ -24,7 +24,7 @@ export function GroupSummary({ periodId }: { periodId: string }): ReactElement {
     <Card gap="sm" style={styles.card}>
       <Row justify="space-between" gap="sm" wrap>
         <Text variant="overline" color="textSecondary">
-          {t('summary.periodAverage', { period: getPeriod(terms, periodId).shortName })}
+          {t('summary.periodAverage', { period: getGradingPeriod(terms, periodId).shortName })}
         </Text>
         <Text variant="secondary" color="textSecondary">
           {presentText(formatPassCount(statistics))}

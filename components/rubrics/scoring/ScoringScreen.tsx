@@ -26,7 +26,7 @@ import { getRubric } from '@/domains/rubrics/repository';
 import { getGroup } from '@/domains/school/queries';
 
 import { ScoringMenu } from './ScoringMenu';
-import { StudentList } from './StudentList';
+import { ScoringStudentList } from './ScoringStudentList';
 import { StudentScorecard } from './StudentScorecard';
 
 interface ScoringScreenProps {
@@ -136,7 +136,7 @@ function Scoring({ activityId, initialStudentId }: ScoringScreenProps): ReactEle
     <Screen {...header} actions={actions} footer={footer} isScrollable={false}>
       <Row fill gap="xl" align="stretch">
         {hasStudentList && (
-          <StudentList
+          <ScoringStudentList
             activityId={activityId}
             students={students}
             currentIndex={studentIndex}

@@ -9,7 +9,7 @@ import { useGradePresenter } from '@/domains/gradebook/presenter';
 import type { Student } from '@/domains/gradebook/schema';
 import { MIN_TARGET_SIZE, radii, spacing } from '@/tokens';
 
-interface StudentListProps {
+interface ScoringStudentListProps {
   activityId: string;
   students: Student[];
   currentIndex: number;
@@ -57,12 +57,12 @@ function StudentRow({
 }
 
 /** The students with their grades in the activity. It keeps the current one in view. */
-export function StudentList({
+export function ScoringStudentList({
   activityId,
   students,
   currentIndex,
   onSelect,
-}: StudentListProps): ReactElement {
+}: ScoringStudentListProps): ReactElement {
   const styles = useStyles();
   const listRef = useRef<FlashListRef<Student>>(null);
 
