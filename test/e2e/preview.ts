@@ -16,6 +16,20 @@ export const test = baseTest.extend({
   },
 });
 
+const RENDER_DELAY_MS = Number(process.env.TEST_RENDER_DELAY_MS ?? 0);
+
+/**
+ * Runs in the page. React schedules every render that is not urgent, such as a navigation, through a
+ * `MessagePort`. Delaying the first message of each makes a test fail that races with the render.
+ */
+function delayRenders(delayMs: number): void {
+  const { postMessage } = MessagePort.prototype;
+  MessagePort.prototype.postMessage = function (message: unknown): void {
+    const isContinuation = window.event instanceof MessageEvent;
+    setTimeout(() => postMessage.call(this, message), isContinuation ? 0 : delayMs);
+  };
+}
+
 async function waitForApp(page: Page): Promise<void> {
   await page
     .locator('#root')
@@ -23,6 +37,7 @@ async function waitForApp(page: Page): Promise<void> {
     .or(page.getByRole('heading'))
     .first()
     .waitFor({ timeout: 90_000 });
+  if (RENDER_DELAY_MS > 0) await page.evaluate(delayRenders, RENDER_DELAY_MS);
 }
 
 /** Installs the app afresh, empty or with the demo data, and opens `path`. */
