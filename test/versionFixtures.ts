@@ -2,7 +2,7 @@ import { count, eq } from 'drizzle-orm';
 
 import { getAttachmentUri } from '@/core/files';
 import { strokes } from '@/domains/ink/schema';
-import { listReferencedFilePaths } from '@/domains/sync/recordStorage';
+import { listReferencedFilePaths } from '@/domains/trash/unusedFiles';
 import { annotations, type Material } from '@/domains/units/schema';
 
 import type { TestServices } from './createTestServices';
@@ -23,7 +23,7 @@ export function getAttachmentSizes({
   files,
 }: TestServices): Record<string, number | null> {
   return Object.fromEntries(
-    listReferencedFilePaths(database.orm).map((filePath) => [
+    [...listReferencedFilePaths(database)].map((filePath) => [
       filePath,
       files.getSize(getAttachmentUri(files, filePath)),
     ]),

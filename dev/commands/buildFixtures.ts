@@ -15,9 +15,10 @@ import { getRecordKey } from '@/domains/sync/fileNames';
 import { mergeRecords } from '@/domains/sync/merge';
 import { rebuildOutbox } from '@/domains/sync/outbox';
 import { DATA_VERSION, type SyncRecord } from '@/domains/sync/recordCodec';
-import { iterateRecords, listReferencedFilePaths } from '@/domains/sync/recordStorage';
+import { iterateRecords } from '@/domains/sync/recordStorage';
 import { SURFACE_TABLE_NAMES } from '@/domains/sync/tables';
 import { purgeRecord } from '@/domains/trash/purge';
+import { listReferencedFilePaths } from '@/domains/trash/unusedFiles';
 import { getUnit, listMaterials } from '@/domains/units/queries';
 import { exportUnitFile } from '@/domains/units/unitFile/exporting';
 import { createSyncDevice, dumpRecords, type SyncDevice } from '@/test/createSyncDevice';
@@ -67,7 +68,7 @@ async function createSampleDevice(demo: SyncDevice): Promise<SyncDevice> {
   mergeRecords(database, selectSample(demo));
   purgeRecord(database, tasks, createTask(database, { title: 'Purged' }));
   database.runTransaction(({ orm }) => rebuildOutbox(orm));
-  for (const filePath of listReferencedFilePaths(database.orm)) {
+  for (const filePath of listReferencedFilePaths(database)) {
     const uri = getAttachmentUri(files, filePath);
     await files.writeBytes(uri, await demo.files.readBytes(uri));
   }

@@ -7,9 +7,10 @@ import { createTemporaryDirectoryUri, getAttachmentUri } from '@/core/files';
 
 import { calculateContentHash, createAttachmentManifest } from '../sync/content';
 import { DATA_VERSION, encodeLines, encodeRecord, encodeText } from '../sync/recordCodec';
-import { countRecords, iterateRecords, listReferencedFilePaths } from '../sync/recordStorage';
+import { countRecords, iterateRecords } from '../sync/recordStorage';
 import { createCheckpoint } from '../sync/scheduling';
 import { syncedTables } from '../sync/tables';
+import { listReferencedFilePaths } from '../trash/unusedFiles';
 import {
   BACKUP_EXTENSION,
   BACKUP_FORMAT,
@@ -70,7 +71,7 @@ async function writeContents(
     attachments: [],
   };
 
-  const filePaths = listReferencedFilePaths(database.orm);
+  const filePaths = [...listReferencedFilePaths(database)];
   for (const [index, filePath] of filePaths.entries()) {
     const sourceUri = getAttachmentUri(files, filePath);
     // A row can be waiting for a file that sync has not delivered.

@@ -2,6 +2,7 @@ import { getTableName } from 'drizzle-orm';
 
 import type { JobOptions } from '@/core/async';
 import { isStorageFullError, UserFacingError } from '@/core/errors';
+import { extractArchive } from '@/core/extractArchive';
 import { createTemporaryDirectoryUri } from '@/core/files';
 import { i18n } from '@/core/i18n';
 
@@ -35,7 +36,7 @@ export const READ_BATCH_SIZE = 500;
 /** A backup that is extracted and fully validated. Pass it to `restoreBackup` or `closeBackup`. */
 export interface OpenedBackup {
   manifest: BackupManifest;
-  temporaryDirectoryUri: string;
+  /** The temporary directory of the extracted entries. */
   contentsUri: string;
   /** The encoded records, because the restoring transaction is synchronous and cannot read files. */
   parts: Uint8Array[];
@@ -73,27 +74,19 @@ export function listParentKeys(
   );
 }
 
-async function extractArchive(
-  { archives, files }: BackupServices,
+async function extractBackup(
+  services: BackupServices,
   sourceUri: string,
-  temporaryDirectoryUri: string,
   contentsUri: string,
 ): Promise<void> {
-  // The archive library needs a `file://` URI without percent-encoding.
-  const zipUri = `${temporaryDirectoryUri}backup.zip`;
   try {
-    await files.copy(sourceUri, zipUri);
-    const entries = await archives.listEntries(zipUri);
-    assertValid(entries.some(({ path }) => path === MANIFEST_PATH));
-    const byteCount = entries.reduce((sum, { size }) => sum + size, 0);
-    if (byteCount > files.getAvailableBytes())
-      throw new UserFacingError(i18n.t('error.storageFull'));
-    await archives.extractZip(zipUri, contentsUri);
+    await extractArchive(services, sourceUri, contentsUri, (entries) =>
+      assertValid(entries.some(({ path }) => path === MANIFEST_PATH)),
+    );
   } catch (error) {
-    assertValid(error instanceof UserFacingError || isStorageFullError(error));
+    assertValid(isStorageFullError(error));
     throw error;
   }
-  await files.remove(zipUri);
 }
 
 async function readEntry({ files }: BackupServices, uri: string): Promise<Uint8Array> {
@@ -165,10 +158,9 @@ export async function openBackup(
 ): Promise<OpenedBackup> {
   const { clock, database, files } = services;
   const awaitCheckpoint = createCheckpoint(clock, signal);
-  const temporaryDirectoryUri = createTemporaryDirectoryUri(services);
-  const contentsUri = `${temporaryDirectoryUri}contents/`;
+  const contentsUri = createTemporaryDirectoryUri(services);
   try {
-    await extractArchive(services, sourceUri, temporaryDirectoryUri, contentsUri);
+    await extractBackup(services, sourceUri, contentsUri);
     const manifest = await readManifest(services, contentsUri);
     let completedCount = 0;
     function completeStep(): Promise<void> {
@@ -189,13 +181,13 @@ export async function openBackup(
       newerRecordCount += batch.filter((record) => isNewerWork(record, records.versions)).length;
       await awaitCheckpoint();
     }
-    return { ...records, manifest, temporaryDirectoryUri, contentsUri, newerRecordCount };
+    return { ...records, manifest, contentsUri, newerRecordCount };
   } catch (error) {
-    await files.remove(temporaryDirectoryUri);
+    await files.remove(contentsUri);
     throw error;
   }
 }
 
 export function closeBackup({ files }: BackupServices, backup: OpenedBackup): Promise<void> {
-  return files.remove(backup.temporaryDirectoryUri);
+  return files.remove(backup.contentsUri);
 }

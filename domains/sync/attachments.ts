@@ -3,11 +3,11 @@ import { eq } from 'drizzle-orm';
 import type { Orm } from '@/core/db/orm';
 import { getAttachmentUri } from '@/core/files';
 
+import { listReferencedFilePaths } from '../trash/unusedFiles';
 import { attachmentManifestSchema, CHUNK_BYTE_COUNT, createAttachmentManifest } from './content';
 import { indexFiles, listVerifiedFiles } from './fileIndex';
 import { createSyncFile, getContentKey, parseFileName, type SyncFile } from './fileNames';
 import { decodeText, encodeText, parseJson } from './recordCodec';
-import { listReferencedFilePaths } from './recordStorage';
 import { syncAttachments, type AttachmentManifest } from './schema';
 import { createUpload, readVerifiedFile, removeFiles, uploadFiles, type Session } from './session';
 
@@ -106,7 +106,7 @@ async function removePurgedAttachments(
   { chunkFiles }: AttachmentContext,
 ): Promise<void> {
   const { database } = session;
-  const filePaths = new Set(listReferencedFilePaths(database.orm));
+  const filePaths = listReferencedFilePaths(database);
   const entries = database.orm.select().from(syncAttachments).all();
   database.runTransaction(({ orm }) => {
     for (const { name, manifest, wasReferenced } of entries) {
@@ -146,7 +146,7 @@ export async function syncAttachmentFiles(
   const uploadPaths: string[] = [];
   const downloads: AttachmentManifest[] = [];
   let missingCount = 0;
-  for (const filePath of listReferencedFilePaths(database.orm)) {
+  for (const filePath of listReferencedFilePaths(database)) {
     await session.awaitCheckpoint();
     const manifest = manifests.get(filePath);
     if (files.getSize(getAttachmentUri(files, filePath)) === null) {

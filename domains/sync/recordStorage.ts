@@ -1,4 +1,4 @@
-import { and, count, eq, getTableColumns, gt, isNotNull, sql } from 'drizzle-orm';
+import { and, count, eq, getTableColumns, gt, sql } from 'drizzle-orm';
 
 import { parseHlc } from '@/core/db/hlc';
 import type { Orm } from '@/core/db/orm';
@@ -147,12 +147,4 @@ export function* iterateRecords(orm: Orm, batchSize: number): Generator<SyncReco
         .map(toPurgedRecord),
     );
   }
-}
-
-/** The `filePath` of every row, deleted ones included. */
-export function listReferencedFilePaths(orm: Orm): string[] {
-  const filePaths = syncedTables.flatMap(({ table, valueColumns: { filePath } }) =>
-    filePath ? orm.selectDistinct({ filePath }).from(table).where(isNotNull(filePath)).all() : [],
-  );
-  return [...new Set(filePaths.map((row) => String(row.filePath)))];
 }

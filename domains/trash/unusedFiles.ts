@@ -1,4 +1,4 @@
-import { getTableColumns } from 'drizzle-orm';
+import { getTableColumns, isNotNull } from 'drizzle-orm';
 
 import type { Database } from '@/core/db/database';
 import { getLocalState, setLocalState } from '@/core/db/localState';
@@ -11,20 +11,14 @@ type FileServices = Pick<Services, 'database' | 'files'>;
 
 const UNUSED_PATHS_KEY = 'unusedFilePaths';
 
-/** Includes tombstoned rows, which can still be restored. */
-function listReferencedPaths({ orm }: Database): Set<string> {
-  return new Set(
-    listSyncedTables().flatMap((table) => {
-      const { filePath } = getTableColumns(table);
-      return filePath
-        ? orm
-            .selectDistinct({ filePath })
-            .from(table)
-            .all()
-            .map((row) => String(row.filePath))
-        : [];
-    }),
-  );
+/** The `filePath` of every row. Tombstoned rows count, because they can still be restored. */
+export function listReferencedFilePaths({ orm }: Database): Set<string> {
+  const rows = listSyncedTables().flatMap((table) => {
+    const { filePath } = getTableColumns(table);
+    if (!filePath) return [];
+    return orm.selectDistinct({ filePath }).from(table).where(isNotNull(filePath)).all();
+  });
+  return new Set(rows.map(({ filePath }) => String(filePath)));
 }
 
 /** Runs `purge`, then removes the files that only the purged rows referenced. */
@@ -32,9 +26,9 @@ export async function purgeWithFiles(
   { database, files }: FileServices,
   purge: () => void,
 ): Promise<void> {
-  const previousPaths = listReferencedPaths(database);
+  const previousPaths = listReferencedFilePaths(database);
   database.runTransaction(purge);
-  const remainingPaths = listReferencedPaths(database);
+  const remainingPaths = listReferencedFilePaths(database);
   for (const path of previousPaths) {
     if (!remainingPaths.has(path)) await files.remove(getAttachmentUri(files, path));
   }
@@ -46,7 +40,7 @@ export async function purgeWithFiles(
  */
 export async function removeUnusedFiles({ database, files }: FileServices): Promise<void> {
   const uris = await files.listFiles(getAttachmentUri(files, ATTACHMENT_DIRECTORY));
-  const referencedPaths = listReferencedPaths(database);
+  const referencedPaths = listReferencedFilePaths(database);
   const unusedPaths = uris
     .map((uri) => uri.slice(uri.lastIndexOf(ATTACHMENT_DIRECTORY)))
     .filter((path) => !referencedPaths.has(path));
