@@ -11,12 +11,12 @@ import { setRegion } from '@/domains/school/region';
 import { addMaterial, createUnit } from '@/domains/units/repository';
 
 import type { TestServices } from './createTestServices';
-import { insertGroup } from './insertGroup';
+import { insertSchool } from './fixtures/school';
 
 type Device = Pick<TestServices, 'database' | 'files'>;
 
 export function createGradeCell({ database }: Device): CellAddress {
-  const { groupId, termId } = insertGroup(database);
+  const { groupId, termId } = insertSchool(database);
   const [studentId = ''] = addStudents(database, groupId, ['Lucía Martín']);
   const activityId = createActivity(database, {
     groupId,
@@ -71,7 +71,7 @@ export function listStrokeColors({ database }: Device, pageId: string): string[]
 }
 
 export async function attachVideo({ database, files }: Device, bytes: Uint8Array) {
-  const { groupId } = insertGroup(database);
+  const { groupId } = insertSchool(database);
   const unitId = createUnit(database, { groupId, title: 'Forces' });
   const filePath = `attachments/${unitId}.mp4`;
   const uri = getAttachmentUri(files, filePath);

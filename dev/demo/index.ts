@@ -1,6 +1,5 @@
 import type { Services } from '@/core/services';
 
-import { seedCurriculum } from './curriculum';
 import { seedExams } from './exams';
 import { seedGradebook } from './gradebook';
 import { seedNotebooks } from './notebooks';
@@ -21,6 +20,5 @@ export async function seedDemo(
   await seedGradebook(services);
   await seedRubrics(services);
   await seedExams(services);
-  await seedCurriculum(services);
   await seedTools(services);
 }

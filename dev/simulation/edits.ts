@@ -22,7 +22,7 @@ import {
   moveMaterialToUnit,
 } from '@/domains/units/repository';
 import { materials, units } from '@/domains/units/schema';
-import { insertGroup } from '@/test/insertGroup';
+import { insertSchool } from '@/test/fixtures/school';
 
 import type { SimulatedDevice } from './device';
 
@@ -120,7 +120,7 @@ export function attachFile(device: SimulatedDevice, filePath: string): void {
 
 /** Few rows, so that the devices often edit the same one. */
 export function createInitialData({ database }: SimulatedDevice): void {
-  const { groupId, termId } = insertGroup(database);
+  const { groupId, termId } = insertSchool(database);
   addStudents(database, groupId, ['Ana', 'Bruno']);
   createActivity(database, { groupId, termId, title: 'Exam', type: 'exam', date: '2027-01-19' });
   createUnit(database, { groupId, title: 'Fractions' });

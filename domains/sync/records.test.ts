@@ -9,7 +9,7 @@ import { listMaterials } from '@/domains/units/queries';
 import { addNoteMaterial, createUnit, moveMaterialToUnit } from '@/domains/units/repository';
 import { units } from '@/domains/units/schema';
 import { createSyncDevice, dumpRecords, syncInOrder } from '@/test/createSyncDevice';
-import { insertGroup } from '@/test/insertGroup';
+import { insertSchool } from '@/test/fixtures/school';
 import {
   createGradeCell,
   createMixedData,
@@ -225,7 +225,7 @@ describe('deletion', () => {
 
   it('leaves no content of a purged unit in the directory, even a note added concurrently', async () => {
     const unitId = createUnit(tablet.database, {
-      groupId: insertGroup(tablet.database).groupId,
+      groupId: insertSchool(tablet.database).groupId,
       title: 'Secret unit',
     });
     await syncInOrder(tablet, phone);
@@ -240,7 +240,7 @@ describe('deletion', () => {
   });
 
   it('keeps a moved material when the purge of its old unit arrives before the move', async () => {
-    const { groupId } = insertGroup(tablet.database);
+    const { groupId } = insertSchool(tablet.database);
     const [oldUnitId, newUnitId] = ['Old', 'New'].map((title) =>
       createUnit(tablet.database, { groupId, title }),
     );

@@ -17,7 +17,7 @@ import { createTestServices } from '../createTestServices';
 import { cachePickedFile } from '../fakes/documents';
 import { createSqlJsConnection } from '../fakes/sqlJsConnection';
 import { createFakeCloud } from '../fakes/sync/cloud';
-import { insertGroup } from '../insertGroup';
+import { insertSchool } from '../fixtures/school';
 import {
   getAttachmentSizes,
   summarizeUnit,
@@ -96,7 +96,7 @@ describe.each(versionNames)('files written by %s', (versionName) => {
     const unitId = await importStagedUnit(
       services,
       stagedUnit,
-      getGroup(database, insertGroup(database).groupId),
+      getGroup(database, insertSchool(database).groupId),
     );
 
     expect(

@@ -27,13 +27,13 @@ export async function createScreenServices() {
       openUrl: jest.fn(async () => undefined),
     },
     haptics: { play: jest.fn() },
-    ...createFakeCurriculumAdapters(services),
-    ...createFakeInkAdapters(services),
+    ...createFakeCurriculumAdapters(),
+    ...createFakeInkAdapters(),
     ...createFakeProjectionAdapters(),
     ...createFakeSyncAdapters(),
     ...createFakeSystemAdapters(),
     ...createFakeToolsAdapters(services),
-    ...createFakeUnitsAdapters(services),
+    ...createFakeUnitsAdapters(),
   } satisfies Services;
 }
 

@@ -2,7 +2,6 @@ import type { CriteriaAssets, CurriculumAdapters } from '@/core/ports/curriculum
 import { createFakeCriteriaAssets } from '@/test/fakes/curriculum/criteriaAssets';
 
 import { defineCondition } from '../../previewControls';
-import type { PreviewBase } from '../previewBase';
 
 const builtAssets: CriteriaAssets = {
   async readText(fileName) {
@@ -22,7 +21,7 @@ const conditionValues = __DEV__
   ? ['official', 'invented', 'missing']
   : ['invented', 'official', 'missing'];
 
-export function createPreviewCurriculumAdapters(_base: PreviewBase): CurriculumAdapters {
+export function createPreviewCurriculumAdapters(): CurriculumAdapters {
   let condition = conditionValues[0] ?? '';
   defineCondition({
     name: 'criteriaCatalogue',

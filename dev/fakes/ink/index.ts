@@ -1,10 +1,9 @@
 import type { InkAdapters } from '@/core/ports/ink';
 
 import { defineCondition } from '../../previewControls';
-import type { PreviewBase } from '../previewBase';
 import { PreviewStylusInputView } from './PreviewStylusInputView';
 
-export function createPreviewInkAdapters(_base: PreviewBase): InkAdapters {
+export function createPreviewInkAdapters(): InkAdapters {
   let isAbsent = false;
   defineCondition({
     name: 'stylusModule',

@@ -1,8 +1,7 @@
 import type { CurriculumAdapters } from '@/core/ports/curriculum';
 
-import type { TestServices } from '../../createTestServices';
 import { createFakeCriteriaAssets } from './criteriaAssets';
 
-export function createFakeCurriculumAdapters(_services: TestServices): CurriculumAdapters {
+export function createFakeCurriculumAdapters(): CurriculumAdapters {
   return { criteriaAssets: createFakeCriteriaAssets() };
 }

@@ -3,9 +3,7 @@ import { View } from 'react-native';
 
 import type { InkAdapters } from '@/core/ports/ink';
 
-import type { TestServices } from '../../createTestServices';
-
 /** Tests send samples with `fireEvent(screen.getByTestId('stylus-input'), 'samples', samples)`. */
-export function createFakeInkAdapters(_services: TestServices): InkAdapters {
+export function createFakeInkAdapters(): InkAdapters {
   return { StylusInputView: (props) => createElement(View, { testID: 'stylus-input', ...props }) };
 }

@@ -3,8 +3,6 @@ import { View } from 'react-native';
 
 import type { UnitsAdapters, Viewers } from '@/core/ports/units';
 
-import type { TestServices } from '../../createTestServices';
-
 /** Each native view is an empty `View` that keeps its props, so a test can fire its events. */
 function createFakeView(testID: string) {
   return function FakeView({ ref: _ref, ...props }: { ref?: unknown }) {
@@ -12,7 +10,7 @@ function createFakeView(testID: string) {
   };
 }
 
-export function createFakeUnitsAdapters(_services: TestServices): UnitsAdapters {
+export function createFakeUnitsAdapters(): UnitsAdapters {
   const viewers: Viewers = {
     PdfView: (props) => createElement(View, { ...props, testID: 'pdf-view' }),
     SlideHost: createFakeView('slide-host'),
