@@ -1,6 +1,9 @@
+import type { Page } from '@playwright/test';
+
 import { demoGroupIds } from '@/dev/demo/ids';
 
 import {
+  expect,
   getButton,
   getText,
   installApp,
@@ -10,57 +13,69 @@ import {
 } from '../e2e/preview';
 import { defineScreenshots } from './defineScreenshots';
 
+/** Opens a tool from the dashboard and waits for its screen. */
+async function openTile(page: Page, name: string): Promise<void> {
+  await getButton(page, new RegExp(`^${name}, `)).click();
+  await page.getByRole('heading', { name, exact: true }).waitFor();
+}
+
 defineScreenshots('noise tools', async ({ page, text: { tools, common }, capture }) => {
-  async function openTile(name: string): Promise<void> {
-    await getButton(page, common.action.back).click();
-    await getButton(page, new RegExp(`^${name}, `)).click();
-  }
+  const goBack = () => getButton(page, common.action.back).click();
 
   await installApp(page, 'demo', '/tools');
   await capture('tools', 'idle');
   await getButton(page, tools.noise.showFullScreen).click();
+  await getText(page, tools.microphone.explainTitle).waitFor();
   await capture('noise', 'explanation');
   await getButton(page, common.action.continue).click();
+  await getText(page, tools.noise.zone.green).waitFor();
   await capture('noise', 'green');
   await setCondition(page, 'room', 'loud');
   await getText(page, tools.noise.zone.red).waitFor();
   await getButton(page, tools.enlarge).click();
+  await getButton(page, tools.showOptions).waitFor();
   await capture('noise', 'red-enlarged');
   await setCondition(page, 'room', 'quiet');
   await getText(page, tools.noise.zone.green).waitFor();
 
-  await openTile(tools.name.challenges);
+  await goBack();
+  await openTile(page, tools.name.challenges);
+  await getButton(page, tools.challenge.new).waitFor();
   await capture('challenge', 'list');
   await getButton(page, tools.challenge.new).click();
+  await getButton(page, common.action.close).waitFor();
   await capture('challenge', 'form');
   await getButton(page, common.action.close).click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
   await getButton(page, /10 minut/).click();
+  await getText(page, tools.challenge.ringCaption.stayGreen).waitFor();
   await runCommand(page, 'emitRoomNoise', 420_000);
   await capture('challenge', 'running');
-  await getButton(page, common.action.back).click();
+  await goBack();
+  await getButton(page, tools.noise.stopLabel).waitFor();
   await capture('tools', 'listening');
-  await getButton(page, new RegExp(`^${tools.name.jar}, `)).click();
+  await openTile(page, tools.name.jar);
   await capture('jar', 'default');
   await runCommand(page, 'emitRoomNoise', 180_000);
   await capture('jar', 'full');
-  await openTile(tools.name.challenges);
+  await goBack();
+  await openTile(page, tools.name.challenges);
   await capture('challenge', 'won');
 
   await setCondition(page, 'microphone', 'denied');
   await restartApp(page, '/tool/noise');
+  await getText(page, tools.microphone.deniedTitle).waitFor();
   await capture('noise', 'denied');
 });
 
 defineScreenshots('other tools', async ({ page, text: { tools, timer, common }, capture }) => {
-  async function openTile(name: string): Promise<void> {
-    await getButton(page, common.action.back).click();
-    await getButton(page, new RegExp(`^${name}, `)).click();
-  }
+  const goBack = () => getButton(page, common.action.back).click();
 
   await installApp(page, 'demo', '/tools');
-  await getButton(page, new RegExp(`^${tools.name.wheel}, `)).click();
+  await openTile(page, tools.name.wheel);
   await capture('wheel', 'prizes');
   await page.getByRole('radio', { name: tools.wheel.source.students }).click();
+  await expect(page.getByRole('radio', { name: tools.wheel.source.students })).toBeChecked();
   await capture('wheel', 'students');
   await getButton(page, tools.wheel.spin).click();
   await getText(page, tools.wheel.result.students).waitFor();
@@ -74,17 +89,22 @@ defineScreenshots('other tools', async ({ page, text: { tools, timer, common }, 
     await getButton(page, tools.wheel.addItem).click();
     await page.getByRole('textbox').fill(label);
     await getButton(page, common.action.save).click();
+    await expect(page.getByRole('textbox')).toHaveCount(0);
     await capture('wheel', state);
   }
   await restartApp(page, '/tools');
-  await getButton(page, new RegExp(`^${tools.name.timer}, `)).click();
+  await openTile(page, tools.name.timer);
   await getButton(page, timer.toggle.idle).click();
+  await getButton(page, timer.toggle.running).waitFor();
   await runCommand(page, 'advanceClock', 95_000);
   await getButton(page, timer.toggle.running).click();
+  await getButton(page, timer.toggle.paused).waitFor();
   await capture('timer', 'paused');
-  await openTile(tools.name.history);
+  await goBack();
+  await openTile(page, tools.name.history);
   await capture('noise-history', 'default');
-  await openTile(tools.name.ideas);
+  await goBack();
+  await openTile(page, tools.name.ideas);
   await capture('ideas', 'default');
   await installApp(page, 'empty', '/tools');
   await capture('tools', 'empty');

@@ -40,6 +40,7 @@ export function NoiseTile({ groupId }: { groupId: string | null }): ReactElement
           isCompact
           variant="inverse"
           label={t(isOff ? 'noise.startShort' : 'noise.stopShort')}
+          aria-label={t(isOff ? 'noise.startLabel' : 'noise.stopLabel')}
           style={styles.toggle}
           onPress={isOff ? () => runAction(startListening) : stopNoiseSession}
         />

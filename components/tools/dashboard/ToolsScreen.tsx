@@ -37,7 +37,7 @@ function TilePair({
   );
 }
 
-function TileGrid({ groupId }: { groupId: string | null }): ReactElement {
+function ToolTiles({ groupId }: { groupId: string | null }): ReactElement {
   const { width, isTablet } = useWindowLayout();
   const minHeight = isTablet ? 230 : 200;
   const tilePairs = (
@@ -125,7 +125,7 @@ export function ToolsScreen(): ReactElement {
       actions={hasPicker && fitsSegments && <SegmentedControl {...pickerProps} />}
     >
       {hasPicker && !fitsSegments && <SelectField {...pickerProps} />}
-      <TileGrid groupId={groupId} />
+      <ToolTiles groupId={groupId} />
     </Screen>
   );
 }

@@ -45,6 +45,8 @@ export const tools = {
     stop: 'Stop listening',
     startShort: 'Start',
     stopShort: 'Stop',
+    startLabel: 'Start the noise light',
+    stopLabel: 'Stop the noise light',
     showFullScreen: 'Show full screen',
     listened: 'Listened',
     inRed: 'In red',
