@@ -40,10 +40,14 @@ async function waitForApp(page: Page): Promise<void> {
   if (RENDER_DELAY_MS > 0) await page.evaluate(delayRenders, RENDER_DELAY_MS);
 }
 
+/** Keeps a test without demo data independent of the day on which it runs. */
+const EMPTY_INSTALLATION_TIME = '2027-01-19T12:00';
+
 /** Installs the app afresh, empty or with the demo data, and opens `path`. */
 export async function installApp(page: Page, seed: 'demo' | 'empty', path = '/'): Promise<void> {
   await page.goto(`${path}${path.includes('?') ? '&' : '?'}seed=${seed}`);
   await waitForApp(page);
+  if (seed === 'empty') await setCondition(page, 'clock', EMPTY_INSTALLATION_TIME);
 }
 
 /** Ends the app and starts it again with its stored data, at `path` or where it was. */
