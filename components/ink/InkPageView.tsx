@@ -1,11 +1,12 @@
-import { memo, use, useMemo, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useFreezable, useIsFrozen } from '@/components/projection/freeze';
 import { toRect, type Rect } from '@/domains/ink/geometry';
 import type { InkPage } from '@/domains/ink/model';
 import type { PageFrame } from '@/domains/ink/pageFrames';
 
-import { InkFreezeContext, useFreezable, useSurfaceContent } from './hooks';
+import { useSurfaceContent } from './hooks';
 import { SurfaceLayers } from './layers';
 import { LiveLayer } from './LiveLayer';
 
@@ -30,8 +31,8 @@ function PageView<Page extends InkPage>({
   region,
   isLive,
 }: InkPageViewProps<Page>): ReactNode {
-  const content = useFreezable(page.id, useSurfaceContent(page.id));
-  const isFrozen = use(InkFreezeContext);
+  const content = useFreezable(`surfaceContent/${page.id}`, useSurfaceContent(page.id));
+  const isFrozen = useIsFrozen();
   const frame = useMemo(() => {
     const shownRegion = region ?? toRect({ width: page.width, height: page.height });
     return { region: shownRegion, scale: width / shownRegion.width };

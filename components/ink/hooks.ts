@@ -1,15 +1,7 @@
-import {
-  createContext,
-  use,
-  useCallback,
-  useLayoutEffect,
-  useMemo,
-  useRef,
-  useState,
-  useSyncExternalStore,
-} from 'react';
+import { useCallback, useLayoutEffect, useRef, useState, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
+import { useFreezable } from '@/components/projection/freeze';
 import { showError } from '@/components/ui';
 import { useDatabase, useServices } from '@/core/services';
 import { createInkEditor, type EditorOptions, type InkEditor } from '@/domains/ink/editor';
@@ -57,21 +49,10 @@ export function useHasUnsavedInk(): boolean {
   return useStore(getSurfaceStore(useDatabase()).unsaved, ({ entries }) => entries.length > 0);
 }
 
-/** While true, the read-only views below keep what they showed when it became true. */
-export const InkFreezeContext = createContext(false);
-
-/** Returns `value`, or while frozen, what it was when the freeze began or `key` changed. */
-export function useFreezable<Value>(key: string, value: Value): Value {
-  const isFrozen = use(InkFreezeContext);
-  // eslint-disable-next-line react-hooks/exhaustive-deps -- later values are deliberately ignored
-  const frozenValue = useMemo(() => value, [isFrozen, key]);
-  return isFrozen ? frozenValue : value;
-}
-
 /** Returns the part of the surface that a zoomed canvas shows, or null when it is not zoomed. */
 export function useVisibleRegion(surfaceId: string): Rect | null {
   const region = useStore(liveInk, ({ visibleRegion }) =>
     visibleRegion?.surfaceId === surfaceId ? visibleRegion.region : null,
   );
-  return useFreezable(surfaceId, region);
+  return useFreezable(`visibleRegion/${surfaceId}`, region);
 }

@@ -1,10 +1,4 @@
-export {
-  InkFreezeContext,
-  useFreezable,
-  useHasUnsavedInk,
-  useInkEditor,
-  useVisibleRegion,
-} from './hooks';
+export { useHasUnsavedInk, useInkEditor, useVisibleRegion } from './hooks';
 export { InkCanvas } from './InkCanvas';
 export { InkHistoryButtons } from './InkHistoryButtons';
 export { InkPageView } from './InkPageView';

@@ -1,7 +1,7 @@
-import { use, useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { InkFreezeContext } from '@/components/ink';
+import { useIsFrozen } from '@/components/projection/freeze';
 import type { VideoPlayerHandle } from '@/core/ports/units';
 import { useServices } from '@/core/services';
 import { palettes } from '@/tokens';
@@ -37,13 +37,13 @@ export function VideoPageView({ material, uri }: PageViewProps & FileProps): Rea
   const playerRef = useRef<VideoPlayerHandle>(null);
   const [hasFailed, setHasFailed] = useState(false);
   const { playback } = useViewState(material.id);
-  const isFrozen = use(InkFreezeContext);
+  const isFrozen = useIsFrozen();
 
   useEffect(() => {
     const player = playerRef.current;
     if (playback?.isPlaying && !isFrozen) player?.play();
     else player?.pause();
-    if (!player || !playback || isFrozen) return;
+    if (!player || !playback) return;
     const driftSec = Math.abs(player.getPositionSec() - playback.positionSec);
     if (driftSec > MAX_DRIFT_SEC) player.seek(playback.positionSec);
   }, [playback, isFrozen]);

@@ -1,7 +1,8 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { InkPageView, useFreezable, useVisibleRegion } from '@/components/ink';
+import { InkPageView, useVisibleRegion } from '@/components/ink';
+import { useFreezable } from '@/components/projection/freeze';
 import { useLiveQuery } from '@/core/db/useLiveQuery';
 import { getPageSize } from '@/domains/notebooks/paper';
 import { getNotebook, listPageIds } from '@/domains/notebooks/queries';
@@ -22,7 +23,10 @@ export function NotebookPageView({
   isFollowingZoom,
 }: NotebookPageViewProps): ReactElement {
   const orientation = useLiveQuery(getNotebook, notebookId)?.orientation;
-  const pageId = useFreezable(notebookId, useLiveQuery(listPageIds, notebookId)[pageIndex]);
+  const pageId = useFreezable(
+    `pageId/${notebookId}`,
+    useLiveQuery(listPageIds, notebookId)[pageIndex],
+  );
   const visibleRegion = useVisibleRegion(pageId ?? '');
   const [bounds, setBounds] = useState({ width: 0, height: 0 });
   const page = useMemo(

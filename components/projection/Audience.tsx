@@ -2,8 +2,6 @@ import { Component, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 
-import { InkFreezeContext } from '@/components/ink';
-import { useFreezable } from '@/components/ink/hooks';
 import { MaterialPageView } from '@/components/materials/MaterialPageView';
 import { NotebookPageView } from '@/components/notebooks/NotebookPageView';
 import { ToolAudienceView } from '@/components/tools/ToolAudienceView';
@@ -17,6 +15,8 @@ import {
 import { useLockState } from '@/domains/lock/hooks';
 import { getMaterial } from '@/domains/units/queries';
 import { palettes } from '@/tokens';
+
+import { FreezeContext, useFreezable } from './freeze';
 
 const BLACK = '#000000';
 
@@ -58,7 +58,7 @@ function MaterialPage({
   materialId,
   ...pageProps
 }: PageProps & { materialId: string }): ReactElement {
-  const material = useFreezable(materialId, useLiveQuery(getMaterial, materialId));
+  const material = useFreezable(`material/${materialId}`, useLiveQuery(getMaterial, materialId));
   return material ? <MaterialPageView material={material} {...pageProps} /> : <NeutralScreen />;
 }
 
@@ -75,19 +75,19 @@ function ContentView({ content }: { content: AudienceContent }): ReactElement {
 /** The root of the external display. */
 export function Audience(): ReactElement {
   const content = useAudienceStore(selectAudienceContent);
-  const isFrozen = useAudienceStore((state) => state.frozenContent !== null);
+  const frozenValues = useAudienceStore((state) => state.frozenPicture?.values ?? null);
   const isBlank = useAudienceStore((state) => state.isBlank);
   const isLocked = useLockState((state) => state.isLocked);
   // A page turn keeps the viewer mounted; another record starts afresh, also after an error.
   const recordKey = JSON.stringify({ ...content, pageIndex: undefined });
   return (
     <View style={styles.display}>
-      <InkFreezeContext value={isFrozen}>
+      <FreezeContext value={frozenValues}>
         <NeutralFallback key={recordKey}>
           {content && <ContentView content={content} />}
         </NeutralFallback>
-      </InkFreezeContext>
-      {/* It covers the content, because a frozen picture would not survive unmounting. */}
+      </FreezeContext>
+      {/* It covers the content, so that a page or a video does not load again after Blank. */}
       {(!content || isBlank || isLocked) && <NeutralScreen />}
     </View>
   );

@@ -52,7 +52,7 @@ function StartButton(): ReactElement {
 export function PictureToggles(): ReactElement {
   const { t } = useTranslation('projection');
   const isBlank = audience.useAudienceStore((state) => state.isBlank);
-  const isFrozen = audience.useAudienceStore((state) => state.frozenContent !== null);
+  const isFrozen = audience.useAudienceStore((state) => state.frozenPicture !== null);
   return (
     <>
       <IconButton

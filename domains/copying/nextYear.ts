@@ -2,7 +2,6 @@ import { and, eq, isNull } from 'drizzle-orm';
 
 import { toLocalDate } from '@/core/dates';
 import type { Database } from '@/core/db/database';
-import { throwIfAborted } from '@/core/errors';
 import { setGroupCurriculum } from '@/domains/curriculum/repository';
 import { groupCurricula } from '@/domains/curriculum/schema';
 import { getWeights, setWeights } from '@/domains/gradebook/weights';
@@ -14,7 +13,8 @@ import { proposeYear } from '@/domains/school/yearProposal';
 import type { TargetGroup } from '@/domains/units/criterionLinks';
 import { listUnits } from '@/domains/units/queries';
 
-import { copyUnit, type CopyOptions } from './copyUnit';
+import { insertUnitCopy, prepareUnitCopy, type CopyOptions } from './copyUnit';
+import { commitCopy } from './stagedInk';
 
 interface SourceGroup extends GroupDetails {
   /** The next year's group of this name and subject. */
@@ -88,50 +88,48 @@ function copyCurriculumChoice(database: Database, sourceGroupId: string, groupId
 
 /** The new year keeps the school's period times, but no timetable. */
 function createNextYear(database: Database, { sourceYearId, proposedYear }: NextYearPlan): string {
-  return database.runTransaction(() => {
-    const yearId = createYear(database, proposedYear);
-    savePeriods(database, yearId, listPeriods(database, sourceYearId));
-    return yearId;
-  });
+  const yearId = createYear(database, proposedYear);
+  savePeriods(database, yearId, listPeriods(database, sourceYearId));
+  return yearId;
 }
 
 /** Copies the group with its subject and weights, without units. */
 function copyGroup(database: Database, source: GroupDetails, yearId: string): TargetGroup {
-  return database.runTransaction(() => {
-    const subjectId =
-      listSubjects(database, yearId).find(({ name }) => name === source.subject.name)?.id ??
-      createSubject(database, yearId, source.subject);
-    const { name, curriculumLevel } = source;
-    const id = createGroup(database, subjectId, { name, curriculumLevel });
-    copyCurriculumChoice(database, source.id, id);
-    setWeights(database, id, getWeights(database, source.id));
-    return { id, curriculumLevel };
-  });
+  const subjectId =
+    listSubjects(database, yearId).find(({ name }) => name === source.subject.name)?.id ??
+    createSubject(database, yearId, source.subject);
+  const { name, curriculumLevel } = source;
+  const id = createGroup(database, subjectId, { name, curriculumLevel });
+  copyCurriculumChoice(database, source.id, id);
+  setWeights(database, id, getWeights(database, source.id));
+  return { id, curriculumLevel };
 }
 
-/**
- * Copies the groups, with their subjects and units, to the next year, and resolves to its id. An
- * interruption keeps the finished units, and the next plan lists the remaining ones.
- */
-export async function startNextYear(
+/** Copies the groups, with their subjects and units, to the next year, and resolves to its id. */
+export function startNextYear(
   database: Database,
   plan: NextYearPlan,
   groupIds: string[],
   options: CopyOptions,
 ): Promise<string> {
-  const sources = plan.sourceGroups.filter(({ id }) => groupIds.includes(id));
-  const unitIds = sources.flatMap(({ pendingUnitIds }) => pendingUnitIds);
-  const yearId = plan.existingYear?.id ?? createNextYear(database, plan);
-  for (const source of sources) {
-    throwIfAborted(options.signal);
-    const group = source.existingGroup ?? copyGroup(database, source, yearId);
-    for (const unitId of source.pendingUnitIds) {
-      await copyUnit(database, unitId, group, {
-        ...options,
-        onProgress: (fraction) =>
-          options.onProgress?.((unitIds.indexOf(unitId) + fraction) / unitIds.length),
-      });
+  const groupCopies = plan.sourceGroups
+    .filter(({ id }) => groupIds.includes(id))
+    .map((source) => ({
+      source,
+      unitCopies: source.pendingUnitIds.map((id) => prepareUnitCopy(database, id, options)),
+    }));
+  const surfaces = groupCopies.flatMap(({ unitCopies }) =>
+    unitCopies.flatMap((unitCopy) => unitCopy.surfaces),
+  );
+
+  function insertRows(): string {
+    const yearId = plan.existingYear?.id ?? createNextYear(database, plan);
+    for (const { source, unitCopies } of groupCopies) {
+      const group = source.existingGroup ?? copyGroup(database, source, yearId);
+      for (const unitCopy of unitCopies) insertUnitCopy(database, unitCopy, group);
     }
+    return yearId;
   }
-  return yearId;
+
+  return commitCopy(database, surfaces, insertRows, options);
 }

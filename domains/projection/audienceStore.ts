@@ -10,6 +10,9 @@ export type AudienceContent =
       groupId: string | null;
     };
 
+/** What the display showed when a freeze began, by key. It is here to outlive unplugging. */
+export type FrozenValues = Map<string, unknown>;
+
 interface AudienceState {
   /** What the focused screen offers to project. */
   offeredContent: AudienceContent | null;
@@ -17,7 +20,7 @@ interface AudienceState {
   isProjecting: boolean;
   isBlank: boolean;
   /** What the display keeps showing while the teacher looks at something else. */
-  frozenContent: AudienceContent | null;
+  frozenPicture: { content: AudienceContent; values: FrozenValues } | null;
   /** False fits the whole page; true shows the region that the teacher sees. */
   isFollowingZoom: boolean;
 }
@@ -26,22 +29,22 @@ export const useAudienceStore = create<AudienceState>(() => ({
   offeredContent: null,
   isProjecting: false,
   isBlank: false,
-  frozenContent: null,
+  frozenPicture: null,
   isFollowingZoom: false,
 }));
 
 /** Null is the neutral screen. Blank covers this content without replacing it. */
 export function selectAudienceContent(state: AudienceState): AudienceContent | null {
   if (!state.isProjecting) return null;
-  return state.frozenContent ?? state.offeredContent;
+  return state.frozenPicture?.content ?? state.offeredContent;
 }
 
 export function startProjecting(): void {
-  useAudienceStore.setState({ isProjecting: true, isBlank: false, frozenContent: null });
+  useAudienceStore.setState({ isProjecting: true, isBlank: false, frozenPicture: null });
 }
 
 export function stopProjecting(): void {
-  useAudienceStore.setState({ isProjecting: false, isBlank: false, frozenContent: null });
+  useAudienceStore.setState({ isProjecting: false, isBlank: false, frozenPicture: null });
 }
 
 export function toggleBlank(): void {
@@ -50,10 +53,11 @@ export function toggleBlank(): void {
 
 /** Unfreezing on a screen that offers nothing ends the projection, so the next screen stays private. */
 export function toggleFreeze(): void {
-  const { frozenContent, offeredContent } = useAudienceStore.getState();
-  if (offeredContent)
-    useAudienceStore.setState({ frozenContent: frozenContent ? null : offeredContent });
-  else if (frozenContent) stopProjecting();
+  const { frozenPicture, offeredContent } = useAudienceStore.getState();
+  if (offeredContent) {
+    const picture = { content: offeredContent, values: new Map() };
+    useAudienceStore.setState({ frozenPicture: frozenPicture ? null : picture });
+  } else if (frozenPicture) stopProjecting();
 }
 
 export function toggleFollowZoom(): void {
@@ -66,7 +70,7 @@ export function setOfferedContent(offeredContent: AudienceContent | null): void 
 
 /** The next screen may be private, so it is projected only on request. A frozen picture stays. */
 export function suspendProjecting(): void {
-  useAudienceStore.setState(({ frozenContent }) => ({ isProjecting: frozenContent !== null }));
+  useAudienceStore.setState(({ frozenPicture }) => ({ isProjecting: frozenPicture !== null }));
 }
 
 /** Projects again, still blank or frozen if it was. */

@@ -2,13 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Profiler, useState, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import {
-  InkCanvas,
-  InkFreezeContext,
-  InkPageView,
-  InkToolbar,
-  useInkEditor,
-} from '@/components/ink';
+import { InkCanvas, InkPageView, InkToolbar, useInkEditor } from '@/components/ink';
+import { FreezeContext } from '@/components/projection/freeze';
 import type { StylusSample } from '@/core/ports/ink';
 import { liveInk } from '@/domains/ink/liveInk';
 import { addStrokes, loadSurface } from '@/domains/ink/repository';
@@ -124,11 +119,11 @@ describe('InkCanvas', () => {
 
 describe('InkPageView', () => {
   const createThumbnail = (isFrozen = false): ReactElement => (
-    <InkFreezeContext value={isFrozen}>
+    <FreezeContext value={isFrozen ? new Map() : null}>
       <Profiler id="thumbnail" onRender={onRender}>
         <InkPageView page={firstPage} width={90} />
       </Profiler>
-    </InkFreezeContext>
+    </FreezeContext>
   );
 
   it('mounts again without a query', async () => {

@@ -1,0 +1,83 @@
+import type { JobOptions } from '@/core/async';
+import type { Database } from '@/core/db/database';
+import { CancellationError, isStorageFullError } from '@/core/errors';
+import { strokes } from '@/domains/ink/schema';
+import { listSyncedTables } from '@/domains/trash/relations';
+import { countStrokes, createFilledUnitFixture, findMaterial } from '@/test/fixtures/units';
+
+import { copyNotebook } from './copyNotebook';
+import { copyUnit } from './copyUnit';
+import { planNextYear, startNextYear } from './nextYear';
+import { discardStagedInk } from './stagedInk';
+
+type Fixture = Awaited<ReturnType<typeof createFilledUnitFixture>>;
+type RunCopy = (fixture: Fixture, options: JobOptions) => Promise<string>;
+
+const copiesByName: Record<string, RunCopy> = {
+  copyNotebook: ({ database, unitId }, options) =>
+    copyNotebook(database, findMaterial(database, unitId, 'notebook').notebookId!, {}, options),
+  copyUnit: ({ database, unitId, sameLevelGroup }, options) =>
+    copyUnit(database, unitId, sameLevelGroup, { ...options, includesAnnotations: true }),
+  startNextYear: ({ database, yearId, group }, options) =>
+    startNextYear(database, planNextYear(database, yearId)!, [group.id], {
+      ...options,
+      includesAnnotations: true,
+    }),
+};
+
+function listRows({ orm }: Database, tables = listSyncedTables()) {
+  return tables.map((table) => orm.select().from(table).all());
+}
+
+describe.each(Object.entries(copiesByName))('%s', (_name, runCopy) => {
+  it('writes only ink before its last transaction', async () => {
+    const fixture = await createFilledUnitFixture();
+    const otherTables = listSyncedTables().filter((table) => table !== strokes);
+    const expectedRows = listRows(fixture.database, otherTables);
+    let rowsAtLastStep: unknown;
+
+    await runCopy(fixture, {
+      onProgress: () => (rowsAtLastStep = listRows(fixture.database, otherTables)),
+    });
+
+    expect(rowsAtLastStep).toEqual(expectedRows);
+  });
+
+  it('leaves no row when it is cancelled after its last step', async () => {
+    const fixture = await createFilledUnitFixture();
+    const expectedRows = listRows(fixture.database);
+    const controller = new AbortController();
+
+    const copyPromise = runCopy(fixture, {
+      signal: controller.signal,
+      onProgress: (fraction) => fraction === 1 && controller.abort(),
+    });
+
+    await expect(copyPromise).rejects.toThrow(CancellationError);
+    expect(listRows(fixture.database)).toEqual(expectedRows);
+  });
+
+  it('leaves no row at the next launch when storage fills up midway', async () => {
+    const fixture = await createFilledUnitFixture();
+    const { storageSpace } = fixture.services;
+    const expectedRows = listRows(fixture.database);
+
+    const error = await runCopy(fixture, { onProgress: () => (storageSpace.isFull = true) }).catch(
+      (reason: unknown) => reason,
+    );
+    storageSpace.isFull = false;
+    discardStagedInk(fixture.database);
+
+    expect(isStorageFullError(error)).toBe(true);
+    expect(listRows(fixture.database)).toEqual(expectedRows);
+  });
+});
+
+it('keeps the ink of a finished copy at the next launch', async () => {
+  const { database, unitId, sameLevelGroup } = await createFilledUnitFixture();
+  const copyId = await copyUnit(database, unitId, sameLevelGroup, { includesAnnotations: true });
+
+  discardStagedInk(database);
+
+  expect(countStrokes(database, copyId)).toEqual({ pdf: 1, notebook: 1 });
+});
