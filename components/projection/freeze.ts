@@ -11,7 +11,7 @@ export function useIsFrozen(): boolean {
 
 /**
  * Returns `value` or, under a frozen projector, the value that `key` had when the freeze began.
- * `key` is shared by the whole display, so it names both the value and its record.
+ * Every component of the display that passes the same `key` gets the same value.
  */
 export function useFreezable<Value>(key: string, value: Value): Value {
   const frozenValues = use(FreezeContext);

@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useFreezable } from '@/components/projection/freeze';
 import { Text, usePreference, useTheme } from '@/components/ui';
 import { useServices } from '@/core/services';
 import {
@@ -46,8 +47,9 @@ function useTickTime(timer: Timer): number {
 export function TimerDial({ size }: { size: number }): ReactElement {
   const { t } = useTranslation('timer');
   const { colors } = useTheme();
-  const [timer] = usePreference(timerPreference);
-  const { seconds, fraction } = getTimerReading(timer, useTickTime(timer));
+  const timer = useFreezable('timer', usePreference(timerPreference)[0]);
+  const nowMs = useFreezable('timerTickTime', useTickTime(timer));
+  const { seconds, fraction } = getTimerReading(timer, nowMs);
   const status = getTimerStatus(timer);
   const isEnding = timer.mode === 'countdown' && seconds <= FINAL_SECONDS;
   const digits = formatClockDuration(seconds);

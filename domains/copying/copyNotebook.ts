@@ -25,7 +25,7 @@ export function prepareNotebookCopy(database: Database, notebookId: string): Not
     for (const page of listPages(database, notebookId)) {
       const id = createId();
       copy.pages.push({ ...page, id, notebookId: notebook.id });
-      copy.surfaces.push({ kind: 'page', sourceId: page.id, targetId: id });
+      copy.surfaces.push({ sourceId: page.id, targetId: id });
     }
     return copy;
   });

@@ -49,7 +49,7 @@ export function prepareUnitCopy(
       for (const annotation of includesAnnotations ? listAnnotations(database, material.id) : []) {
         const id = createAnnotationId(materialId, annotation.pageIndex);
         copy.annotations.push({ ...annotation, id, materialId });
-        copy.surfaces.push({ kind: 'annotation', sourceId: annotation.id, targetId: id });
+        copy.surfaces.push({ sourceId: annotation.id, targetId: id });
       }
     }
     return copy;

@@ -1,9 +1,16 @@
 import type { JobOptions } from '@/core/async';
 import type { Database } from '@/core/db/database';
+import { outbox } from '@/core/db/schema';
 import { CancellationError, isStorageFullError } from '@/core/errors';
+import { loadSurface } from '@/domains/ink/repository';
 import { strokes } from '@/domains/ink/schema';
 import { listSyncedTables } from '@/domains/trash/relations';
-import { countStrokes, createFilledUnitFixture, findMaterial } from '@/test/fixtures/units';
+import {
+  countStrokes,
+  createFilledUnitFixture,
+  findMaterial,
+  getSurfaceIds,
+} from '@/test/fixtures/units';
 
 import { copyNotebook } from './copyNotebook';
 import { copyUnit } from './copyUnit';
@@ -25,14 +32,16 @@ const copiesByName: Record<string, RunCopy> = {
     }),
 };
 
-function listRows({ orm }: Database, tables = listSyncedTables()) {
+const allTables = [...listSyncedTables(), outbox];
+
+function listRows({ orm }: Database, tables = allTables) {
   return tables.map((table) => orm.select().from(table).all());
 }
 
 describe.each(Object.entries(copiesByName))('%s', (_name, runCopy) => {
-  it('writes only ink before its last transaction', async () => {
+  it('shows and sends nothing before its last transaction', async () => {
     const fixture = await createFilledUnitFixture();
-    const otherTables = listSyncedTables().filter((table) => table !== strokes);
+    const otherTables = allTables.filter((table) => table !== strokes);
     const expectedRows = listRows(fixture.database, otherTables);
     let rowsAtLastStep: unknown;
 
@@ -71,6 +80,17 @@ describe.each(Object.entries(copiesByName))('%s', (_name, runCopy) => {
     expect(isStorageFullError(error)).toBe(true);
     expect(listRows(fixture.database)).toEqual(expectedRows);
   });
+});
+
+it('queues the ink of a finished copy for sync', async () => {
+  const { database, unitId, sameLevelGroup } = await createFilledUnitFixture();
+
+  const copyId = await copyUnit(database, unitId, sameLevelGroup, { includesAnnotations: true });
+
+  const [stroke] = loadSurface(database, getSurfaceIds(database, copyId).notebook).strokes;
+  expect(database.orm.select().from(outbox).all()).toContainEqual(
+    expect.objectContaining({ tableName: 'strokes', recordId: stroke?.id }),
+  );
 });
 
 it('keeps the ink of a finished copy at the next launch', async () => {

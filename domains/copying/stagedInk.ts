@@ -1,42 +1,72 @@
-import { eq, like } from 'drizzle-orm';
+import { getTableName, gt, inArray, like, max, sql, type SQL } from 'drizzle-orm';
 
 import { yieldToEventLoop, type JobOptions } from '@/core/async';
 import type { Database } from '@/core/db/database';
 import { setLocalState } from '@/core/db/localState';
-import { localState } from '@/core/db/schema';
+import type { Orm } from '@/core/db/orm';
+import { localState, outbox } from '@/core/db/schema';
 import type { Transaction } from '@/core/db/transaction';
-import { reportError } from '@/core/errorReporting';
-import { throwIfAborted } from '@/core/errors';
+import { isStorageFullError, throwIfAborted } from '@/core/errors';
 import { copySurface } from '@/domains/ink/repository';
-import { pages } from '@/domains/notebooks/schema';
-import { purgeRecord } from '@/domains/trash/purge';
-import { annotations } from '@/domains/units/schema';
+import { strokes, surfaceImages } from '@/domains/ink/schema';
 
-/** The journal has one `local_state` row per staged surface, whose value is its `kind`. */
+// Staged ink belongs to a page or an annotation that has no row yet, so nothing shows it, and it is
+// not in the outbox, so sync does not send it. A journal in `local_state` lists its surface ids.
+
 const JOURNAL_KEY_PREFIX = 'stagedSurface/';
 const isJournalRow = like(localState.key, `${JOURNAL_KEY_PREFIX}%`);
+const inkTables = [strokes, surfaceImages];
 
 export interface SurfaceCopy {
-  kind: 'page' | 'annotation';
   sourceId: string;
-  /** The id of a page or an annotation that has no row yet. */
   targetId: string;
 }
 
-/** Purges the ink of a copy that did not commit. No copy may be running. */
+function isStaged(orm: Orm, table: (typeof inkTables)[number]): SQL {
+  const surfaceIds = orm.select({ id: localState.value }).from(localState).where(isJournalRow);
+  return inArray(table.surfaceId, surfaceIds);
+}
+
+function stageSurface(database: Database, { sourceId, targetId }: SurfaceCopy): void {
+  database.runTransaction(({ orm }) => {
+    const lastSequence =
+      orm
+        .select({ value: max(outbox.sequence) })
+        .from(outbox)
+        .get()?.value ?? 0;
+    setLocalState(orm, JOURNAL_KEY_PREFIX + targetId, targetId);
+    copySurface(database, sourceId, targetId);
+    orm.delete(outbox).where(gt(outbox.sequence, lastSequence)).run();
+  });
+}
+
+function publishStagedInk(orm: Orm): void {
+  for (const table of inkTables) {
+    orm.run(sql`replace into ${outbox} (table_name, record_id)
+      select ${getTableName(table)}, ${table.id} from ${table} where ${isStaged(orm, table)}`);
+  }
+  orm.delete(localState).where(isJournalRow).run();
+}
+
+/**
+ * Deletes the ink of a copy that did not commit. No copy may be running. When storage is too full
+ * even for that, the journal remains for the next call.
+ */
 export function discardStagedInk(database: Database): void {
-  for (const { key, value } of database.orm.select().from(localState).where(isJournalRow).all()) {
+  if (!database.orm.select().from(localState).where(isJournalRow).get()) return;
+  try {
     database.runTransaction(({ orm }) => {
-      const surfaceId = key.slice(JOURNAL_KEY_PREFIX.length);
-      purgeRecord(database, value === 'page' ? pages : annotations, surfaceId);
-      orm.delete(localState).where(eq(localState.key, key)).run();
+      for (const table of inkTables) orm.delete(table).where(isStaged(orm, table)).run();
+      orm.delete(localState).where(isJournalRow).run();
     });
+  } catch (error) {
+    if (!isStorageFullError(error)) throw error;
   }
 }
 
 /**
- * Copies the ink one surface at a time, with progress, and then runs `insertRows` in one transaction.
- * Until it commits no row refers to that ink, so a copy appears whole or not at all.
+ * Stages the ink one surface at a time, with progress, and then runs `insertRows` in one
+ * transaction, so that a copy appears whole or not at all.
  */
 export async function commitCopy<Result>(
   database: Database,
@@ -46,27 +76,20 @@ export async function commitCopy<Result>(
 ): Promise<Result> {
   discardStagedInk(database);
   try {
-    for (const [index, { kind, sourceId, targetId }] of surfaces.entries()) {
+    for (const [index, surface] of surfaces.entries()) {
       throwIfAborted(signal);
-      database.runTransaction(({ orm }) => {
-        setLocalState(orm, JOURNAL_KEY_PREFIX + targetId, kind);
-        copySurface(database, sourceId, targetId);
-      });
+      stageSurface(database, surface);
       onProgress?.((index + 1) / surfaces.length);
       await yieldToEventLoop();
     }
     throwIfAborted(signal);
     return database.runTransaction((transaction) => {
-      transaction.orm.delete(localState).where(isJournalRow).run();
-      return insertRows(transaction);
+      const result = insertRows(transaction);
+      publishStagedInk(transaction.orm);
+      return result;
     });
   } catch (error) {
-    try {
-      discardStagedInk(database);
-    } catch (discardError) {
-      // Full storage can refuse the purge too. The journal remains for the next copy or launch.
-      reportError(discardError);
-    }
+    discardStagedInk(database);
     throw error;
   }
 }

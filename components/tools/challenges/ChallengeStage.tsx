@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useFreezable } from '@/components/projection/freeze';
 import { ProgressRing } from '@/components/timer/ProgressRing';
 import { IconTile, useTheme } from '@/components/ui';
 import { joinDetails } from '@/core/text';
@@ -29,7 +30,7 @@ function ChallengeRing({
 }): ReactElement {
   const { t } = useTranslation('tools');
   const { accents } = useTheme();
-  const scoreSec = useChallengeStore(selectScoreSec);
+  const scoreSec = useFreezable('challengeScore', useChallengeStore(selectScoreSec));
   const isStayGreen = kind === 'stayGreen';
   return (
     <ProgressRing
@@ -55,7 +56,7 @@ function RunningChallenge({
   size: StageSize;
 }): ReactElement {
   const { t } = useTranslation('tools');
-  const zone = useNoiseStore(selectLiveZone);
+  const zone = useFreezable('noiseZone', useNoiseStore(selectLiveZone));
   return (
     <>
       <StageText size={side * 0.066}>{formatGoal(challenge)}</StageText>
@@ -78,7 +79,7 @@ function ChallengeSummary({
   size: StageSize;
 }): ReactElement {
   const { t } = useTranslation('tools');
-  const scoreSec = useChallengeStore(selectScoreSec);
+  const scoreSec = useFreezable('challengeScore', useChallengeStore(selectScoreSec));
   const isWon = run?.outcome === 'won';
   const details = run
     ? joinDetails(
@@ -112,7 +113,7 @@ function ChallengeSummary({
 }
 
 export function ChallengeStage({ groupId }: { groupId: string }): ReactElement {
-  const run = useChallengeRun(groupId);
+  const run = useFreezable('challengeRun', useChallengeRun(groupId));
   return (
     <Stage>
       {(size) => (

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useFreezable } from '@/components/projection/freeze';
 import { useLiveQuery } from '@/core/db/useLiveQuery';
 import { getJar, isJarFull } from '@/domains/tools/jar';
 import { QUIET_MINUTE_MS } from '@/domains/tools/noiseMeasurement';
@@ -14,8 +15,9 @@ import { MarbleJar } from './MarbleJar';
 
 function NextMarbleCountdown({ fontSize }: { fontSize: number }): ReactElement {
   const { t } = useTranslation('tools');
-  const count = useNoiseStore((state) =>
-    Math.ceil((QUIET_MINUTE_MS - state.measurement.quietMs) / 1000),
+  const count = useFreezable(
+    'secondsToNextMarble',
+    useNoiseStore((state) => Math.ceil((QUIET_MINUTE_MS - state.measurement.quietMs) / 1000)),
   );
   return (
     <StageText variant="bodyStrong" size={fontSize} color="success">
@@ -26,10 +28,10 @@ function NextMarbleCountdown({ fontSize }: { fontSize: number }): ReactElement {
 
 export function JarStage({ groupId }: { groupId: string }): ReactElement {
   const { t } = useTranslation('tools');
-  const jar = useLiveQuery(getJar, groupId);
+  const jar = useFreezable('jar', useLiveQuery(getJar, groupId));
   const isFull = isJarFull(jar);
   const reward = jar.reward || (isFull ? t('jar.wellDone') : '');
-  const hasSession = useHasSession(groupId);
+  const hasSession = useFreezable('hasNoiseSession', useHasSession(groupId));
   return (
     <Stage>
       {(size) => {

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useFreezable } from '@/components/projection/freeze';
 import { Row } from '@/components/ui';
 import { selectLiveZone, useNoiseStore } from '@/domains/tools/noiseSession';
 
@@ -12,7 +13,10 @@ import { TrafficLight } from './TrafficLight';
 
 /** The only component that renders when the level changes. */
 function LevelReadout({ size }: { size: number }): ReactElement {
-  const levelDb = useNoiseStore((state) => Math.round(state.measurement.levelDb));
+  const levelDb = useFreezable(
+    'noiseLevel',
+    useNoiseStore((state) => Math.round(state.measurement.levelDb)),
+  );
   return (
     <Row align="baseline" style={{ gap: size * 0.08 }}>
       <StageText testID="noise-level" size={size} color="onPrimary" style={styles.digits}>
@@ -28,8 +32,11 @@ function LevelReadout({ size }: { size: number }): ReactElement {
 /** The light with the level and the zone in words, as large as fits the box. */
 export function NoiseMeter({ width, height }: { width: number; height: number }): ReactElement {
   const { t } = useTranslation('tools');
-  const zone = useNoiseStore(selectLiveZone);
-  const isPaused = useNoiseStore((state) => state.status === 'paused');
+  const zone = useFreezable('noiseZone', useNoiseStore(selectLiveZone));
+  const isPaused = useFreezable(
+    'isNoisePaused',
+    useNoiseStore((state) => state.status === 'paused'),
+  );
   const isStacked = height > 1.3 * width;
   const lightHeight = isStacked ? height * 0.68 : Math.min(height, width * 0.86);
   const textWidth = isStacked
@@ -66,7 +73,7 @@ export function NoiseBackground({
   style: StyleProp<ViewStyle>;
   children: ReactNode;
 }): ReactElement {
-  const gradient = zoneGradients[useNoiseStore(selectLiveZone) ?? 'off'];
+  const gradient = zoneGradients[useFreezable('noiseZone', useNoiseStore(selectLiveZone)) ?? 'off'];
   return (
     <LinearGradient
       colors={gradient}

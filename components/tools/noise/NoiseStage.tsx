@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useFreezable } from '@/components/projection/freeze';
 import { Column, Row } from '@/components/ui';
 import { useLiveQuery } from '@/core/db/useLiveQuery';
 import { getJar, isJarFull } from '@/domains/tools/jar';
@@ -13,7 +14,7 @@ import { NoiseBackground, NoiseMeter } from './NoiseMeter';
 
 function CornerJar({ groupId, size }: { groupId: string; size: StageSize }): ReactElement {
   const { t } = useTranslation('tools');
-  const jar = useLiveQuery(getJar, groupId);
+  const jar = useFreezable('jar', useLiveQuery(getJar, groupId));
   const { side } = size;
   return (
     <>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useFreezable } from '@/components/projection/freeze';
 import { useLiveQuery } from '@/core/db/useLiveQuery';
 import { getWheel } from '@/domains/tools/wheel';
 import { useSpinStore } from '@/domains/tools/wheelSpin';
@@ -11,9 +12,11 @@ import { PrizeWheel } from './PrizeWheel';
 
 export function WheelStage({ groupId }: { groupId: string }): ReactElement {
   const { t } = useTranslation('tools');
-  const { entries, source } = useLiveQuery(getWheel, groupId);
-  const spin = useSpinStore((state) => (state.spin?.groupId === groupId ? state.spin : null));
-  const isSpinning = useSpinStore((state) => state.isSpinning);
+  const { entries, source, spin, isSpinning } = useFreezable('wheel', {
+    ...useLiveQuery(getWheel, groupId),
+    spin: useSpinStore((state) => (state.spin?.groupId === groupId ? state.spin : null)),
+    isSpinning: useSpinStore((state) => state.isSpinning),
+  });
   return (
     <Stage>
       {(size) => (
