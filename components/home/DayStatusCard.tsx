@@ -1,15 +1,13 @@
 import IconBeach from '@tabler/icons-react-native/IconBeach';
 import IconCalendarEvent from '@tabler/icons-react-native/IconCalendarEvent';
 import IconCoffee from '@tabler/icons-react-native/IconCoffee';
-import IconConfetti from '@tabler/icons-react-native/IconConfetti';
 import IconSunset2 from '@tabler/icons-react-native/IconSunset2';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { openLesson } from '@/components/lessons/navigation';
 import { getSubjectIcon } from '@/components/school/subjectIcons';
-import { Column, IconTile, ListCard, ListRow, Row, Text, type Icon } from '@/components/ui';
+import { IconTile, ListRow } from '@/components/ui';
 import { useLiveQuery } from '@/core/db/useLiveQuery';
 import { i18n } from '@/core/i18n';
 import { formatDate, formatRelativeDate } from '@/core/i18n/format';
@@ -18,30 +16,19 @@ import { formatDayOff, isCancelledItem, type AgendaDay } from '@/domains/planner
 import { getPlanSummary } from '@/domains/planner/lessons';
 import { findNextClassAfter } from '@/domains/planner/overview';
 import type { SchoolYear } from '@/domains/school/schema';
-import { spacing, type AccentName } from '@/tokens';
 
-function describeDay(
-  day: AgendaDay,
-  year: SchoolYear,
-): { icon: Icon; accent: AccentName; title: string; message: string } {
+import { StatusCard, type Status } from './StatusCard';
+
+function describeDay(day: AgendaDay, year: SchoolYear): Status {
   const classCount = day.items.filter(
     (item) => item.type === 'class' && !isCancelledItem(item),
   ).length;
-  const { name } = year;
   if (classCount > 0) {
     return {
       icon: IconSunset2,
       accent: 'violet',
       title: i18n.t('home:state.finishedTitle'),
       message: i18n.t('home:state.finishedMessage', { count: classCount }),
-    };
-  }
-  if (day.date > year.endDate) {
-    return {
-      icon: IconConfetti,
-      accent: 'rose',
-      title: i18n.t('home:state.afterYearTitle'),
-      message: i18n.t('home:state.afterYearMessage', { name }),
     };
   }
   const title = i18n.t('home:state.freeTitle');
@@ -51,7 +38,7 @@ function describeDay(
       accent: 'blue',
       title,
       message: i18n.t('home:state.beforeYear', {
-        name,
+        name: year.name,
         date: formatDate(year.startDate, 'dayMonth'),
       }),
     };
@@ -61,7 +48,7 @@ function describeDay(
   return { icon: IconCoffee, accent: 'cyan', title, message: i18n.t('home:state.freeMessage') };
 }
 
-/** Stands in for the current class when the day has none left. */
+/** Replaces the current class when the day has none left. */
 export function DayStatusCard({
   day,
   year,
@@ -73,20 +60,10 @@ export function DayStatusCard({
   nowMs: number;
   onDayOffPress: (() => void) | undefined;
 }): ReactElement {
-  const { t } = useTranslation(['home', 'planner', 'school']);
+  const { t } = useTranslation(['home', 'planner']);
   const next = useLiveQuery(findNextClassAfter, day.date);
-  const { icon, accent, title, message } = describeDay(day, year);
   return (
-    <ListCard>
-      <Row gap="lg" style={{ padding: spacing.lg, paddingVertical: spacing.xl }}>
-        <IconTile icon={icon} accent={accent} size={56} isFilled />
-        <Column fill>
-          <Text role="heading" variant="heading">
-            {title}
-          </Text>
-          <Text color="textSecondary">{message}</Text>
-        </Column>
-      </Row>
+    <StatusCard {...describeDay(day, year)}>
       {next && (
         <ListRow
           title={joinDetails(t('nextClass'), formatRelativeDate(next.date, nowMs), next.startTime)}
@@ -106,9 +83,6 @@ export function DayStatusCard({
       {day.dayOff?.reason === 'betweenTerms' && (
         <ListRow title={t('planner:dayOff.editTerms')} onPress={onDayOffPress} />
       )}
-      {day.date > year.endDate && (
-        <ListRow title={t('school:year.manage')} onPress={() => router.navigate('/years')} />
-      )}
-    </ListCard>
+    </StatusCard>
   );
 }

@@ -1,6 +1,6 @@
 import IconSearch from '@tabler/icons-react-native/IconSearch';
 import { Redirect, router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BackupReminder } from '@/components/backup/BackupReminder';
@@ -14,6 +14,7 @@ import { SyncBanner } from '@/components/sync/SyncBanner';
 import { SyncStatus } from '@/components/sync/SyncStatus';
 import { IconButton, Screen, Section, usePreference } from '@/components/ui';
 import { Columns } from '@/components/ui/Columns';
+import { NextYearSheet } from '@/components/units/NextYearSheet';
 import { toCalendarDate } from '@/core/dates';
 import { useLiveQuery } from '@/core/db/useLiveQuery';
 import { formatDate } from '@/core/i18n/format';
@@ -68,6 +69,8 @@ function Home(): ReactElement {
   const term = useLiveQuery(listTerms, year?.id ?? '').find((candidate) =>
     containsDate(candidate, today),
   );
+  /** Held here because the copy changes `year`, which replaces the card that opened the sheet. */
+  const [sourceYearId, setSourceYearId] = useState<string | null>(null);
 
   function renderContent(): ReactElement {
     if (!year)
@@ -95,7 +98,10 @@ function Home(): ReactElement {
         <RecentNotebooks />
       </>
     );
-    return <Columns start={<TodayColumn year={year} nowMs={nowMs} />} end={library} />;
+    const todayColumn = (
+      <TodayColumn year={year} nowMs={nowMs} onStartNextYear={() => setSourceYearId(year.id)} />
+    );
+    return <Columns start={todayColumn} end={library} />;
   }
 
   return (
@@ -120,6 +126,9 @@ function Home(): ReactElement {
       <SyncBanner />
       <BackupReminder />
       {renderContent()}
+      {!!sourceYearId && (
+        <NextYearSheet yearId={sourceYearId} onClose={() => setSourceYearId(null)} />
+      )}
     </Screen>
   );
 }

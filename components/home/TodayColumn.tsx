@@ -23,15 +23,20 @@ import type { SchoolYear } from '@/domains/school/schema';
 import { CurrentLessonCard } from './CurrentLessonCard';
 import { DayStatusCard } from './DayStatusCard';
 import { PendingTasks } from './PendingTasks';
+import { YearEndCard } from './YearEndCard';
+
+interface TodayColumnProps {
+  year: SchoolYear;
+  nowMs: number;
+  onStartNextYear: () => void;
+}
 
 /** The current class, the rest of the day and the pending tasks. */
 export function TodayColumn({
   year,
   nowMs,
-}: {
-  year: SchoolYear;
-  nowMs: number;
-}): ReactElement | null {
+  onStartNextYear,
+}: TodayColumnProps): ReactElement | null {
   const { t } = useTranslation(['home', 'common']);
   const [day] = useLiveQuery(getAgenda, createDayRange(toCalendarDate(nowMs))).days;
   const currentLesson = useLiveQuery(getCurrentLesson, nowMs);
@@ -47,6 +52,8 @@ export function TodayColumn({
 
   function renderStatus(today: AgendaDay): ReactElement {
     if (currentLesson) return <CurrentLessonCard {...currentLesson} nowMs={nowMs} />;
+    if (today.date > year.endDate)
+      return <YearEndCard year={year} onStartNextYear={onStartNextYear} />;
     if (hasTimetable)
       return (
         <DayStatusCard

@@ -1,12 +1,15 @@
 import { i18n } from '@/core/i18n';
 import type { ResumePoint } from '@/domains/planner/lessons';
 
-/** "You stopped at…", or null when no material was open. */
+/** "You stopped at…", with the page unless it is the first. */
+export function formatStopPosition(title: string, pageNumber: number): string {
+  return pageNumber > 1
+    ? i18n.t('planner:lesson.stoppedAtPage', { title, page: pageNumber })
+    : i18n.t('planner:lesson.stoppedAt', { title });
+}
+
+/** Null when no material was open. */
 export function formatResumePoint(resumePoint: ResumePoint | null): string | null {
   if (!resumePoint?.material) return null;
-  const { title } = resumePoint.material;
-  const page = resumePoint.progress.resumePage ?? 1;
-  return page > 1
-    ? i18n.t('planner:lesson.stoppedAtPage', { title, page })
-    : i18n.t('planner:lesson.stoppedAt', { title });
+  return formatStopPosition(resumePoint.material.title, resumePoint.progress.resumePage ?? 1);
 }

@@ -16,9 +16,10 @@ import {
   type SubjectValues,
 } from '@/domains/school/repository';
 import type { Subject } from '@/domains/school/schema';
+import { inferSubjectIconName, subjectIconNames } from '@/domains/school/subjectIconNames';
 import { accentNames, MIN_TARGET_SIZE } from '@/tokens';
 
-import { getSubjectIcon, subjectIconNames } from './subjectIcons';
+import { getSubjectIcon } from './subjectIcons';
 
 interface SubjectSheetProps {
   yearId: string;
@@ -39,12 +40,19 @@ export function SubjectSheet({ yearId, subject, onClose }: SubjectSheetProps): R
       icon: subject?.icon ?? 'book',
     },
   });
-  const { control, setValue } = form;
+  const { control, formState, getValues, setValue } = form;
   const [color, icon] = useWatch({ control, name: ['color', 'icon'] });
 
   function saveSubject(values: SubjectValues): void {
     if (subject) updateSubject(database, subject.id, values);
     else router.navigate(`/subject/${createSubject(database, yearId, values)}`);
+  }
+
+  /** The icon of a new subject follows its name, unless another icon was chosen. */
+  function changeName(name: string): void {
+    const isIconInferred = getValues('icon') === inferSubjectIconName(getValues('name'));
+    setValue('name', name, { shouldDirty: true, shouldValidate: formState.isSubmitted });
+    if (!subject && isIconInferred) setValue('icon', inferSubjectIconName(name));
   }
 
   return (
@@ -62,6 +70,7 @@ export function SubjectSheet({ yearId, subject, onClose }: SubjectSheetProps): R
         label={t('subject.name')}
         placeholder={t('subject.namePlaceholder')}
         autoFocus={!subject}
+        onChangeText={changeName}
       />
       <AccentPicker
         label={t('subject.color')}

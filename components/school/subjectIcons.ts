@@ -16,8 +16,9 @@ import IconWorld from '@tabler/icons-react-native/IconWorld';
 import IconWriting from '@tabler/icons-react-native/IconWriting';
 
 import type { Icon } from '@/components/ui';
+import { subjectIconNames, type SubjectIconName } from '@/domains/school/subjectIconNames';
 
-const subjectIcons = {
+const subjectIcons: Record<SubjectIconName, Icon> = {
   book: IconBook,
   math: IconMathFunction,
   flask: IconFlask,
@@ -35,8 +36,6 @@ const subjectIcons = {
   philosophy: IconBulb,
   people: IconUsers,
 };
-
-export const subjectIconNames = Object.keys(subjectIcons) as (keyof typeof subjectIcons)[];
 
 /** A name from a newer version of the app falls back to the book. */
 export function getSubjectIcon(iconName: string): Icon {

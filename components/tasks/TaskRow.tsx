@@ -45,6 +45,7 @@ export function TaskRow({ task, isInLesson, isReadOnly }: TaskRowProps): ReactEl
   const [isEditing, setIsEditing] = useState(false);
   const isCompleted = task.completedAt !== null;
   const { lesson } = task;
+  const shownDeadline = isInLesson ? task.dueDate : task.deadline;
 
   function toggleCompleted(isChecked: boolean): void {
     setTaskCompleted(database, task.id, isChecked);
@@ -85,9 +86,9 @@ export function TaskRow({ task, isInLesson, isReadOnly }: TaskRowProps): ReactEl
             </Text>
           )}
         </Column>
-        {!!task.dueDate && !isCompleted && (
+        {!!shownDeadline && !isCompleted && (
           <Badge
-            label={formatRelativeDate(task.dueDate, nowMs)}
+            label={formatRelativeDate(shownDeadline, nowMs)}
             tone={dueTones[getTaskSectionName(task, toCalendarDate(nowMs))]}
           />
         )}

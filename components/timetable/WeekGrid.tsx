@@ -11,7 +11,7 @@ import { formatDate } from '@/core/i18n/format';
 import { getItemTiming, type AgendaDay } from '@/domains/planner/agenda';
 import { containsTime, type TimeRange } from '@/domains/planner/dateRanges';
 import { assignColumns, createTimeAxis } from '@/domains/planner/gridLayout';
-import type { Period } from '@/domains/planner/schema';
+import type { PeriodTimes } from '@/domains/planner/periods';
 import { MIN_TARGET_SIZE, radii, spacing } from '@/tokens';
 
 import { DayOffBlock, GridBlock } from './GridBlock';
@@ -27,7 +27,7 @@ const DEFAULT_DAY: TimeRange = { startTime: '08:00', endTime: '15:00' };
 
 interface WeekGridProps {
   days: AgendaDay[];
-  periods: Period[];
+  periods: PeriodTimes[];
   nowMs: number;
   navigation: AgendaNavigation;
 }
@@ -124,7 +124,7 @@ export function WeekGrid({ days, periods, nowMs, navigation }: WeekGridProps): R
             .filter(({ isBreak }) => isBreak)
             .map((period) => (
               <View
-                key={period.id}
+                key={period.startTime}
                 style={[
                   styles.breakBand,
                   { top: getTop(period.startTime), height: getHeight(period) },

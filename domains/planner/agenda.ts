@@ -1,6 +1,6 @@
 import { addCalendarDays, toLocalDate, type CalendarDate } from '@/core/dates';
 import type { Database } from '@/core/db/database';
-import { i18n } from '@/core/i18n';
+import { getLanguage, i18n } from '@/core/i18n';
 import { formatDate } from '@/core/i18n/format';
 import type { SchoolYear, Term } from '@/domains/school/schema';
 
@@ -16,8 +16,8 @@ import {
 } from './dateRanges';
 import { hasPlanContent } from './lessons';
 import { buildOccurrences, type Occurrence } from './occurrences';
-import { listPeriods } from './periods';
-import type { CalendarEvent, Period, TimetableSlot } from './schema';
+import { listPeriods, type PeriodTimes } from './periods';
+import type { CalendarEvent, TimetableSlot } from './schema';
 import {
   findDayOff,
   findSlotsOn,
@@ -57,7 +57,8 @@ interface Agenda {
   /** A year that overlaps the range, preferring an unarchived one. */
   year: SchoolYear | null;
   terms: Term[];
-  periods: Period[];
+  /** Those in force on the third day, and so on most school days of a week. */
+  periods: PeriodTimes[];
   /** Classes that hold a plan although their date has become a day off. */
   displacedClasses: Occurrence[];
 }
@@ -132,7 +133,7 @@ export function getAgenda(database: Database, range: DateRange): Agenda {
     days,
     year: entry?.year ?? null,
     terms: entry?.terms ?? [],
-    periods: entry ? listPeriods(database, entry.year.id) : [],
+    periods: entry ? listPeriods(database, entry.year.id, addCalendarDays(range.startDate, 2)) : [],
     displacedClasses: occurrences.filter(
       ({ isOnDayOff, lesson }) => isOnDayOff && hasPlanContent(lesson),
     ),
@@ -196,6 +197,12 @@ const REFERENCE_MONDAY = '2026-01-05';
 /** Names an ISO weekday. */
 export function formatWeekday(weekday: number, style: 'weekday' | 'weekdayShort'): string {
   return formatDate(addCalendarDays(REFERENCE_MONDAY, weekday - 1), style);
+}
+
+/** Names an ISO weekday inside a sentence, where Spanish does not capitalize it. */
+export function formatWeekdayInSentence(weekday: number): string {
+  const name = formatWeekday(weekday, 'weekday');
+  return getLanguage() === 'es' ? name.toLowerCase() : name;
 }
 
 export type ItemTiming = 'past' | 'now' | 'future';

@@ -21,6 +21,16 @@ export interface DateRange {
   endDate: CalendarDate;
 }
 
+/** Inclusive dates. Null stands for the start or the end of the year. */
+export interface Validity {
+  validFrom: CalendarDate | null;
+  validUntil: CalendarDate | null;
+}
+
+/** Dates that sort before and after every date of a year. */
+export const MIN_DATE = '0000-01-01';
+export const MAX_DATE = '9999-12-31';
+
 /** `endTime` is exclusive. */
 export interface TimeRange {
   startTime: TimeOfDay;

@@ -8,7 +8,13 @@ import { i18n } from '@/core/i18n';
 import { getMaterial, listMaterials } from '@/domains/units/queries';
 import type { Material } from '@/domains/units/schema';
 
-import { createLessonId, getOccurrence, getStartDateTime, type Occurrence } from './occurrences';
+import {
+  createLessonId,
+  getOccurrence,
+  getStartDateTime,
+  requireOccurrence,
+  type Occurrence,
+} from './occurrences';
 import { lessonProgress, lessons, type Lesson, type LessonProgress } from './schema';
 import { validateTimeRange, timeRangeShape } from './validation';
 
@@ -51,8 +57,7 @@ export function getUnscheduledLesson({ orm }: Database, lessonId: string): Lesso
 /** Returns the id of the occurrence's lesson row, creating the row when there is none. */
 export function ensureLesson(database: Database, keyOrLessonId: string): string {
   if (getUnscheduledLesson(database, keyOrLessonId)) return keyOrLessonId;
-  const occurrence = getOccurrence(database, keyOrLessonId);
-  if (!occurrence) throw new RangeError(`no occurrence has key or lesson id ${keyOrLessonId}`);
+  const occurrence = requireOccurrence(database, keyOrLessonId);
   return occurrence.lesson?.id ?? insertLesson(database, occurrence);
 }
 

@@ -90,6 +90,12 @@ describe('listOccurrences', () => {
 });
 
 describe('ensureLesson', () => {
+  it('explains that a class is gone after its slot is removed', () => {
+    const { key } = fixture.getClass('2027-01-21');
+    fixture.setWeekdays([1]);
+    expect(() => ensureLesson(fixture.database, key)).toThrow(/no longer in the timetable/);
+  });
+
   it('derives the id from the slot and the date', () => {
     const { key, slotId } = fixture.getClass('2027-01-21');
     expect(ensureLesson(fixture.database, key)).toBe(createLessonId(slotId ?? '', '2027-01-21'));

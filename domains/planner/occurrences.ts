@@ -3,6 +3,8 @@ import { and, between, eq, inArray, isNull, max, min, type SQL } from 'drizzle-o
 import { toCalendarDate, toTimeOfDay, type CalendarDate } from '@/core/dates';
 import type { Database } from '@/core/db/database';
 import { createDeterministicId } from '@/core/db/ids';
+import { UserFacingError } from '@/core/errors';
+import { i18n } from '@/core/i18n';
 import { getGroup, listGroups, type GroupDetails } from '@/domains/school/queries';
 
 import {
@@ -204,6 +206,13 @@ export function getOccurrence(database: Database, keyOrLessonId: string): Occurr
     listOccurrences(database, createDayRange(slotDate)).find(({ key }) => key === keyOrLessonId) ??
     null
   );
+}
+
+/** Like `getOccurrence`, for writes. Sync can remove a class while its screen is open. */
+export function requireOccurrence(database: Database, keyOrLessonId: string): Occurrence {
+  const occurrence = getOccurrence(database, keyOrLessonId);
+  if (!occurrence) throw new UserFacingError(i18n.t('planner:error.classMissing'));
+  return occurrence;
 }
 
 export interface AdjacentOccurrences {

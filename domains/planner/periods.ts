@@ -1,11 +1,19 @@
 import { and, asc, eq, isNull } from 'drizzle-orm';
 import { z } from 'zod';
 
+import { addCalendarDays, type CalendarDate } from '@/core/dates';
 import type { Database } from '@/core/db/database';
 import { createDeterministicId } from '@/core/db/ids';
 import { i18n } from '@/core/i18n';
 
-import { addMinutesToTime, getDurationMinutes, toMinuteOfDay, type TimeRange } from './dateRanges';
+import {
+  addMinutesToTime,
+  getDurationMinutes,
+  MIN_DATE,
+  toMinuteOfDay,
+  type TimeRange,
+  type Validity,
+} from './dateRanges';
 import { periods, type Period } from './schema';
 import { timeRangeShape } from './validation';
 
@@ -47,13 +55,39 @@ const TYPICAL_SCHOOL_DAY: SchoolDay = {
   ],
 };
 
-export function listPeriods({ orm }: Database, yearId: string): Period[] {
+/** The periods of a school day from `validFrom` until the next schedule begins. */
+interface BellSchedule {
+  validFrom: CalendarDate | null;
+  periods: PeriodTimes[];
+}
+
+function selectPeriods({ orm }: Database, yearId: string): Period[] {
   return orm
     .select()
     .from(periods)
     .where(and(eq(periods.yearId, yearId), isNull(periods.deletedAt)))
-    .orderBy(asc(periods.startTime))
+    .orderBy(asc(periods.validFrom), asc(periods.startTime))
     .all();
+}
+
+/** Chronological. */
+export function listBellSchedules(database: Database, yearId: string): BellSchedule[] {
+  const rows = selectPeriods(database, yearId);
+  return [...new Set(rows.map(({ validFrom }) => validFrom))].map((validFrom) => ({
+    validFrom,
+    periods: rows
+      .filter((row) => row.validFrom === validFrom)
+      .map(({ startTime, endTime, isBreak }) => ({ startTime, endTime, isBreak })),
+  }));
+}
+
+export function findPeriodsOn(schedules: BellSchedule[], date: CalendarDate): PeriodTimes[] {
+  return schedules.findLast(({ validFrom }) => (validFrom ?? MIN_DATE) <= date)?.periods ?? [];
+}
+
+/** The periods in force on `date`, by default those that the year starts with. */
+export function listPeriods(database: Database, yearId: string, date = MIN_DATE): PeriodTimes[] {
+  return findPeriodsOn(listBellSchedules(database, yearId), date);
 }
 
 /** Describes the stored periods, or proposes a typical day when there are none. */
@@ -76,13 +110,52 @@ export function calculatePeriodTimes(schoolDay: SchoolDay): PeriodTimes[] {
   });
 }
 
-export function savePeriods(database: Database, yearId: string, periodTimes: PeriodTimes[]): void {
-  const rows = periodTimes.map(({ startTime, endTime, isBreak }, index) => ({
-    id: createDeterministicId('period', yearId, String(index)),
-    values: { yearId, startTime, endTime, isBreak },
-  }));
+export function haveSamePeriods(first: PeriodTimes[], second: PeriodTimes[]): boolean {
+  const serialize = (times: PeriodTimes[]): string =>
+    times.map(({ startTime, endTime, isBreak }) => [startTime, endTime, isBreak]).join();
+  return serialize(first) === serialize(second);
+}
+
+/** Puts `periodTimes` in force during `validity`, and keeps what applies before and after it. */
+function replaceSchedules(
+  schedules: BellSchedule[],
+  periodTimes: PeriodTimes[],
+  { validFrom, validUntil }: Validity,
+): BellSchedule[] {
+  const earlierSchedules = schedules.filter(
+    (schedule) => (schedule.validFrom ?? MIN_DATE) < (validFrom ?? MIN_DATE),
+  );
+  const nextDate = validUntil && addCalendarDays(validUntil, 1);
+  const laterSchedules = nextDate
+    ? [
+        { validFrom: nextDate, periods: findPeriodsOn(schedules, nextDate) },
+        ...schedules.filter((schedule) => (schedule.validFrom ?? MIN_DATE) > nextDate),
+      ]
+    : [];
+  return [
+    ...earlierSchedules,
+    { validFrom: earlierSchedules.length > 0 ? validFrom : null, periods: periodTimes },
+    ...laterSchedules,
+  ].filter(
+    (schedule, index, all) => !haveSamePeriods(schedule.periods, all[index - 1]?.periods ?? []),
+  );
+}
+
+export function savePeriods(
+  database: Database,
+  yearId: string,
+  periodTimes: PeriodTimes[],
+  validity: Validity = { validFrom: null, validUntil: null },
+): void {
+  const schedules = replaceSchedules(listBellSchedules(database, yearId), periodTimes, validity);
+  const rows = schedules.flatMap(({ validFrom, periods: times }) =>
+    times.map(({ startTime, endTime, isBreak }, index) => ({
+      id: createDeterministicId('period', yearId, validFrom ?? '', String(index)),
+      values: { yearId, startTime, endTime, isBreak, validFrom },
+    })),
+  );
   database.runTransaction((transaction) => {
-    for (const { id } of listPeriods(database, yearId)) {
+    for (const { id } of selectPeriods(database, yearId)) {
       if (!rows.some((row) => row.id === id)) transaction.softDelete(periods, id);
     }
     for (const { id, values } of rows) transaction.upsert(periods, id, values);

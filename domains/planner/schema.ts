@@ -15,6 +15,8 @@ export const periods = sqliteTable(
     startTime: text().notNull(),
     endTime: text().notNull(),
     isBreak: integer({ mode: 'boolean' }).notNull().default(false),
+    /** Periods that share this date apply until the next such date. Null is the start of the year. */
+    validFrom: text(),
   },
   (table) => [index('periods_year').on(table.yearId)],
 );

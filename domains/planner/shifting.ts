@@ -11,10 +11,10 @@ import {
   updateLesson,
 } from './lessons';
 import {
-  getOccurrence,
   getStartDateTime,
   isTakingPlace,
   listGroupOccurrences,
+  requireOccurrence,
   type Occurrence,
 } from './occurrences';
 import { lessons, tasks, type Lesson } from './schema';
@@ -180,12 +180,6 @@ export function shiftPlans(
     queuePlans(database, occurrences, offset),
     occurrences.filter(isAvailable),
   );
-}
-
-function requireOccurrence(database: Database, key: string): Occurrence {
-  const occurrence = getOccurrence(database, key);
-  if (!occurrence) throw new RangeError(`no occurrence has key ${key}`);
-  return occurrence;
 }
 
 /** Moves the plan of this occurrence, and the group's later plans, to the next classes. */

@@ -31,6 +31,26 @@ it('groups tasks as overdue, today, upcoming, no date and done', () => {
   expect(sections).toEqual(['overdue A', 'today B', 'upcoming C', 'noDate D', 'done E']);
 });
 
+describe('a task of a lesson', () => {
+  it('is overdue after that lesson when it has no dueDate', () => {
+    createTask(fixture.database, { title: 'A', lessonKey: fixture.getClass('2027-01-14').key });
+    expect(listTaskSections(fixture.database, '2027-01-19')).toMatchObject([{ name: 'overdue' }]);
+  });
+
+  it('keeps its own dueDate as its deadline', () => {
+    const lessonKey = fixture.getClass('2027-01-14').key;
+    createTask(fixture.database, { title: 'A', dueDate: '2027-01-25', lessonKey });
+    expect(listPendingTasks(fixture.database)).toMatchObject([{ deadline: '2027-01-25' }]);
+  });
+
+  it('is ordered by the date of that lesson', () => {
+    const { database } = fixture;
+    createTask(database, { title: 'B', dueDate: '2027-01-22' });
+    createTask(database, { title: 'A', lessonKey: fixture.getClass('2027-01-21').key });
+    expect(listPendingTasks(database).map(({ title }) => title)).toEqual(['A', 'B']);
+  });
+});
+
 it('counts the completed tasks beyond maxCompletedCount', () => {
   const { database, services } = fixture;
   for (const title of ['A', 'B', 'C']) {
@@ -59,5 +79,7 @@ it('hides a deleted task until it is restored', () => {
 it('keeps a task, without its lesson, when the group is deleted', () => {
   createTask(fixture.database, { title: 'A', lessonKey: fixture.getClass('2027-01-21').key });
   deleteSchoolRecord(fixture.database, 'group', fixture.groupId);
-  expect(listPendingTasks(fixture.database)).toMatchObject([{ title: 'A', lesson: null }]);
+  expect(listPendingTasks(fixture.database)).toMatchObject([
+    { title: 'A', lesson: null, deadline: null },
+  ]);
 });

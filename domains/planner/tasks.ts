@@ -21,11 +21,15 @@ type TaskValues = z.infer<typeof taskSchema>;
 export interface TaskDetails extends Task {
   /** Null without a lesson, and when the lesson is deleted, directly or through its group. */
   lesson: { date: CalendarDate | null; groupName: string } | null;
+  /** `dueDate` or, without one, the date of `lesson`. */
+  deadline: CalendarDate | null;
 }
 
 const NO_LIMIT = -1;
-const DUE_ORDER = [
-  sql`${tasks.dueDate} asc nulls last`,
+/** `schoolYears.id` is null when the lesson is deleted, directly or through an ancestor. */
+const DEADLINE = sql<CalendarDate | null>`coalesce(${tasks.dueDate}, case when ${schoolYears.id} is not null then ${lessons.date} end)`;
+const DEADLINE_ORDER = [
+  sql`${DEADLINE} asc nulls last`,
   asc(tasks.createdAt),
   asc(sql`${tasks}.rowid`),
 ];
@@ -33,11 +37,17 @@ const DUE_ORDER = [
 function selectTasks(
   { orm }: Database,
   condition: SQL,
-  order = DUE_ORDER,
+  order = DEADLINE_ORDER,
   limit = NO_LIMIT,
 ): TaskDetails[] {
   return orm
-    .select({ task: tasks, date: lessons.date, groupName: groups.name, yearId: schoolYears.id })
+    .select({
+      task: tasks,
+      deadline: DEADLINE,
+      date: lessons.date,
+      groupName: groups.name,
+      yearId: schoolYears.id,
+    })
     .from(tasks)
     .leftJoin(lessons, and(eq(lessons.id, tasks.lessonId), isNull(lessons.deletedAt)))
     .leftJoin(groups, and(eq(groups.id, lessons.groupId), isNull(groups.deletedAt)))
@@ -47,8 +57,9 @@ function selectTasks(
     .orderBy(...order)
     .limit(limit)
     .all()
-    .map(({ task, date, groupName, yearId }) => ({
+    .map(({ task, deadline, date, groupName, yearId }) => ({
       ...task,
+      deadline,
       lesson: yearId && groupName ? { date, groupName } : null,
     }));
 }
@@ -57,7 +68,7 @@ export function getTask(database: Database, taskId: string): TaskDetails | null 
   return selectTasks(database, eq(tasks.id, taskId))[0] ?? null;
 }
 
-/** Earliest due date first; tasks without one last. */
+/** Earliest deadline first; tasks without one last. */
 export function listPendingTasks(database: Database): TaskDetails[] {
   return selectTasks(database, isNull(tasks.completedAt));
 }
@@ -72,13 +83,13 @@ const taskSectionNames = ['overdue', 'today', 'upcoming', 'noDate', 'done'] as c
 export type TaskSectionName = (typeof taskSectionNames)[number];
 
 export function getTaskSectionName(
-  { dueDate, completedAt }: Task,
+  { deadline, completedAt }: TaskDetails,
   today: CalendarDate,
 ): TaskSectionName {
   if (completedAt !== null) return 'done';
-  if (!dueDate) return 'noDate';
-  if (dueDate === today) return 'today';
-  return dueDate < today ? 'overdue' : 'upcoming';
+  if (!deadline) return 'noDate';
+  if (deadline === today) return 'today';
+  return deadline < today ? 'overdue' : 'upcoming';
 }
 
 interface TaskSection {

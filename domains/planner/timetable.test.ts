@@ -9,7 +9,6 @@ import {
 
 import { updateLesson } from './lessons';
 import { listOccurrences } from './occurrences';
-import { calculatePeriodTimes, retimeSlot, schoolDaySchema, toSchoolDay } from './periods';
 import { listSlots } from './schoolCalendar';
 import { cancelClass, movePlansForward } from './shifting';
 import {
@@ -208,31 +207,4 @@ it('finds overlapping slots but not consecutive ones', () => {
 it('rejects a slot that ends before it starts', () => {
   const { error } = slotSchema.safeParse({ ...createClassSlot('a', 1), endTime: '08:00' });
   expect(error?.issues.map(({ path }) => path)).toEqual([['endTime']]);
-});
-
-describe('periods', () => {
-  const typicalDay = toSchoolDay([]);
-
-  it('are consecutive', () => {
-    expect(calculatePeriodTimes(typicalDay).map(({ startTime }) => startTime)).toEqual([
-      '08:30',
-      '09:25',
-      '10:20',
-      '11:15',
-      '11:45',
-      '12:40',
-      '13:35',
-    ]);
-  });
-
-  it('must end before midnight', () => {
-    expect(schoolDaySchema.safeParse({ ...typicalDay, startTime: '18:00' }).success).toBe(false);
-  });
-
-  it('carry their slots to the new times', () => {
-    const newPeriods = calculatePeriodTimes({ ...typicalDay, startTime: '08:00' });
-    expect(
-      retimeSlot(createClassSlot('a', 1, '11:45'), calculatePeriodTimes(typicalDay), newPeriods),
-    ).toMatchObject({ startTime: '11:15', endTime: '12:10' });
-  });
 });

@@ -8,9 +8,15 @@ import { i18n } from '@/core/i18n';
 import { MAX_TITLE_LENGTH } from '@/core/validation';
 import { listGroups } from '@/domains/school/queries';
 
-import { areOverlapping } from './dateRanges';
+import { areOverlapping, MAX_DATE, MIN_DATE, type Validity } from './dateRanges';
 import { migrateLessons } from './lessonMigration';
-import { savePeriods, type PeriodTimes } from './periods';
+import {
+  findPeriodsOn,
+  haveSamePeriods,
+  listBellSchedules,
+  savePeriods,
+  type PeriodTimes,
+} from './periods';
 import { periods, slotKinds, timetableSlots, type TimetableSlot } from './schema';
 import { isSlotValid, listSlots } from './schoolCalendar';
 import { listOccurrencesFrom, sumShiftResults, type ShiftResult } from './shifting';
@@ -69,16 +75,10 @@ function listVisibleSlots(database: Database, yearId: string): TimetableSlot[] {
   );
 }
 
-/** Inclusive dates. Null stands for the start or the end of the year. */
-export type Validity = Pick<TimetableSlot, 'validFrom' | 'validUntil'>;
-
-/** Dates that sort before and after every date of a year. */
-const MIN_DATE = '0000-01-01';
-const MAX_DATE = '9999-12-31';
-
-/** The weekly slots between two changes of the timetable. */
+/** The weekly slots and the periods between two changes of the timetable. */
 export interface TimetableVersion extends Validity {
   slots: SlotDraft[];
+  periods: PeriodTimes[];
 }
 
 interface Timetable {
@@ -95,19 +95,26 @@ function haveSameSlots(first: SlotDraft[], second: SlotDraft[]): boolean {
 
 export function getTimetable(database: Database, yearId: string): Timetable {
   const storedSlots = listVisibleSlots(database, yearId);
-  const boundaryDates = storedSlots.flatMap(({ validFrom, validUntil }) => [
-    ...(validFrom ? [validFrom] : []),
-    ...(validUntil ? [addCalendarDays(validUntil, 1)] : []),
-  ]);
+  const schedules = listBellSchedules(database, yearId);
+  const boundaryDates = [
+    ...[...storedSlots, ...schedules].map(({ validFrom }) => validFrom),
+    ...storedSlots.map(({ validUntil }) => validUntil && addCalendarDays(validUntil, 1)),
+  ].filter((date) => date !== null);
   const versions: TimetableVersion[] = [];
   for (const validFrom of [null, ...[...new Set(boundaryDates)].sort()]) {
     const slots = storedSlots
       .filter((slot) => isSlotValid(slot, validFrom ?? MIN_DATE))
       .map(toDraft);
+    const periodTimes = findPeriodsOn(schedules, validFrom ?? MIN_DATE);
     const previous = versions.at(-1);
-    if (previous && haveSameSlots(previous.slots, slots)) continue;
+    if (
+      previous &&
+      haveSameSlots(previous.slots, slots) &&
+      haveSamePeriods(previous.periods, periodTimes)
+    )
+      continue;
     if (previous && validFrom) previous.validUntil = addCalendarDays(validFrom, -1);
-    versions.push({ slots, validFrom, validUntil: null });
+    versions.push({ slots, periods: periodTimes, validFrom, validUntil: null });
   }
   return { versions, isEmpty: storedSlots.length === 0 };
 }
@@ -204,7 +211,7 @@ function replaceSlots(
 export function saveTimetable(
   database: Database,
   yearId: string,
-  draft: { slots: SlotDraft[]; periods: PeriodTimes[] },
+  draft: Pick<TimetableVersion, 'slots' | 'periods'>,
   validFrom: CalendarDate | null,
   validUntil: CalendarDate | null = null,
 ): Undoable<ShiftResult> {
@@ -222,7 +229,7 @@ export function saveTimetable(
       startDateTime,
       occurrences: listOccurrencesFrom(database, groupId, startDateTime),
     }));
-    savePeriods(database, yearId, draft.periods);
+    savePeriods(database, yearId, draft.periods, { validFrom, validUntil });
     replaceSlots(database, yearId, draft.slots, { validFrom, validUntil });
     const slots = listSlots(database, yearId);
     return sumShiftResults(

@@ -3,6 +3,7 @@ import { createTestServices } from '@/test/createTestServices';
 import { inferCurriculumLevel } from './curriculumLevels';
 import { getCurrentYear, listTerms } from './queries';
 import { createYear, setYearArchived, updateYear, yearSchema, type YearValues } from './repository';
+import { inferSubjectIconName } from './subjectIconNames';
 import { proposeNextYear, proposeTerms, proposeYear } from './yearProposal';
 
 function changeTerm(offset: number, changes: Partial<YearValues['terms'][number]>): YearValues {
@@ -110,4 +111,16 @@ it.each([
   ['Tutoría', undefined],
 ])('infers from the name %s the level %s', (name, expectedLevel) => {
   expect(inferCurriculumLevel(name)).toBe(expectedLevel);
+});
+
+it.each([
+  ['Matemáticas Aplicadas a las Ciencias Sociales', 'math'],
+  ['Física y Química', 'flask'],
+  ['Ed. Física', 'sport'],
+  ['Lengua Castellana y Literatura', 'writing'],
+  ['Lengua Extranjera', 'language'],
+  ['Geografía e Historia', 'world'],
+  ['Religión', 'book'],
+])('infers from the subject name %s the icon %s', (name, expectedIconName) => {
+  expect(inferSubjectIconName(name)).toBe(expectedIconName);
 });

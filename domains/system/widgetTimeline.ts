@@ -3,18 +3,17 @@ import type { Database } from '@/core/db/database';
 import { i18n } from '@/core/i18n';
 import { formatRelativeDate } from '@/core/i18n/format';
 import type { WidgetContent, WidgetEntry, WidgetRow } from '@/core/ports/system';
-import type { Task } from '@/domains/planner/schema';
-import { getTaskSectionName, listPendingTasks } from '@/domains/planner/tasks';
+import { getTaskSectionName, listPendingTasks, type TaskDetails } from '@/domains/planner/tasks';
 
 const TIMELINE_DAY_COUNT = 21;
 const MAX_ROW_COUNT = 12;
 
 const t = i18n.getFixedT(null, 'system');
 
-function createRow(task: Task, nowMs: number): WidgetRow {
+function createRow(task: TaskDetails, nowMs: number): WidgetRow {
   return {
     title: task.title,
-    dueLabel: task.dueDate ? formatRelativeDate(task.dueDate, nowMs) : '',
+    dueLabel: task.deadline ? formatRelativeDate(task.deadline, nowMs) : '',
     isOverdue: getTaskSectionName(task, toCalendarDate(nowMs)) === 'overdue',
     url: `pauta://tasks?taskId=${task.id}`,
   };

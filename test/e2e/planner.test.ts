@@ -73,6 +73,22 @@ test('planner: from a fresh install to a planned week', async ({ page }) => {
   await expect(getClass(page, '3º ESO A', 'Wed 20', 'Mountains')).toBeVisible();
 });
 
+test('planner: Home has two columns on a tablet and one on a phone', async ({ page }) => {
+  async function getColumnOffset(): Promise<number> {
+    const [tasksBox, subjectsBox] = await Promise.all(
+      ['Pending tasks', 'Subjects'].map((name) =>
+        page.getByRole('heading', { name }).boundingBox(),
+      ),
+    );
+    return (subjectsBox?.x ?? NaN) - (tasksBox?.x ?? NaN);
+  }
+  await installApp(page, 'demo');
+  await expect.poll(getColumnOffset).toBeGreaterThan(400);
+
+  await page.setViewportSize(PHONE_VIEWPORT);
+  await expect.poll(getColumnOffset).toBe(0);
+});
+
 test('planner: a holiday moves the plans to the next classes, with Undo', async ({ page }) => {
   await installApp(page, 'demo', '/timetable');
   await getButton(page, 'Add to the calendar').click();

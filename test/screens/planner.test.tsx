@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { en } from '@/core/i18n/en';
 import { endClass } from '@/domains/classMode/classSession';
 import { saveEvent } from '@/domains/planner/events';
 import { ensureLesson, setLessonStatus } from '@/domains/planner/lessons';
@@ -83,6 +84,15 @@ describe('Home', () => {
     expect(screen.getByText('Edit school year')).toBeOnTheScreen();
   });
 
+  it('offers the next year once this one is over', async () => {
+    services.clock.setTime('2027-07-01T10:00');
+    await renderApp(services);
+    await fireEvent.press(screen.getByRole('button', { name: 'Start next year from this one' }));
+    await userEvent.press(screen.getByRole('button', { name: 'Start the year' }));
+
+    expect(await screen.findByRole('button', { name: '2027–28' })).toBeOnTheScreen();
+  });
+
   it('lists a meeting when there is no school year', async () => {
     deleteSchoolRecord(fixture.database, 'year', fixture.yearId);
     saveEvent(
@@ -98,6 +108,41 @@ async function selectMenuItem(name: string | RegExp): Promise<void> {
   await fireEvent.press(screen.getByRole('menuitem', { name }));
   await act(() => jest.advanceTimersByTime(1000));
 }
+
+describe('a quick task that was not submitted', () => {
+  async function typeTask(): Promise<void> {
+    await renderApp(services, `/lesson/${fixture.getClass('2027-01-21').key}`);
+    await fireEvent.changeText(screen.getByLabelText('Add a task'), 'Book the lab');
+  }
+
+  it('is added to its own lesson when stepping to the next', async () => {
+    await typeTask();
+    await fireEvent.press(screen.getByRole('button', { name: 'Next lesson' }));
+    expect(listPendingTasks(fixture.database)).toMatchObject([{ lesson: { date: '2027-01-21' } }]);
+  });
+
+  it('is added once when the field blurs and the app enters the background', async () => {
+    await typeTask();
+    await fireEvent(screen.getByLabelText('Add a task'), 'blur');
+    await act(() => services.lifecycle.setState('background'));
+    expect(listPendingTasks(fixture.database)).toMatchObject([{ title: 'Book the lab' }]);
+  });
+
+  it('stays in the field when storage is full', async () => {
+    await typeTask();
+    services.storageSpace.isFull = true;
+    await act(() => services.lifecycle.setState('background'));
+    expect(screen.getByLabelText('Add a task')).toHaveDisplayValue('Book the lab');
+  });
+});
+
+it.each(['/lesson/unknown', '/lesson/unknown_key', '/group/unknown', '/timetable-editor/unknown'])(
+  'explains that the record of the link %s is missing',
+  async (path) => {
+    await renderApp(services, path);
+    expect(screen.getByText(en.common.missing.title)).toBeOnTheScreen();
+  },
+);
 
 it('links a task to the last class of the year', async () => {
   await renderApp(services, '/tasks');

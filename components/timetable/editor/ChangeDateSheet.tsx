@@ -12,12 +12,8 @@ import {
 } from '@/components/ui';
 import { addCalendarDays, type CalendarDate } from '@/core/dates';
 import { formatDate } from '@/core/i18n/format';
-import { clampDate } from '@/domains/planner/dateRanges';
-import {
-  listReplacedChangeDates,
-  type TimetableVersion,
-  type Validity,
-} from '@/domains/planner/timetable';
+import { clampDate, type Validity } from '@/domains/planner/dateRanges';
+import { listReplacedChangeDates, type TimetableVersion } from '@/domains/planner/timetable';
 import type { SchoolYear } from '@/domains/school/schema';
 
 const scopes = ['fromDate', 'wholeYear'] as const;

@@ -14,7 +14,7 @@ import {
   useWindowLayout,
 } from '@/components/ui';
 import { joinDetails } from '@/core/text';
-import { formatWeekday } from '@/domains/planner/agenda';
+import { formatWeekday, formatWeekdayInSentence } from '@/domains/planner/agenda';
 import { compareStartTimes, isWeekend, type TimeRange } from '@/domains/planner/dateRanges';
 import { hasSameTimes, type PeriodTimes } from '@/domains/planner/periods';
 import type { SlotDraft } from '@/domains/planner/timetable';
@@ -68,7 +68,7 @@ export function SlotGrid({
     const isOverlapping = overlappingSlots.includes(slot);
     const label = t('editor.filledCell', {
       title,
-      weekday: formatWeekday(slot.weekday, 'weekday'),
+      weekday: formatWeekdayInSentence(slot.weekday),
       time: slot.startTime,
     });
     return (
@@ -107,7 +107,7 @@ export function SlotGrid({
     return (
       <Touchable
         aria-label={t('editor.emptyCell', {
-          weekday: formatWeekday(weekday, 'weekday'),
+          weekday: formatWeekdayInSentence(weekday),
           time: row.startTime,
         })}
         onPress={() => onAdd(weekday, row)}

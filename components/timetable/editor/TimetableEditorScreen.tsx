@@ -21,11 +21,10 @@ import { addCalendarDays, toCalendarDate, type CalendarDate } from '@/core/dates
 import { useLiveQuery } from '@/core/db/useLiveQuery';
 import { useServices } from '@/core/services';
 import { MAX_TITLE_LENGTH } from '@/core/validation';
-import { formatWeekday } from '@/domains/planner/agenda';
-import type { TimeRange } from '@/domains/planner/dateRanges';
+import { formatWeekdayInSentence } from '@/domains/planner/agenda';
+import type { TimeRange, Validity } from '@/domains/planner/dateRanges';
 import {
   calculatePeriodTimes,
-  listPeriods,
   retimeSlot,
   toSchoolDay,
   type PeriodTimes,
@@ -36,7 +35,6 @@ import {
   saveTimetable,
   type SlotDraft,
   type TimetableVersion,
-  type Validity,
 } from '@/domains/planner/timetable';
 import { listGroups } from '@/domains/school/queries';
 import { getYear } from '@/domains/school/repository';
@@ -75,15 +73,14 @@ function VersionEditor({
   const { database, clock, haptics } = useServices();
   const { isTablet } = useWindowLayout();
   const groups = useLiveQuery(listGroups, year.id);
-  const storedPeriods = useLiveQuery(listPeriods, year.id);
-  const [initialPeriods] = useState(() => calculatePeriodTimes(toSchoolDay(storedPeriods)));
+  const [initialPeriods] = useState(() => calculatePeriodTimes(toSchoolDay(version.periods)));
   const [periods, setPeriods] = useState(initialPeriods);
   const [slots, setSlots] = useState(version.slots);
   const [chosenTypeId, setChosenTypeId] = useState<string>();
   const [roomsByTypeId, setRoomsByTypeId] = useState<Record<string, string>>({});
   const [editedSlot, setEditedSlot] = useState<SlotDraft | null>(null);
   const [openSheet, setOpenSheet] = useState<'periods' | 'changeDate' | null>(
-    storedPeriods.length === 0 && groups.length > 0 ? 'periods' : null,
+    version.periods.length === 0 && groups.length > 0 ? 'periods' : null,
   );
   const isDirty = slots !== version.slots || periods !== initialPeriods;
   const { leaveScreen, discardSheet } = useDiscardGuard(isDirty);
@@ -193,9 +190,7 @@ function VersionEditor({
         <Banner
           tone="warning"
           message={t('editor.overlaps', {
-            weekdays: overlapWeekdays
-              .map((weekday) => formatWeekday(weekday, 'weekday'))
-              .join(', '),
+            weekdays: overlapWeekdays.map(formatWeekdayInSentence).join(', '),
           })}
         />
       )}

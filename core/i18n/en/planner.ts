@@ -1,5 +1,6 @@
 export const planner = {
   error: {
+    classMissing: 'This class is no longer in the timetable, so the change was not saved.',
     groupRequired: 'Choose a group.',
     endBeforeStart: 'The end must be after the start.',
     dayTooLong: 'The last period must end before midnight.',

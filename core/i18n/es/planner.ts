@@ -3,6 +3,7 @@ import type { Translation } from '../translation';
 
 export const planner: Translation<typeof english> = {
   error: {
+    classMissing: 'Esta clase ya no está en el horario, así que no se ha guardado el cambio.',
     groupRequired: 'Elige un grupo.',
     endBeforeStart: 'El final debe ser posterior al inicio.',
     dayTooLong: 'La última hora debe acabar antes de medianoche.',
