@@ -1,25 +1,13 @@
 import IconFilePlus from '@tabler/icons-react-native/IconFilePlus';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import {
-  Banner,
-  createThemedStyles,
-  Row,
-  runAction,
-  Text,
-  Touchable,
-  useTheme,
-} from '@/components/ui';
-import { isStorageFullError } from '@/core/errors';
+import { createThemedStyles, Row, Text, Touchable, useTheme } from '@/components/ui';
 import { useServices } from '@/core/services';
 import type { InkEditor } from '@/domains/ink/editor';
 import { MIN_TARGET_SIZE, radii, shadows, spacing } from '@/tokens';
-
-import { TOOLBAR_INSET } from './ToolbarSurface';
 
 const MIN_VISIBLE_PULL_PROGRESS = 0.3;
 
@@ -73,39 +61,6 @@ export function ZoomBadge({ editor }: { editor: InkEditor }): ReactElement | nul
   );
 }
 
-export function UnsavedInkBanner({ editor }: { editor: InkEditor }): ReactElement | null {
-  const { t } = useTranslation(['ink', 'common']);
-  const { lifecycle } = useServices();
-  const styles = useStyles();
-  const lastEntry = useStore(editor.surfaces.unsaved, ({ entries }) => entries.at(-1));
-
-  // The teacher returns from freeing space in another app.
-  useEffect(
-    () =>
-      lifecycle.subscribe((state) => {
-        if (state === 'active') runAction(editor.saveUnsavedStrokes);
-      }),
-    [lifecycle, editor],
-  );
-
-  if (!lastEntry) return null;
-  return (
-    <View style={styles.banner}>
-      <Banner
-        tone="error"
-        title={t('unsaved.title')}
-        message={t(
-          isStorageFullError(lastEntry.error) ? 'unsaved.storageFull' : 'unsaved.unexpected',
-        )}
-        action={{
-          label: t('common:action.retry'),
-          onPress: () => runAction(editor.saveUnsavedStrokes),
-        }}
-      />
-    </View>
-  );
-}
-
 const useStyles = createThemedStyles(({ colors }) => ({
   pull: {
     position: 'absolute',
@@ -126,15 +81,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: spacing.lg,
     borderRadius: radii.pill,
     backgroundColor: colors.textPrimary,
-  },
-  banner: {
-    position: 'absolute',
-    top: TOOLBAR_INSET,
-    alignSelf: 'center',
-    width: '92%',
-    maxWidth: 560,
-    borderRadius: radii.button,
-    backgroundColor: colors.surface,
-    boxShadow: shadows.floating,
   },
 }));

@@ -19,20 +19,20 @@ interface EditedSurfaceProps {
   frame: PageFrame;
 }
 
-/** The stored content, with the unsaved strokes and the effect of the gesture in progress. */
+/** The stored content, with the unsaved stroke and the effect of the gesture in progress. */
 const EditedSurface = memo(function EditedSurface({
   editor,
   surfaceId,
   frame,
 }: EditedSurfaceProps) {
   const stored = useSurfaceContent(surfaceId);
-  const unsavedEntries = useStore(editor.surfaces.unsaved, ({ entries }) => entries);
+  const unsavedStroke = useStore(editor.surfaces.unsaved, (unsaved) => unsaved?.stroke);
   const draft = useStore(editor.state, (state) => state.draft);
   const content = useMemo(() => {
-    const added = unsavedEntries.map(({ stroke }) => stroke);
+    const added = unsavedStroke ? [unsavedStroke] : [];
     const withUnsaved = applyChange(stored, surfaceId, { removed: [], added });
     return draft ? applyChange(withUnsaved, surfaceId, draft) : withUnsaved;
-  }, [stored, surfaceId, unsavedEntries, draft]);
+  }, [stored, surfaceId, unsavedStroke, draft]);
   return <SurfaceLayers content={content} frame={frame} />;
 });
 

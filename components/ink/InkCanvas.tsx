@@ -13,13 +13,14 @@ import { liveInk } from '@/domains/ink/liveInk';
 import type { InkPage } from '@/domains/ink/model';
 import type { Overscroll } from '@/domains/ink/viewport';
 
-import { PullIndicator, UnsavedInkBanner, ZoomBadge } from './CanvasIndicators';
+import { PullIndicator, ZoomBadge } from './CanvasIndicators';
 import { CanvasInput } from './CanvasInput';
 import { CanvasPage } from './CanvasPage';
 import { useStableCallback } from './hooks';
 import type { BackgroundRenderer } from './InkPageView';
 import { SelectionMenu } from './SelectionMenu';
 import { SelectionOverlay } from './SelectionOverlay';
+import { StorageBanner } from './StorageBanner';
 import { TOOLBAR_INSET } from './ToolbarSurface';
 
 interface InkCanvasProps<Page extends InkPage> {
@@ -137,7 +138,7 @@ export function InkCanvas<Page extends InkPage>({
       {props.onPullPastEnd && <PullIndicator editor={editor} />}
       {!areControlsHidden && <ZoomBadge editor={editor} />}
       {size && !isReadOnly && <SelectionMenu editor={editor} size={size} />}
-      <UnsavedInkBanner editor={editor} />
+      {!isReadOnly && <StorageBanner editor={editor} />}
     </View>
   );
 }

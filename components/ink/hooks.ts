@@ -46,7 +46,7 @@ export function useSurfaceContent(surfaceId: string): SurfaceContent {
 }
 
 export function useHasUnsavedInk(): boolean {
-  return useStore(getSurfaceStore(useDatabase()).unsaved, ({ entries }) => entries.length > 0);
+  return useStore(getSurfaceStore(useDatabase()).unsaved, (unsaved) => unsaved !== null);
 }
 
 /** Returns the part of the surface that a zoomed canvas shows, or null when it is not zoomed. */

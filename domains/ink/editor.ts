@@ -1,19 +1,13 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { reportError } from '@/core/errorReporting';
-import { isStorageFullError } from '@/core/errors';
 import type { Services } from '@/core/services';
 
 import { createHistory, type History } from './history';
 import type { InkChange, InkItem, Stroke } from './model';
 import type { Selection, Transform } from './selection';
-import {
-  getSurfaceStore,
-  type PrepareSurface,
-  type SurfaceStore,
-  type UnsavedStroke,
-} from './surfaceStore';
+import { getSurfaceStore, type PrepareSurface, type SurfaceStore } from './surfaceStore';
 import { isWritingTool, lastWritingToolPreference, type Tool } from './tools';
+import { saveOrKeepStroke } from './unsavedStroke';
 import { createViewport, type Viewport } from './viewport';
 
 export type EditorServices = Pick<
@@ -59,8 +53,6 @@ export interface InkEditor {
   commitChange(change: InkChange): void;
   /** Commits a new stroke. When that fails, the stroke is kept in `surfaces.unsaved`. */
   commitStroke(stroke: Stroke): void;
-  /** Retries the unsaved strokes, and throws the error of the first that fails again. */
-  saveUnsavedStrokes(): void;
   undo(): void;
   redo(): void;
 }
@@ -105,22 +97,6 @@ export function createInkEditor(services: EditorServices, options: EditorOptions
     });
   }
 
-  /** Tries the unsaved strokes and `newEntries`. One that keeps failing blocks no other. */
-  function saveStrokes(...newEntries: UnsavedStroke[]): readonly UnsavedStroke[] {
-    const previousEntries = surfaces.unsaved.getState().entries;
-    const entries = [...previousEntries, ...newEntries].flatMap((entry) => {
-      try {
-        entry.save();
-        return [];
-      } catch (error) {
-        if (!entry.error && !isStorageFullError(error)) reportError(error);
-        return [{ ...entry, error }];
-      }
-    });
-    if (previousEntries.length > 0 || entries.length > 0) surfaces.unsaved.setState({ entries });
-    return entries;
-  }
-
   function selectItems(items: readonly InkItem[]): void {
     const surfaceId = items[0]?.surfaceId;
     state.setState({ selection: surfaceId ? { surfaceId, items, isCropping: false } : null });
@@ -135,10 +111,6 @@ export function createInkEditor(services: EditorServices, options: EditorOptions
     onError: options.onError,
     selectItems,
     commitChange,
-    saveUnsavedStrokes() {
-      const [failure] = saveStrokes();
-      if (failure) throw failure.error;
-    },
     selectTool(tool) {
       const previousTool = state.getState().tool;
       if (tool === previousTool) return;
@@ -147,12 +119,13 @@ export function createInkEditor(services: EditorServices, options: EditorOptions
         preferences.set(lastWritingToolPreference, tool).catch(options.onError);
     },
     commitStroke(stroke) {
-      saveStrokes({ stroke, save: () => commitChange({ removed: [], added: [stroke] }) });
+      saveOrKeepStroke(surfaces.unsaved, stroke, () =>
+        commitChange({ removed: [], added: [stroke] }),
+      );
     },
     undo() {
       selectItems([]);
-      const { entries } = surfaces.unsaved.getState();
-      if (entries.length > 0) surfaces.unsaved.setState({ entries: entries.slice(0, -1) });
+      if (surfaces.unsaved.getState()) surfaces.unsaved.setState(null, true);
       else history.undo();
     },
     redo() {

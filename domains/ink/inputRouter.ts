@@ -16,6 +16,7 @@ import {
   type PointerInput,
 } from './palmRejection';
 import { fingerDrawingPreference } from './tools';
+import { retryUnsavedStroke } from './unsavedStroke';
 import type { Overscroll } from './viewport';
 
 /** A wheel has no end event, so the canvas settles this long after its last turn. */
@@ -40,7 +41,7 @@ export interface InputRouter {
 /** Passes pointer samples through palm rejection to the current tool or to the viewport. */
 export function createInputRouter(editor: InkEditor, options: InputOptions): InputRouter {
   const { viewport } = editor;
-  const { preferences } = editor.services;
+  const { haptics, preferences } = editor.services;
   let inputState = INITIAL_INPUT_STATE;
   let gesture: ToolGesture | null = null;
   let wheelTimeoutId: ReturnType<typeof setTimeout> | undefined;
@@ -71,7 +72,11 @@ export function createInputRouter(editor: InkEditor, options: InputOptions): Inp
     if (!placed) return null;
     viewport.revealPage(placed.page.id);
     if (tool === 'lasso') return startLasso(editor, placed);
-    return tool === 'laser' ? startLaser(editor, placed) : startWriting(editor, placed, tool);
+    if (tool === 'laser') return startLaser(editor, placed);
+    // Ink that cannot be stored must not appear to be.
+    if (retryUnsavedStroke(editor.surfaces.unsaved)) return startWriting(editor, placed, tool);
+    haptics.play('warning');
+    return null;
   }
 
   function disposeGesture(): void {

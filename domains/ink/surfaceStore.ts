@@ -1,35 +1,22 @@
 import { getTableName } from 'drizzle-orm';
-import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Database } from '@/core/db/database';
 import type { Transaction } from '@/core/db/transaction';
 
 import { memoizeByIdentity } from './memoize';
-import {
-  applyChange,
-  type InkChange,
-  type InkItem,
-  type Stroke,
-  type SurfaceContent,
-} from './model';
+import { applyChange, type InkChange, type InkItem, type SurfaceContent } from './model';
 import { loadSurface, writeChange } from './repository';
 import { strokes, surfaceImages } from './schema';
+import { createUnsavedStrokeStore, type UnsavedStrokeStore } from './unsavedStroke';
 
 /** How many surfaces stay in memory after their last view unmounts. */
 const MAX_IDLE_SURFACE_COUNT = 24;
 
 export type PrepareSurface = (transaction: Transaction, surfaceId: string) => void;
 
-/** A stroke whose commit failed. It stays on screen until `save` succeeds. */
-export interface UnsavedStroke {
-  stroke: Stroke;
-  error?: unknown;
-  save(): void;
-}
-
 /** The cached content of the surfaces that are on screen. */
 export interface SurfaceStore {
-  readonly unsaved: StoreApi<{ entries: readonly UnsavedStroke[] }>;
+  readonly unsaved: UnsavedStrokeStore;
   /** The result keeps its identity until the surface changes. */
   getContent(surfaceId: string): SurfaceContent;
   subscribe(surfaceId: string, listener: () => void): () => void;
@@ -91,7 +78,7 @@ function createSurfaceStore(database: Database): SurfaceStore {
   });
 
   return {
-    unsaved: createStore(() => ({ entries: [] as readonly UnsavedStroke[] })),
+    unsaved: createUnsavedStrokeStore(),
     getContent(surfaceId) {
       const cached = contents.get(surfaceId);
       if (cached && !staleIds.has(surfaceId)) return cached;

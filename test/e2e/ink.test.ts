@@ -231,17 +231,19 @@ test('notebook: the laser fades and leaves no ink', async ({ page }) => {
   await expect(getInkPaths(page)).toHaveCount(0);
 });
 
-test('notebook: with full storage a stroke stays on screen until a retry saves it', async ({
+test('notebook: full storage pauses writing, and the stroke is saved once there is space', async ({
   page,
 }) => {
+  const banner = getText(page, 'Your last stroke isn’t saved');
   await setCondition(page, 'storage', 'full');
   await drawOnPage(page, 100, 300, 400, 340);
-  await expect(getText(page, 'Your latest writing isn’t saved')).toBeVisible();
+  await expect(banner).toBeVisible();
   await expect(getInkPaths(page)).toHaveCount(1);
+  await drawOnPage(page, 100, 400, 400, 440);
   await setCondition(page, 'storage', 'available');
-  await getButton(page, 'Try again').click();
+  await expect(banner).toBeHidden();
   await restartApp(page);
-  await expect(getInkPaths(page)).toHaveCount(1);
+  await expect.poll(() => countPolylines(page)).toBe(1);
 });
 
 test('notebook: every tool is within reach on a 360 dp phone', async ({ page }) => {

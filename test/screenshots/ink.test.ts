@@ -9,7 +9,7 @@ import {
   tracePath,
 } from '../e2e/inkSteps';
 import { dragFingers, drawWithPen, getInkPage } from '../e2e/pen';
-import { getButton, installApp, setCondition } from '../e2e/preview';
+import { getButton, getText, installApp, setCondition } from '../e2e/preview';
 import { defineScreenshots } from './defineScreenshots';
 
 const DEMO_PAGE_INDEX = 2;
@@ -63,8 +63,12 @@ defineScreenshots('ink', async ({ page, text: { ink, common }, capture }) => {
   await setCondition(page, 'storage', 'full');
   await drawWithPen(page, traceInPercent(10, 36, 40, 36), () => capture('ink', 'highlighting'));
   await capture('ink', 'unsaved');
+  await getButton(page, common.action.undo).click();
+  await getText(page, ink.lowStorage.title).waitFor();
+  await capture('ink', 'low-storage');
+  await getButton(page, ink.lowStorage.dismiss).click();
+  await getText(page, ink.lowStorage.title).waitFor({ state: 'hidden' });
   await setCondition(page, 'storage', 'available');
-  await getButton(page, common.action.retry).click();
 
   await dragFingers(page, traceInPercent(27, 20, 10, 20), traceInPercent(33, 20, 50, 20));
   await capture('ink', 'zoomed');

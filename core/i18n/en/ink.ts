@@ -67,9 +67,15 @@ export const ink = {
   },
   pull: { continue: 'Pull to add a page', release: 'Release to add a page' },
   unsaved: {
-    title: 'Your latest writing isn’t saved',
-    storageFull: 'There is no storage space left. Free some up without closing Pauta.',
-    unexpected: 'It stays on the page while Pauta is open.',
+    title: 'Your last stroke isn’t saved',
+    storageFull:
+      'Writing is paused because the storage is full. Free some space without closing Pauta.',
+    unexpected: 'Writing is paused. Try again, or undo that stroke.',
+  },
+  lowStorage: {
+    title: 'Storage is almost full',
+    message: 'Everything so far is saved. Free some space so that you can keep writing.',
+    dismiss: 'Got it',
   },
   settings: {
     title: 'Handwriting',

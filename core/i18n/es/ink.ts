@@ -71,9 +71,15 @@ export const ink: Translation<typeof english> = {
   },
   pull: { continue: 'Tira para añadir una página', release: 'Suelta para añadir una página' },
   unsaved: {
-    title: 'Lo último que has escrito no se ha guardado',
-    storageFull: 'No queda espacio. Libera un poco sin cerrar Pauta.',
-    unexpected: 'Seguirá en la página mientras Pauta esté abierta.',
+    title: 'El último trazo no se ha guardado',
+    storageFull:
+      'No puedes seguir escribiendo porque no queda espacio. Libera un poco sin cerrar Pauta.',
+    unexpected: 'Para seguir escribiendo, vuelve a intentarlo o deshaz ese trazo.',
+  },
+  lowStorage: {
+    title: 'Queda muy poco espacio',
+    message: 'Todo lo escrito está guardado. Libera espacio para poder seguir escribiendo.',
+    dismiss: 'Entendido',
   },
   settings: {
     title: 'Escritura a mano',

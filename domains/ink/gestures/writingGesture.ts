@@ -80,11 +80,10 @@ export function startWriting(
     },
     commit() {
       const points = shape ? toNeutralPoints(shape) : samples;
-      const unsavedCount = editor.surfaces.unsaved.getState().entries.length;
       editor.commitStroke({
         id: random.createUuid(),
         surfaceId,
-        stackingIndex: getNextStackingIndex(editor.surfaces.getContent(surfaceId)) + unsavedCount,
+        stackingIndex: getNextStackingIndex(editor.surfaces.getContent(surfaceId)),
         kind,
         color,
         width,
