@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ClassBarLayout } from '@/components/classMode/ClassBar';
+import { InkServices } from '@/components/ink/InkServices';
 import { LockGate } from '@/components/lock/LockGate';
 import { ProjectionServices } from '@/components/projection/ProjectionServices';
 import { ShowControlsButton } from '@/components/projection/ShowControlsButton';
@@ -27,6 +28,7 @@ export default function RootLayout(): ReactElement {
         />
         <ShowControlsButton />
       </LockGate>
+      <InkServices />
       <MaintenanceServices />
       <ProjectionServices />
       <SyncServices />
