@@ -19,15 +19,32 @@ const WebView = GenericWebView<object>;
 /** A URL outside `originWhitelist` would be passed to other apps instead of being refused. */
 const ALL_ORIGINS = ['*'];
 
+function createScrollScript(scrollFraction: number): string {
+  const scrollRange = '(document.scrollingElement.scrollHeight - window.innerHeight)';
+  // An injected script must end with a value that iOS can serialise.
+  return `window.scrollTo({ top: ${scrollFraction} * ${scrollRange}, behavior: 'instant' }); true;`;
+}
+
 export function WebPageView({
   url,
   label,
   isUrlAllowed,
+  scrollFraction,
   onLoad,
+  onScroll,
   onError,
 }: WebPageViewProps): ReactElement {
+  const webViewRef = useRef<GenericWebView<object>>(null);
+  const [loadCount, setLoadCount] = useState(0);
+
+  useEffect(() => {
+    if (scrollFraction === undefined || loadCount === 0) return;
+    webViewRef.current?.injectJavaScript(createScrollScript(scrollFraction));
+  }, [scrollFraction, loadCount]);
+
   return (
     <WebView
+      ref={webViewRef}
       aria-label={label}
       source={{ uri: url }}
       originWhitelist={ALL_ORIGINS}
@@ -38,7 +55,11 @@ export function WebPageView({
       allowsBackForwardNavigationGestures
       allowsInlineMediaPlayback
       allowsFullscreenVideo
-      onLoad={({ nativeEvent }) => onLoad(nativeEvent.url)}
+      onLoad={({ nativeEvent }) => {
+        setLoadCount((count) => count + 1);
+        onLoad?.(nativeEvent.url);
+      }}
+      onScroll={onScroll && (({ nativeEvent }) => onScroll(nativeEvent))}
       onError={onError}
       onRenderProcessGone={onError}
       onContentProcessDidTerminate={onError}

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormSheet, FormTextField } from '@/components/ui';
+import { FormTextField, RecordSheet } from '@/components/ui';
 import { useDatabase } from '@/core/services';
 import { MAX_TITLE_LENGTH } from '@/core/validation';
 import { linkFormSchema } from '@/domains/units/forms';
@@ -19,28 +19,26 @@ export interface MaterialFormProps {
 }
 
 export function LinkSheet({ unitId, material, onSaved, onClose }: MaterialFormProps): ReactElement {
-  const { t } = useTranslation(['units', 'common']);
+  const { t } = useTranslation('units');
   const database = useDatabase();
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(linkFormSchema),
     defaultValues: { url: material?.url ?? '', title: material?.title ?? '' },
   });
-  const saveLink = handleSubmit((link) => {
-    if (material) updateMaterial(database, material.id, link);
-    else addMaterial(database, unitId, { kind: 'link', ...link });
-    onClose();
-    onSaved?.();
-  });
   return (
-    <FormSheet
+    <RecordSheet
       title={t(material ? 'link.editTitle' : 'link.addTitle')}
-      submitLabel={t(material ? 'common:action.save' : 'common:action.add')}
-      isDirty={formState.isDirty}
-      onSubmit={saveLink}
+      form={form}
+      isNew={!material}
+      onSave={(link) => {
+        if (material) updateMaterial(database, material.id, link);
+        else addMaterial(database, unitId, { kind: 'link', ...link });
+        onSaved?.();
+      }}
       onClose={onClose}
     >
       <FormTextField
-        control={control}
+        control={form.control}
         name="url"
         label={t('link.address')}
         placeholder="https://"
@@ -50,12 +48,12 @@ export function LinkSheet({ unitId, material, onSaved, onClose }: MaterialFormPr
         autoFocus={!material}
       />
       <FormTextField
-        control={control}
+        control={form.control}
         name="title"
         label={t('unit.title')}
         hint={t('link.titleHint')}
         maxLength={MAX_TITLE_LENGTH}
       />
-    </FormSheet>
+    </RecordSheet>
   );
 }

@@ -10,9 +10,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInputInstance } from 'react-native';
 
 import {
-  FormSheet,
   FormTextField,
   IconButton,
+  RecordSheet,
   Row,
   SegmentedControl,
   TextField,
@@ -112,28 +112,28 @@ function MarkdownEditor({ text, onChange }: MarkdownEditorProps): ReactElement {
 export function NoteSheet({ unitId, material, onSaved, onClose }: MaterialFormProps): ReactElement {
   const { t } = useTranslation('units');
   const database = useDatabase();
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(noteFormSchema),
     defaultValues: { title: material?.title ?? '', body: material?.body ?? '' },
   });
+  const { control } = form;
   const { field: bodyField } = useController({ control, name: 'body' });
-  const saveNote = handleSubmit((note) => {
-    if (material) updateMaterial(database, material.id, note);
-    else addNoteMaterial(database, unitId, note);
-    onClose();
-    onSaved?.();
-  });
   return (
-    <FormSheet
+    <RecordSheet
       title={t(material ? 'note.editTitle' : 'note.addTitle')}
       width={680}
-      isDirty={formState.isDirty}
-      onSubmit={saveNote}
+      form={form}
+      isNew={!material}
+      onSave={(note) => {
+        if (material) updateMaterial(database, material.id, note);
+        else addNoteMaterial(database, unitId, note);
+        onSaved?.();
+      }}
       onClose={onClose}
     >
       <FormTextField control={control} name="title" label={t('unit.title')} autoFocus={!material} />
       <MarkdownEditor text={bodyField.value} onChange={bodyField.onChange} />
-    </FormSheet>
+    </RecordSheet>
   );
 }
 

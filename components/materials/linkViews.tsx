@@ -11,7 +11,7 @@ import { palettes } from '@/tokens';
 
 import { TitleCard } from './TitleCard';
 import { LoadingCover, StateFrame } from './viewerStates';
-import { useViewState, useViewStatePublisher } from './viewStateStore';
+import { getScrollFraction, useViewState, useViewStatePublisher } from './viewStateStore';
 
 interface LinkViewProps {
   material: Material;
@@ -51,6 +51,7 @@ export function LinkPane({ material, url }: LinkViewProps): ReactElement {
           setStatus((current) => (current === 'loading' ? 'loaded' : current));
           publishViewState({ url: loadedUrl });
         }}
+        onScroll={(metrics) => publishViewState({ scrollFraction: getScrollFraction(metrics) })}
         onError={() => setStatus('failed')}
       />
       {status === 'loading' && <LoadingCover />}
@@ -58,10 +59,10 @@ export function LinkPane({ material, url }: LinkViewProps): ReactElement {
   );
 }
 
-/** A second web view, which follows the teacher's address but not their scrolling. */
+/** A second web view, which follows the teacher's address and scrolling. */
 export function LinkPageView({ material, url }: LinkViewProps): ReactElement {
   const { viewers } = useServices();
-  const currentUrl = useViewState(material.id).url ?? url;
+  const { url: currentUrl = url, scrollFraction } = useViewState(material.id);
   const [failedUrl, setFailedUrl] = useState<string | null>(null);
   if (failedUrl === currentUrl) return <TitleCard material={material} />;
   return (
@@ -70,7 +71,7 @@ export function LinkPageView({ material, url }: LinkViewProps): ReactElement {
         url={currentUrl}
         label={material.title}
         isUrlAllowed={isWebUrl}
-        onLoad={() => undefined}
+        scrollFraction={scrollFraction}
         onError={() => setFailedUrl(currentUrl)}
       />
     </View>

@@ -9,7 +9,7 @@ import { radii, spacing } from '@/tokens';
 
 import { MarkdownText } from './MarkdownText';
 import { SizedView } from './SizedView';
-import { useViewState, useViewStatePublisher } from './viewStateStore';
+import { getScrollFraction, useViewState, useViewStatePublisher } from './viewStateStore';
 
 /** Gives lines of about 65 characters, legible from the back of a classroom. */
 const PROJECTED_FONT_SIZE_PER_WIDTH = 1 / 40;
@@ -28,10 +28,9 @@ export function NotePane({ material }: { material: Material }): ReactElement {
       tabIndex={0}
       contentContainerStyle={styles.pane}
       scrollEventThrottle={50}
-      onScroll={({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
-        const scrollRange = Math.max(1, contentSize.height - layoutMeasurement.height);
-        publishViewState({ scrollFraction: contentOffset.y / scrollRange });
-      }}
+      onScroll={({ nativeEvent }) =>
+        publishViewState({ scrollFraction: getScrollFraction(nativeEvent) })
+      }
     >
       <View
         style={[styles.sheet, isTablet && styles.tabletSheet, isProjected && styles.fullWidthSheet]}

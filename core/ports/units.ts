@@ -18,12 +18,21 @@ export interface PdfViewProps {
   onError(problem: PdfProblem): void;
 }
 
+export interface ScrollMetrics {
+  contentOffset: { y: number };
+  contentSize: { height: number };
+  layoutMeasurement: { height: number };
+}
+
 export interface WebPageViewProps {
   url: string;
   label: string;
   /** Decides whether the page may navigate to `url`. */
   isUrlAllowed(url: string): boolean;
-  onLoad(url: string): void;
+  /** Scrolls the page, from 0 at its top to 1 at its bottom. */
+  scrollFraction?: number;
+  onLoad?(url: string): void;
+  onScroll?(metrics: ScrollMetrics): void;
   onError(): void;
 }
 

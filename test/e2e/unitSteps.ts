@@ -55,7 +55,7 @@ export async function addLink(page: Page, title: string, text = en): Promise<voi
   await chooseSource(page, 'link', text);
   await page.getByLabel(text.units.link.address).fill(LINK_URL);
   await page.getByLabel(text.units.unit.title, { exact: true }).fill(title);
-  await getButton(page, text.common.action.add).click();
+  await getButton(page, text.common.action.create).click();
 }
 
 export async function openItem(page: Page, title: string): Promise<void> {

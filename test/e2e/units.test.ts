@@ -144,7 +144,7 @@ test('a note is written in Markdown and shown formatted', async ({ page }) => {
   await page.getByLabel('Text', { exact: true }).fill('Rule of three');
   await getButton(page, 'Heading').click();
   await expect(page.getByLabel('Text', { exact: true })).toHaveValue('## Rule of three');
-  await getButton(page, 'Save').click();
+  await getButton(page, 'Create').click();
 
   await openItem(page, 'Summary');
 

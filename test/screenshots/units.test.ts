@@ -18,7 +18,7 @@ defineScreenshots('unit', async ({ page, text, capture }) => {
   await capture('unit', 'add-notebook');
   await closeSheet();
   await steps.chooseSource(page, 'link', text);
-  await getButton(page, text.common.action.add).click();
+  await getButton(page, text.common.action.create).click();
   await capture('unit', 'link-invalid');
   await closeSheet();
   await selectScreenAction(page, text.units.copy.toGroup, text);

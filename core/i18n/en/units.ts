@@ -62,7 +62,7 @@ export const units = {
     photosDenied: 'Pauta can’t see your photos. Allow access in Settings.',
   },
   link: {
-    addTitle: 'Add a link',
+    addTitle: 'New link',
     editTitle: 'Edit link',
     address: 'Web address',
     titleHint: 'Leave it empty to use the name of the site.',

@@ -64,7 +64,7 @@ export const units: Translation<typeof english> = {
     photosDenied: 'Pauta no puede ver tus fotos. Dale acceso en Ajustes.',
   },
   link: {
-    addTitle: 'Añadir un enlace',
+    addTitle: 'Nuevo enlace',
     editTitle: 'Editar enlace',
     address: 'Dirección web',
     titleHint: 'Déjalo vacío para usar el nombre del sitio.',

@@ -17,7 +17,7 @@ const frameStyle: CSSProperties = {
   colorScheme: 'normal',
 };
 
-/** An iframe. Unlike a web view, it cannot show a site that forbids framing. */
+/** An iframe. Unlike a web view, it cannot show a site that forbids framing, nor follow scrolling. */
 export function WebPageView({ url, label, onLoad, onError }: WebPageViewProps): ReactElement {
   const reportError = useEffectEvent(onError);
   useEffect(() => {
@@ -29,7 +29,7 @@ export function WebPageView({ url, label, onLoad, onError }: WebPageViewProps): 
       title={label}
       src={url}
       sandbox="allow-scripts allow-forms"
-      onLoad={() => onLoad(url)}
+      onLoad={() => onLoad?.(url)}
       style={frameStyle}
     />
   );

@@ -5,6 +5,7 @@ import {
   throwIfAborted,
   UserFacingError,
 } from '@/core/errors';
+import { extractArchive } from '@/core/extractArchive';
 import { createTemporaryDirectoryUri } from '@/core/files';
 import { i18n } from '@/core/i18n';
 import type { FileStorage } from '@/core/ports/fileStorage';
@@ -25,8 +26,6 @@ import {
 
 /** A JSON entry is parsed in memory. */
 const MAX_JSON_BYTES = 50e6;
-
-const UNSAFE_PATH_PATTERN = /^[/\\]|^[a-z]:|(^|[/\\])\.\.([/\\]|$)/i;
 
 type StagingServices = Pick<Services, 'archives' | 'files' | 'random'>;
 
@@ -66,28 +65,18 @@ async function readJson(files: FileStorage, uri: string): Promise<unknown> {
   return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(await files.readBytes(uri)));
 }
 
-async function extractArchive(
+async function extractWithinLimits(
   services: StagingServices,
   sourceUri: string,
   outputDirectoryUri: string,
 ): Promise<void> {
-  const { archives, files } = services;
-  const zipDirectoryUri = createTemporaryDirectoryUri(services);
-  const zipUri = `${zipDirectoryUri}unit.zip`;
-  try {
-    const isPickerCopy = sourceUri.startsWith(files.cacheDirectoryUri) && !sourceUri.includes('..');
-    await (isPickerCopy ? files.move(sourceUri, zipUri) : files.copy(sourceUri, zipUri));
-    const entries = await archives.listEntries(zipUri);
-    const unsafeEntry = entries.find(({ path }) => UNSAFE_PATH_PATTERN.test(path));
-    if (unsafeEntry) throw new Error(`entry path ${unsafeEntry.path} leaves the archive`);
-    assertWithinLimits(entries.filter((entry) => !entry.isDirectory).map(({ size }) => size));
-    await archives.extractZip(zipUri, outputDirectoryUri);
-    // The declared sizes can be false.
-    const extractedUris = await files.listFiles(outputDirectoryUri);
-    assertWithinLimits(extractedUris.map((uri) => getEntrySize(files, uri)));
-  } finally {
-    await files.remove(zipDirectoryUri);
-  }
+  const { files } = services;
+  await extractArchive(services, sourceUri, outputDirectoryUri, (entries) =>
+    assertWithinLimits(entries.map(({ size }) => size)),
+  );
+  // The declared sizes can be false.
+  const extractedUris = await files.listFiles(outputDirectoryUri);
+  assertWithinLimits(extractedUris.map((uri) => getEntrySize(files, uri)));
 }
 
 function listInkEntries(definition: ManifestMaterial): { pageIndex: number; ink: string }[] {
@@ -140,7 +129,7 @@ export async function stageUnitFile(
   const { files } = services;
   const directoryUri = createTemporaryDirectoryUri(services);
   try {
-    await extractArchive(services, sourceUri, directoryUri);
+    await extractWithinLimits(services, sourceUri, directoryUri);
     const manifest = manifestSchema.parse(await readJson(files, `${directoryUri}${MANIFEST_PATH}`));
     const materials: StagedMaterial[] = [];
     for (const definition of manifest.materials) {
