@@ -11,7 +11,7 @@ import {
 import { WebView as GenericWebView } from 'react-native-webview';
 
 import slideViewerAssetId from '@/assets/generated/slideViewer.html';
-import type { SlideHostProps, WebPageViewProps } from '@/core/ports/units';
+import type { ScrollMetrics, SlideHostProps, WebPageViewProps } from '@/core/ports/units';
 
 /** The library's default type argument makes every prop `never`. */
 const WebView = GenericWebView<object>;
@@ -59,7 +59,9 @@ export function WebPageView({
         setLoadCount((count) => count + 1);
         onLoad?.(nativeEvent.url);
       }}
-      onScroll={onScroll && (({ nativeEvent }) => onScroll(nativeEvent))}
+      onScroll={
+        onScroll && (({ nativeEvent }: { nativeEvent: ScrollMetrics }) => onScroll(nativeEvent))
+      }
       onError={onError}
       onRenderProcessGone={onError}
       onContentProcessDidTerminate={onError}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { formatStopPosition } from '@/components/lessons/resumeText';
 import { TeacherControls } from '@/components/projection/TeacherControls';
 import {
   useAreControlsHidden,
@@ -32,7 +33,6 @@ import { palettes, spacing, TABLET_MIN_WIDTH } from '@/tokens';
 import { ClassHeader } from './ClassHeader';
 import { ClassStageView } from './ClassStageView';
 import { EndClassSheet } from './EndClassSheet';
-import { formatPosition } from './formatPosition';
 import { LESSON_PANEL_WIDTH, LessonPanel } from './LessonPanel';
 import { useClassStage, type ClassStage } from './useClassStage';
 
@@ -100,7 +100,10 @@ function RunningClass({
           />
           {previousPosition && stage.position && !stage.boardPage && (
             <Banner
-              message={t('continueFrom', { position: formatPosition(previousPosition) })}
+              message={formatStopPosition(
+                previousPosition.material.title,
+                previousPosition.pageIndex + 1,
+              )}
               action={{ label: t('continue'), onPress: () => stage.showPosition(previousPosition) }}
             />
           )}

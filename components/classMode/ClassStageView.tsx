@@ -4,6 +4,7 @@ import { useState, type ComponentProps, type ReactElement, type ReactNode } from
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { formatStopPosition } from '@/components/lessons/resumeText';
 import { MaterialPane } from '@/components/materials/MaterialPane';
 import { PageNavigator } from '@/components/materials/PageNavigator';
 import { NotebookPane } from '@/components/notebooks/NotebookPane';
@@ -13,11 +14,10 @@ import { ToastClearance } from '@/components/ui/ToastClearance';
 import { useLiveQuery } from '@/core/db/useLiveQuery';
 import { useDatabase } from '@/core/services';
 import type { BoardPage } from '@/domains/classMode/board';
-import { type ClassPosition } from '@/domains/classMode/position';
+import type { ClassPosition } from '@/domains/classMode/position';
 import { listPageIds } from '@/domains/notebooks/queries';
 import { radii } from '@/tokens';
 
-import { formatPosition } from './formatPosition';
 import { MaterialStrip } from './MaterialStrip';
 import type { ClassStage } from './useClassStage';
 
@@ -156,7 +156,10 @@ export function ClassStageView({
         <EmptyState
           icon={IconChalkboard}
           title={t('empty.continueTitle')}
-          message={t('continueFrom', { position: formatPosition(previousPosition) })}
+          message={formatStopPosition(
+            previousPosition.material.title,
+            previousPosition.pageIndex + 1,
+          )}
           action={{ label: t('continue'), onPress: () => stage.showPosition(previousPosition) }}
           secondaryAction={writeAction}
         />

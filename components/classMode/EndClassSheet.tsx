@@ -1,20 +1,21 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MaterialIcon } from '@/components/materials/MaterialIcon';
 import {
+  Field,
   FormSheet,
+  ListCard,
+  ListRow,
   navigateBack,
   runAfterDismissal,
   showToast,
-  Text,
   TextField,
 } from '@/components/ui';
 import { useDatabase } from '@/core/services';
 import { endClass } from '@/domains/classMode/classSession';
 import type { ClassPosition } from '@/domains/classMode/position';
 import { stopProjecting } from '@/domains/projection/audienceStore';
-
-import { formatPosition } from './formatPosition';
 
 interface EndClassSheetProps {
   lessonId: string;
@@ -29,7 +30,7 @@ export function EndClassSheet({
   initialNote,
   onClose,
 }: EndClassSheetProps): ReactElement {
-  const { t } = useTranslation('classMode');
+  const { t } = useTranslation(['classMode', 'units']);
   const database = useDatabase();
   const [note, setNote] = useState(initialNote);
 
@@ -51,9 +52,19 @@ export function EndClassSheet({
       onClose={onClose}
     >
       {position && (
-        <Text color="textSecondary">
-          {t('end.position', { position: formatPosition(position) })}
-        </Text>
+        <Field label={t('end.position')}>
+          <ListCard>
+            <ListRow
+              title={position.material.title}
+              subtitle={
+                position.pageIndex > 0
+                  ? t('units:viewer.page', { number: position.pageIndex + 1 })
+                  : t(`units:kind.${position.material.kind}`)
+              }
+              leading={<MaterialIcon kind={position.material.kind} />}
+            />
+          </ListCard>
+        </Field>
       )}
       <TextField
         label={t('end.note')}

@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormTextField, RecordSheet } from '@/components/ui';
+import { FormTextField } from '@/components/ui';
+import { RecordSheet } from '@/components/ui/RecordSheet';
 import { useDatabase } from '@/core/services';
 import { MAX_TITLE_LENGTH } from '@/core/validation';
 import { linkFormSchema } from '@/domains/units/forms';

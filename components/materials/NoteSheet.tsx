@@ -12,12 +12,12 @@ import { StyleSheet, View, type TextInputInstance } from 'react-native';
 import {
   FormTextField,
   IconButton,
-  RecordSheet,
   Row,
   SegmentedControl,
   TextField,
   type Icon,
 } from '@/components/ui';
+import { RecordSheet } from '@/components/ui/RecordSheet';
 import { useDatabase } from '@/core/services';
 import { noteFormSchema } from '@/domains/units/forms';
 import {

@@ -7,7 +7,11 @@ import type { Size } from '@/domains/ink/geometry';
 export function SizedView({ children }: { children: (size: Size) => ReactNode }): ReactElement {
   const [size, setSize] = useState<Size | null>(null);
   return (
-    <View style={styles.container} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
+    <View
+      testID="sized-view"
+      style={styles.container}
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+    >
       <View style={[StyleSheet.absoluteFill, styles.content]}>
         {size && size.width > 0 && children(size)}
       </View>

@@ -2,11 +2,13 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { showToast } from '@/components/ui';
+import { toTimeOfDay } from '@/core/dates';
 import { demoGroupIds } from '@/dev/demo/ids';
 import { seedSchool } from '@/dev/demo/school';
 import { startClass } from '@/domains/classMode/classSession';
 import { createNotebook } from '@/domains/notebooks/repository';
 import { createExtraClass, updateLesson } from '@/domains/planner/lessons';
+import { createTask } from '@/domains/planner/tasks';
 import {
   selectAudienceContent,
   stopProjecting,
@@ -138,6 +140,17 @@ it('closes the panel’s sheet when mirroring starts', async () => {
   await act(() => services.externalDisplay.setStatus({ isScreenCaptured: true }));
 
   expect(screen.queryByText('No plan yet')).toBeNull();
+});
+
+it('shows the current time, the timer and the lesson’s tasks in the panel', async () => {
+  const { services, lessonId } = await createLessonFixture();
+  createTask(services.database, { title: 'Collect the forms', dueDate: null, lessonKey: lessonId });
+  await renderApp(services, `/class/${lessonId}`);
+  await openPanel();
+
+  expect(screen.getAllByText(toTimeOfDay(services.clock.now()))).not.toHaveLength(0);
+  expect(screen.getByText('5:00')).toBeOnTheScreen();
+  expect(screen.getByText('Collect the forms')).toBeOnTheScreen();
 });
 
 it('shows the homework that the previous class set', async () => {

@@ -10,9 +10,6 @@ export const classMode = {
   blankPage: 'Blank page',
   boardTitle: 'Class board',
   tools: 'Class tools',
-  material: '“{{title}}”',
-  position: '“{{title}}”, page {{pageNumber}}',
-  continueFrom: 'Last class stopped at {{position}}.',
   continue: 'Continue there',
   empty: {
     title: 'No materials for this class',
@@ -25,7 +22,7 @@ export const classMode = {
   end: {
     button: 'End',
     title: 'End the class',
-    position: 'Next time you can continue from {{position}}.',
+    position: 'Next time you can continue from',
     note: 'Note for next time (optional)',
     notePlaceholder: 'We got to exercise 4…',
     confirm: 'End class',

@@ -13,9 +13,6 @@ export const classMode: Translation<typeof english> = {
   blankPage: 'Página en blanco',
   boardTitle: 'Pizarra de clase',
   tools: 'Herramientas de aula',
-  material: '«{{title}}»',
-  position: '«{{title}}», página {{pageNumber}}',
-  continueFrom: 'La última clase se quedó en {{position}}.',
   continue: 'Seguir ahí',
   empty: {
     title: 'Esta clase no tiene materiales',
@@ -28,7 +25,7 @@ export const classMode: Translation<typeof english> = {
   end: {
     button: 'Terminar',
     title: 'Terminar la clase',
-    position: 'La próxima vez podrás seguir desde {{position}}.',
+    position: 'La próxima vez podrás seguir desde',
     note: 'Observaciones para la próxima clase (opcional)',
     notePlaceholder: 'Llegamos al ejercicio 4…',
     confirm: 'Terminar clase',

@@ -1,4 +1,4 @@
-import { strFromU8, strToU8, unzipSync, zipSync, type Unzipped } from 'fflate';
+import { strFromU8, unzipSync } from 'fflate';
 
 import { isStorageFullError } from '@/core/errors';
 import { getAttachmentUri } from '@/core/files';
@@ -6,15 +6,12 @@ import { loadSurface } from '@/domains/ink/repository';
 import { strokes, surfaceImages } from '@/domains/ink/schema';
 import { listPages } from '@/domains/notebooks/queries';
 import { pages } from '@/domains/notebooks/schema';
-import { cachePickedFile } from '@/test/fakes/documents';
+import { exportBytes, importBytes, stageBytes, type Installation } from '@/test/fixtures/unitFiles';
 import * as fixtures from '@/test/fixtures/units';
 
-import { getUnit, listMaterials, listUnits } from '../queries';
-import { exportUnitFile, type ExportRequest } from './exporting';
+import { getUnit, listUnits } from '../queries';
+import type { ExportRequest } from './exporting';
 import { importStagedUnit } from './importing';
-import { stageUnitFile } from './staging';
-
-type Installation = Awaited<ReturnType<typeof fixtures.createUnitFixture>>;
 
 const {
   countStrokes,
@@ -24,32 +21,6 @@ const {
   findMaterial,
   getSurfaceIds,
 } = fixtures;
-
-async function exportBytes(
-  sender: Installation,
-  request: Partial<ExportRequest> = {},
-): Promise<Uint8Array> {
-  const { services, database, files, unitId } = sender;
-  const uri = await exportUnitFile(services, {
-    unit: getUnit(database, unitId)!,
-    materials: listMaterials(database, unitId),
-    includesAnnotations: true,
-    ...request,
-  });
-  return files.readBytes(uri);
-}
-
-async function stageBytes({ services, files }: Installation, bytes: Uint8Array) {
-  return stageUnitFile(services, (await cachePickedFile(files, 'a.pautaunit', bytes)).uri);
-}
-
-async function importBytes(
-  receiver: Installation,
-  bytes: Uint8Array,
-  group = receiver.sameLevelGroup,
-) {
-  return importStagedUnit(receiver.services, await stageBytes(receiver, bytes), group);
-}
 
 async function transferUnit(sender: Installation, request?: Partial<ExportRequest>) {
   const receiver = await createUnitFixture();
@@ -171,88 +142,6 @@ describe('a unit file', () => {
       receiver[groupName],
     );
     expect(getUnit(receiver.database, unitId)?.criterionIds).toEqual(expectedIds);
-  });
-});
-
-function replaceInJson(
-  entries: Unzipped,
-  pattern: RegExp | string,
-  replacement: string,
-): Uint8Array {
-  const editedEntries = Object.entries(entries).map(([path, bytes]) => [
-    path,
-    path.endsWith('.json') ? strToU8(strFromU8(bytes).replace(pattern, replacement)) : bytes,
-  ]);
-  return zipSync(Object.fromEntries(editedEntries));
-}
-
-function removeEntries(entries: Unzipped, pattern: RegExp): Uint8Array {
-  return zipSync(
-    Object.fromEntries(Object.entries(entries).filter(([path]) => !pattern.test(path))),
-  );
-}
-
-describe('a bad unit file', () => {
-  let validEntries: Unzipped;
-  beforeAll(async () => {
-    validEntries = unzipSync(await exportBytes(await createFilledUnitFixture()));
-  });
-
-  it.each<[string, (entries: Unzipped) => Uint8Array]>([
-    ['no zip data', () => strToU8('not a zip')],
-    ['a truncated zip', (entries) => zipSync(entries).slice(0, 900)],
-    ['an unknown version', (entries) => replaceInJson(entries, '"version":1', '"version":2')],
-    ['invalid JSON', (entries) => replaceInJson(entries, /}$/, '')],
-    ['no manifest', (entries) => removeEntries(entries, /^unit\.json$/)],
-    ['a missing file entry', (entries) => removeEntries(entries, /\.mp4$/)],
-    ['a missing ink entry', (entries) => removeEntries(entries, /^ink\//)],
-    [
-      'an entry outside the archive',
-      (entries) => zipSync({ ...entries, '../outside.txt': strToU8('x') }),
-    ],
-    [
-      'a reference outside the archive',
-      (entries) => replaceInJson(entries, 'files/1.pdf', '../../documents/1.pdf'),
-    ],
-    ['a damaged PDF', (entries) => zipSync({ ...entries, 'files/1.pdf': strToU8('x') })],
-    [
-      'ink beyond the last page',
-      (entries) => replaceInJson(entries, '"pageIndex":1', '"pageIndex":3'),
-    ],
-    ['a link that is not http', (entries) => replaceInJson(entries, 'http://127.0.0.1', 'file://')],
-  ])('with %s cannot be read and leaves no file', async (_description, corrupt) => {
-    const receiver = await createUnitFixture();
-
-    await expect(stageBytes(receiver, corrupt(validEntries))).rejects.toThrow(
-      'This unit file cannot be read',
-    );
-
-    expect([...receiver.files.entries.keys()]).toEqual([]);
-  });
-
-  it.each([
-    ['2 GB', [2e9, 1]],
-    ['2000 files', Array<number>(2001).fill(1)],
-  ])('over the limit of %s is refused before extraction', async (limit, sizes) => {
-    const receiver = await createUnitFixture();
-    const { archives } = receiver.services;
-    const entries = sizes.map((size, index) => ({
-      path: `files/${index}.pdf`,
-      size,
-      isDirectory: false,
-    }));
-    jest.spyOn(archives, 'listEntries').mockResolvedValue(entries);
-    const extractZip = jest.spyOn(archives, 'extractZip');
-
-    await expect(stageBytes(receiver, zipSync(validEntries))).rejects.toThrow(limit);
-
-    expect(extractZip).not.toHaveBeenCalled();
-  });
-
-  it('that declares false sizes is refused after extraction', async () => {
-    const receiver = await createUnitFixture();
-    jest.spyOn(receiver.files, 'getSize').mockReturnValue(1e9);
-    await expect(stageBytes(receiver, zipSync(validEntries))).rejects.toThrow('2 GB');
   });
 });
 
