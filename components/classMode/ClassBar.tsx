@@ -10,6 +10,7 @@ import { PictureToggles } from '@/components/projection/ProjectButton';
 import {
   useAreControlsHidden,
   useIsProjectingOnDisplay,
+  useProjectionStatus,
 } from '@/components/projection/useProjection';
 import {
   Column,
@@ -45,6 +46,7 @@ export function ClassBar({
   const runningClass = useRunningClass();
   const hasProjectButton = useAudienceStore((state) => state.offeredContent !== null);
   const hasToggles = useIsProjectingOnDisplay() && !(isTablet && hasProjectButton);
+  const status = useProjectionStatus();
   const lessonId = hasReturnButton && runningClass?.lesson?.id;
 
   if (useAreControlsHidden() || (!lessonId && !hasToggles)) return null;
@@ -63,7 +65,7 @@ export function ClassBar({
           </Touchable>
         ) : (
           <Text variant="labelStrong" style={styles.status}>
-            {t('projection:projecting')}
+            {t(`projection:status.${status}`)}
           </Text>
         )}
         {hasToggles && <PictureToggles />}
@@ -111,6 +113,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
+    padding: spacing.xs,
   },
   label: { flexShrink: 1 },
   status: { flex: 1, paddingLeft: spacing.md },

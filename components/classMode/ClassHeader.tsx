@@ -6,7 +6,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ProjectionControls } from '@/components/projection/ProjectButton';
-import { useIsProjectingOnDisplay } from '@/components/projection/useProjection';
+import {
+  useIsProjectingOnDisplay,
+  useProjectionStatus,
+} from '@/components/projection/useProjection';
 import { TimerDial } from '@/components/timer/TimerDial';
 import { useTimerControls } from '@/components/timer/useTimerControls';
 import { openTool } from '@/components/tools/openTool';
@@ -33,6 +36,7 @@ const SINGLE_LINE_MIN_WIDTH = 740;
 const WIDE_HEADER_MIN_WIDTH = 880;
 
 const TIMER_SIZE = 54;
+const NARROW_TIMER_SIZE = 48;
 
 interface ClassHeaderProps {
   occurrence: Occurrence;
@@ -56,10 +60,12 @@ export function ClassHeader({
   const { t } = useTranslation(['classMode', 'projection', 'tools']);
   const { isTablet } = useWindowLayout();
   const isOnDisplay = useIsProjectingOnDisplay();
-  const isTimerActive = useTimerControls().status !== 'idle';
+  const status = useProjectionStatus();
+  const hasTimer = useTimerControls().status !== 'idle' && !isPanelOpen;
   const hasClock = !(isTablet && isPanelOpen);
   const isSingleLine = availableWidth >= SINGLE_LINE_MIN_WIDTH;
   const isWide = availableWidth >= WIDE_HEADER_MIN_WIDTH;
+  const narrowTitleVariant = isTablet ? 'section' : 'labelStrong';
   const toolItems = toolNames.map((name) => ({
     label: t(`tools:name.${name}`),
     onPress: () => openTool(name, occurrence.group.id),
@@ -91,19 +97,39 @@ export function ClassHeader({
           <Text variant="label" color="textSecondary" numberOfLines={1}>
             {isTablet ? formatGroupTitle(occurrence.group) : occurrence.group.name}
           </Text>
-          <Text role="heading" variant={isWide ? 'heading' : 'section'} numberOfLines={1}>
+          <Text
+            role="heading"
+            variant={isWide ? 'heading' : narrowTitleVariant}
+            numberOfLines={isSingleLine ? 1 : 2}
+          >
             {title}
           </Text>
         </Column>
-        {isTimerActive && !isPanelOpen && <TimerDial size={TIMER_SIZE} />}
+        {isSingleLine && hasTimer && <TimerDial size={TIMER_SIZE} />}
         {isSingleLine && hasClock && <CompactClassClock occurrence={occurrence} />}
-        {isWide && isOnDisplay && <Badge tone="success" label={t('projection:projecting')} />}
+        {isWide && isOnDisplay && (
+          <Badge
+            tone={status === 'live' ? 'success' : 'warning'}
+            label={t(`projection:status.${status}`)}
+          />
+        )}
         {isSingleLine && buttons}
-        <Button variant="destructive" label={t('end.button')} onPress={onEnd} />
+        <Button
+          variant="destructive"
+          isCompact={!isTablet}
+          label={t('end.button')}
+          onPress={onEnd}
+        />
       </Row>
       {!isSingleLine && (
         <Row gap="sm">
-          <Column fill>{hasClock && <CompactClassClock occurrence={occurrence} />}</Column>
+          <Column fill>
+            {hasTimer ? (
+              <TimerDial size={NARROW_TIMER_SIZE} />
+            ) : (
+              hasClock && <CompactClassClock occurrence={occurrence} />
+            )}
+          </Column>
           {buttons}
         </Row>
       )}

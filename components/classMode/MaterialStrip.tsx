@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, type ScrollViewInstance } from 'react-native';
 
@@ -7,7 +7,8 @@ import { Column, createThemedStyles, Text, Touchable } from '@/components/ui';
 import type { Material } from '@/domains/units/schema';
 import { radii, spacing } from '@/tokens';
 
-const CARD_WIDTH = 200;
+/** How much of the previous card stays visible before the selected one. */
+const PREVIOUS_CARD_VISIBLE_WIDTH = 44;
 
 interface MaterialStripProps {
   materials: Material[];
@@ -28,12 +29,12 @@ export function MaterialStrip({
   const styles = useStyles();
   const scrollRef = useRef<ScrollViewInstance>(null);
   const selectedIndex = materials.findIndex(({ id }) => id === selectedMaterialId);
+  const [offsetsById, setOffsetsById] = useState<Record<string, number>>({});
+  const selectedOffset = offsetsById[selectedMaterialId ?? ''] ?? 0;
 
   useEffect(() => {
-    scrollRef.current?.scrollTo({
-      x: Math.max(0, selectedIndex - 0.35) * (CARD_WIDTH + spacing.sm),
-    });
-  }, [selectedIndex]);
+    scrollRef.current?.scrollTo({ x: Math.max(0, selectedOffset - PREVIOUS_CARD_VISIBLE_WIDTH) });
+  }, [selectedOffset]);
 
   return (
     <ScrollView
@@ -51,10 +52,13 @@ export function MaterialStrip({
           role="radio"
           aria-checked={index === selectedIndex}
           onPress={() => onSelect(material)}
+          onLayout={({ nativeEvent: { layout } }) =>
+            setOffsetsById((offsets) => ({ ...offsets, [material.id]: layout.x }))
+          }
           style={[styles.card, index === selectedIndex && styles.selectedCard]}
         >
           <MaterialIcon kind={material.kind} size={38} />
-          <Column fill>
+          <Column style={styles.text}>
             <Text variant="labelStrong" numberOfLines={1}>
               {material.title}
             </Text>
@@ -72,8 +76,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   strip: { flexGrow: 0 },
   content: { flexGrow: 1, gap: spacing.sm },
   card: {
-    width: CARD_WIDTH,
-    maxWidth: 320,
+    minWidth: 170,
+    maxWidth: 290,
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
@@ -84,5 +88,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.surfaceVariant,
     backgroundColor: colors.surface,
   },
+  text: { flexShrink: 1, paddingRight: spacing.xs },
   selectedCard: { borderColor: colors.primaryText },
 }));

@@ -69,7 +69,7 @@ function MaterialViewer({ material }: { material: MaterialDetails }): ReactEleme
             {material.title}
           </Text>
           <Text variant="secondary" color="textSecondary" numberOfLines={1}>
-            {joinDetails(unit.title, unit.group.name)}
+            {joinDetails(unit.title, isTablet && unit.group.name)}
           </Text>
         </Column>
         {isTablet && pageNavigator}

@@ -113,7 +113,7 @@ export function SlidesPageView(props: PageViewProps & FileProps): ReactElement {
 
 const styles = StyleSheet.create({
   stage: { flex: 1, padding: spacing.lg },
-  notice: { flexDirection: 'row', padding: spacing.sm },
+  notice: { flexDirection: 'row', paddingHorizontal: spacing.xl, paddingVertical: spacing.sm },
   // The web view would take the swipes.
   deck: { flex: 1, pointerEvents: 'none' },
   hint: { flexShrink: 1 },

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,10 +19,18 @@ export function VideoPane({ material, uri }: PageViewProps & FileProps): ReactEl
   const { viewers, files } = useServices();
   const [hasFailed, setHasFailed] = useState(false);
   const publishViewState = useViewStatePublisher(material.id);
+  const playerRef = useRef<VideoPlayerHandle>(null);
+  const isFocused = useIsFocused();
+
+  useEffect(() => {
+    if (!isFocused) playerRef.current?.pause();
+  }, [isFocused]);
+
   if (hasFailed) return <UnreadableState material={material} uri={uri} />;
   return (
     <View style={styles.screen}>
       <viewers.VideoView
+        ref={playerRef}
         uri={files.getSourceUri(uri)}
         isPassive={false}
         onPlaybackChange={(playback) => publishViewState({ playback })}

@@ -86,7 +86,7 @@ function ProjectingControls({ hasToggles }: ProjectionControlsProps): ReactEleme
       <MenuButton
         icon={IconCast}
         iconColor={colors.success}
-        label={t('projecting')}
+        label={t('status.live')}
         items={[
           {
             label: t('followZoom'),

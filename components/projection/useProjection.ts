@@ -46,6 +46,13 @@ export function useIsProjectingOnDisplay(): boolean {
   return useAudienceStore((state) => state.isProjecting) && isDisplayConnected;
 }
 
+export function useProjectionStatus(): 'live' | 'frozen' | 'blank' {
+  return useAudienceStore(({ isBlank, frozenPicture }) => {
+    if (isBlank) return 'blank';
+    return frozenPicture ? 'frozen' : 'live';
+  });
+}
+
 /** True while the class sees this device's own screen and the teacher is projecting. */
 export function useAreControlsHidden(): boolean {
   const isMirrored = useProjectionMode() === 'mirrored';

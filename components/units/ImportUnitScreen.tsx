@@ -27,6 +27,7 @@ import { joinDetails } from '@/core/text';
 import { formatCurriculumLevel } from '@/domains/school/labels';
 import { listGroups } from '@/domains/school/queries';
 import { dropsCriteria } from '@/domains/units/criterionLinks';
+import { countPages } from '@/domains/units/pdfPages';
 import { importStagedUnit } from '@/domains/units/unitFile/importing';
 import {
   stageUnitFile,
@@ -63,13 +64,14 @@ function useStaging(uri: string): Staging {
 
 function StagedMaterialRow({ material }: { material: StagedMaterial }): ReactElement {
   const { t } = useTranslation('units');
-  const { definition, byteCount, inkByPage } = material;
+  const { definition, byteCount, inkByPage, pageRuns } = material;
   return (
     <ListRow
       title={definition.title}
       subtitle={joinDetails(
         t(`kind.${definition.kind}`),
         'pages' in definition && t('pageCount', { count: definition.pages.length }),
+        definition.kind === 'pdf' && pageRuns && t('pageCount', { count: countPages(pageRuns) }),
         'url' in definition && definition.url,
         byteCount !== null && formatFileSize(byteCount),
         'annotations' in definition && inkByPage.size > 0 && t('file.withInk'),

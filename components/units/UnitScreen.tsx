@@ -82,17 +82,15 @@ function UnitContent({ unit }: { unit: UnitDetails }): ReactElement {
       context={formatGroupTitle(unit.group)}
       hasBackButton
       actions={actions}
-      footer={
-        !isTablet &&
-        materials.length > 0 &&
-        addAction && <Button fill icon={IconPlus} {...addAction} />
-      }
     >
       {isReadOnly && <Banner tone="neutral" message={t('unit.archived')} />}
       <RejectedFilesBanner unitId={unit.id} />
       <Columns
         start={
-          <Section title={t('unit.materials')}>
+          <Section
+            title={t('unit.materials')}
+            action={!isTablet && materials.length > 0 ? addAction : undefined}
+          >
             {materials.length === 0 ? (
               <Card>
                 <EmptyState

@@ -4,12 +4,15 @@ import { formatGroupTitle } from '@/domains/school/labels';
 import type { GroupDetails } from '@/domains/school/queries';
 import type { GroupWithUnits } from '@/domains/units/queries';
 
-/** The labels name the year only when the groups span several. */
+/** The labels name the year when the groups span several, and when it is archived. */
 export function listGroupOptions(groups: GroupDetails[]): Option<string>[] {
   const hasSeveralYears = new Set(groups.map(({ year }) => year.id)).size > 1;
   return groups.map((group) => ({
     value: group.id,
-    label: joinDetails(formatGroupTitle(group), hasSeveralYears && group.year.name),
+    label: joinDetails(
+      formatGroupTitle(group),
+      (hasSeveralYears || group.year.isArchived) && group.year.name,
+    ),
   }));
 }
 

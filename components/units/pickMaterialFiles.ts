@@ -26,7 +26,7 @@ async function pickSourceFiles(
   if (result.status === 'permissionDenied') {
     throw new UserFacingError(i18n.t('units:add.photosDenied'));
   }
-  const name = `${i18n.t('units:kind.photo')} ${formatDate(clock.now(), 'dateTime')}.jpg`;
+  const name = `${i18n.t('units:add.photoTitle', { date: formatDate(clock.now(), 'dateTime') })}.jpg`;
   return result.status === 'picked' ? [{ uri: result.uri, name }] : [];
 }
 

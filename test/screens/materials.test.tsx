@@ -1,14 +1,17 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
+import { CopyUnitSheet } from '@/components/units/CopyUnitSheet';
 import { getAttachmentUri } from '@/core/files';
 import { schoolYears } from '@/domains/school/schema';
 import { createAnnotationId, saveLastPageIndex } from '@/domains/units/annotations';
-import { listMaterials } from '@/domains/units/queries';
+import { listMaterials, listUnits } from '@/domains/units/queries';
 import { addMaterial, addNoteMaterial } from '@/domains/units/repository';
 
 import { createPdf } from '../fixtures/pdf';
+import { insertSchool } from '../fixtures/school';
 import { addFiles, annotatePage, createUnitFixture, findMaterial } from '../fixtures/units';
-import { createScreenServices, renderApp } from './renderApp';
+import { createScreenServices, renderApp, renderComponent } from './renderApp';
 
 async function createFixture(bytesByName: Record<string, Uint8Array> = {}) {
   const services = await createScreenServices();
@@ -86,6 +89,35 @@ it('opens an OpenDocument presentation in the system viewer', async () => {
     expect.stringMatching(/\.odp$/),
     'Deck',
   );
+});
+
+it('pauses a video when another screen covers it', async () => {
+  const { services, materialId } = await createFixture({ 'Clip.mp4': Uint8Array.of(1) });
+  await renderApp(services, `/material/${materialId}`);
+  const videoView = screen.getByTestId('video-view');
+  await fireEvent(videoView, 'play');
+  expect(videoView.props.playback.isPlaying).toBe(true);
+
+  await act(() => router.push('/tool/timer'));
+
+  expect(videoView.props.playback.isPlaying).toBe(false);
+});
+
+it('copies a unit of the previous, archived year', async () => {
+  const { services, database, yearId } = await createFixture();
+  database.runTransaction((transaction) =>
+    transaction.update(schoolYears, yearId, { name: '2025–26', isArchived: true }),
+  );
+  const { groupId } = insertSchool(database);
+  await renderComponent(services, <CopyUnitSheet groupId={groupId} onClose={jest.fn()} />);
+  expect(screen.getByText(/2º A · 2025–26/)).toBeOnTheScreen();
+
+  await fireEvent.press(screen.getByRole('button', { name: /^Unit:/ }));
+  await fireEvent.press(await screen.findByText('Equations'));
+  await screen.findByRole('button', { name: 'Unit: Equations' });
+  await fireEvent.press(screen.getByRole('button', { name: 'Copy' }));
+
+  await waitFor(() => expect(listUnits(database, groupId)).toMatchObject([{ title: 'Equations' }]));
 });
 
 it('loads a link again after the offline state', async () => {

@@ -1,15 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { MaterialPane } from '@/components/materials/MaterialPane';
 import { Audience } from '@/components/projection/Audience';
-import { getAttachmentUri } from '@/core/files';
 import * as audience from '@/domains/projection/audienceStore';
 import { startTimer } from '@/domains/timer/timer';
 import { addMarbles } from '@/domains/tools/jar';
 import { addMaterial, addNoteMaterial, updateMaterial } from '@/domains/units/repository';
 
 import { addFiles, createUnitFixture, findMaterial } from '../fixtures/units';
-import { createScreenServices, renderComponent } from './renderApp';
+import { createScreenServices, renderApp, renderComponent } from './renderApp';
 
 async function createFixture() {
   const services = await createScreenServices();
@@ -22,22 +20,13 @@ function projectContent(services, content: audience.AudienceContent) {
   return renderComponent(services, <Audience />);
 }
 
-/** Renders the teacher's view of the material, followed by the projector's. */
-function renderBothViews(services, material) {
-  audience.setOfferedContent({ kind: 'material', materialId: material.id, pageIndex: 0 });
-  audience.startProjecting();
-  return renderComponent(
-    services,
-    <>
-      <MaterialPane
-        material={material}
-        pageIndex={0}
-        onPageIndexChange={jest.fn()}
-        onPageCountChange={jest.fn()}
-      />
-      <Audience />
-    </>,
-  );
+/** Projects a material from its viewer, and returns the native view of each display. */
+async function renderBothViews(services, materialId: string, testID: string) {
+  await renderApp(services, `/material/${materialId}`);
+  const teacherView = screen.getByTestId(testID);
+  await act(audience.startProjecting);
+  await renderComponent(services, <Audience />);
+  return { teacherView, audienceView: screen.getByTestId(testID) };
 }
 
 afterEach(() => jest.useRealTimers());
@@ -98,15 +87,13 @@ describe('projection: freeze', () => {
 describe('projection: a link', () => {
   async function renderLink() {
     const { services, database, unitId } = await createFixture();
-    addMaterial(database, unitId, { kind: 'link', title: 'Applet', url: 'http://127.0.0.1/' });
-    await renderBothViews(services, findMaterial(database, unitId, 'link'));
-    const [teacherView, audienceView] = screen.getAllByTestId('web-page-view');
-    return { teacherView, audienceView };
+    const link = { kind: 'link', title: 'Applet', url: 'http://127.0.0.1/' } as const;
+    return renderBothViews(services, addMaterial(database, unitId, link), 'web-page-view');
   }
 
   it('follows the address', async () => {
     const { teacherView, audienceView } = await renderLink();
-    await fireEvent(teacherView, 'load', 'http://127.0.0.1/next');
+    await act(() => teacherView.props.onLoad('http://127.0.0.1/next'));
     expect(audienceView.props.url).toBe('http://127.0.0.1/next');
   });
 
@@ -129,16 +116,33 @@ describe('projection: a link', () => {
   });
 });
 
-it('projection: a video has controls for the teacher only', async () => {
-  const { services, database, files, unitId } = await createFixture();
-  await addFiles(services, unitId, { 'Clip.mp4': Uint8Array.of(1) });
-  const material = findMaterial(database, unitId, 'video');
-  const uri = files.getSourceUri(getAttachmentUri(files, material.filePath!));
+describe('projection: a video', () => {
+  async function renderVideo() {
+    const { services, database, unitId } = await createFixture();
+    await addFiles(services, unitId, { 'Clip.mp4': Uint8Array.of(1) });
+    const materialId = findMaterial(database, unitId, 'video').id;
+    const views = await renderBothViews(services, materialId, 'video-view');
+    await act(() => views.teacherView.props.onPlaybackChange({ isPlaying: true, positionSec: 12 }));
+    return views;
+  }
 
-  await renderBothViews(services, material);
+  it('has controls for the teacher only', async () => {
+    const { teacherView, audienceView } = await renderVideo();
+    expect(teacherView.props).toMatchObject({
+      uri: expect.stringMatching(/\.mp4$/),
+      isPassive: false,
+    });
+    expect(audienceView.props).toMatchObject({ uri: teacherView.props.uri, isPassive: true });
+  });
 
-  expect(screen.getAllByTestId('video-view').map(({ props }) => props)).toMatchObject([
-    { uri, isPassive: false },
-    { uri, isPassive: true },
-  ]);
+  it('follows the teacher’s playback', async () => {
+    const { audienceView } = await renderVideo();
+    expect(audienceView.props.playback).toEqual({ isPlaying: true, positionSec: 12 });
+  });
+
+  it('pauses when it is frozen', async () => {
+    const { audienceView } = await renderVideo();
+    await act(audience.toggleFreeze);
+    expect(audienceView.props.playback.isPlaying).toBe(false);
+  });
 });

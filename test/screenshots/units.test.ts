@@ -33,6 +33,11 @@ defineScreenshots('unit', async ({ page, text, capture }) => {
   await installApp(page, 'demo', `/group/${demoGroupIds.eso2B}`);
   await getButton(page, text.units.file.import).scrollIntoViewIfNeeded();
   await capture('units', 'default');
+  await getButton(page, text.units.copy.fromGroup).click();
+  await getButton(page, text.units.copy.submit).click();
+  await getText(page, text.units.copy.chooseUnit).waitFor();
+  await capture('units', 'copy-from');
+  await closeSheet();
   await steps.pickUnitFile(page, unitFile, text);
   await getButton(page, text.units.file.importSubmit).waitFor();
   await capture('unit-import', 'preview');
@@ -69,10 +74,10 @@ defineScreenshots('material', async ({ page, text, capture }) => {
   ];
   await steps.addFiles(page, files, text);
   await capture('unit', 'file-rejected');
+  await restartApp(page);
   await selectItemAction(page, 'Ratio', text.units.material.moveToUnit, text);
   await capture('unit', 'move-material');
   await getButton(page, text.common.action.close).click();
-  await restartApp(page);
   const states = [
     ['Ratio', 'slides', getText(page, '1 / 2')],
     ['Graph', 'image', page.getByTestId('ink-page-0')],

@@ -1,6 +1,6 @@
 export const projection = {
   project: 'Project',
-  projecting: 'Projecting',
+  status: { live: 'Projecting', frozen: 'Frozen', blank: 'Blanked' },
   stop: 'Stop projecting',
   blank: 'Blank the projector',
   freeze: 'Freeze the projector',

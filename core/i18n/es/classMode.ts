@@ -2,7 +2,7 @@ import type { classMode as english } from '../en/classMode';
 import type { Translation } from '../translation';
 
 export const classMode: Translation<typeof english> = {
-  returnToClass: 'Volver a la clase con {{groupName}}',
+  returnToClass: 'Volver a clase con {{groupName}}',
   leave: 'Salir sin terminar la clase',
   timeLeft_one: 'queda {{count}} min · hasta las {{endTime}}',
   timeLeft_other: 'quedan {{count}} min · hasta las {{endTime}}',
@@ -19,7 +19,7 @@ export const classMode: Translation<typeof english> = {
     message:
       'Escribe en una página en blanco, o elige una unidad en la sesión para traer aquí sus materiales.',
     continueTitle: '¿Sigues donde lo dejaste?',
-    write: 'Escribir en una página en blanco',
+    write: 'Abrir página en blanco',
     openPlan: 'Abrir la sesión',
   },
   end: {

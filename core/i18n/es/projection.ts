@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 
 export const projection: Translation<typeof english> = {
   project: 'Proyectar',
-  projecting: 'Proyectando',
+  status: { live: 'Proyectando', frozen: 'Congelado', blank: 'Oscurecido' },
   stop: 'Dejar de proyectar',
   blank: 'Oscurecer el proyector',
   freeze: 'Congelar el proyector',

@@ -1,7 +1,7 @@
-import { createElement } from 'react';
+import { createElement, useImperativeHandle, useState } from 'react';
 import { View } from 'react-native';
 
-import type { UnitsAdapters, Viewers } from '@/core/ports/units';
+import type { UnitsAdapters, VideoViewProps, Viewers } from '@/core/ports/units';
 
 /** Each native view is an empty `View` that keeps its props, so a test can fire its events. */
 function createFakeView(testID: string) {
@@ -10,11 +10,26 @@ function createFakeView(testID: string) {
   };
 }
 
+/** Its `playback` prop is the state of the player, and its `play` event is the Play control. */
+function FakeVideoView({ ref, ...props }: VideoViewProps) {
+  const [isPlaying, setIsPlaying] = useState(false);
+  const [positionSec, setPositionSec] = useState(0);
+  const play = () => setIsPlaying(true);
+  useImperativeHandle(ref, () => ({
+    getPositionSec: () => positionSec,
+    seek: setPositionSec,
+    play,
+    pause: () => setIsPlaying(false),
+  }));
+  const viewProps = { ...props, playback: { isPlaying, positionSec }, onPlay: play };
+  return createElement(View, { ...viewProps, testID: 'video-view' });
+}
+
 export function createFakeUnitsAdapters(): UnitsAdapters {
   const viewers: Viewers = {
     PdfView: (props) => createElement(View, { ...props, testID: 'pdf-view' }),
     SlideHost: createFakeView('slide-host'),
-    VideoView: createFakeView('video-view'),
+    VideoView: FakeVideoView,
     WebPageView: (props) => createElement(View, { ...props, testID: 'web-page-view' }),
     previewFile: jest.fn(async () => true),
     shareText: jest.fn(async () => undefined),
