@@ -11,5 +11,6 @@ export * from './rubrics/schema';
 export * from './exams/schema';
 export * from './tools/schema';
 export * from './classMode/schema';
+export * from './trash/schema';
 export * from './sync/schema';
 export * from './backup/schema';

@@ -3,6 +3,9 @@ const COUNTER_LENGTH = 4;
 const COUNTER_RADIX = 36;
 const COUNTER_LIMIT = COUNTER_RADIX ** COUNTER_LENGTH;
 
+/** The index of the device id in a timestamp. */
+export const DEVICE_ID_OFFSET = TIME_LENGTH + 1 + COUNTER_LENGTH + 1;
+
 export interface Hlc {
   timeMs: number;
   counter: number;
@@ -35,4 +38,19 @@ export function advanceHlc(
     return formatHlc({ timeMs: last.timeMs + 1, counter: 0, deviceId });
   }
   return formatHlc({ timeMs: last.timeMs, counter: last.counter + 1, deviceId });
+}
+
+/** Keeps the latest of `history` for each device other than the one that issued `hlcTimestamp`. */
+export function compactHistory(history: string[], hlcTimestamp: string): string[] {
+  const latestByDevice = new Map(
+    [...history].sort().map((base) => [parseHlc(base).deviceId, base]),
+  );
+  latestByDevice.delete(parseHlc(hlcTimestamp).deviceId);
+  return [...latestByDevice.values()].sort();
+}
+
+/** True when `history` holds `hlcTimestamp`, or a later timestamp of the same device. */
+export function isInHistory(hlcTimestamp: string, history: string[]): boolean {
+  const { deviceId } = parseHlc(hlcTimestamp);
+  return history.some((base) => base >= hlcTimestamp && parseHlc(base).deviceId === deviceId);
 }

@@ -14,6 +14,7 @@ import { notebooks, pages } from '@/domains/notebooks/schema';
 import { tasks } from '@/domains/planner/schema';
 import { createTask, deleteTask, setTaskCompleted, updateTask } from '@/domains/planner/tasks';
 import { groups } from '@/domains/school/schema';
+import { listPurgeConflicts, restorePurgeConflict } from '@/domains/sync/purgeConflicts';
 import { purgeRecord } from '@/domains/trash/purge';
 import {
   addMaterial,
@@ -80,9 +81,14 @@ const moveMaterial = editRow(materials, (device, id) => {
   if (unitId) moveMaterialToUnit(device.database, id, unitId);
 });
 
-const purges = [tasks, notebooks, units, materials].map((table) =>
+const purges = [tasks, notebooks, pages, units, materials].map((table) =>
   editRow(table, ({ database }, id) => purgeRecord(database, table, id)),
 );
+
+const restoreConflict: Edit = ({ database, random }) => {
+  const conflict = random.pickItem(listPurgeConflicts(database));
+  if (conflict) restorePurgeConflict(database, conflict);
+};
 
 /** An edit that is listed several times is chosen more often. */
 const edits: Edit[] = [
@@ -91,6 +97,7 @@ const edits: Edit[] = [
   ...Array<Edit>(2).fill(eraseStroke),
   ...Array<Edit>(2).fill(renameTask),
   moveMaterial,
+  restoreConflict,
   (device) => createTask(device.database, { title: createTitle(device) }),
   editRow(tasks, ({ database, random }, id) => setTaskCompleted(database, id, random.isBelow(0.5))),
   editRow(tasks, ({ database }, id) => deleteTask(database, id)),

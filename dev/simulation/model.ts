@@ -51,6 +51,13 @@ export function takeSnapshot(connection: SqliteConnection): Snapshot {
   return snapshot;
 }
 
+/** The timestamps of the versions that the teacher can restore from Replaced edits. */
+export function listKeptTimestamps(connection: SqliteConnection): string[] {
+  const sql = `select hlc_timestamp from local_lost_values union
+    select encoded_record ->> 'hlcTimestamp' from local_purge_conflict_records`;
+  return connection.selectArrays(sql, []).flat().map(String);
+}
+
 /** Describes each row whose version is not the same in every snapshot. */
 export function findDifferences(snapshots: Snapshot[]): string[] {
   const keys = new Set(snapshots.flatMap((snapshot) => [...snapshot.keys()]));
@@ -75,6 +82,8 @@ export interface Model {
 
 export function createModel(): Model {
   const writesByKey = new Map<string, Write[]>();
+  /** The versions that a device held when it purged them. */
+  const purgedTimestamps = new Set<string>();
 
   /** True when the row, or an owner that it has had, was purged at some time. */
   function wasPurged(key: string | null): boolean {
@@ -99,30 +108,35 @@ export function createModel(): Model {
     ) {
       return 'has a write that is ordered before one that it replaced';
     }
-    if (actual?.hlcTimestamp !== latest.hlcTimestamp || actual.content !== latest.content) {
-      // Purging a row also discards its descendants, including those that it had not seen.
-      const hasPurgedOwner = writes.some(({ ownerKey }) => wasPurged(ownerKey));
-      return hasPurgedOwner ? null : `should be ${latest.content} but is ${actual?.content}`;
+    const isLatest =
+      actual?.hlcTimestamp === latest.hlcTimestamp && actual.content === latest.content;
+    // The purge of an owner removes the latest write too, which must then be accounted for below.
+    if (!isLatest && !writes.some(({ ownerKey }) => wasPurged(ownerKey))) {
+      return `should be ${latest.content} but is ${actual?.content}`;
     }
-    if (wasPurged(key)) return null;
+
+    function isReplacedBy(write: Write, other: Write): boolean {
+      if (other.ancestors.has(write.hlcTimestamp)) return true;
+      if (other.hlcTimestamp <= write.hlcTimestamp || other.content === null) return false;
+      // A purge also removes the row's lost values.
+      return other.content === write.content || wasPurged(key);
+    }
     const forgottenWrite = writes.find(
       (write) =>
         !write.isDeleted &&
+        write.hlcTimestamp !== actual?.hlcTimestamp &&
         !keptTimestamps.has(write.hlcTimestamp) &&
-        !writes.some(
-          (other) =>
-            other.ancestors.has(write.hlcTimestamp) ||
-            (other.hlcTimestamp > write.hlcTimestamp && other.content === write.content),
-        ) &&
-        write !== latest,
+        !purgedTimestamps.has(write.hlcTimestamp) &&
+        !writes.some((other) => isReplacedBy(write, other)),
     );
-    return forgottenWrite
-      ? `lost ${forgottenWrite.content} to a concurrent edit without keeping it`
-      : null;
+    return forgottenWrite ? `lost ${forgottenWrite.content} without keeping it` : null;
   }
 
   return {
     recordEdit(before, after) {
+      for (const [key, { hlcTimestamp }] of before) {
+        if (!after.get(key)?.content) purgedTimestamps.add(hlcTimestamp);
+      }
       for (const [key, version] of after) {
         const replacedTimestamp = before.get(key)?.hlcTimestamp;
         if (version.hlcTimestamp === replacedTimestamp) continue;

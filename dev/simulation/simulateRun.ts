@@ -10,7 +10,13 @@ import { createFakeCloud, type FakeCloud } from '@/test/fakes/sync/cloud';
 
 import { CrashError, createSimulatedDevice, type SimulatedDevice } from './device';
 import { applyRandomEdit, attachFile, createInitialData } from './edits';
-import { createModel, findDifferences, takeSnapshot, type Model } from './model';
+import {
+  createModel,
+  findDifferences,
+  listKeptTimestamps,
+  takeSnapshot,
+  type Model,
+} from './model';
 import { createSeededRandom, type SeededRandom } from './random';
 
 const DEVICE_COUNT = 3;
@@ -185,9 +191,7 @@ export async function simulateRun(seed: number, setUpSql?: string): Promise<RunR
 
   const snapshots = devices.map(({ connection }) => takeSnapshot(connection));
   const keptTimestamps = new Set(
-    devices.flatMap(({ connection }) =>
-      connection.selectArrays('select hlc_timestamp from local_lost_values', []).flat().map(String),
-    ),
+    devices.flatMap(({ connection }) => listKeptTimestamps(connection)),
   );
   const lostWrites = snapshots.flatMap((snapshot) =>
     world.model.findLostWrites(snapshot, keptTimestamps),

@@ -18,6 +18,13 @@ describe('with the merge broken on purpose', () => {
     expect((await simulateRuns(1, 4, { setUpSql })).divergedRunCount).toBeGreaterThan(0);
   });
 
+  it('reports lost writes when a purge discards changes that its device had not received', async () => {
+    const setUpSql = `create trigger discard_conflict before insert on local_purge_conflict_records
+      begin select raise(ignore); end`;
+
+    expect((await simulateRuns(1, 4, { setUpSql })).lostWriteCount).toBeGreaterThan(0);
+  });
+
   it('reports lost writes when the loser of a conflict is discarded', async () => {
     const setUpSql =
       'create trigger discard_loser before insert on local_lost_values begin select raise(ignore); end';

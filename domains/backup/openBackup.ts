@@ -19,7 +19,7 @@ import {
 } from '../sync/recordCodec';
 import { iterateRecords } from '../sync/recordStorage';
 import { createCheckpoint } from '../sync/scheduling';
-import { getTable } from '../sync/tables';
+import { getTable, PURGES_TABLE_NAME } from '../sync/tables';
 import {
   backupHeaderSchema,
   backupManifestSchema,
@@ -32,6 +32,9 @@ import {
 const t = i18n.getFixedT(null, 'backup');
 
 export const READ_BATCH_SIZE = 500;
+
+/** Onboarding can set the region before a restore, and a purge counts through its markers. */
+const UNCOUNTED_TABLE_NAMES: string[] = [getTableName(sharedSettings), PURGES_TABLE_NAME];
 
 /** A backup that is extracted and fully validated. Pass it to `restoreBackup` or `closeBackup`. */
 export interface OpenedBackup {
@@ -143,10 +146,9 @@ async function readRecords(
   return { parts, versions, rowCounts };
 }
 
-/** A shared setting does not count: onboarding can set the region before a restore. */
 function isNewerWork(record: SyncRecord, versions: Map<string, string>): boolean {
   const version = versions.get(getRecordKey(record.tableName, record.id));
-  if (record.tableName === getTableName(sharedSettings)) return false;
+  if (UNCOUNTED_TABLE_NAMES.includes(record.tableName)) return false;
   return version ? record.hlcTimestamp > version : !!record.values && !record.values.deletedAt;
 }
 

@@ -9,23 +9,17 @@ import type { Transaction } from '@/core/db/transaction';
 import { throwIfAborted } from '@/core/errors';
 import { getAttachmentUri } from '@/core/files';
 
-import { pages } from '../notebooks/schema';
 import { getRecordKey } from '../sync/fileNames';
-import { mergeRecords } from '../sync/merge';
+import { createSuccessor, mergeRecords } from '../sync/merge';
 import { rebuildOutbox } from '../sync/outbox';
 import type { SyncRecord } from '../sync/recordCodec';
-import { compactHistory, hasRow, iterateRecords, readRecord } from '../sync/recordStorage';
-import { getTable } from '../sync/tables';
+import { listOwners } from '../sync/recordOwners';
+import { iterateRecords, readRecord } from '../sync/recordStorage';
+import { getTable, PURGES_TABLE_NAME } from '../sync/tables';
 import { annotations } from '../units/schema';
 import { saveBackupTime } from './backupTime';
 import type { BackupServices } from './format';
-import {
-  closeBackup,
-  decodePart,
-  listParentKeys,
-  READ_BATCH_SIZE,
-  type OpenedBackup,
-} from './openBackup';
+import { closeBackup, decodePart, READ_BATCH_SIZE, type OpenedBackup } from './openBackup';
 
 /**
  * - `keepNewer`: merges like a sync, so newer work wins, here and on other devices.
@@ -33,26 +27,23 @@ import {
  */
 export type RestoreMode = 'keepNewer' | 'revert';
 
-const PAGES_TABLE_NAME = getTableName(pages);
 const ANNOTATIONS_TABLE_NAME = getTableName(annotations);
 
 /** The new version does not descend from the one it replaces, which is kept as a lost value. */
 function restampIfOutdated(transaction: Transaction, record: SyncRecord): SyncRecord {
   const local = readRecord(transaction.orm, record.tableName, record.id);
   if (!record.values || !local || local.hlcTimestamp <= record.hlcTimestamp) return record;
-  const hlcTimestamp = transaction.createHlcTimestamp();
-  const history = [...record.baseHlcTimestamps, record.hlcTimestamp];
-  return { ...record, hlcTimestamp, baseHlcTimestamps: compactHistory(history, hlcTimestamp) };
+  return createSuccessor(transaction, record);
 }
 
 /** The rows that would take `record` with them to Recently deleted. */
 function listOwnerKeys(orm: Orm, record: SyncRecord): string[] {
-  const surfaceId = record.values?.surfaceId;
-  if (typeof surfaceId !== 'string') return listParentKeys(record, { isRequiredOnly: true });
-  if (hasRow(orm, PAGES_TABLE_NAME, surfaceId)) return [getRecordKey(PAGES_TABLE_NAME, surfaceId)];
-  // A deleted annotation does not hide its ink, so the ink belongs to the material.
-  const annotation = readRecord(orm, ANNOTATIONS_TABLE_NAME, surfaceId);
-  return annotation ? listOwnerKeys(orm, annotation) : [];
+  return listOwners(orm, record).flatMap((owner) =>
+    // A deleted annotation does not hide its ink, so the ink belongs to the material.
+    owner.tableName === ANNOTATIONS_TABLE_NAME
+      ? listOwnerKeys(orm, owner)
+      : getRecordKey(owner.tableName, owner.id),
+  );
 }
 
 /** Tombstones only the roots, so that each can be recovered whole from Recently deleted. */
@@ -61,6 +52,7 @@ function deleteAddedRows(transaction: Transaction, { versions }: OpenedBackup): 
     for (const record of batch) {
       const { tableName, id, values } = record;
       if (!values || values.deletedAt || versions.has(getRecordKey(tableName, id))) continue;
+      if (tableName === PURGES_TABLE_NAME) continue;
       const isRoot = listOwnerKeys(transaction.orm, record).every((key) => versions.has(key));
       if (isRoot) transaction.softDelete(getTable(tableName).table, id);
     }

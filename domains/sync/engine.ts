@@ -1,3 +1,5 @@
+import { splitIntoBatches } from '@/core/batches';
+
 import { syncAttachmentFiles } from './attachments';
 import { calculateContentHash } from './content';
 import { listIndexEntries } from './fileIndex';
@@ -6,7 +8,7 @@ import { removeExpiredLostValues } from './lostValues';
 import { pullFiles } from './pull';
 import { pushOutbox, removeSupersededFiles, requeueMissingFiles } from './push';
 import { DATA_VERSION } from './recordCodec';
-import { createCheckpoint, splitIntoBatches } from './scheduling';
+import { createCheckpoint } from './scheduling';
 import { removeFiles, type Session, type SyncEngineServices, type SyncProgress } from './session';
 
 const NAME_BATCH_SIZE = 500;

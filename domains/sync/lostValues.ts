@@ -2,11 +2,11 @@ import { and, desc, eq, exists, gte, lt, or } from 'drizzle-orm';
 
 import type { Database } from '@/core/db/database';
 import { parseHlc } from '@/core/db/hlc';
-import type { Orm } from '@/core/db/orm';
 import { purgedRecords } from '@/core/db/schema';
 
 import { listChangedKeys } from './merge';
 import type { RecordValues } from './recordCodec';
+import { listRecordNames } from './recordOwners';
 import { hasRow, readRecord } from './recordStorage';
 import { lostValues } from './schema';
 import { findTable, getTable } from './tables';
@@ -19,20 +19,10 @@ export interface LostValue {
   recordId: string;
   /** When the lost version was written, by the clock of its device. */
   editedAt: number;
-  /** The row's own name, or else those of its parents: a grade's student and activity. */
   names: string[];
   values: RecordValues;
   currentValues: RecordValues;
   changedKeys: string[];
-}
-
-function listNames(orm: Orm, tableName: string, values: RecordValues): string[] {
-  const name = values.title || values.name || values.displayName;
-  if (typeof name === 'string') return [name];
-  return getTable(tableName).parents.flatMap(({ columnKey, parentTableName, isRequired }) => {
-    const parent = isRequired ? readRecord(orm, parentTableName, String(values[columnKey])) : null;
-    return parent?.values ? listNames(orm, parentTableName, parent.values) : [];
-  });
 }
 
 /** The versions of the last 30 days that differ from their row, newest first. */
@@ -44,11 +34,12 @@ export function listLostValues({ orm }: Database, nowMs: number): LostValue[] {
     .orderBy(desc(lostValues.hlcTimestamp))
     .all()
     .flatMap(({ hlcTimestamp, tableName, recordId, values }) => {
-      const currentValues = findTable(tableName) && readRecord(orm, tableName, recordId)?.values;
+      const current = findTable(tableName) && readRecord(orm, tableName, recordId);
+      const currentValues = current?.values;
       const changedKeys = currentValues ? listChangedKeys(values, currentValues) : [];
       if (!currentValues || changedKeys.length === 0) return [];
       const editedAt = parseHlc(hlcTimestamp).timeMs;
-      const names = listNames(orm, tableName, currentValues);
+      const names = listRecordNames(orm, current);
       return {
         hlcTimestamp,
         tableName,

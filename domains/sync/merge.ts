@@ -1,9 +1,10 @@
 import type { Database } from '@/core/db/database';
-import { parseHlc } from '@/core/db/hlc';
+import { compactHistory, isInHistory } from '@/core/db/hlc';
 import type { Transaction } from '@/core/db/transaction';
 
 import { deleteRowTree } from '../trash/purge';
 import { forgetRecordFiles, forgetStrokeFiles } from './fileIndex';
+import { findPurge, saveTreeIfConflicting } from './purgeConflictDetection';
 import type { RecordValues, SyncRecord } from './recordCodec';
 import {
   hasRow,
@@ -17,10 +18,14 @@ import { lostValues } from './schema';
 import { getTable, STROKES_TABLE_NAME } from './tables';
 
 function isAncestor(earlier: SyncRecord, later: SyncRecord): boolean {
-  const { deviceId } = parseHlc(earlier.hlcTimestamp);
-  return [later.hlcTimestamp, ...later.baseHlcTimestamps].some(
-    (base) => base >= earlier.hlcTimestamp && parseHlc(base).deviceId === deviceId,
-  );
+  return isInHistory(earlier.hlcTimestamp, [later.hlcTimestamp, ...later.baseHlcTimestamps]);
+}
+
+/** Returns a new version that descends from `record` only, with the same values. */
+export function createSuccessor(transaction: Transaction, record: SyncRecord): SyncRecord {
+  const hlcTimestamp = transaction.createHlcTimestamp();
+  const history = [...record.baseHlcTimestamps, record.hlcTimestamp];
+  return { ...record, hlcTimestamp, baseHlcTimestamps: compactHistory(history, hlcTimestamp) };
 }
 
 export function listChangedKeys(first: RecordValues, second: RecordValues): string[] {
@@ -31,7 +36,7 @@ export function listChangedKeys(first: RecordValues, second: RecordValues): stri
 
 function keepLostValue({ orm, nowMs }: Transaction, loser: SyncRecord, winner: SyncRecord): void {
   const { tableName, id: recordId, hlcTimestamp, values } = loser;
-  // A deletion has no content to lose, a purge removes content, and a stroke is never edited.
+  // A deletion has no content to lose, a purge has conflicts of its own, and a stroke is never edited.
   if (!values || values.deletedAt || !winner.values || tableName === STROKES_TABLE_NAME) return;
   if (isAncestor(loser, winner) || listChangedKeys(values, winner.values).length === 0) return;
   orm
@@ -42,15 +47,21 @@ function keepLostValue({ orm, nowMs }: Transaction, loser: SyncRecord, winner: S
 }
 
 /**
+ * Returns false, and writes nothing, until the marker's row of `purges` has arrived.
+ *
  * Descendants that remain get no marker: a move to another parent may still be on its way. Their
  * files are forgotten instead, so they are read again and wait for a parent.
  */
-function applyPurge(transaction: Transaction, record: SyncRecord): void {
+function applyPurge(transaction: Transaction, record: SyncRecord): boolean {
   const { orm } = transaction;
+  const purge = findPurge(orm, record.hlcTimestamp);
+  if (!purge) return false;
+  saveTreeIfConflicting(transaction, purge, record.tableName, record.id);
   deleteRowTree(transaction, getTable(record.tableName).table, [record.id], (tableName, ids) =>
     forgetRecordFiles(orm, tableName, ids),
   );
   writePurgeMarker(orm, record);
+  return true;
 }
 
 /** Returns false, and writes nothing, while a parent of the row is missing. */
@@ -83,9 +94,11 @@ function mergeRecord(transaction: Transaction, remote: SyncRecord): boolean {
     return true;
   }
 
-  if (!remote.values) applyPurge(transaction, remote);
   // A version from an older app lacks the newer columns, which keep their values.
-  else if (!applyRow(transaction, remote, { ...local?.values, ...remote.values })) return false;
+  const isApplied = remote.values
+    ? applyRow(transaction, remote, { ...local?.values, ...remote.values })
+    : applyPurge(transaction, remote);
+  if (!isApplied) return false;
 
   if (local) keepLostValue(transaction, local, remote);
   if (local?.values === null) forgetStrokeFiles(transaction.orm, local.tableName, [local.id]);

@@ -1,12 +1,13 @@
+import { splitIntoBatches } from '@/core/batches';
 import type { Orm } from '@/core/db/orm';
 
 import { importManifestFile } from './attachments';
 import { indexFiles } from './fileIndex';
 import { getFileKey, getRecordKey, getRecordSubject, type SyncFile } from './fileNames';
 import { mergeRecords } from './merge';
+import { createPurgeRootChecker } from './purgeConflictDetection';
 import { decodeRecord, decodeText, type SyncRecord } from './recordCodec';
 import { hasRow, isPurged, isSurfacePurged } from './recordStorage';
-import { splitIntoBatches } from './scheduling';
 import { BATCH_SIZE, readVerifiedFile, removeFiles, type Session } from './session';
 import { importStrokeFile } from './strokeFiles';
 import { getTable, syncedTables } from './tables';
@@ -100,11 +101,14 @@ export async function pullFiles(session: Session, files: SyncFile[]): Promise<nu
 
   // Purges go after the rows, children first, so that each finds no row left that references it.
   const unmergedFiles: RecordFile[] = [];
+  const checkPurgeRoot = createPurgeRootChecker();
   for (const batch of splitIntoBatches([...purges.reverse(), ...waitingFiles], BATCH_SIZE)) {
     // One at a time, because a purge makes the index forget files merged before it.
-    session.database.runTransaction(() => {
-      for (const recordFile of batch)
+    session.database.runTransaction((transaction) => {
+      for (const recordFile of batch) {
+        if (!recordFile.record.values) checkPurgeRoot(transaction, recordFile.record);
         unmergedFiles.push(...mergeRecordFiles(session, [recordFile]));
+      }
     });
     await session.awaitCheckpoint();
   }

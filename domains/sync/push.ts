@@ -1,3 +1,4 @@
+import { splitIntoBatches } from '@/core/batches';
 import type { Orm } from '@/core/db/orm';
 
 import {
@@ -19,7 +20,6 @@ import {
 } from './outbox';
 import { encodeRecord, encodeText, type SyncRecord } from './recordCodec';
 import { readRecord } from './recordStorage';
-import { splitIntoBatches } from './scheduling';
 import { BATCH_SIZE, createUpload, removeFiles, uploadFiles, type Session } from './session';
 import { publishSurface } from './strokeFiles';
 import { findTable, STROKES_TABLE_NAME } from './tables';

@@ -1,6 +1,6 @@
 import { and, count, eq, getTableColumns, gt, sql } from 'drizzle-orm';
 
-import { parseHlc } from '@/core/db/hlc';
+import { compactHistory } from '@/core/db/hlc';
 import type { Orm } from '@/core/db/orm';
 import { purgedRecords } from '@/core/db/schema';
 
@@ -43,15 +43,6 @@ function getStatements(orm: Orm, tableName: string): Statements {
   const statementsByTable = statementCache.get(orm) ?? {};
   statementCache.set(orm, statementsByTable);
   return (statementsByTable[tableName] ??= prepareStatements(orm, getTable(tableName)));
-}
-
-/** Keeps the latest of `history` for each device other than the one that issued `hlcTimestamp`. */
-export function compactHistory(history: string[], hlcTimestamp: string): string[] {
-  const latestByDevice = new Map(
-    [...history].sort().map((base) => [parseHlc(base).deviceId, base]),
-  );
-  latestByDevice.delete(parseHlc(hlcTimestamp).deviceId);
-  return [...latestByDevice.values()].sort();
 }
 
 function toRecord(tableName: string, row: StoredRow): SyncRecord {

@@ -28,9 +28,3 @@ export function createCheckpoint(clock: Clock, signal?: AbortSignal): () => Prom
     throwIfAborted(signal);
   };
 }
-
-export function* splitIntoBatches<Item>(items: Item[], batchSize: number): Generator<Item[]> {
-  for (let offset = 0; offset < items.length; offset += batchSize) {
-    yield items.slice(offset, offset + batchSize);
-  }
-}

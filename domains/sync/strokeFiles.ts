@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 
+import { splitIntoBatches } from '@/core/batches';
 import type { Orm } from '@/core/db/orm';
 
 import { strokes } from '../ink/schema';
@@ -14,7 +15,6 @@ import {
   type SyncRecord,
 } from './recordCodec';
 import { isSurfacePurged, readRecord } from './recordStorage';
-import { splitIntoBatches } from './scheduling';
 import {
   BATCH_SIZE,
   createUpload,
@@ -74,6 +74,18 @@ async function decodeNewOperations(
   return records;
 }
 
+/**
+ * One per stroke, so that an erased stroke never shows between two batches. Oldest first, so that a
+ * device that has a stroke also has the earlier ones, which `listTreeVersions` relies on.
+ */
+function selectLatestOperations(records: SyncRecord[]): SyncRecord[] {
+  const sortedRecords = [...records].sort((first, second) =>
+    first.hlcTimestamp < second.hlcTimestamp ? -1 : 1,
+  );
+  const latestById = new Map(sortedRecords.map((record) => [record.id, record]));
+  return sortedRecords.filter((record) => latestById.get(record.id) === record);
+}
+
 export async function importStrokeFile(session: Session, file: SyncFile): Promise<void> {
   const { database } = session;
   const [surfaceId = ''] = file.subject;
@@ -83,9 +95,7 @@ export async function importStrokeFile(session: Session, file: SyncFile): Promis
   const records = await decodeNewOperations(session, surfaceId, decodeLines(bytes));
   if (!records) return void session.damagedNames.add(file.name);
 
-  // Newest first, so that a stroke that is already erased never shows between two batches.
-  records.sort((first, second) => (first.hlcTimestamp < second.hlcTimestamp ? 1 : -1));
-  for (const batch of splitIntoBatches(records, BATCH_SIZE)) {
+  for (const batch of splitIntoBatches(selectLatestOperations(records), BATCH_SIZE)) {
     await session.awaitCheckpoint();
     if (mergeRecords(database, batch).length > 0) return;
   }

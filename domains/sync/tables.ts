@@ -4,9 +4,9 @@ import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { SyncedTable } from '@/core/db/columns';
 
 import { strokes } from '../ink/schema';
-import { pages } from '../notebooks/schema';
-import { listRelations, listSyncedTables } from '../trash/relations';
-import { annotations } from '../units/schema';
+import { listSyncedTables, relations } from '../trash/relations';
+import { surfaceTables } from '../trash/rowTree';
+import { purges } from '../trash/schema';
 
 interface ParentReference {
   columnKey: string;
@@ -21,8 +21,6 @@ export interface TableInfo {
   valueColumns: Record<string, SQLiteColumn>;
   parents: ParentReference[];
 }
-
-const relations = listRelations();
 
 function describeTable(table: SyncedTable): TableInfo {
   const { id, hlcTimestamp, baseHlcTimestamps, ...valueColumns } =
@@ -69,6 +67,7 @@ export function getTable(tableName: string): TableInfo {
 }
 
 export const STROKES_TABLE_NAME: string = getTableName(strokes);
+export const PURGES_TABLE_NAME: string = getTableName(purges);
 
 /** Tables whose `id` is the `surfaceId` of ink. */
-export const SURFACE_TABLE_NAMES: string[] = [getTableName(pages), getTableName(annotations)];
+export const SURFACE_TABLE_NAMES: string[] = surfaceTables.map(getTableName);

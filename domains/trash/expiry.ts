@@ -13,6 +13,7 @@ import { materials } from '@/domains/units/schema';
 
 import { purgeRecord } from './purge';
 import { RETENTION_DAY_COUNT, trashTables } from './repository';
+import { purgeConflicts } from './schema';
 
 const RETENTION_MS = RETENTION_DAY_COUNT * millisecondsInDay;
 /** A longer gap between two checks cannot be told apart from a clock that was set forward. */
@@ -45,6 +46,7 @@ export function purgeExpiredRecords(database: Database): void {
   database.runTransaction(({ orm, nowMs }) => {
     const cutoffMs = nowMs - RETENTION_MS;
     if (updateClockStableSince(database, nowMs) > cutoffMs) return;
+    orm.delete(purgeConflicts).where(lt(purgeConflicts.createdAt, cutoffMs)).run();
     // `deletedAt` comes from the deleting device's clock, which may be behind; its HLC catches up on sync.
     const cutoffHlc = formatHlc({ timeMs: cutoffMs, counter: 0, deviceId: '' });
     for (const table of expiringTables) {

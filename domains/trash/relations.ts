@@ -5,7 +5,7 @@ import type { SyncedTable } from '@/core/db/columns';
 import * as schema from '@/domains/schema';
 
 /** A foreign key between two synced tables. */
-export interface Relation {
+interface Relation {
   childTable: SyncedTable;
   parentTable: SyncedTable;
   column: SQLiteColumn;
@@ -19,18 +19,16 @@ export function listSyncedTables(): SyncedTable[] {
   );
 }
 
-export function listRelations(): Relation[] {
-  return listSyncedTables().flatMap((childTable) =>
-    getTableConfig(childTable).foreignKeys.flatMap((foreignKey) => {
-      const { columns, foreignTable } = foreignKey.reference();
-      return Object.entries(getTableColumns(childTable))
-        .filter(([, column]) => columns.some(({ name }) => name === column.name))
-        .map(([propertyName, column]) => ({
-          childTable,
-          parentTable: foreignTable as SyncedTable,
-          column,
-          propertyName,
-        }));
-    }),
-  );
-}
+export const relations: Relation[] = listSyncedTables().flatMap((childTable) =>
+  getTableConfig(childTable).foreignKeys.flatMap((foreignKey) => {
+    const { columns, foreignTable } = foreignKey.reference();
+    return Object.entries(getTableColumns(childTable))
+      .filter(([, column]) => columns.some(({ name }) => name === column.name))
+      .map(([propertyName, column]) => ({
+        childTable,
+        parentTable: foreignTable as SyncedTable,
+        column,
+        propertyName,
+      }));
+  }),
+);

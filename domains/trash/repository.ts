@@ -10,7 +10,7 @@ import { groups, schoolYears, subjects } from '@/domains/school/schema';
 import { units } from '@/domains/units/schema';
 
 import { purgeRecord } from './purge';
-import { listRelations } from './relations';
+import { relations } from './relations';
 
 export const RETENTION_DAY_COUNT = 30;
 
@@ -110,7 +110,7 @@ export function restoreRecord(database: Database, table: SyncedTable, id: string
       .get();
     if (!row) return;
     if (row.deletedAt !== null) transaction.restore(table, id);
-    for (const { childTable, parentTable, column, propertyName } of listRelations()) {
+    for (const { childTable, parentTable, column, propertyName } of relations) {
       if (childTable === table && column.notNull)
         restoreRecord(database, parentTable, String(row[propertyName]));
     }

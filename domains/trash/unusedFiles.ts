@@ -6,6 +6,7 @@ import { ATTACHMENT_DIRECTORY, getAttachmentUri } from '@/core/files';
 import type { Services } from '@/core/services';
 
 import { listSyncedTables } from './relations';
+import { purgeConflictRecords } from './schema';
 
 type FileServices = Pick<Services, 'database' | 'files'>;
 
@@ -21,14 +22,28 @@ export function listReferencedFilePaths({ orm }: Database): Set<string> {
   return new Set(rows.map(({ filePath }) => String(filePath)));
 }
 
+/** The referenced files, and those that restoring a purge conflict needs. */
+function listRetainedFilePaths(database: Database): Set<string> {
+  const { filePath } = purgeConflictRecords;
+  const rows = database.orm
+    .selectDistinct({ filePath })
+    .from(purgeConflictRecords)
+    .where(isNotNull(filePath))
+    .all();
+  return new Set([
+    ...listReferencedFilePaths(database),
+    ...rows.map((row) => String(row.filePath)),
+  ]);
+}
+
 /** Runs `purge`, then removes the files that only the purged rows referenced. */
 export async function purgeWithFiles(
   { database, files }: FileServices,
   purge: () => void,
 ): Promise<void> {
-  const previousPaths = listReferencedFilePaths(database);
+  const previousPaths = listRetainedFilePaths(database);
   database.runTransaction(purge);
-  const remainingPaths = listReferencedFilePaths(database);
+  const remainingPaths = listRetainedFilePaths(database);
   for (const path of previousPaths) {
     if (!remainingPaths.has(path)) await files.remove(getAttachmentUri(files, path));
   }
@@ -40,7 +55,7 @@ export async function purgeWithFiles(
  */
 export async function removeUnusedFiles({ database, files }: FileServices): Promise<void> {
   const uris = await files.listFiles(getAttachmentUri(files, ATTACHMENT_DIRECTORY));
-  const referencedPaths = listReferencedFilePaths(database);
+  const referencedPaths = listRetainedFilePaths(database);
   const unusedPaths = uris
     .map((uri) => uri.slice(uri.lastIndexOf(ATTACHMENT_DIRECTORY)))
     .filter((path) => !referencedPaths.has(path));
