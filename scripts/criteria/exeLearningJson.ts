@@ -2,9 +2,9 @@
 import type { BlockDraft, CriterionDraft, Stage } from '@/domains/curriculum/catalogueFile';
 
 import { normalizeDescriptors } from './descriptors';
-import { isExcludedRow } from './exclusions';
 import { createLevels, formatAgeVariant } from './levels';
 import type { Source } from './sourceFiles';
+import { repairValencianRows, SUPERSEDED_VALENCIAN_SUBJECT_KEYS } from './valencianRows';
 
 interface CriterionEntry {
   codigo: string;
@@ -33,8 +33,6 @@ const STAGE_KEY_PATTERNS: Record<Stage, RegExp> = {
 const FIRST_AGE_OF_SECOND_CYCLE = 3;
 const GALICIAN_CODE_PATTERN = /^(CA ?\d+\.\d+)[.,\s]*/;
 const GALICIAN_OBJECTIVE_PATTERN = /^OBX ?(\d+)\.?\s*/;
-/** A leading number, a doubled full stop, or the heading of the next row. */
-const VALENCIAN_RESIDUE_PATTERN = /^[\d.]+\s*|(?<=\.) (\.|Criteri d’avaluació)$/g;
 const LOWER_CASE_WORD_PATTERN = /^(i|de|en|la|a|al|per)$/;
 
 function parseLevelKey(stage: Stage, levelKey: string): Pick<BlockDraft, 'levels' | 'variant'> {
@@ -69,7 +67,7 @@ function parseCodeAndText(
 ): Pick<CriterionDraft, 'code' | 'text'> {
   const text = descripcion.normalize('NFC').trim();
   if (scope === 'es-cn') return { code: /CE(\d+\.\d+)$/.exec(codigo)?.[1] ?? null, text };
-  if (scope === 'es-vc') return { code: null, text: text.replace(VALENCIAN_RESIDUE_PATTERN, '') };
+  if (scope === 'es-vc') return { code: null, text };
   const code = GALICIAN_CODE_PATTERN.exec(text)?.[1]?.replace(' ', '') ?? null;
   return { code, text: text.replace(GALICIAN_CODE_PATTERN, '') };
 }
@@ -78,7 +76,7 @@ function parseSubject(
   source: Source,
   stage: Stage,
   entry: SubjectEntry,
-): Pick<BlockDraft, 'competences' | 'criteria' | 'isIncomplete'> {
+): Pick<BlockDraft, 'competences' | 'criteria'> {
   // The Valencian Infantil decree links its criteria to no competence.
   const hasLinks = !(source.scope === 'es-vc' && stage === 'infantil');
   const competences = Object.entries(entry.competencias_especificas).map(
@@ -89,21 +87,23 @@ function parseSubject(
       rows,
     }),
   );
+  const criteria = competences.flatMap(({ code, rows }) =>
+    rows.map((row) => ({
+      ...parseCodeAndText(source, row),
+      specificCompetenceCode: hasLinks ? code : null,
+      competenceCodes: normalizeDescriptors(row.competencias_clave),
+    })),
+  );
   return {
-    isIncomplete: competences.some(({ rows }) =>
-      rows.some(({ codigo }) => isExcludedRow(source, codigo)),
-    ),
     competences: competences.map(({ code, text }) => ({ code, text })),
-    criteria: competences.flatMap(({ code, rows }) =>
-      rows
-        .filter(({ codigo }) => !isExcludedRow(source, codigo))
-        .map((row) => ({
-          ...parseCodeAndText(source, row),
-          specificCompetenceCode: hasLinks ? code : null,
-          competenceCodes: normalizeDescriptors(row.competencias_clave),
-        })),
-    ),
+    criteria: source.scope === 'es-vc' ? repairValencianRows(criteria) : criteria,
   };
+}
+
+function isSuperseded({ scope }: Source, stage: Stage, subjectKey: string): boolean {
+  return (
+    scope === 'es-vc' && stage === 'eso' && SUPERSEDED_VALENCIAN_SUBJECT_KEYS.includes(subjectKey)
+  );
 }
 
 export function parseExeLearningJson(json: string, source: Source): BlockDraft[] {
@@ -112,12 +112,15 @@ export function parseExeLearningJson(json: string, source: Source): BlockDraft[]
     const levelEntries =
       stageEntries.find(([key]) => STAGE_KEY_PATTERNS[stage].test(key))?.[1] ?? {};
     return Object.entries(levelEntries).flatMap(([levelKey, subjects]) =>
-      Object.values(subjects).map((entry) => ({
-        subject: formatSubjectName(entry.denominacion),
-        ...parseLevelKey(stage, levelKey),
-        legalReference: source.legalReference,
-        ...parseSubject(source, stage, entry),
-      })),
+      Object.entries(subjects)
+        .filter(([key]) => !isSuperseded(source, stage, key))
+        .map(([, entry]) => ({
+          subject: formatSubjectName(entry.denominacion),
+          ...parseLevelKey(stage, levelKey),
+          legalReference: source.legalReference,
+          isIncomplete: false,
+          ...parseSubject(source, stage, entry),
+        })),
     );
   });
 }

@@ -1,7 +1,8 @@
 import { parseExeLearningJson } from './exeLearningJson';
 import type { Source } from './sourceFiles';
 import { parseSubjectJson } from './subjectJson';
-import { VALENCIAN_FAULTS, validateBlocks } from './validateBlocks';
+import { repairValencianRows } from './valencianRows';
+import { omitCutCriteria, VALENCIAN_FAULTS, validateBlocks } from './validateBlocks';
 
 function createSource(overrides: Partial<Source>): Source {
   const fields = {
@@ -71,6 +72,20 @@ describe('parseSubjectJson', () => {
     expect(block?.criteria).toMatchObject([{ code: '1.1', text: 'Sumar peras.' }]);
   });
 
+  it('removes the heading that follows a criterion', () => {
+    const json = createSubjectJson('eso', { curso: 1 }).replace('peras.', 'peras. Estrategias:');
+    expect(parseSubjectJson(json, createSource({}))[0]?.criteria[0]?.text).toBe('Sumar peras.');
+  });
+
+  it.each(['Sumar las peras de', 'Sumar las pe-', 'con las peras.'])(
+    'leaves out the cut criterion "%s"',
+    (text) => {
+      const json = createSubjectJson('eso', { curso: 1 }).replace('Sumar peras.', text);
+      const { blocks } = omitCutCriteria(parseSubjectJson(json, createSource({})));
+      expect(blocks).toMatchObject([{ isIncomplete: true, criteria: [] }]);
+    },
+  );
+
   it('leaves out an excluded criterion and marks its block as incomplete', () => {
     const json = createSubjectJson('bachillerato', { curso: 1 }, ['cri-1-9-2', 'cri-1-9-3']);
     const [block] = parseSubjectJson(
@@ -113,4 +128,17 @@ it.each([
   const json = createRegionJson('ESO', '2n ESO', { codigo: '', descripcion });
   const drafts = parseExeLearningJson(json, createSource({ scope: 'es-vc' }));
   expect(validateBlocks(drafts, VALENCIAN_FAULTS).blocks).toHaveLength(expectedBlockCount);
+});
+
+it('joins a Valencian row that a page break cut in two', () => {
+  const rows = ['Comptar les peres de', 'la cistella.', 'Pesar les pomes.'].map((text) => ({
+    code: null,
+    text,
+    specificCompetenceCode: '1',
+    competenceCodes: [],
+  }));
+  expect(repairValencianRows(rows).map(({ text }) => text)).toEqual([
+    'Comptar les peres de la cistella.',
+    'Pesar les pomes.',
+  ]);
 });

@@ -4,15 +4,21 @@ import {
   type BlockDraft,
   type CatalogueFile,
 } from '@/domains/curriculum/catalogueFile';
-import { regions } from '@/domains/school/region';
+import { regions, type Region } from '@/domains/school/region';
 
 import { parseExeLearningJson } from './exeLearningJson';
 import { extractAnnex } from './gazette/annexes';
 import { createLexicon, type Lexicon } from './gazette/lexicon';
 import { parseGazette } from './gazette/parseGazette';
+import { parseValencianAmendment } from './gazette/valencianAmendment';
 import type { Source } from './sourceFiles';
 import { parseSubjectJson } from './subjectJson';
-import { VALENCIAN_FAULTS, validateBlocks, type ValidationResult } from './validateBlocks';
+import {
+  omitCutCriteria,
+  VALENCIAN_FAULTS,
+  validateBlocks,
+  type ValidationResult,
+} from './validateBlocks';
 
 export interface SourceText {
   source: Source;
@@ -32,8 +38,13 @@ const REPOSITORY_CREDITS: Record<string, string> = {
 const CANARY_ISLANDS_CREDIT =
   'Derivados de ateeducacion/curriculo_lomloe_canarias, bajo licencia CC BY 4.0.';
 
-/** The JSON sources in Spanish that the lexicon is built from. */
-const LEXICON_SCOPES = ['es-an', 'es-as', 'es-cb', 'es-cl', 'es-cm', 'es-cn'];
+const VALENCIAN_AMENDMENT_PATH = 'sources/es-vc/eso-amendment-2024.txt';
+
+type Lexicons = Record<'spanish' | 'valencian', Lexicon>;
+
+function isJsonSource({ path }: Source): boolean {
+  return path.endsWith('.json');
+}
 
 function parseJsonSource({ source, text }: SourceText): BlockDraft[] {
   const parse =
@@ -46,14 +57,29 @@ function validateJsonBlocks({ scope }: Source, blocks: BlockDraft[]): Validation
   const unreliableBlocks = blocks.filter(
     ({ levels }) => scope === 'es-vc' && getStage(levels) === 'eso',
   );
-  const result = validateBlocks(unreliableBlocks, VALENCIAN_FAULTS);
-  const reliableBlocks = blocks.filter((block) => !unreliableBlocks.includes(block));
-  return { ...result, blocks: [...reliableBlocks, ...result.blocks] };
+  const reliable = omitCutCriteria(blocks.filter((block) => !unreliableBlocks.includes(block)));
+  const unreliable = validateBlocks(unreliableBlocks, VALENCIAN_FAULTS);
+  return {
+    blocks: [...reliable.blocks, ...unreliable.blocks],
+    omissions: [...reliable.omissions, ...unreliable.omissions],
+  };
 }
 
-function parseSource({ source, text }: SourceText, lexicon: Lexicon): ValidationResult {
-  if (source.path.endsWith('.json'))
-    return validateJsonBlocks(source, parseJsonSource({ source, text }));
+/** Builds a lexicon from the JSON sources of `scopes`, which share a language. */
+function createScopeLexicon(sourceTexts: SourceText[], scopes: Region[]): Lexicon {
+  return createLexicon(
+    sourceTexts
+      .filter(({ source }) => scopes.includes(source.scope) && isJsonSource(source))
+      .flatMap(parseJsonSource)
+      .flatMap((block) => [...block.competences, ...block.criteria].map(({ text }) => text)),
+  );
+}
+
+function parseSource({ source, text }: SourceText, lexicons: Lexicons): ValidationResult {
+  if (isJsonSource(source)) return validateJsonBlocks(source, parseJsonSource({ source, text }));
+  if (source.path === VALENCIAN_AMENDMENT_PATH)
+    return validateBlocks(parseValencianAmendment(text, source.legalReference, lexicons.valencian));
+  const lexicon = lexicons.spanish;
   return validateBlocks(
     source.stages.flatMap((stage) => {
       const { annex, ...format } = extractAnnex(text, source.scope, stage);
@@ -66,15 +92,20 @@ function parseSource({ source, text }: SourceText, lexicon: Lexicon): Validation
 export function parseSources(
   sourceTexts: SourceText[],
 ): { catalogue: CatalogueFile; omissions: string[] }[] {
-  const lexicon = createLexicon(
-    sourceTexts
-      .filter(({ source }) => LEXICON_SCOPES.includes(source.scope))
-      .flatMap(parseJsonSource)
-      .flatMap((block) => [...block.competences, ...block.criteria].map(({ text }) => text)),
-  );
+  const lexicons = {
+    spanish: createScopeLexicon(sourceTexts, [
+      'es-an',
+      'es-as',
+      'es-cb',
+      'es-cl',
+      'es-cm',
+      'es-cn',
+    ]),
+    valencian: createScopeLexicon(sourceTexts, ['es-ct', 'es-ib', 'es-vc']),
+  };
   return regions.map((scope) => {
     const scopeTexts = sourceTexts.filter(({ source }) => source.scope === scope);
-    const results = scopeTexts.map((sourceText) => parseSource(sourceText, lexicon));
+    const results = scopeTexts.map((sourceText) => parseSource(sourceText, lexicons));
     const credits = new Set(
       scopeTexts.map(({ source }) => REPOSITORY_CREDITS[source.repository] ?? source.repository),
     );

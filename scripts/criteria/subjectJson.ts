@@ -2,7 +2,7 @@
 import type { BlockDraft, CriterionDraft, Stage } from '@/domains/curriculum/catalogueFile';
 
 import { normalizeDescriptors } from './descriptors';
-import { isExcludedRow } from './exclusions';
+import excludedCriteria from './excludedCriteria.json';
 import { createLevels, formatAgeVariant, getCycleYears } from './levels';
 import type { Source } from './sourceFiles';
 
@@ -36,6 +36,13 @@ interface SubjectFile {
 }
 
 const AGE_BEFORE_SECOND_CYCLE = 2;
+/** The heading of the guidance that follows a Balearic criterion. */
+const TRAILING_HEADING_PATTERN = /(?<=\.) \p{Lu}[^.]{0,40}:$/u;
+
+/** True for a row that differs from the gazette. `rowId` is its identifier in the source file. */
+function isExcludedRow({ path }: Source, rowId: string): boolean {
+  return (excludedCriteria as Record<string, string[]>)[path]?.includes(rowId) ?? false;
+}
 
 function getText(localizedText: LocalizedText): string {
   return (Object.values(localizedText)[0] ?? '').normalize('NFC').replace(/^[.,\s]+|\s+$/g, '');
@@ -82,7 +89,10 @@ export function parseSubjectJson(json: string, source: Source): BlockDraft[] {
       criteria: rows.map((row) => {
         const competence = competences.find(({ id }) => id === row.competenciaEspecificaRef);
         return {
-          ...parseCodeAndText(row.codigoOficial, getText(row.texto)),
+          ...parseCodeAndText(
+            row.codigoOficial,
+            getText(row.texto).replace(TRAILING_HEADING_PATTERN, ''),
+          ),
           specificCompetenceCode: competence?.codigoOficial ?? null,
           competenceCodes: normalizeDescriptors(
             row.descriptoresOperativosRefs ?? competence?.descriptoresOperativosRefs ?? [],

@@ -16,6 +16,9 @@ const MAX_TEXT_LENGTH = 1000;
 /** A block that loses a larger share of its criteria is left out whole. */
 const MAX_OMITTED_FRACTION = 1 / 3;
 
+const CUT_ENDING_PATTERN =
+  /([,;:-]|\s(de|del|el|la|las|los|y|e|o|a|en|con|que|para|por|su|sus|un|una|\p{L}+ndo))$/u;
+
 /** Tests of a criterion's text, by the name of the fault that each finds. */
 type TextFaults = Record<string, (text: string) => boolean>;
 
@@ -31,14 +34,12 @@ const GAZETTE_FAULTS = {
     /\p{Ll}{2}[-\u00ad] \p{Ll}{2}/u.test(text) && !/\s-\p{L}/u.test(text),
   'incomplete sentence': (text) =>
     !/^\p{Lu}.{15}/u.test(text) ||
-    /([,;:-]|\s(de|del|el|la|las|los|y|e|o|a|en|con|que|para|por|su|sus|un|una|\p{L}+ndo))$/u.test(
-      text,
-    ) ||
+    CUT_ENDING_PATTERN.test(text) ||
     /\. \p{Lu}[^.]*[^.)]$/u.test(text),
   'excessive length': (text) => text.length > MAX_TEXT_LENGTH,
 } satisfies TextFaults;
 
-/** A missing full stop is no fault: Biologia i Geologia has none. */
+/** A missing full stop is no fault: some subjects have none. */
 export const VALENCIAN_FAULTS: TextFaults = {
   'heading or syllabus': (text) =>
     /•|^Bloc \d|Compet[eè]ncia específica|Criteris d.avaluació/.test(text),
@@ -49,8 +50,35 @@ export const VALENCIAN_FAULTS: TextFaults = {
   'excessive length': GAZETTE_FAULTS['excessive length'],
 };
 
-function findTextFault(text: string, faults: TextFaults): string | undefined {
-  return Object.entries(faults).find(([, hasFault]) => hasFault(text))?.[0];
+const STRUCTURED_SOURCE_FAULTS: TextFaults = {
+  'incomplete sentence': (text) => /^\p{Ll}/u.test(text) || CUT_ENDING_PATTERN.test(text),
+};
+
+function getBlockLabel(draft: BlockDraft): string {
+  return `${draft.levels.join('+')} ${getBlockName(draft)}`;
+}
+
+function omitFaultyCriteria(
+  draft: BlockDraft,
+  faults: TextFaults,
+): { block: BlockDraft; omissions: string[] } {
+  const omissions: string[] = [];
+  const criteria = draft.criteria.filter(({ code, text }) => {
+    const fault = Object.entries(faults).find(([, hasFault]) => hasFault(text))?.[0];
+    if (fault) omissions.push(`${getBlockLabel(draft)} ${code}: ${fault}: ${text}`);
+    return !fault;
+  });
+  const isIncomplete = draft.isIncomplete || omissions.length > 0;
+  return { block: { ...draft, criteria, isIncomplete }, omissions };
+}
+
+/** For a source whose structure is reliable: leaves out only the criteria that are cut short. */
+export function omitCutCriteria(drafts: BlockDraft[]): ValidationResult {
+  const results = drafts.map((draft) => omitFaultyCriteria(draft, STRUCTURED_SOURCE_FAULTS));
+  return {
+    blocks: results.map(({ block }) => block),
+    omissions: results.flatMap(({ omissions }) => omissions),
+  };
 }
 
 /** Gazettes skip or repeat a number now and then, but never return to an earlier competence. */
@@ -74,18 +102,16 @@ export function validateBlocks(
   const result: ValidationResult = { blocks: [], omissions: [] };
   const acceptedLabels = new Set<string>();
   for (const draft of drafts) {
-    const label = `${draft.levels.join('+')} ${getBlockName(draft)}`;
-    const criteria = draft.criteria.filter(({ code, text }) => {
-      const fault = findTextFault(text, faults);
-      if (fault) result.omissions.push(`${label} ${code}: ${fault}: ${text}`);
-      return !fault;
-    });
-    const omittedCount = draft.criteria.length - criteria.length;
+    const label = getBlockLabel(draft);
+    const { block, omissions } = omitFaultyCriteria(draft, faults);
+    const { criteria } = block;
+    result.omissions.push(...omissions);
     const blockFault = [
       (criteria.length === 0 || draft.levels.length === 0) && 'no criteria or no level',
       acceptedLabels.has(label) && 'repeated subject and level',
       !isInSequence(criteria) && 'codes out of sequence',
-      omittedCount > draft.criteria.length * MAX_OMITTED_FRACTION && 'too many damaged criteria',
+      omissions.length > draft.criteria.length * MAX_OMITTED_FRACTION &&
+        'too many damaged criteria',
     ].find(Boolean);
     if (blockFault) {
       result.omissions.push(
@@ -94,11 +120,7 @@ export function validateBlocks(
       continue;
     }
     acceptedLabels.add(label);
-    result.blocks.push({
-      ...draft,
-      criteria,
-      isIncomplete: draft.isIncomplete || omittedCount > 0 || hasNumberingGap(criteria),
-    });
+    result.blocks.push({ ...block, isIncomplete: block.isIncomplete || hasNumberingGap(criteria) });
   }
   return result;
 }

@@ -4,7 +4,7 @@ import type { Region } from '@/domains/school/region';
 
 import type { Layout } from './criteriaRuns';
 
-type Rewrite = [pattern: RegExp, replacement: string | ((match: string) => string)];
+export type Rewrite = [pattern: RegExp, replacement: string | ((match: string) => string)];
 
 interface AnnexFormat {
   /** The subjects lie between the first match of `start` and the next match of `end`. */
@@ -31,6 +31,8 @@ const murciaAnnex = createAnnexRange('III', 'IV', 'Anexo');
 const RUN_ON_REWRITES: Rewrite[] = [
   [/ (?=\d{1,2}\.\d{1,2}\.? ?\p{Lu})/gu, '\n'],
   [/ (?=\d{1,2}\. \p{Lu}\p{Ll}+[aei]r(se)?\b)/gu, '\n'],
+  // A competence that follows the descriptors of the previous one.
+  [/(?<=\p{Lu}{2}\d\.?) (?=\d{1,2}\. \p{Lu}\p{Ll})/gu, '\n'],
   [/ (Competencia(?: específica)? \d+\.?|\d+\. Competencia específica)(?=\n)/g, '\n$1'],
   [
     / (Criterios de evaluación(?=\n)|CRITERIOS DE EVALUACIÓN|Saberes básicos|SABERES BÁSICOS)\s/g,
@@ -88,7 +90,14 @@ const annexFormats: Partial<Record<`${Region}/${Stage}`, AnnexFormat>> = {
   },
   'es-ri/bachillerato': {
     ...secondAnnex,
-    rewrites: [[/(?<=\.) +(?=\d\.\d\.? \p{Lu}|Competencia específica \d)/gu, '\n']],
+    rewrites: [
+      [/(?<=\.) +(?=\d\.\d\.? \p{Lu}|Competencia específica \d)/gu, '\n'],
+      // The competences of Griego have lost their numbers after the first.
+      [/^(?=Distinguir los étimos y formantes griegos)/m, '2. '],
+      [/^(?=Leer, interpretar y comentar textos griegos)/m, '3. '],
+      [/^(?=Analizar las características de la civilización griega)/m, '4. '],
+      [/^(?=Valorar críticamente el patrimonio .* civilización griega)/m, '5. '],
+    ],
   },
   'es-pv/eso': thirdAnnex,
   'es-pv/bachillerato': {
@@ -124,6 +133,13 @@ function getDefaultLayout(scope: Region): Layout {
   return scope === 'es-nc' || scope === 'es-pv' ? 'columns' : 'wrapped';
 }
 
+export function applyRewrites(text: string, rewrites: Rewrite[]): string {
+  return rewrites.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement as string),
+    text,
+  );
+}
+
 export function extractAnnex(
   text: string,
   scope: Region,
@@ -141,9 +157,6 @@ export function extractAnnex(
   if (startIndex < 0) throw new Error(`${scope} ${stage} has no match for annex start ${start}`);
   const remainder = normalizedText.slice(startIndex);
   const endIndex = remainder.search(end);
-  const annex = rewrites.reduce(
-    (result, [pattern, replacement]) => result.replace(pattern, replacement as string),
-    endIndex < 0 ? remainder : remainder.slice(0, endIndex),
-  );
+  const annex = applyRewrites(endIndex < 0 ? remainder : remainder.slice(0, endIndex), rewrites);
   return { annex, layout: layout ?? getDefaultLayout(scope), hasUpperCaseSubjects };
 }

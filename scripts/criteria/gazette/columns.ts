@@ -10,15 +10,24 @@ const MAX_SHIFT = 26;
 const BEAM_WIDTH = 60;
 /** Log-likelihood cost of each character between a boundary and its column's offset. */
 const SHIFT_COST = 0.25;
+/** Cost of each character by which a justified line misses the width of its column. */
+const MISFIT_COST = 1;
+const MAX_FREE_MISFIT = 3;
 /** The best reading must be about 50 times as likely as the next one. */
 const MIN_SCORE_MARGIN = 4;
 
 const CODE_PATTERN = /(?<=^|\s)\d{1,2}\. ?\d{1,2}\.?\s*(?=\p{Lu})/gu;
 
+interface ColumnOptions {
+  lexicon: Lexicon;
+  /** The approximate character count of a full line, when the text is justified. */
+  justifiedWidth?: number;
+}
+
 interface Reading {
   /** The lines of each column. */
   columns: string[][];
-  shiftCost: number;
+  layoutCost: number;
   score: number;
 }
 
@@ -48,7 +57,7 @@ function findColumnOffsets(pageLines: Line[], columnCount: number): number[] {
 }
 
 /** Where the gap between two columns shrinks to one space, every nearby word may start the cell. */
-function listBoundaries(raw: string, offset: number): number[] {
+function listBoundaries(raw: string, offset: number, isJustified: boolean): number[] {
   const isNear = (index: number): boolean => Math.abs(index - offset) <= MAX_SHIFT - 6;
   const codeIndex = findIndexes(raw, CODE_PATTERN).find(isNear);
   if (codeIndex !== undefined) return [codeIndex];
@@ -58,16 +67,28 @@ function listBoundaries(raw: string, offset: number): number[] {
   );
   if (alignedIndex !== undefined) return [alignedIndex];
   if (raw.slice(offset - MAX_SHIFT / 2, offset + 1).trim() === '') return [offset];
-  const nearIndexes = wordIndexes.filter(
-    (index) => index >= offset - MAX_SHIFT && index <= offset + 8,
+  // A justified cell can run past the offset to the end of the line.
+  const nearIndexes = [...wordIndexes, ...(isJustified ? [raw.length] : [])].filter(
+    (index) => index >= offset - MAX_SHIFT && index <= offset + (isJustified ? 12 : 8),
   );
   return raw.slice(offset - 1, offset + 1).trim() === '' ? [...nearIndexes, offset] : nearIndexes;
 }
 
-function listSplits(raw: string, offsets: number[]): { cells: string[]; shift: number }[] {
+/** Justified lines fill their column, except the last line of a sentence. */
+function calculateMisfit(cell: string, justifiedWidth: number): number {
+  const excess = cell.length - justifiedWidth;
+  const misfit = /[^.]$/.test(cell) ? Math.abs(excess) : excess;
+  return Math.max(0, misfit - MAX_FREE_MISFIT);
+}
+
+function listSplits(
+  raw: string,
+  offsets: number[],
+  { justifiedWidth }: ColumnOptions,
+): { cells: string[]; cost: number }[] {
   let splits = [{ boundaries: [0], shift: 0 }];
   for (const offset of offsets) {
-    const candidates = listBoundaries(raw, offset);
+    const candidates = listBoundaries(raw, offset, justifiedWidth !== undefined);
     splits = splits.flatMap(({ boundaries, shift }) =>
       (candidates.length > 0 ? candidates : [offset]).map((boundary) => ({
         boundaries: [...boundaries, boundary],
@@ -79,15 +100,18 @@ function listSplits(raw: string, offsets: number[]): { cells: string[]; shift: n
     .filter(({ boundaries }) =>
       boundaries.every((boundary, index) => boundary >= (boundaries[index - 1] ?? 0)),
     )
-    .map(({ boundaries, shift }) => ({
-      cells: boundaries.map((boundary, index) =>
+    .map(({ boundaries, shift }) => {
+      const cells = boundaries.map((boundary, index) =>
         raw
           .slice(boundary, boundaries[index + 1])
           .replace(/\s+/g, ' ')
           .trim(),
-      ),
-      shift,
-    }));
+      );
+      const misfit = justifiedWidth
+        ? cells.reduce((sum, cell) => sum + calculateMisfit(cell, justifiedWidth), 0)
+        : 0;
+      return { cells, cost: shift * SHIFT_COST + misfit * MISFIT_COST };
+    });
 }
 
 function createColumnScorer(lexicon: Lexicon): (lines: string[]) => number {
@@ -113,25 +137,25 @@ function readRow(
   rowLines: Line[],
   getOffsets: (line: Line) => number[],
   columnCount: number,
-  lexicon: Lexicon,
+  options: ColumnOptions,
 ): string[][] {
-  const scoreColumn = createColumnScorer(lexicon);
+  const scoreColumn = createColumnScorer(options.lexicon);
   let readings: Reading[] = [
-    { columns: Array.from({ length: columnCount }, () => []), shiftCost: 0, score: 0 },
+    { columns: Array.from({ length: columnCount }, () => []), layoutCost: 0, score: 0 },
   ];
   for (const line of rowLines) {
-    const splits = listSplits(line.raw, getOffsets(line));
+    const splits = listSplits(line.raw, getOffsets(line), options);
     readings = readings
       .flatMap((reading) =>
-        splits.map(({ cells, shift }) => {
+        splits.map(({ cells, cost }) => {
           const columns = reading.columns.map((lines, index) =>
             cells[index] ? [...lines, cells[index]] : lines,
           );
-          const shiftCost = reading.shiftCost + shift * SHIFT_COST;
+          const layoutCost = reading.layoutCost + cost;
           return {
             columns,
-            shiftCost,
-            score: columns.reduce((sum, lines) => sum + scoreColumn(lines), -shiftCost),
+            layoutCost,
+            score: columns.reduce((sum, lines) => sum + scoreColumn(lines), -layoutCost),
           };
         }),
       )
@@ -150,7 +174,7 @@ function readRow(
 export function splitColumns(
   tableLines: Line[],
   columnCount: number,
-  lexicon: Lexicon,
+  options: ColumnOptions,
 ): string[][] {
   const pages = Map.groupBy(tableLines, (line) => line.pageIndex);
   const pageOffsets = new Map(
@@ -163,7 +187,7 @@ export function splitColumns(
     if (rows.length === 0 || findIndexes(line.raw, CODE_PATTERN).length > 0) rows.push([]);
     rows.at(-1)?.push(line);
   }
-  const rowCells = rows.map((rowLines) => readRow(rowLines, getOffsets, columnCount, lexicon));
+  const rowCells = rows.map((rowLines) => readRow(rowLines, getOffsets, columnCount, options));
   return Array.from({ length: columnCount }, (_, index) =>
     rowCells.flatMap((cells) => cells[index] ?? []),
   );

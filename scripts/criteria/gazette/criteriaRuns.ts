@@ -27,6 +27,8 @@ export interface ParserContext {
   lexicon: Lexicon;
   /** Set when the syllabus has bare lines that equal a subject's name. */
   hasUpperCaseSubjects?: boolean;
+  /** The approximate character count of a full line in a table of justified columns. */
+  justifiedWidth?: number;
 }
 
 export interface ParsedCriterion {
@@ -109,8 +111,15 @@ function parseCriteria(
     else if (layout !== 'paragraphs') items.at(-1)?.lines.push(line);
     else items.push({ code: null, specificCompetenceCode, lines: [line] });
   }
-  return items.map(({ lines: itemLines, ...item }) => ({
-    ...item,
+  return items.map(({ code, specificCompetenceCode, lines: itemLines }, index) => ({
+    code,
+    // A misprinted code between two of its heading's may also name a later competence.
+    specificCompetenceCode:
+      [items[index - 1], items[index + 1]].every(
+        (neighbour) => neighbour?.specificCompetenceCode === competenceCode,
+      ) && competenceCode
+        ? competenceCode
+        : specificCompetenceCode,
     text:
       layout === 'paragraphs'
         ? itemLines.join('')
@@ -148,7 +157,7 @@ function parsePassage(
   context: ParserContext,
 ): ParsedCriterion[][] {
   if (levels.length > 1 && context.layout === 'columns') {
-    const columns = splitColumns(lines, levels.length, context.lexicon);
+    const columns = splitColumns(lines, levels.length, context);
     return columns.map((columnLines) =>
       markUnterminated(parseCriteria(columnLines, competenceCode, context)),
     );

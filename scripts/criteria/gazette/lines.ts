@@ -19,6 +19,7 @@ const PAGE_MARGIN_PATTERN = new RegExp(
     '\\d{3,5}',
     'N[úu]m(?:ero|\\.) ?\\d+(?: .*Página \\d+)?',
     'B\\.O\\.C\\.M\\. Núm\\. \\d+',
+    'Num\\. \\d+ / [\\d.]+ \\d+',
     'Pág(?:\\.|ina) ?\\d+',
     'BOCM(?:-[\\d-]+)?',
     'BOLETÍN OFICIAL DE.*',

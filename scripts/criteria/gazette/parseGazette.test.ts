@@ -94,6 +94,22 @@ it('splits side-by-side columns, also where one space separates them', () => {
   ]);
 });
 
+it('keeps a criterion with a misprinted code under its heading’s competence', () => {
+  const body = 'Competencia específica 2.\n2.1. Leer.\n3.2. Contar.\n2.3. Medir.';
+  const [block] = parseSample(`LATÍN\nCriterios de evaluación\n${body}`);
+  expect(block?.criteria[1]).toMatchObject({ code: '3.2', specificCompetenceCode: '2' });
+});
+
+it('reads a competence statement that does not start with an infinitive', () => {
+  const [block] = parseSample(`LATÍN
+    1. Usando un diccionario, traducir frases.
+    Criterios de evaluación
+    1.1 Leer una frase en voz alta.`);
+  expect(block?.competences).toEqual([
+    { code: '1', text: 'Usando un diccionario, traducir frases.' },
+  ]);
+});
+
 describe('validateBlocks', () => {
   const SOUND_LINES = '1.1. Contar hasta diez sin ayuda.\n1.2. Contar hasta cien sin ayuda.';
   const validateSample = (body: string): BlockDraft[] =>
