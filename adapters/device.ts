@@ -1,7 +1,7 @@
 import { getRandomValues, randomUUID } from 'expo-crypto';
 import * as ExpoHaptics from 'expo-haptics';
 import { getLocales } from 'expo-localization';
-import { AppState, Linking } from 'react-native';
+import { Appearance, AppState, Linking } from 'react-native';
 
 import type { Device, Haptics, Lifecycle, LifecycleState, Random } from '@/core/ports/device';
 
@@ -35,6 +35,7 @@ export const lifecycle: Lifecycle = {
 
 export const device: Device = {
   getLanguageCodes: () => getLocales().flatMap(({ languageCode }) => languageCode ?? []),
+  setColorScheme: (scheme) => Appearance.setColorScheme(scheme),
   openSystemSettings: () => Linking.openSettings(),
   openUrl: (url) => Linking.openURL(url),
 };

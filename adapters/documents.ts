@@ -2,25 +2,42 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import { BEST_SPEED, listContents, unzip, zip } from 'react-native-zip-archive';
 
 import type { Archives, DocumentPicker, Printing, Sharing } from '@/core/ports/documents';
 
+/** Resolves to null when `request` rejects with `code`. */
+async function ignoreErrorCode<Result>(
+  code: string,
+  request: Promise<Result>,
+): Promise<Result | null> {
+  try {
+    return await request;
+  } catch (error) {
+    if ((error as { code?: string }).code === code) return null;
+    throw error;
+  }
+}
+
 export const documentPicker: DocumentPicker = {
   async pickFiles({ mimeTypes, allowsMultiple }) {
-    const { assets } = await getDocumentAsync({
-      type: mimeTypes,
-      multiple: allowsMultiple,
-      copyToCacheDirectory: true,
-    });
-    return (assets ?? []).map(({ uri, name }) => ({ uri, name, size: new File(uri).size }));
+    // A double tap makes a second request while the picker opens.
+    const result = await ignoreErrorCode(
+      'ERR_PICKING_IN_PROGRESS',
+      getDocumentAsync({ type: mimeTypes, multiple: allowsMultiple, copyToCacheDirectory: true }),
+    );
+    return (result?.assets ?? []).map(({ uri, name }) => ({ uri, name, size: new File(uri).size }));
   },
 };
 
-export const sharing: Sharing = { shareFile: (uri, mimeType) => shareAsync(uri, { mimeType }) };
-
-/** iOS rejects with this code when the user closes the print dialog. */
-const PRINT_CANCELLED_CODE = 'ERR_PRINT_INCOMPLETE';
+export const sharing: Sharing = {
+  async shareFile(uri, mimeType) {
+    // iOS appends the extension of `mimeType` to the name, which would give `.pautaunit.zip`.
+    const options = Platform.OS === 'android' ? { mimeType } : {};
+    await ignoreErrorCode('ERR_SHARING_IN_PROGRESS', shareAsync(uri, options));
+  },
+};
 
 export const printing: Printing = {
   async renderPdf({ html, width, height, margin }) {
@@ -28,11 +45,8 @@ export const printing: Printing = {
     return (await printToFileAsync({ html, width, height, margins })).uri;
   },
   async printPdf(uri) {
-    try {
-      await printAsync({ uri });
-    } catch (error) {
-      if ((error as { code?: string }).code !== PRINT_CANCELLED_CODE) throw error;
-    }
+    // iOS rejects when the user closes the print dialog.
+    await ignoreErrorCode('ERR_PRINT_INCOMPLETE', printAsync({ uri }));
   },
 };
 

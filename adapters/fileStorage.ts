@@ -1,4 +1,4 @@
-import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths, type FileHandle } from 'expo-file-system';
 
 import type { FileStorage } from '@/core/ports/fileStorage';
 
@@ -6,6 +6,29 @@ function prepareDestination(uri: string): File {
   const file = new File(uri);
   file.parentDirectory.create({ intermediates: true, idempotent: true });
   return file;
+}
+
+async function accessFile<Result>(
+  file: File,
+  mode: FileMode,
+  access: (handle: FileHandle) => Promise<Result>,
+): Promise<Result> {
+  const handle = file.open(mode);
+  try {
+    return await access(handle);
+  } finally {
+    handle.close();
+  }
+}
+
+/**
+ * A handle rejects on a full disk. `File.write` instead ignores a short write on Android, and raises
+ * an Objective-C exception when it appends on iOS.
+ */
+async function writeFile(uri: string, bytes: Uint8Array, mode: FileMode): Promise<void> {
+  const file = prepareDestination(uri);
+  if (!file.exists) await file.write('');
+  await accessFile(file, mode, (handle) => handle.writeBytes(bytes));
 }
 
 function listFilesRecursively(directory: Directory): string[] {
@@ -19,17 +42,13 @@ export const fileStorage: FileStorage = {
   cacheDirectoryUri: Paths.cache.uri,
   readBytes: (uri) => new File(uri).bytes(),
   readBase64: (uri) => new File(uri).base64(),
-  async readRange(uri, offset, length) {
-    const handle = new File(uri).open(FileMode.ReadOnly);
-    try {
+  readRange: async (uri, offset, length) =>
+    accessFile(new File(uri), FileMode.ReadOnly, (handle) => {
       handle.offset = offset;
-      return await handle.readBytes(length);
-    } finally {
-      handle.close();
-    }
-  },
-  writeBytes: async (uri, bytes) => prepareDestination(uri).write(bytes),
-  appendBytes: async (uri, bytes) => prepareDestination(uri).write(bytes, { append: true }),
+      return handle.readBytes(length);
+    }),
+  writeBytes: (uri, bytes) => writeFile(uri, bytes, FileMode.Truncate),
+  appendBytes: (uri, bytes) => writeFile(uri, bytes, FileMode.Append),
   copy: async (sourceUri, destinationUri) =>
     new File(sourceUri).copy(prepareDestination(destinationUri)),
   move: async (sourceUri, destinationUri) =>

@@ -19,6 +19,10 @@
       * {
         scrollbar-width: none;
       }
+      /* react-native-web ignores `thumbColor` while a switch is on. */
+      div:has(+ input[role='switch']:checked) {
+        background-color: #fff !important;
+      }
       #conditions {
         position: fixed;
         top: 0;

@@ -32,6 +32,10 @@ export function AppFrame({ children }: { children: ReactNode }): ReactElement {
     );
   }, [device, language]);
 
+  useLayoutEffect(() => {
+    device.setColorScheme(appearance === 'system' ? 'auto' : appearance);
+  }, [device, appearance]);
+
   return (
     <ColorSchemeContext value={scheme}>
       <WindowInsetsContext value={insets}>

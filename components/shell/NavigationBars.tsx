@@ -75,7 +75,14 @@ export function TabBar({ selectedArea, onCreate }: NavigationBarProps): ReactEle
     <Row
       role="navigation"
       align="flex-start"
-      style={[styles.tabBar, { paddingBottom: Math.max(insets.bottom, spacing.xs) }]}
+      style={[
+        styles.tabBar,
+        {
+          paddingBottom: Math.max(insets.bottom, spacing.xs),
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+      ]}
     >
       {renderTab('home')}
       {renderTab('timetable')}

@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ComponentProps, ReactElement } from 'react';
 
-import { useTheme } from '@/components/ui';
+import { ScreenFocusProvider, useTheme } from '@/components/ui';
 
 interface RouteStackProps extends Pick<ComponentProps<typeof Stack>, 'screenLayout'> {
   /** iOS's back gesture takes any swipe to the right, including a pen stroke or a page turn. */
@@ -13,7 +13,9 @@ export function RouteStack({ screenLayout, hasBackGesture = true }: RouteStackPr
   const { colors } = useTheme();
   return (
     <Stack
-      screenLayout={screenLayout}
+      screenLayout={(props) => (
+        <ScreenFocusProvider>{screenLayout?.(props) ?? props.children}</ScreenFocusProvider>
+      )}
       screenOptions={{
         headerShown: false,
         gestureEnabled: hasBackGesture,

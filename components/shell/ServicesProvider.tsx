@@ -20,13 +20,16 @@ async function startApp(adaptersPromise: Promise<Adapters>): Promise<StartResult
   try {
     const adapters = await adaptersPromise;
     startCrashLog(adapters);
-    await loadFonts();
+    // Android copies the fonts to the cache, which fails on a full disk. The system font then serves.
+    const fontsPromise = loadFonts().catch(reportError);
     await i18n.changeLanguage(selectLanguage(adapters.device.getLanguageCodes()));
     // Exports and staged imports of the previous launch; removing them also frees a full disk.
     await adapters.files
       .remove(`${adapters.files.cacheDirectoryUri}${TEMPORARY_DIRECTORY}`)
       .catch(reportError);
-    return { services: await openServices(adapters) };
+    const services = await openServices(adapters);
+    await fontsPromise;
+    return { services };
   } catch (error) {
     reportError(error);
     return { error };

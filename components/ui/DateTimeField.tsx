@@ -1,5 +1,7 @@
 import IconCalendar from '@tabler/icons-react-native/IconCalendar';
 import IconClock from '@tabler/icons-react-native/IconClock';
+import { clamp } from 'date-fns';
+import { maxTime, minTime } from 'date-fns/constants';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -38,7 +40,10 @@ export function DateTimeDialog({
 }: DateTimeDialogProps): ReactElement {
   const { t, i18n } = useTranslation();
   const { View: PickerView, isDialog } = useServices().dateTimePicker;
-  const [draft, setDraft] = useState(value);
+  // An inline picker shows the nearest allowed date without reporting a change.
+  const [draft, setDraft] = useState(() =>
+    clamp(value, { start: props.minimumDate ?? minTime, end: props.maximumDate ?? maxTime }),
+  );
   const pickerProps = {
     ...props,
     value: draft,

@@ -15,6 +15,7 @@ import { ProgressBar } from './ProgressBar';
 import { Text } from './Text';
 import { useTheme, useWindowLayout } from './theme';
 import { Touchable } from './Touchable';
+import { useBackButton } from './useBackButton';
 import { useWindowInsets } from './windowInsets';
 
 const TOAST_DURATION_MS = 6000;
@@ -69,6 +70,7 @@ function ToastBubble({ toast }: { toast: Toast }): ReactElement {
 function JobDialog({ job }: { job: Job }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  useBackButton(true, job.cancel);
   return (
     <Appear
       offsetY={0}

@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { radii, spacing } from '@/tokens';
 
@@ -24,6 +25,10 @@ export function Field({
   fill,
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
+  // VoiceOver and TalkBack do not read an alert when it appears.
+  useEffect(() => {
+    if (error) AccessibilityInfo.announceForAccessibility(`${label}: ${error}`);
+  }, [label, error]);
   return (
     <Column fill={fill} style={{ gap: 6 }}>
       <Text variant="label" color="textSecondary">

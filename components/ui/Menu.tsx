@@ -51,7 +51,13 @@ function MenuRow({ item, onClose }: { item: MenuItem; onClose: () => void }): Re
     runAfterDismissal(() => runAction(item.onPress));
   }
   return (
-    <Touchable role="menuitem" disabled={item.disabled} onPress={selectItem} style={styles.item}>
+    <Touchable
+      role="menuitem"
+      accessibilityState={{ selected: item.isSelected }}
+      disabled={item.disabled}
+      onPress={selectItem}
+      style={styles.item}
+    >
       {item.icon && <item.icon size={20} color={colors[color]} />}
       <Column fill>
         <Text variant={item.isSelected ? 'bodyStrong' : 'body'} color={color}>

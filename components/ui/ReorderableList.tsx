@@ -110,7 +110,7 @@ function ReorderableItem({
   const { colors } = useTheme();
   const dragOffsetY = useSharedValue(0);
 
-  const startAutoScroll = use(AutoScrollContext);
+  const autoScroll = use(AutoScrollContext);
   const pointerRef = useRef({ absoluteY: 0, translationY: 0 });
   const scrollDistanceRef = useRef(0);
   const stopAutoScrollRef = useRef<() => void>(undefined);
@@ -130,7 +130,7 @@ function ReorderableItem({
     onActivate: (pointer) => {
       pointerRef.current = pointer;
       scrollDistanceRef.current = 0;
-      stopAutoScrollRef.current = startAutoScroll?.(
+      stopAutoScrollRef.current = autoScroll?.startAutoScroll(
         () => pointerRef.current,
         (distance) => {
           scrollDistanceRef.current = distance;

@@ -14,6 +14,9 @@ import { Text } from './Text';
 import { createThemedStyles, useWindowLayout } from './theme';
 import { useWindowInsets } from './windowInsets';
 
+/** In a lower window, such as a phone in landscape, the keyboard leaves room for the content only. */
+const MIN_PINNED_BARS_HEIGHT = 450;
+
 export interface SheetProps {
   title: string;
   subtitle?: string;
@@ -39,19 +42,46 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isTablet } = useWindowLayout();
+  const { isTablet, height } = useWindowLayout();
   const insets = useWindowInsets();
+  const areBarsPinned = isFullHeight || height >= MIN_PINNED_BARS_HEIGHT;
+  const margin = height >= MIN_PINNED_BARS_HEIGHT ? spacing.xl : spacing.xs;
   const frameStyle = isTablet
-    ? [styles.dialog, { width, marginBottom: insets.bottom + spacing.xl }]
+    ? [styles.dialog, { width, marginBottom: insets.bottom + margin }]
     : [
         styles.bottomSheet,
         { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
       ];
+  const header = (
+    <Row gap="sm" style={styles.header}>
+      <Column fill>
+        <Text role="heading" variant="section" numberOfLines={3}>
+          {title}
+        </Text>
+        {!!subtitle && (
+          <Text variant="secondary" color="textSecondary">
+            {subtitle}
+          </Text>
+        )}
+      </Column>
+      <IconButton icon={IconX} label={t('action.close')} onPress={onClose} />
+    </Row>
+  );
+  const content = (
+    <View style={[styles.content, isFullHeight && styles.fullHeight]}>{children}</View>
+  );
+  const buttons = !!footer && (
+    <Row gap="sm" align="stretch" style={styles.footer}>
+      {footer}
+    </Row>
+  );
 
   return (
     <Overlay label={title} onClose={onClose} hasScrim>
       <KeyboardAvoidingView
         behavior="padding"
+        // The keyboard covers the bottom inset, which the frame already leaves free.
+        keyboardVerticalOffset={-insets.bottom}
         style={[styles.container, { justifyContent: isTablet ? 'center' : 'flex-end' }]}
       >
         <Appear
@@ -59,38 +89,21 @@ export function Sheet({
           style={[
             styles.frame,
             frameStyle,
-            { marginTop: insets.top + spacing.xl },
+            { marginTop: insets.top + margin },
             isFullHeight && styles.fullHeight,
           ]}
         >
-          <Row gap="sm" style={styles.header}>
-            <Column fill>
-              <Text role="heading" variant="section" numberOfLines={3}>
-                {title}
-              </Text>
-              {!!subtitle && (
-                <Text variant="secondary" color="textSecondary">
-                  {subtitle}
-                </Text>
-              )}
-            </Column>
-            <IconButton icon={IconX} label={t('action.close')} onPress={onClose} />
-          </Row>
+          {areBarsPinned && header}
           {isFullHeight ? (
-            <View style={[styles.content, styles.fullHeight]}>{children}</View>
+            content
           ) : (
-            <AutoScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
-            >
-              {children}
+            <AutoScrollView keyboardShouldPersistTaps="handled">
+              {!areBarsPinned && header}
+              {content}
+              {!areBarsPinned && buttons}
             </AutoScrollView>
           )}
-          {!!footer && (
-            <Row gap="sm" align="stretch" style={styles.footer}>
-              {footer}
-            </Row>
-          )}
+          {areBarsPinned && buttons}
         </Appear>
       </KeyboardAvoidingView>
     </Overlay>

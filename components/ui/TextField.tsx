@@ -1,6 +1,6 @@
 import IconSearch from '@tabler/icons-react-native/IconSearch';
 import IconX from '@tabler/icons-react-native/IconX';
-import { useState, type ReactElement, type Ref } from 'react';
+import { use, useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   StyleSheet,
@@ -12,6 +12,7 @@ import {
 
 import { MIN_TARGET_SIZE, spacing, typography } from '@/tokens';
 
+import { AutoScrollContext } from './AutoScrollView';
 import { Field, useInputStyles, type FieldProps } from './Field';
 import { IconButton } from './IconButton';
 import { useTheme } from './theme';
@@ -21,10 +22,26 @@ export interface InputProps extends TextInputProps {
 }
 
 /** A text input in the app's font and colors, without a frame. */
-export function BareInput({ style, ...props }: InputProps): ReactElement {
+export function BareInput({ ref, style, onFocus, onBlur, ...props }: InputProps): ReactElement {
   const { colors, scheme } = useTheme();
+  const autoScroll = use(AutoScrollContext);
+  const inputRef = useRef<TextInputInstance>(null);
+  useImperativeHandle<TextInputInstance | null, TextInputInstance | null>(
+    ref,
+    () => inputRef.current,
+    [],
+  );
   return (
     <TextInput
+      ref={inputRef}
+      onFocus={(event) => {
+        autoScroll?.setFocusedInput(inputRef.current);
+        onFocus?.(event);
+      }}
+      onBlur={(event) => {
+        autoScroll?.setFocusedInput(null);
+        onBlur?.(event);
+      }}
       placeholderTextColor={colors.textSecondary}
       keyboardAppearance={scheme}
       maxFontSizeMultiplier={1.6}
@@ -52,6 +69,7 @@ export function TextField({
     <Field label={label} hint={hint} error={error} fill={fill}>
       <BareInput
         aria-label={label}
+        accessibilityHint={error ?? hint}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);

@@ -35,8 +35,8 @@ export function hideToast(): void {
 }
 
 export function getErrorMessage(error: unknown): string {
-  if (isStorageFullError(error)) return i18n.t('error.storageFull');
-  return error instanceof UserFacingError ? error.message : i18n.t('error.unexpected');
+  if (error instanceof UserFacingError) return error.message;
+  return i18n.t(isStorageFullError(error) ? 'error.storageFull' : 'error.unexpected');
 }
 
 export function showError(error: unknown): void {

@@ -25,6 +25,8 @@ export interface Lifecycle {
 export interface Device {
   /** The user's preferred languages as ISO 639 codes, most preferred first. */
   getLanguageCodes(): string[];
+  /** Sets the scheme of the system's own views in this app, such as pickers and the share sheet. */
+  setColorScheme(scheme: 'light' | 'dark' | 'auto'): void;
   /** Opens this app's page of the system settings. */
   openSystemSettings(): Promise<void>;
   /** Opens the URL in the default browser. */

@@ -11,7 +11,10 @@ export interface DocumentPicker {
 }
 
 export interface Sharing {
-  /** Opens the share sheet. The recipient sees the last path segment of `uri` as the file name. */
+  /**
+   * Opens the share sheet. The recipient sees the last path segment of `uri` as the file name. Close
+   * an open sheet only after this resolves: iOS presents the share sheet from it.
+   */
   shareFile(uri: string, mimeType: string): Promise<void>;
 }
 
@@ -28,7 +31,10 @@ export interface PrintRequest {
 export interface Printing {
   /** Renders the HTML to a PDF in the cache directory and resolves to its URI. */
   renderPdf(request: PrintRequest): Promise<string>;
-  /** Opens the system print dialog. It also resolves when the user cancels. */
+  /**
+   * Opens the system print dialog, and also resolves when the user cancels. Android resolves at once
+   * and reads the file afterwards, so do not remove it.
+   */
   printPdf(uri: string): Promise<void>;
 }
 

@@ -27,6 +27,9 @@ export function createPreviewDevice(): Device {
   defineCommand('getSettingsOpenCount', () => settingsOpenCount);
   return {
     getLanguageCodes: () => navigator.languages.map((tag) => new Intl.Locale(tag).language),
+    setColorScheme(scheme) {
+      document.documentElement.style.colorScheme = scheme === 'auto' ? '' : scheme;
+    },
     openSystemSettings: async () => void settingsOpenCount++,
     openUrl: async (url) => void window.open(url, '_blank', 'noopener'),
   };

@@ -23,6 +23,7 @@ export async function createScreenServices() {
     dateTimePicker: fakeDateTimePicker,
     device: {
       getLanguageCodes: () => ['en'],
+      setColorScheme: jest.fn(),
       openSystemSettings: jest.fn(async () => undefined),
       openUrl: jest.fn(async () => undefined),
     },

@@ -1,6 +1,8 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 
+import { ScreenFocusProvider } from '@/components/ui';
+
 const TAB_NAMES = [
   'index',
   'timetable',
@@ -18,6 +20,7 @@ export default function TabsLayout(): ReactElement {
     <Tabs
       tabBar={() => null}
       backBehavior="history"
+      screenLayout={({ children }) => <ScreenFocusProvider>{children}</ScreenFocusProvider>}
       screenOptions={{ headerShown: false, freezeOnBlur: true }}
     >
       {TAB_NAMES.map((name) => (
