@@ -90,7 +90,7 @@ function isInSequence(criteria: CriterionDraft[]): boolean {
 function hasNumberingGap(criteria: CriterionDraft[]): boolean {
   const competenceGroups = Map.groupBy(criteria, (criterion) => criterion.specificCompetenceCode);
   return [...competenceGroups.values()].some(
-    (group) => Number(group.at(-1)?.code?.split('.')[1] ?? 1) > group.length,
+    (group) => Number(group.at(-1)?.code?.split('.').at(-1) ?? 1) > group.length,
   );
 }
 

@@ -97,8 +97,8 @@ export function parseSubjectHeading(stage: Stage, text: string): SubjectHeading 
   return subject ? { name: subject.name, years: year ? [Number(year)] : subject.years } : null;
 }
 
-/** `1.2. Text`, `1.2 Text`. Captures the two numbers and the text. */
-export const CRITERION_PATTERN = /^(\d{1,2}) ?\. ?(\d{1,2})(?: ?[.:–-])* ?(\p{Lu}.*|)$/u;
+/** `1.2. Text`, `1.2 Text`, `1.2.1. Text`. Captures the first number, the others and the text. */
+export const CRITERION_PATTERN = /^(\d{1,2}) ?\. ?(\d{1,2}(?:\.\d)?)(?: ?[.:–-])* ?(\p{Lu}.*|)$/u;
 
 /** `Competencia específica 3.`, `2.3. Competencia específica 3. Text`, `3. Competencia específica`. */
 export const COMPETENCE_HEADING_PATTERN =

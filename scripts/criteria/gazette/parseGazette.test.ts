@@ -100,6 +100,11 @@ it('keeps a criterion with a misprinted code under its heading’s competence', 
   expect(block?.criteria[1]).toMatchObject({ code: '3.2', specificCompetenceCode: '2' });
 });
 
+it('reads a code of three numbers', () => {
+  const [block] = parseSample('LATÍN\nCriterios de evaluación\n2.1.3. Leer una frase.');
+  expect(block?.criteria).toMatchObject([{ code: '2.1.3', specificCompetenceCode: '2' }]);
+});
+
 it('reads a competence statement that does not start with an infinitive', () => {
   const [block] = parseSample(`LATÍN
     1. Usando un diccionario, traducir frases.
