@@ -103,7 +103,7 @@ test('ideas: an idea becomes a task', async ({ page }) => {
   await installApp(page, 'empty', '/tool/ideas');
   await getButton(page, 'New idea').click();
   await page.getByRole('textbox', { name: 'Idea' }).fill('Fractions with pizza');
-  await getButton(page, 'Save').click();
+  await getButton(page, 'Create').click();
   await getButton(page, 'Options for Fractions with pizza').click();
   await selectMenuItem(page, 'Turn into a task');
   await expect(getText(page, 'Added to your tasks')).toBeVisible();

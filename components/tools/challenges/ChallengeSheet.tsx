@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Field, FormSheet, SegmentedControl, Stepper } from '@/components/ui';
+import { Field, SegmentedControl, Stepper } from '@/components/ui';
+import { RecordSheet } from '@/components/ui/RecordSheet';
 import { useDatabase } from '@/core/services';
 import {
   challengeLimits,
@@ -36,10 +37,11 @@ interface ChallengeSheetProps {
 export function ChallengeSheet({ groupId, challenge, onClose }: ChallengeSheetProps): ReactElement {
   const { t } = useTranslation('tools');
   const database = useDatabase();
-  const { control, handleSubmit, formState, setValue } = useForm<Challenge>({
+  const form = useForm<Challenge>({
     resolver: zodResolver(challengeSchema),
     defaultValues: challenge ?? NEW_CHALLENGE,
   });
+  const { control, setValue } = form;
   const [kind, targetSec, prize, prizeMarbleCount] = useWatch({
     control,
     name: ['kind', 'targetSec', 'prize', 'prizeMarbleCount'],
@@ -51,17 +53,13 @@ export function ChallengeSheet({ groupId, challenge, onClose }: ChallengeSheetPr
     setValue('targetSec', challengeLimits[nextKind].defaultSec, AS_EDIT);
   }
 
-  const submitChallenge = handleSubmit((values) => {
-    saveChallenge(database, groupId, values, challenge?.id);
-    onClose();
-  });
-
   return (
-    <FormSheet
+    <RecordSheet
       title={t(challenge ? 'challenge.edit' : 'challenge.new')}
       width={440}
-      isDirty={formState.isDirty}
-      onSubmit={submitChallenge}
+      form={form}
+      isNew={!challenge}
+      onSave={(values) => saveChallenge(database, groupId, values, challenge?.id)}
       onClose={onClose}
     >
       <SegmentedControl
@@ -101,6 +99,6 @@ export function ChallengeSheet({ groupId, challenge, onClose }: ChallengeSheetPr
           />
         )}
       </Field>
-    </FormSheet>
+    </RecordSheet>
   );
 }

@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormSheet, FormTextField, showToast } from '@/components/ui';
+import { FormTextField, showToast } from '@/components/ui';
+import { RecordSheet } from '@/components/ui/RecordSheet';
 import { useDatabase } from '@/core/services';
 import { createIdea, ideaSchema, updateIdea } from '@/domains/tools/ideas';
 import type { Idea } from '@/domains/tools/schema';
@@ -12,31 +13,31 @@ import type { Idea } from '@/domains/tools/schema';
 export function IdeaSheet({ idea, onClose }: { idea?: Idea; onClose: () => void }): ReactElement {
   const { t } = useTranslation('tools');
   const database = useDatabase();
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(ideaSchema),
     defaultValues: { text: idea?.text ?? '' },
   });
-  const saveIdea = handleSubmit(({ text }) => {
-    if (idea) updateIdea(database, idea.id, text);
-    else createIdea(database, text);
-    onClose();
-    if (!idea) showToast({ message: t('ideas.saved') });
-  });
+  function saveIdea({ text }: { text: string }): void {
+    if (idea) return updateIdea(database, idea.id, text);
+    createIdea(database, text);
+    showToast({ message: t('ideas.saved') });
+  }
   return (
-    <FormSheet
+    <RecordSheet
       title={t(idea ? 'ideas.edit' : 'ideas.new')}
-      isDirty={formState.isDirty}
-      onSubmit={saveIdea}
+      form={form}
+      isNew={!idea}
+      onSave={saveIdea}
       onClose={onClose}
     >
       <FormTextField
-        control={control}
+        control={form.control}
         name="text"
         label={t('ideas.label')}
         placeholder={t('ideas.placeholder')}
         multiline
         autoFocus
       />
-    </FormSheet>
+    </RecordSheet>
   );
 }
