@@ -3,6 +3,7 @@ import { File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
 import type { CrashLogFile, Runtime, SystemAdapters, TaskWidget } from '@/core/ports/system';
+import { webDataModule } from '@/modules/web-data';
 
 import { createAndroidWidget } from './androidWidget';
 import { authenticator, secureStorage } from './security';
@@ -55,5 +56,6 @@ export function createSystemAdapters(): SystemAdapters {
     secureStorage,
     taskWidget,
     voiceActions,
+    webData: { clear: () => webDataModule.clear() },
   };
 }

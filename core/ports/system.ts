@@ -95,6 +95,11 @@ export interface CrashLogFile {
   remove(): void;
 }
 
+/** The cookies and site storage that link materials leave in the system's web view. */
+export interface WebData {
+  clear(): Promise<void>;
+}
+
 export interface SystemAdapters {
   authenticator: Authenticator;
   crashLogFile: CrashLogFile;
@@ -102,4 +107,5 @@ export interface SystemAdapters {
   secureStorage: SecureStorage;
   taskWidget: TaskWidget;
   voiceActions: VoiceActions;
+  webData: WebData;
 }

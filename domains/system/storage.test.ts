@@ -43,6 +43,12 @@ it('erases every file', async () => {
   expect([...services.files.entries.keys()]).toEqual([]);
 });
 
+it('erases the cookies of link materials', async () => {
+  services.webData.cookies.add('session');
+  await eraseAllData(services);
+  expect(services.webData.cookies.size).toBe(0);
+});
+
 describe('with a database on disk', () => {
   let directory: string, sqlite: DatabaseSync;
 

@@ -77,9 +77,9 @@ function clearMemory(database: Database): void {
 export async function eraseAllData(
   services: LockServices &
     SyncControllerServices &
-    Pick<Services, 'crashLogFile' | 'files' | 'preferences'>,
+    Pick<Services, 'crashLogFile' | 'files' | 'preferences' | 'webData'>,
 ): Promise<void> {
-  const { crashLogFile, database, files, preferences } = services;
+  const { crashLogFile, database, files, preferences, webData } = services;
   await getSyncController(services).disconnect();
   // Frees space for the write-ahead log, which deleting rows enlarges.
   await removeFiles(files, files.cacheDirectoryUri);
@@ -91,4 +91,5 @@ export async function eraseAllData(
   resetCrashLog(crashLogFile, false);
   await getLockController(services).reset();
   await preferences.clear();
+  await webData.clear();
 }

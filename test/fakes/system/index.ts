@@ -69,8 +69,11 @@ export function createFakeSystemAdapters() {
       taskWidget.timeline = timeline;
     },
   };
+  const cookies = new Set<string>();
+  const webData = { cookies, clear: async () => cookies.clear() };
   return {
     taskWidget,
+    webData,
     authenticator: createFakeAuthenticator(),
     crashLogFile: createFakeCrashLogFile(),
     runtime: createFakeRuntime(),
