@@ -1,7 +1,6 @@
-import { useEffect, useLayoutEffect } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { useLayoutEffect } from 'react';
 
-import { hideToast, useFeedbackStore } from '@/components/ui';
+import { hideToast, useBackButton, useFeedbackStore } from '@/components/ui';
 import { stopProjecting } from '@/domains/projection/audienceStore';
 
 import { useAreControlsHidden } from './useProjection';
@@ -19,12 +18,5 @@ export function useMirroredScreenGuard(): void {
     if (areControlsHidden && toast && !toast.isError) hideToast();
   }, [areControlsHidden, toast]);
 
-  useEffect(() => {
-    if (!areControlsHidden || Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      stopProjecting();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [areControlsHidden]);
+  useBackButton(areControlsHidden, stopProjecting);
 }

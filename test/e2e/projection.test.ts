@@ -31,6 +31,7 @@ const CONTROL_SELECTOR =
 const TEACHER_TEXT = /Practice in pairs|exercises 7 to 12|Collect the trip forms|min left|2º ESO B/;
 
 const getNeutralScreen = (display: Page): Locator => display.getByTestId('neutral-screen');
+const getLiveInk = (display: Page): Locator => display.getByTestId('live-ink');
 const getInk = (display: Page): Locator => display.getByTestId('committed-ink');
 
 async function expectAudienceOnly(display: Page): Promise<void> {
@@ -43,7 +44,7 @@ async function projectScreen(page: Page, path: string): Promise<Page> {
   await installApp(page, 'demo', path);
   const display = await connectDisplay(page);
   await getButton(page, 'Project').click();
-  await expect(getNeutralScreen(display)).toBeHidden();
+  await expect(getLiveInk(display)).toBeAttached();
   return display;
 }
 
@@ -95,7 +96,7 @@ test('projection: a notebook stays private until Project is pressed', async ({ p
 test('projection: ink appears while it is written', async ({ page }) => {
   const display = await projectScreen(page, DEMO_PDF_PATH);
   await expect(display.locator('canvas')).toBeVisible();
-  const drawnPaths = display.getByTestId('live-ink').locator('path:not([d="M0 0"])');
+  const drawnPaths = getLiveInk(display).locator('path:not([d="M0 0"])');
   await expect(drawnPaths).toHaveCount(0);
 
   const points = tracePolyline([
@@ -129,10 +130,12 @@ test('projection: blank shows the neutral screen', async ({ page }) => {
 test('projection: freeze holds back new ink until it is released', async ({ page }) => {
   const display = await projectScreen(page, DEMO_PDF_PATH);
   await page.getByLabel('Freeze the projector').click();
+  await expect(getLiveInk(display)).not.toBeAttached();
   await scribbleOnPage(page);
   await expect(getInkPaths(page)).not.toHaveCount(0);
   // Blank must not discard the frozen picture.
   await page.getByLabel('Blank the projector').click();
+  await expect(getNeutralScreen(display)).toBeVisible();
   await page.getByLabel('Blank the projector').click();
   await expect(getNeutralScreen(display)).toBeHidden();
   await expect(getInk(display).locator('path')).toHaveCount(0);
@@ -166,6 +169,7 @@ test('projection: the class is projected again after a tool closes', async ({ pa
   await getButton(page, 'Start class').click();
   await getButton(page, 'Class tools').click();
   await selectMenuItem(page, 'Timer');
+  await expect(getButton(page, 'Back')).toBeVisible();
   await getButton(page, 'Project').click();
   await expect(display.getByText('5:00')).toBeVisible();
 

@@ -1,8 +1,9 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { PNG } from 'pngjs';
 
 import { en } from '@/core/i18n/en';
 import { createDemoId } from '@/dev/demo/ids';
+import { convertFileNameToTitle } from '@/domains/units/fileFormats';
 
 import {
   captureSharedFile,
@@ -36,6 +37,10 @@ export function createGraphImage(): Uint8Array {
   return PNG.sync.write(image);
 }
 
+function getItem(page: Page, title: string): Locator {
+  return page.getByRole('listitem').getByText(title, { exact: true }).filter({ visible: true });
+}
+
 export async function chooseSource(
   page: Page,
   source: keyof typeof en.units.kind,
@@ -48,7 +53,7 @@ export async function chooseSource(
 /** Adds the files to the open unit. The app takes each one's kind from its name. */
 export async function addFiles(page: Page, files: TestFile[], text = en): Promise<void> {
   await pickFiles(page, files, () => chooseSource(page, 'pdf', text));
-  await expect(page.getByRole('status').last()).toBeVisible();
+  await expect(getItem(page, convertFileNameToTitle(files[0]!.name))).toBeVisible();
 }
 
 export async function addLink(page: Page, title: string, text = en): Promise<void> {
@@ -56,14 +61,11 @@ export async function addLink(page: Page, title: string, text = en): Promise<voi
   await page.getByLabel(text.units.link.address).fill(LINK_URL);
   await page.getByLabel(text.units.unit.title, { exact: true }).fill(title);
   await getButton(page, text.common.action.create).click();
+  await expect(getItem(page, title)).toBeVisible();
 }
 
 export async function openItem(page: Page, title: string): Promise<void> {
-  await page
-    .getByRole('listitem')
-    .getByText(title, { exact: true })
-    .filter({ visible: true })
-    .click();
+  await getItem(page, title).click();
 }
 
 export async function selectItemAction(

@@ -19,6 +19,7 @@ defineScreenshots('unit', async ({ page, text, capture }) => {
   await closeSheet();
   await steps.chooseSource(page, 'link', text);
   await getButton(page, text.common.action.create).click();
+  await getText(page, text.units.link.invalid).waitFor();
   await capture('unit', 'link-invalid');
   await closeSheet();
   await selectScreenAction(page, text.units.copy.toGroup, text);
