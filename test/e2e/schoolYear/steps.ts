@@ -1,8 +1,11 @@
 import type { Browser, Locator, Page, ViewportSize } from '@playwright/test';
 
 import { es } from '@/core/i18n/es';
+import { TABLET_MIN_WIDTH } from '@/tokens';
 
-import { expect, installApp, selectMenuItem, setCondition } from './preview';
+import { expect, installApp, selectMenuItem, setCondition } from '../preview';
+
+const TAB_BAR_AREAS = ['home', 'timetable', 'grades', 'more'];
 
 /** Replaces each `{{name}}` of a translation with `values[name]`. */
 export function formatText(template: string, values: Record<string, string | number>): string {
@@ -28,8 +31,12 @@ export async function installOnNewDevice(
   return page;
 }
 
+export function isPhone(page: Page): boolean {
+  return (page.viewportSize()?.width ?? 0) < TABLET_MIN_WIDTH;
+}
+
 /** Tabs that were opened earlier stay in the document, inert, and Playwright still matches them. */
-export function excludeInactiveTabs(locator: Locator): Locator {
+function excludeInactiveTabs(locator: Locator): Locator {
   return locator.and(locator.page().locator(':not([inert] *)')).filter({ visible: true });
 }
 
@@ -64,7 +71,12 @@ export async function selectRadio(page: Page, name: string | RegExp): Promise<vo
 }
 
 export async function openArea(page: Page, name: keyof typeof es.common.navigation): Promise<void> {
-  await page.getByRole('link', { name: es.common.navigation[name], exact: true }).click();
+  if (isPhone(page) && !TAB_BAR_AREAS.includes(name)) {
+    await openArea(page, 'more');
+    await pressButtons(page, es.common.navigation[name]);
+  } else {
+    await page.getByRole('link', { name: es.common.navigation[name], exact: true }).click();
+  }
   await expect(page).toHaveURL(({ pathname }) => pathname === (name === 'home' ? '/' : `/${name}`));
 }
 
@@ -88,13 +100,36 @@ export function getGradeCell(page: Page, studentName: string, column: string): L
   return getActiveButton(page, matchPrefix(`${studentName}, ${column}`));
 }
 
+/** Shows the grades of an activity, which a tablet has in its grid already. */
+export async function openGrades(page: Page, activityTitle: string): Promise<void> {
+  if (isPhone(page)) await pressButtons(page, matchPrefix(activityTitle));
+}
+
+export async function openMeeting(page: Page): Promise<void> {
+  if (isPhone(page)) await selectMoreOption(page, es.gradebook.meeting.title);
+  else await pressButtons(page, es.gradebook.meeting.title);
+}
+
+/** Selects a weekday in a phone's week strip. A tablet shows the whole week. */
+export async function showDay(page: Page, weekday: string): Promise<void> {
+  if (isPhone(page)) await selectRadio(page, matchPrefix(`${weekday},`));
+}
+
+/** The panel of class mode is a sheet on a phone, which this opens and closes. */
+export async function expectInLessonPanel(page: Page, ...texts: string[]): Promise<void> {
+  await getActiveButton(page, es.classMode.end.button).waitFor();
+  if (isPhone(page)) await pressButtons(page, es.classMode.panel.title);
+  for (const text of texts) await expect(getActiveText(page, text)).toBeVisible();
+  if (isPhone(page)) await pressButtons(page, es.common.action.close);
+}
+
 export async function addTimetableSlot(page: Page, weekday: string, time: string): Promise<void> {
   await pressButtons(page, matchPrefix(formatText(es.planner.editor.emptyCell, { weekday, time })));
 }
 
 /** A class in the timetable, whose label starts with its group, day and start time. */
 export function getClass(page: Page, groupName: string, day: string, time: string): Locator {
-  return getActiveButton(page, new RegExp(`^${groupName} · ${day} · ${time}`, 'i'));
+  return getActiveButton(page, new RegExp(`^${groupName} · ${day}[ \\d]* · ${time}`, 'i'));
 }
 
 /** Waits until the status on Home reports that every change was exchanged. */

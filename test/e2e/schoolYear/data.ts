@@ -1,6 +1,9 @@
 const SURNAMES = ['Arce', 'Bravo', 'Cuesta', 'Durán', 'Espejo', 'Ferrer'];
 const GIVEN_NAMES = ['Alba', 'Bruno', 'Celia', 'Darío', 'Elsa'];
 
+/** When the teacher installs the app. */
+export const FIRST_DAY = '2026-09-02T10:00';
+
 /** The group that the journey follows. Its 25 students come from a spreadsheet. */
 export const GROUP = '2º ESO A';
 export const FIRST_STUDENT = 'Zamora Gil, Noa';
