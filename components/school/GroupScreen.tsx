@@ -17,6 +17,7 @@ import {
   Screen,
   Section,
   Text,
+  useWindowLayout,
 } from '@/components/ui';
 import { Columns } from '@/components/ui/Columns';
 import { GroupUnitsSection } from '@/components/units/GroupUnitsSection';
@@ -38,6 +39,23 @@ import { NotebookShelf } from './NotebookShelf';
 import { RecordMenu } from './RecordMenu';
 
 const NEXT_CLASS_COUNT = 4;
+
+function GradesSection({ group }: { group: GroupDetails }): ReactElement {
+  const { t } = useTranslation('school');
+  const studentCount = useLiveQuery(countActiveStudents, [group.id]);
+  return (
+    <Section title={t('group.grades')}>
+      <ListCard>
+        <ListRow
+          title={t('group.openGradebook')}
+          subtitle={t('count.students', { count: studentCount })}
+          leading={<IconTile icon={IconTable} accent={group.subject.color} />}
+          onPress={() => router.dismissTo(`/grades?groupId=${group.id}`)}
+        />
+      </ListCard>
+    </Section>
+  );
+}
 
 function NextClassesSection({ group }: { group: GroupDetails }): ReactElement {
   const { t } = useTranslation('school');
@@ -117,7 +135,7 @@ function NotebooksSection({ group }: { group: GroupDetails }): ReactElement {
 export function GroupScreen({ groupId }: { groupId: string }): ReactElement {
   const { t } = useTranslation('school');
   const group = useLiveQuery(getGroup, groupId);
-  const studentCount = useLiveQuery(countActiveStudents, [groupId]);
+  const { isTablet } = useWindowLayout();
   if (!group) return <MissingState />;
 
   const { subject, year } = group;
@@ -144,19 +162,15 @@ export function GroupScreen({ groupId }: { groupId: string }): ReactElement {
     >
       <ArchivedBanner year={year} />
       <Columns
-        start={<GroupUnitsSection groupId={groupId} />}
+        start={
+          <>
+            {!isTablet && <GradesSection group={group} />}
+            <GroupUnitsSection groupId={groupId} />
+          </>
+        }
         end={
           <>
-            <Section title={t('group.grades')}>
-              <ListCard>
-                <ListRow
-                  title={t('group.openGradebook')}
-                  subtitle={t('count.students', { count: studentCount })}
-                  leading={<IconTile icon={IconTable} accent={subject.color} />}
-                  onPress={() => router.dismissTo(`/grades?groupId=${groupId}`)}
-                />
-              </ListCard>
-            </Section>
+            {isTablet && <GradesSection group={group} />}
             <PlansWithoutClassSection groupId={groupId} />
             {!year.isArchived && <NextClassesSection group={group} />}
             <NotebooksSection group={group} />

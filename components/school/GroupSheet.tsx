@@ -20,15 +20,25 @@ interface GroupSheetProps {
   subjectId: string;
   /** The group to edit. Without it the sheet creates one. */
   group?: Group;
+  /** The name that a new group starts with. */
+  proposedName?: string;
   onClose: () => void;
 }
 
-export function GroupSheet({ subjectId, group, onClose }: GroupSheetProps): ReactElement {
+export function GroupSheet({
+  subjectId,
+  group,
+  proposedName = '',
+  onClose,
+}: GroupSheetProps): ReactElement {
   const { t } = useTranslation('school');
   const database = useDatabase();
   const form = useForm<GroupValues>({
     resolver: zodResolver(groupSchema),
-    defaultValues: { name: group?.name ?? '', curriculumLevel: group?.curriculumLevel },
+    defaultValues: {
+      name: group?.name ?? proposedName,
+      curriculumLevel: group?.curriculumLevel ?? inferCurriculumLevel(proposedName),
+    },
   });
   const { control, formState, getValues, setValue } = form;
 

@@ -17,6 +17,7 @@ import {
 } from '@/components/ui';
 import { useLiveQuery } from '@/core/db/useLiveQuery';
 import { joinDetails } from '@/core/text';
+import { proposeGroupName } from '@/domains/school/groupNames';
 import { formatCurriculumLevel } from '@/domains/school/labels';
 import type { GroupDetails } from '@/domains/school/queries';
 import { getSubject } from '@/domains/school/repository';
@@ -122,7 +123,11 @@ export function SubjectScreen({ subjectId }: { subjectId: string }): ReactElemen
         </CardGrid>
       )}
       {isAddingGroup && (
-        <GroupSheet subjectId={subjectId} onClose={() => setIsAddingGroup(false)} />
+        <GroupSheet
+          subjectId={subjectId}
+          proposedName={proposeGroupName(groups.at(-1)?.name ?? '')}
+          onClose={() => setIsAddingGroup(false)}
+        />
       )}
     </Screen>
   );

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { AccentPicker, Field, FormTextField, IconTile, Row, Touchable } from '@/components/ui';
 import { RecordSheet } from '@/components/ui/RecordSheet';
@@ -17,7 +18,7 @@ import {
 } from '@/domains/school/repository';
 import type { Subject } from '@/domains/school/schema';
 import { inferSubjectIconName, subjectIconNames } from '@/domains/school/subjectIconNames';
-import { accentNames, MIN_TARGET_SIZE } from '@/tokens';
+import { accentNames, MIN_TARGET_SIZE, spacing } from '@/tokens';
 
 import { getSubjectIcon } from './subjectIcons';
 
@@ -78,7 +79,7 @@ export function SubjectSheet({ yearId, subject, onClose }: SubjectSheetProps): R
         onChange={(value) => setValue('color', value, { shouldDirty: true })}
       />
       <Field label={t('subject.icon')}>
-        <Row role="radiogroup" aria-label={t('subject.icon')} gap="xs" wrap>
+        <Row role="radiogroup" aria-label={t('subject.icon')} wrap>
           {subjectIconNames.map((name) => (
             <Touchable
               key={name}
@@ -86,6 +87,7 @@ export function SubjectSheet({ yearId, subject, onClose }: SubjectSheetProps): R
               aria-label={t(`icon.${name}`)}
               aria-checked={name === icon}
               onPress={() => setValue('icon', name, { shouldDirty: true })}
+              style={styles.icon}
             >
               <IconTile
                 icon={getSubjectIcon(name)}
@@ -100,3 +102,8 @@ export function SubjectSheet({ yearId, subject, onClose }: SubjectSheetProps): R
     </RecordSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  // Six icons to a row.
+  icon: { flexBasis: '16%', flexGrow: 1, alignItems: 'center', paddingVertical: spacing.xs },
+});

@@ -4,8 +4,10 @@ import IconBulb from '@tabler/icons-react-native/IconBulb';
 import IconChartLine from '@tabler/icons-react-native/IconChartLine';
 import IconDeviceLaptop from '@tabler/icons-react-native/IconDeviceLaptop';
 import IconFlask from '@tabler/icons-react-native/IconFlask';
+import IconHeart from '@tabler/icons-react-native/IconHeart';
 import IconLanguage from '@tabler/icons-react-native/IconLanguage';
 import IconLeaf from '@tabler/icons-react-native/IconLeaf';
+import IconMasksTheater from '@tabler/icons-react-native/IconMasksTheater';
 import IconMathFunction from '@tabler/icons-react-native/IconMathFunction';
 import IconMusic from '@tabler/icons-react-native/IconMusic';
 import IconPalette from '@tabler/icons-react-native/IconPalette';
@@ -35,6 +37,8 @@ const subjectIcons: Record<SubjectIconName, Icon> = {
   economy: IconChartLine,
   philosophy: IconBulb,
   people: IconUsers,
+  theater: IconMasksTheater,
+  heart: IconHeart,
 };
 
 /** A name from a newer version of the app falls back to the book. */

@@ -1,6 +1,7 @@
 import { createTestServices } from '@/test/createTestServices';
 
 import { inferCurriculumLevel } from './curriculumLevels';
+import { proposeGroupName } from './groupNames';
 import { getCurrentYear, listTerms } from './queries';
 import { createYear, setYearArchived, updateYear, yearSchema, type YearValues } from './repository';
 import { inferSubjectIconName } from './subjectIconNames';
@@ -120,7 +121,16 @@ it.each([
   ['Lengua Castellana y Literatura', 'writing'],
   ['Lengua Extranjera', 'language'],
   ['Geografía e Historia', 'world'],
-  ['Religión', 'book'],
+  ['Oratoria', 'book'],
 ])('infers from the subject name %s the icon %s', (name, expectedIconName) => {
   expect(inferSubjectIconName(name)).toBe(expectedIconName);
+});
+
+it.each([
+  ['2º ESO A', '2º ESO B'],
+  ['3ºC', '3ºD'],
+  ['4º ESO', ''],
+  ['', ''],
+])('proposes after the group %j the name %j', (previousName, expectedName) => {
+  expect(proposeGroupName(previousName)).toBe(expectedName);
 });

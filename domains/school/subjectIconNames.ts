@@ -17,6 +17,8 @@ export const subjectIconNames = [
   'economy',
   'philosophy',
   'people',
+  'theater',
+  'heart',
 ] as const;
 
 export type SubjectIconName = (typeof subjectIconNames)[number];
@@ -32,11 +34,13 @@ const namePatterns: [SubjectIconName, RegExp][] = [
   ['history', /\b(histor|clasic)/],
   ['writing', /\b(lengua|llengua|lingua|literat|euska|valenci|catal|spanish)/],
   ['music', /\bmusi/],
+  ['theater', /\b(escenic|teatr|danza|drama)/],
   ['art', /\b(plastic|dibujo|art)/],
   ['computer', /\b(inform|digital|comput|program|robot|tic\b)/],
   ['tools', /\b(tecno|techno|taller)/],
   ['economy', /\b(econom|empre|business)/],
   ['philosophy', /\b(filos|philos|valores|etic|ethic|psico)/],
+  ['heart', /\b(relig|salud|health)/],
   ['people', /\b(tutor|orienta)/],
 ];
 

@@ -116,6 +116,8 @@ export const school = {
     economy: 'Chart',
     philosophy: 'Light bulb',
     people: 'People',
+    theater: 'Masks',
+    heart: 'Heart',
   },
   group: {
     new: 'New group',

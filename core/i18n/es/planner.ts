@@ -85,7 +85,7 @@ export const planner: Translation<typeof english> = {
     slotType: 'Grupo u otra hora',
     removeSlot: 'Quitar del horario',
     saved: 'Horario guardado',
-    roomFor: 'Aula habitual de {{name}}',
+    roomFor: 'Aula habitual ({{name}})',
   },
   change: {
     title: '¿Desde cuándo cambia?',

@@ -120,6 +120,8 @@ export const school: Translation<typeof english> = {
     economy: 'Gráfica',
     philosophy: 'Bombilla',
     people: 'Personas',
+    theater: 'Máscaras',
+    heart: 'Corazón',
   },
   group: {
     new: 'Nuevo grupo',

@@ -21,7 +21,9 @@ test.afterEach(() => expect(pageErrors).toEqual([]));
 
 test.afterAll(() => phone?.close());
 
-defineSeptemberTests(() => phone);
-defineAssessmentTests(() => phone);
-defineJanuaryTest(() => phone);
-defineNextYearTest(() => phone);
+test.describe('on a phone', () => {
+  defineSeptemberTests(() => phone);
+  defineAssessmentTests(() => phone);
+  defineJanuaryTest(() => phone);
+  defineNextYearTest(() => phone);
+});

@@ -118,7 +118,7 @@ export async function showDay(page: Page, weekday: string): Promise<void> {
 /** The panel of class mode is a sheet on a phone, which this opens and closes. */
 export async function expectInLessonPanel(page: Page, ...texts: string[]): Promise<void> {
   await getActiveButton(page, es.classMode.end.button).waitFor();
-  if (isPhone(page)) await pressButtons(page, es.classMode.panel.title);
+  if (isPhone(page)) await page.getByRole('switch', { name: es.classMode.panel.title }).click();
   for (const text of texts) await expect(getActiveText(page, text)).toBeVisible();
   if (isPhone(page)) await pressButtons(page, es.common.action.close);
 }
