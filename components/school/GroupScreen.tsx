@@ -149,6 +149,13 @@ export function GroupScreen({ groupId }: { groupId: string }): ReactElement {
       )}
     />
   );
+  // On a phone it precedes the units and their criteria, which fill several screens.
+  const summary = (
+    <>
+      <GradesSection group={group} />
+      <PlansWithoutClassSection groupId={groupId} />
+    </>
+  );
   return (
     <Screen
       hasBackButton
@@ -164,14 +171,13 @@ export function GroupScreen({ groupId }: { groupId: string }): ReactElement {
       <Columns
         start={
           <>
-            {!isTablet && <GradesSection group={group} />}
+            {!isTablet && summary}
             <GroupUnitsSection groupId={groupId} />
           </>
         }
         end={
           <>
-            {isTablet && <GradesSection group={group} />}
-            <PlansWithoutClassSection groupId={groupId} />
+            {isTablet && summary}
             {!year.isArchived && <NextClassesSection group={group} />}
             <NotebooksSection group={group} />
           </>

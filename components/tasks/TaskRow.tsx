@@ -46,6 +46,7 @@ export function TaskRow({ task, isInLesson, isReadOnly }: TaskRowProps): ReactEl
   const isCompleted = task.completedAt !== null;
   const { lesson } = task;
   const shownDeadline = isInLesson ? task.dueDate : task.deadline;
+  const isLessonDateInBadge = !isCompleted && shownDeadline === lesson?.date;
 
   function toggleCompleted(isChecked: boolean): void {
     setTaskCompleted(database, task.id, isChecked);
@@ -81,7 +82,7 @@ export function TaskRow({ task, isInLesson, isReadOnly }: TaskRowProps): ReactEl
             <Text variant="secondary" color="textSecondary" numberOfLines={1}>
               {joinDetails(
                 lesson.groupName,
-                lesson.date && formatDate(lesson.date, 'weekdayDayMonth'),
+                !isLessonDateInBadge && lesson.date && formatDate(lesson.date, 'weekdayDayMonth'),
               )}
             </Text>
           )}

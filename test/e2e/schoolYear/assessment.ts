@@ -58,7 +58,8 @@ export function defineAssessmentTests(getPage: () => Page): void {
     await openArea(page, 'grades');
     await openGrades(page, EXAM);
     await getGradeCell(page, FIRST_STUDENT, EXAM).click();
-    await pressButtons(page, '8', ',', '5', gradebook.entry.next, '3', gradebook.entry.next);
+    const { separator, next } = gradebook.entry;
+    await pressButtons(page, '8', separator, '5', next, '3', next);
     if (isPhone(page)) {
       await pressButtons(page, common.action.back);
       await selectRadio(page, gradebook.view.students);
