@@ -91,7 +91,7 @@ export function defineAssessmentTests(getPage: () => Page): void {
     await openArea(page, 'grades');
     await openGrades(page, PROJECT);
     await expect(getGradeCell(page, FIRST_STUDENT, PROJECT)).toContainText('9,0');
-    await openArea(page, 'grades');
+    if (isPhone(page)) await pressButtons(page, common.action.back);
     await selectRadio(page, gradebook.view.criteria);
     await expect(getActiveText(page, '1.1')).toBeVisible();
     await expect(getActiveText(page, '9,00')).toBeVisible();
