@@ -52,8 +52,7 @@ export function TodayColumn({
 
   function renderStatus(today: AgendaDay): ReactElement {
     if (currentLesson) return <CurrentLessonCard {...currentLesson} nowMs={nowMs} />;
-    if (today.date > year.endDate)
-      return <YearEndCard year={year} onStartNextYear={onStartNextYear} />;
+    if (today.date > year.endDate) return <YearEndCard onStartNextYear={onStartNextYear} />;
     if (hasTimetable)
       return (
         <DayStatusCard

@@ -6,24 +6,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconTile, ListRow } from '@/components/ui';
-import type { SchoolYear } from '@/domains/school/schema';
 
 import { StatusCard } from './StatusCard';
 
-interface YearEndCardProps {
-  year: SchoolYear;
-  onStartNextYear: () => void;
-}
-
-/** Replaces the current class once `year` is over and no later year exists. */
-export function YearEndCard({ year, onStartNextYear }: YearEndCardProps): ReactElement {
+/** Replaces the current class once the year is over and no later year exists. */
+export function YearEndCard({ onStartNextYear }: { onStartNextYear: () => void }): ReactElement {
   const { t } = useTranslation(['home', 'school', 'units']);
   return (
     <StatusCard
       icon={IconConfetti}
       accent="rose"
       title={t('state.afterYearTitle')}
-      message={t('state.afterYearMessage', { name: year.name })}
+      message={t('state.afterYearMessage')}
     >
       <ListRow
         title={t('units:nextYear.title')}

@@ -167,7 +167,7 @@ function OccurrenceScreen({ occurrence, onKeyChange }: OccurrenceProps): ReactEl
     <Button
       fill={!isTablet}
       icon={IconPlayerPlayFilled}
-      label={t(status === 'inProgress' ? 'lesson.resume' : 'lesson.start')}
+      label={t(status === 'planned' ? 'lesson.start' : 'lesson.resume')}
       onPress={() => runAction(() => openClassMode(database, key))}
     />
   );

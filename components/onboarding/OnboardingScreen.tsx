@@ -3,9 +3,8 @@ import IconShieldLock from '@tabler/icons-react-native/IconShieldLock';
 import IconUserOff from '@tabler/icons-react-native/IconUserOff';
 import IconWifiOff from '@tabler/icons-react-native/IconWifiOff';
 import { Redirect } from 'expo-router';
-import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
+import { useState, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler } from 'react-native';
 
 import { RestoreBackupButton } from '@/components/backup/RestoreBackupButton';
 import { RegionField } from '@/components/school/RegionField';
@@ -20,6 +19,7 @@ import {
   ListCard,
   ListRow,
   runAction,
+  useBackButton,
   usePreference,
 } from '@/components/ui';
 import { useLiveQuery } from '@/core/db/useLiveQuery';
@@ -178,14 +178,8 @@ export function OnboardingScreen(): ReactElement {
   /** 0 is the welcome screen. */
   const [stepNumber, setStepNumber] = useState(0);
 
-  useEffect(() => {
-    if (stepNumber === 0) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setStepNumber(stepNumber - 1);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [stepNumber]);
+  const goBack = (): void => setStepNumber(stepNumber - 1);
+  useBackButton(stepNumber > 0, goBack);
 
   function startPath(chosenPath: OnboardingPath): void {
     setPath(chosenPath);
@@ -201,7 +195,7 @@ export function OnboardingScreen(): ReactElement {
       position={{
         number: stepNumber,
         total: steps.length,
-        onBack: () => setStepNumber(stepNumber - 1),
+        onBack: goBack,
       }}
       onNext={() =>
         stepNumber === steps.length ? setIsCompleted(true) : setStepNumber(stepNumber + 1)

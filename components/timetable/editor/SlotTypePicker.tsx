@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -26,6 +26,15 @@ export function SlotTypePicker({ types, selectedId, onSelect }: SlotTypePickerPr
   const styles = useStyles();
   const { accents } = useTheme();
   const { isTablet, screenInset } = useWindowLayout();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const chipOffsetsRef = useRef(new Map<string | undefined, number>());
+
+  // Keeps the selected chip in view, with the end of the previous one.
+  useEffect(() => {
+    const offset = chipOffsetsRef.current.get(selectedId) ?? 0;
+    scrollViewRef.current?.scrollTo({ x: Math.max(0, offset - MIN_TARGET_SIZE) });
+  }, [selectedId]);
+
   const chips = (
     <Row role="radiogroup" aria-label={t('editor.selection')} gap="sm" wrap={isTablet}>
       {types.map(({ id, label, fullLabel, accent }) => {
@@ -37,6 +46,7 @@ export function SlotTypePicker({ types, selectedId, onSelect }: SlotTypePickerPr
             role="radio"
             aria-checked={isSelected}
             onPress={() => onSelect(id)}
+            onLayout={({ nativeEvent }) => chipOffsetsRef.current.set(id, nativeEvent.layout.x)}
             style={[
               styles.chip,
               isSelected && {
@@ -58,6 +68,7 @@ export function SlotTypePicker({ types, selectedId, onSelect }: SlotTypePickerPr
   return (
     <View style={{ marginHorizontal: -screenInset }}>
       <ScrollView
+        ref={scrollViewRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"

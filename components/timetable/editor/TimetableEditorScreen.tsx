@@ -132,6 +132,12 @@ function VersionEditor({
     setEditedSlot(null);
   }
 
+  /** Selects the slot's type, so that the next tap on a cell moves the slot there. */
+  function removeSlot(slot: SlotDraft): void {
+    setChosenTypeId(getSlotTypeId(slot));
+    replaceEditedSlot();
+  }
+
   function changePeriods(newPeriods: PeriodTimes[]): void {
     setSlots(slots.map((slot) => retimeSlot(slot, periods, newPeriods)));
     setPeriods(newPeriods);
@@ -225,7 +231,7 @@ function VersionEditor({
           slot={editedSlot}
           types={types}
           onSave={(slot) => replaceEditedSlot(slot)}
-          onRemove={slots.includes(editedSlot) ? () => replaceEditedSlot() : undefined}
+          onRemove={slots.includes(editedSlot) ? () => removeSlot(editedSlot) : undefined}
           onClose={() => setEditedSlot(null)}
         />
       )}

@@ -20,6 +20,6 @@ export const home = {
     freeMessage: 'Your timetable is clear.',
     beforeYear: '{{name}} starts on {{date}}.',
     afterYearTitle: 'The school year is over',
-    afterYearMessage: 'Start the next one with the groups and units of {{name}}.',
+    afterYearMessage: 'Start the next one with the same groups and units.',
   },
 };

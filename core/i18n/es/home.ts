@@ -23,6 +23,6 @@ export const home: Translation<typeof english> = {
     freeMessage: 'Tienes el horario libre.',
     beforeYear: 'El curso {{name}} empieza el {{date}}.',
     afterYearTitle: 'El curso ha terminado',
-    afterYearMessage: 'Prepara el siguiente con los grupos y las unidades de {{name}}.',
+    afterYearMessage: 'Prepara el siguiente con los mismos grupos y unidades.',
   },
 };

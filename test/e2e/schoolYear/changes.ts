@@ -16,7 +16,6 @@ import {
   openArea,
   openGroup,
   pressButtons,
-  selectRadio,
   showDay,
 } from './steps';
 
@@ -40,7 +39,7 @@ export function defineJanuaryTest(getPage: () => Page): void {
       ),
       planner.editor.removeSlot,
     );
-    await selectRadio(page, GROUP);
+    await expect(page.getByRole('radio', { name: GROUP })).toBeChecked();
     await addTimetableSlot(page, 'miércoles', '09:25');
     await pressButtons(page, common.action.save, planner.change.submit);
 
