@@ -1,6 +1,6 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, type ScrollViewInstance } from 'react-native';
 
 import {
   createThemedStyles,
@@ -26,7 +26,7 @@ export function SlotTypePicker({ types, selectedId, onSelect }: SlotTypePickerPr
   const styles = useStyles();
   const { accents } = useTheme();
   const { isTablet, screenInset } = useWindowLayout();
-  const scrollViewRef = useRef<ScrollView>(null);
+  const scrollViewRef = useRef<ScrollViewInstance>(null);
   const chipOffsetsRef = useRef(new Map<string | undefined, number>());
 
   // Keeps the selected chip in view, with the end of the previous one.
