@@ -88,12 +88,13 @@ export function CriteriaPickerSheet({
     );
   }
 
+  const subtitle = showsBlocks
+    ? t('subject.hint')
+    : t('picker.selected', { count: currentIds.length });
   return (
     <Sheet
       title={showsBlocks ? t('subject.title') : t('title')}
-      subtitle={
-        showsBlocks ? t('subject.hint') : t('picker.selected', { count: currentIds.length })
-      }
+      subtitle={catalogue.status === 'ready' ? subtitle : undefined}
       width={720}
       isFullHeight
       onClose={saveAndClose}

@@ -7,6 +7,7 @@ import { ScrollView } from 'react-native';
 
 import { EmptyState, IconIllustration, runAction } from '@/components/ui';
 import { useLockController, useLockState } from '@/domains/lock/hooks';
+import { spacing } from '@/tokens';
 
 function LockedState(): ReactElement {
   const { t } = useTranslation('system');
@@ -45,6 +46,7 @@ export function LockScreen(): ReactElement {
     <ScrollView
       contentContainerStyle={{
         flexGrow: 1,
+        padding: spacing.xl,
         justifyContent: 'center',
         alignItems: isLocked ? 'stretch' : 'center',
       }}

@@ -34,6 +34,8 @@ interface ToolLayoutProps {
   controls: ReactNode;
   /** Runs on a tap on the tool itself, which also works while the controls are hidden. */
   stageAction?: Action;
+  /** True while the options matter more than the tool, which a phone in portrait then leaves out. */
+  isIdle?: boolean;
   /** The options, beside the tool in landscape and under it in portrait. */
   children: ReactNode;
 }
@@ -44,6 +46,7 @@ export function ToolLayout({
   group,
   controls,
   stageAction,
+  isIdle,
   children,
 }: ToolLayoutProps): ReactElement {
   const { t } = useTranslation('tools');
@@ -56,6 +59,7 @@ export function ToolLayout({
   const groupId = group?.id ?? null;
   const hasSidePanel = width > height && !isEnlarged;
   const hasBottomPanel = width <= height && !isEnlarged;
+  const hasStage = !(isIdle && hasBottomPanel && !isTablet);
   const areControlsHidden = useAreControlsHidden();
   useKeepAwake(true);
 
@@ -93,29 +97,31 @@ export function ToolLayout({
           isScrollable={hasBottomPanel}
           footer={!hasSidePanel && controls}
         >
-          <Row
-            fill={!hasBottomPanel}
-            gap="lg"
-            align="stretch"
-            style={hasSidePanel && styles.bottomInset}
-          >
-            <View
-              style={[styles.stage, hasBottomPanel && { height: Math.min(width, height * 0.52) }]}
+          {hasStage && (
+            <Row
+              fill={!hasBottomPanel}
+              gap="lg"
+              align="stretch"
+              style={hasSidePanel && styles.bottomInset}
             >
-              {!areControlsHidden && stage}
-            </View>
-            {hasSidePanel && (
-              <Column gap="md" style={{ width: PANEL_WIDTH }}>
-                <ScrollView
-                  keyboardShouldPersistTaps="handled"
-                  contentContainerStyle={styles.panel}
-                >
-                  {children}
-                </ScrollView>
-                <Row gap="sm">{controls}</Row>
-              </Column>
-            )}
-          </Row>
+              <View
+                style={[styles.stage, hasBottomPanel && { height: Math.min(width, height * 0.52) }]}
+              >
+                {!areControlsHidden && stage}
+              </View>
+              {hasSidePanel && (
+                <Column gap="md" style={{ width: PANEL_WIDTH }}>
+                  <ScrollView
+                    keyboardShouldPersistTaps="handled"
+                    contentContainerStyle={styles.panel}
+                  >
+                    {children}
+                  </ScrollView>
+                  <Row gap="sm">{controls}</Row>
+                </Column>
+              )}
+            </Row>
+          )}
           {hasBottomPanel && children}
         </Screen>
       </TeacherControls>

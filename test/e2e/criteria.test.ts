@@ -22,7 +22,9 @@ async function linkCriterion(page: Page): Promise<void> {
   await page.getByRole('searchbox').fill('calculo');
   await expect(page.getByRole('checkbox')).toHaveCount(1);
   await page.getByRole('checkbox', { name: CRITERION_TEXT }).click();
+  await expect(page.getByRole('checkbox')).toBeChecked();
   await getButton(page, 'Done').click();
+  await getButton(page, 'Assessment criteria: 1 criterion linked').waitFor();
 }
 
 async function chooseCopyTarget(page: Page, groupName: string): Promise<void> {

@@ -28,6 +28,7 @@ async function returnAfter(page: Page, durationMs: number): Promise<void> {
 test('settings: the language survives a restart', async ({ page }) => {
   await installApp(page, 'demo', '/settings');
   await page.getByRole('radio', { name: 'Español' }).click();
+  await page.getByRole('heading', { name: 'Ajustes' }).waitFor();
   await restartApp(page);
 
   await expect(page.getByRole('heading', { name: 'Ajustes' })).toBeVisible();
@@ -38,6 +39,7 @@ test('acceptance 9: the biometric prompt appears after two minutes in the backgr
 }) => {
   await installLockedApp(page);
   await getButton(page, /^Erase all data/).click();
+  await getButton(page, 'Erase everything').waitFor();
 
   await returnAfter(page, 120_000);
 
@@ -115,6 +117,7 @@ test('privacy: visiting every area makes no request beyond the app’s own files
   }
   await getButton(page, /^Crash reports/).click();
   await page.getByRole('switch', { name: 'Keep crash reports' }).click();
+  await expect(page.getByRole('switch', { name: 'Keep crash reports' })).toBeChecked();
   await runCommand(page, 'throwUncaughtError', 'invalid value');
   await expect(getText(page, '1 report')).toBeVisible();
 
@@ -130,7 +133,9 @@ test('lock: a running class resumes after unlocking', async ({ page }) => {
   await page.getByRole('link', { name: 'Home' }).click();
   await getButton(page, 'Start class').click();
   await page.getByRole('radio', { name: 'The balance method' }).click();
+  await getText(page, '1 / 12').waitFor();
   await getButton(page, 'Next page').click();
+  await getText(page, '2 / 12').waitFor();
 
   await returnAfter(page, 120_000);
   await getButton(page, 'Use passcode').click();

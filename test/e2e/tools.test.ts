@@ -81,6 +81,7 @@ test('challenge: staying green puts the prize in the jar', async ({ page }) => {
 test('wheel: a drawn prize is not repeated', async ({ page }) => {
   await installApp(page, 'demo', '/tool/wheel');
   await page.getByRole('switch', { name: 'Don’t repeat' }).click();
+  await expect(page.getByRole('switch', { name: 'Don’t repeat' })).toBeChecked();
   await getButton(page, 'Spin').click();
 
   await expect(getText(page, 'The prize is')).toBeVisible();

@@ -14,6 +14,7 @@ defineScreenshots('criteria', async ({ page, text, capture }) => {
   await page.getByRole('checkbox').first().waitFor();
   await capture('criteria', 'picker');
   await getButton(page, curriculum.subject.change).click();
+  await getText(page, curriculum.subject.hint).waitFor();
   await capture('criteria', 'subjects');
 
   await installApp(page, 'demo', `/group/${demoGroupIds.eso2B}`);
@@ -23,5 +24,6 @@ defineScreenshots('criteria', async ({ page, text, capture }) => {
   await installApp(page, 'demo', EMPTY_UNIT_PATH);
   await setCondition(page, 'criteriaCatalogue', 'missing');
   await field.click();
+  await getText(page, curriculum.missing.title).waitFor();
   await capture('criteria', 'missing');
 });

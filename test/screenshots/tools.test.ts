@@ -19,7 +19,7 @@ async function openTile(page: Page, name: string): Promise<void> {
   await page.getByRole('heading', { name, exact: true }).waitFor();
 }
 
-defineScreenshots('noise tools', async ({ page, text: { tools, common }, capture }) => {
+defineScreenshots('noise tools', async ({ page, isPhone, text: { tools, common }, capture }) => {
   const goBack = () => getButton(page, common.action.back).click();
 
   await installApp(page, 'demo', '/tools');
@@ -54,6 +54,8 @@ defineScreenshots('noise tools', async ({ page, text: { tools, common }, capture
   await goBack();
   await getButton(page, tools.noise.stopLabel).waitFor();
   await capture('tools', 'listening');
+  await getButton(page, new RegExp(`^${tools.name.history}, `)).scrollIntoViewIfNeeded();
+  if (isPhone) await capture('tools', 'scrolled');
   await openTile(page, tools.name.jar);
   await capture('jar', 'default');
   await runCommand(page, 'emitRoomNoise', 180_000);
@@ -92,6 +94,8 @@ defineScreenshots('other tools', async ({ page, text: { tools, timer, common }, 
     await expect(page.getByRole('textbox')).toHaveCount(0);
     await capture('wheel', state);
   }
+  await restartApp(page, `/tool/history?groupId=${demoGroupIds.eso4C}`);
+  await capture('noise-history', 'empty');
   await restartApp(page, '/tools');
   await openTile(page, tools.name.timer);
   await getButton(page, timer.toggle.idle).click();
@@ -108,4 +112,9 @@ defineScreenshots('other tools', async ({ page, text: { tools, timer, common }, 
   await capture('ideas', 'default');
   await installApp(page, 'empty', '/tools');
   await capture('tools', 'empty');
+  await openTile(page, tools.name.jar);
+  await capture('jar', 'no-group');
+  await goBack();
+  await openTile(page, tools.name.ideas);
+  await capture('ideas', 'empty');
 });

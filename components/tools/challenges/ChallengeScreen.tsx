@@ -17,6 +17,7 @@ import {
 import { getBestScores, type CustomChallenge } from '@/domains/tools/challenges';
 import { startNoiseSession } from '@/domains/tools/noiseSession';
 import { challengeKinds } from '@/domains/tools/schema';
+import { updateWheel } from '@/domains/tools/wheel';
 
 import { useHasSession } from '../noise/ListenButton';
 import { MicrophoneGate } from '../noise/microphoneAccess';
@@ -86,6 +87,10 @@ function RunControls({
     );
   }
   const prizeTool = challenge.prize === 'spin' ? 'wheel' : 'jar';
+  function openPrize(): void {
+    if (prizeTool === 'wheel') updateWheel(database, groupId, { source: 'prizes' });
+    openTool(prizeTool, groupId);
+  }
   return (
     <>
       <Button fill variant="secondary" label={t('common:action.done')} onPress={clearRun} />
@@ -93,7 +98,7 @@ function RunControls({
         <Button
           fill
           label={t(prizeTool === 'jar' ? 'challenge.openJar' : 'wheel.spinWheel')}
-          onPress={() => openTool(prizeTool, groupId)}
+          onPress={() => runAction(openPrize)}
         />
       )}
     </>
@@ -118,13 +123,10 @@ export function ChallengeScreen({ group }: { group: GroupDetails }): ReactElemen
   return (
     <MicrophoneGate title={t('name.challenges')}>
       <>
-        <ToolLayout tool="challenges" group={group} controls={controls}>
+        <ToolLayout tool="challenges" group={group} controls={controls} isIdle={!run}>
           <BestScores groupId={group.id} />
-          {run?.outcome === 'running' ? (
-            <Banner message={formatRule(run.challenge.kind)} />
-          ) : (
-            <ChallengeList groupId={group.id} onEdit={setEditedChallenge} />
-          )}
+          {!run && <ChallengeList groupId={group.id} onEdit={setEditedChallenge} />}
+          {run?.outcome === 'running' && <Banner message={formatRule(run.challenge.kind)} />}
         </ToolLayout>
         {editedChallenge && (
           <ChallengeSheet

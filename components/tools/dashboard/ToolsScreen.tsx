@@ -20,17 +20,14 @@ const THREE_COLUMN_MIN_WIDTH = 1000;
 const MAX_SEGMENT_COUNT = 5;
 const MAX_SEGMENT_LENGTH = 12;
 
-function TilePair({
-  minHeight,
-  first,
-  second,
-}: {
-  minHeight: number;
-  first: ReactNode;
-  second: ReactNode;
-}): ReactElement {
+function TilePair({ first, second }: { first: ReactNode; second: ReactNode }): ReactElement {
+  const { isTablet } = useWindowLayout();
   return (
-    <Row gap="lg" align="stretch" style={{ flexGrow: 1, minHeight }}>
+    <Row
+      gap={isTablet ? 'lg' : 'sm'}
+      align="stretch"
+      style={{ flexGrow: 1, minHeight: isTablet ? 230 : 200 }}
+    >
       <Column fill>{first}</Column>
       <Column fill>{second}</Column>
     </Row>
@@ -39,31 +36,22 @@ function TilePair({
 
 function ToolTiles({ groupId }: { groupId: string | null }): ReactElement {
   const { width, isTablet } = useWindowLayout();
-  const minHeight = isTablet ? 230 : 200;
   const tilePairs = (
     <>
-      <TilePair
-        minHeight={minHeight}
-        first={<JarTile groupId={groupId} />}
-        second={<WheelTile groupId={groupId} />}
-      />
-      <TilePair
-        minHeight={minHeight}
-        first={<TimerTile />}
-        second={<ChallengeTile groupId={groupId} />}
-      />
+      <TilePair first={<JarTile groupId={groupId} />} second={<WheelTile groupId={groupId} />} />
+      <TilePair first={<TimerTile />} second={<ChallengeTile groupId={groupId} />} />
     </>
   );
   if (width < THREE_COLUMN_MIN_WIDTH) {
     return (
-      <>
+      <Column gap={isTablet ? 'lg' : 'sm'} style={{ flexGrow: 1 }}>
         <View style={{ height: 380 }}>
           <NoiseTile groupId={groupId} />
         </View>
         {tilePairs}
         <HistoryTile groupId={groupId} />
         <IdeasTile groupId={groupId} />
-      </>
+      </Column>
     );
   }
   // 69% is 38% plus half of the rest, which aligns the last column of both rows.

@@ -13,6 +13,7 @@ import {
   Touchable,
   usePreference,
   useTheme,
+  useWindowLayout,
 } from '@/components/ui';
 import { useLiveQuery } from '@/core/db/useLiveQuery';
 import { formatClockDuration, getTimerStatus, timerPreference } from '@/domains/timer/timer';
@@ -23,6 +24,7 @@ import { getJar, isJarFull } from '@/domains/tools/jar';
 import { listNoiseSessions } from '@/domains/tools/noiseRepository';
 import type { ToolName } from '@/domains/tools/toolNames';
 import { getWheel } from '@/domains/tools/wheel';
+import { spacing } from '@/tokens';
 
 import { useChallengeRun } from '../challenges/ChallengeStage';
 import { formatGoal, formatProgress } from '../challenges/challengeText';
@@ -48,16 +50,23 @@ function Tile({
   children,
 }: GroupProps & { tool: ToolName; subtitle: string; children: ReactNode }): ReactElement {
   const { t } = useTranslation('tools');
+  const { isTablet } = useWindowLayout();
+  const name = t(`name.${tool}`);
   return (
     <Touchable
-      aria-label={`${t(`name.${tool}`)}, ${subtitle}`}
+      aria-label={`${name}, ${subtitle}`}
       onPress={() => openTool(tool, groupId)}
       style={styles.tile}
     >
-      <Card gap="sm" style={styles.card}>
+      <Card gap="sm" style={[styles.card, !isTablet && styles.compactCard]}>
         <Column>
-          <Text variant="section" numberOfLines={1} adjustsFontSizeToFit>
-            {t(`name.${tool}`)}
+          {/* With large text, a single word shrinks instead of breaking. */}
+          <Text
+            variant={isTablet ? 'section' : 'bodyStrong'}
+            numberOfLines={name.split(' ').length}
+            adjustsFontSizeToFit
+          >
+            {name}
           </Text>
           <Text variant="secondary" color="textSecondary" numberOfLines={2}>
             {subtitle}
@@ -178,4 +187,8 @@ export function IdeasTile({ groupId }: GroupProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ tile: { flexGrow: 1 }, card: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1 },
+  card: { flexGrow: 1 },
+  compactCard: { paddingHorizontal: spacing.md },
+});

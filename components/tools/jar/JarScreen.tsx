@@ -18,7 +18,7 @@ import {
   showToast,
 } from '@/components/ui';
 import { useLiveQuery } from '@/core/db/useLiveQuery';
-import { useDatabase, useServices } from '@/core/services';
+import { useServices } from '@/core/services';
 import type { GroupDetails } from '@/domains/school/queries';
 import { addMarbles, getJar, isJarFull, updateJar } from '@/domains/tools/jar';
 

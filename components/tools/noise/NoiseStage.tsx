@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useFreezable } from '@/components/projection/freeze';
-import { Column, Row } from '@/components/ui';
+import { Column } from '@/components/ui';
 import { useLiveQuery } from '@/core/db/useLiveQuery';
 import { getJar, isJarFull } from '@/domains/tools/jar';
 
@@ -18,12 +18,12 @@ function CornerJar({ groupId, size }: { groupId: string; size: StageSize }): Rea
   const { side } = size;
   return (
     <>
-      <Row gap="sm" style={[styles.corner, { top: side * 0.04, right: side * 0.05 }]}>
-        <StageText size={side * 0.042} color="onPrimary">
+      <Column align="center" style={[styles.corner, { top: side * 0.04, right: side * 0.04 }]}>
+        <MarbleJar jar={jar} height={side * 0.15} />
+        <StageText size={side * 0.036} color="onPrimary">
           {jar.marbleCount} / {jar.target}
         </StageText>
-        <MarbleJar jar={jar} height={side * 0.17} />
-      </Row>
+      </Column>
       {isJarFull(jar) && (
         <Celebration size={size} caption={t('jar.full')} title={jar.reward || t('jar.wellDone')} />
       )}
