@@ -12,6 +12,7 @@ import { palettes, shadows } from '@/tokens';
 import { useSurfaceContent } from './hooks';
 import { SurfaceLayers } from './layers';
 import { LiveLayer } from './LiveLayer';
+import { SelectionOverlay } from './SelectionOverlay';
 
 interface EditedSurfaceProps {
   editor: InkEditor;
@@ -55,6 +56,9 @@ export function CanvasPage({
   visibleFrame,
 }: CanvasPageProps): ReactElement {
   const { x, y, width, height, page } = placed;
+  const selection = useStore(editor.state, (state) =>
+    state.selection?.surfaceId === page.id ? state.selection : null,
+  );
   const cameraStyle = useAnimatedStyle(() => {
     const { x: cameraX, y: cameraY, scale } = camera.get();
     return {
@@ -73,13 +77,24 @@ export function CanvasPage({
   return (
     <Animated.View
       testID={`ink-page-${placed.index}`}
-      style={[styles.origin, styles.paper, { width, height }, cameraStyle]}
+      style={[
+        styles.origin,
+        styles.paper,
+        { width, height },
+        selection && styles.raised,
+        cameraStyle,
+      ]}
     >
       <View style={[styles.origin, styles.clipped, frameStyle]}>
         {background}
         <EditedSurface editor={editor} surfaceId={page.id} frame={frame} />
         {visibleFrame && <LiveLayer surfaceId={page.id} frame={visibleFrame} hasGuides />}
       </View>
+      {selection && (
+        <View testID="selection" style={[styles.origin, frameStyle]}>
+          <SelectionOverlay editor={editor} selection={selection} frame={frame} />
+        </View>
+      )}
     </Animated.View>
   );
 }
@@ -88,4 +103,6 @@ const styles = StyleSheet.create({
   origin: { position: 'absolute', left: 0, top: 0, transformOrigin: 'left top' },
   paper: { backgroundColor: palettes.light.paper, boxShadow: shadows.card },
   clipped: { overflow: 'hidden' },
+  // A selection is dragged over the following pages.
+  raised: { zIndex: 1 },
 });

@@ -19,7 +19,6 @@ import { CanvasPage } from './CanvasPage';
 import { useStableCallback } from './hooks';
 import type { BackgroundRenderer } from './InkPageView';
 import { SelectionMenu } from './SelectionMenu';
-import { SelectionOverlay } from './SelectionOverlay';
 import { StorageBanner } from './StorageBanner';
 import { TOOLBAR_INSET } from './ToolbarSurface';
 
@@ -132,7 +131,6 @@ export function InkCanvas<Page extends InkPage>({
             {...mounted}
           />
         ))}
-        {size && <SelectionOverlay editor={editor} size={size} />}
       </View>
       <CanvasInput editor={editor} isReadOnly={isReadOnly} onOverscroll={onOverscroll} />
       {props.onPullPastEnd && <PullIndicator editor={editor} />}

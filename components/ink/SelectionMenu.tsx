@@ -12,10 +12,11 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button, IconButton, Popover, runAction, useMenuAnchor, useTheme } from '@/components/ui';
+import { getPageCamera, toCanvasPoint } from '@/domains/ink/camera';
 import type { InkEditor } from '@/domains/ink/editor';
 import { clamp, getBounds, intersectRects, toRect, type Size } from '@/domains/ink/geometry';
 import { isStroke } from '@/domains/ink/model';
-import { getSingleImage, type Selection } from '@/domains/ink/selection';
+import { getSelectionOutline, getSingleImage, type Selection } from '@/domains/ink/selection';
 import {
   copySelection,
   cutSelection,
@@ -30,7 +31,6 @@ import { spacing } from '@/tokens';
 
 import { PaletteGrid } from './ColorPicker';
 import { TOOLBAR_HEIGHT, TOOLBAR_INSET, ToolbarSurface } from './ToolbarSurface';
-import { useSelectionGeometry } from './useSelectionGeometry';
 
 const ESTIMATED_MENU_WIDTH = 232;
 
@@ -114,9 +114,14 @@ function FloatingActions({
 }: SelectionProps & { size: Size }): ReactElement | null {
   const { t } = useTranslation('ink');
   const [width, setWidth] = useState(ESTIMATED_MENU_WIDTH);
-  const geometry = useSelectionGeometry(editor, selection);
-  if (!geometry || geometry.isDragging) return null;
-  const bounds = getBounds([...geometry.corners, geometry.rotationHandle ?? []].flat());
+  const camera = useStore(editor.viewport.motion, (state) => state.camera);
+  const isDragging = useStore(editor.state, ({ drag }) => drag !== null);
+  const placed = editor.viewport.findPageById(selection.surfaceId);
+  if (!placed || isDragging) return null;
+  const { corners, rotationHandle } = getSelectionOutline(selection.items, camera.scale);
+  const handles = rotationHandle ? [...corners, rotationHandle] : corners;
+  const pageCamera = getPageCamera(camera, placed);
+  const bounds = getBounds(handles.map((handle) => toCanvasPoint(pageCamera, handle)));
   if (!intersectRects(bounds, toRect(size))) return null;
   const above = bounds.y - spacing.xxl - TOOLBAR_HEIGHT;
   const below = bounds.y + bounds.height + spacing.xxl;

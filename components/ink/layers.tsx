@@ -1,7 +1,8 @@
 import IconPhoto from '@tabler/icons-react-native/IconPhoto';
-import { memo, useMemo, useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { G, Path } from 'react-native-svg';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import { getAttachmentUri } from '@/core/files';
 import { useServices } from '@/core/services';
@@ -9,10 +10,10 @@ import { inflateRect, intersectRects, type Rect } from '@/domains/ink/geometry';
 import { getImageRect, getImageSourceRect } from '@/domains/ink/imageGeometry';
 import type { Stroke, SurfaceContent, SurfaceImage } from '@/domains/ink/model';
 import type { PageFrame } from '@/domains/ink/pageFrames';
-import { buildInkPaths, PATH_SCALE, type InkPath, type PathDetail } from '@/domains/ink/paths';
-import { getRecentStrokes } from '@/domains/ink/recentStrokes';
+import { buildInkPaths, PATH_SCALE, type PathDetail } from '@/domains/ink/paths';
 import { getItemsBounds } from '@/domains/ink/selection';
-import { findStrokes } from '@/domains/ink/spatialIndex';
+import { getStrokeBounds } from '@/domains/ink/spatialIndex';
+import { getRecentStrokes, splitIntoBatches } from '@/domains/ink/strokeBatches';
 import { useAttachmentState } from '@/domains/sync/hooks';
 import { palettes } from '@/tokens';
 
@@ -24,35 +25,32 @@ const FINE_DETAIL_MIN_SCALE = 3;
 /** Below this scale a page is a thumbnail, which is drawn with as few views as possible. */
 const THUMBNAIL_MAX_SCALE = 0.5;
 
-const MAX_MERGED_STROKE_COUNT = 80;
-
 /** The stacking order of a page's views, above its background and images. */
 export const Z_INDEXES = { liveHighlighter: 1, committedInk: 2, live: 3 } as const;
-
-const InkPathElement = memo(function InkPathElement({ data, color, width, opacity }: InkPath) {
-  return <Path d={data} stroke={color} strokeWidth={width} strokeOpacity={opacity} />;
-});
 
 interface StrokePathsProps {
   strokes: readonly Stroke[];
   detail: PathDetail;
-  maxMergeCount?: number;
 }
 
-/** SVG elements in page coordinates. */
-export const StrokePaths = memo(function StrokePaths({
-  strokes,
-  detail,
-  maxMergeCount,
-}: StrokePathsProps) {
-  return (
-    <G transform={`scale(${PATH_SCALE})`} fill="none" strokeLinecap="round" strokeLinejoin="round">
-      {buildInkPaths(strokes, detail, maxMergeCount).map((path, index) => (
-        <InkPathElement key={index} {...path} />
-      ))}
-    </G>
-  );
-});
+/** SVG elements in page coordinates. They are built again only when one of `strokes` differs. */
+export const StrokePaths = memo(
+  function StrokePaths({ strokes, detail }: StrokePathsProps) {
+    return (
+      <G
+        transform={`scale(${PATH_SCALE})`}
+        fill="none"
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      >
+        {buildInkPaths(strokes, detail).map(({ data, color, width, opacity }, index) => (
+          <Path key={index} d={data} stroke={color} strokeWidth={width} strokeOpacity={opacity} />
+        ))}
+      </G>
+    );
+  },
+  (previous, next) => previous.detail === next.detail && shallow(previous.strokes, next.strokes),
+);
 
 interface StrokeLayerProps {
   strokes: readonly Stroke[];
@@ -60,19 +58,20 @@ interface StrokeLayerProps {
 }
 
 const StrokeLayer = memo(function StrokeLayer({ strokes, frame }: StrokeLayerProps) {
-  const isFine = frame.scale >= FINE_DETAIL_MIN_SCALE;
-  const visibleStrokes = useMemo(
-    () => (isFine ? findStrokes(strokes, frame.region) : strokes),
-    [isFine, strokes, frame.region],
-  );
   if (strokes.length === 0) return null;
+  const isFine = frame.scale >= FINE_DETAIL_MIN_SCALE;
+  const visibleStrokes = isFine
+    ? strokes.filter((stroke) => intersectRects(getStrokeBounds(stroke), frame.region))
+    : strokes;
   return (
     <PageSvg frame={frame} testID="committed-ink">
-      <StrokePaths
-        strokes={visibleStrokes}
-        detail={isFine ? 'fine' : 'normal'}
-        maxMergeCount={frame.scale < THUMBNAIL_MAX_SCALE ? Infinity : MAX_MERGED_STROKE_COUNT}
-      />
+      {frame.scale < THUMBNAIL_MAX_SCALE ? (
+        <StrokePaths strokes={strokes} detail="normal" />
+      ) : (
+        splitIntoBatches(visibleStrokes).map(([key, batch]) => (
+          <StrokePaths key={key} strokes={batch} detail={isFine ? 'fine' : 'normal'} />
+        ))
+      )}
     </PageSvg>
   );
 });
@@ -100,7 +99,7 @@ const CommittedInk = memo(function CommittedInk({ strokes, frame }: StrokeLayerP
   );
 });
 
-function toAbsoluteStyle({ x, y, width, height }: Rect, scale: number) {
+export function toAbsoluteStyle({ x, y, width, height }: Rect, scale: number) {
   return { left: x * scale, top: y * scale, width: width * scale, height: height * scale };
 }
 

@@ -26,9 +26,9 @@ import {
 
 import { BookmarkGrid, NoBookmarksState } from './BookmarkGrid';
 import { NotebookFormSheet } from './NotebookFormSheet';
-import { NotebookMenu } from './NotebookMenu';
 import { NewNotebookTile, NotebookTile } from './NotebookTile';
 import { TileGrid, type TileSection } from './TileGrid';
+import { useNotebookMenu } from './useNotebookMenu';
 
 type LibraryView = 'all' | 'subjects' | 'bookmarks';
 
@@ -43,7 +43,8 @@ export function LibraryScreen(): ReactElement {
   /** Null while the search field is closed. */
   const [query, setQuery] = useState<string | null>(null);
   const [isCreating, setIsCreating] = useState(false);
-  const allEntries = useLiveQuery(listLibrary, order);
+  const menu = useNotebookMenu();
+  const allEntries = useLiveQuery(listLibrary, order, view === 'bookmarks' || query !== null);
   const entries = query ? searchLibrary(allEntries, query) : allEntries;
   const hasNotebooks = allEntries.length > 0;
 
@@ -137,7 +138,13 @@ export function LibraryScreen(): ReactElement {
               key={item.id}
               notebook={item}
               width={width}
-              control={<NotebookMenu notebook={item} />}
+              control={
+                <MenuButton
+                  label={t('common:action.moreFor', { name: item.title })}
+                  title={item.title}
+                  items={menu.getItems(item)}
+                />
+              }
             />
           )
         }
@@ -157,6 +164,7 @@ export function LibraryScreen(): ReactElement {
         <SearchField label={t('library.search')} value={query} onChangeText={setQuery} autoFocus />
       )}
       {renderContent()}
+      {menu.sheet}
       {isCreating && <NotebookFormSheet onClose={() => setIsCreating(false)} />}
     </Screen>
   );

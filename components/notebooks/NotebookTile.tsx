@@ -32,9 +32,10 @@ export function NotebookTile({ notebook, width, control }: NotebookTileProps): R
   const { t } = useTranslation('notebooks');
   const styles = useStyles();
   const nowMs = useCurrentMinute();
+  const year = notebook.group?.year;
   const details = joinDetails(
     t('pageCount', { count: notebook.pageCount }),
-    formatRelativeDate(notebook.lastUsedAt, nowMs),
+    year?.isArchived ? year.name : formatRelativeDate(notebook.lastUsedAt, nowMs),
   );
   return (
     <View style={{ width }}>

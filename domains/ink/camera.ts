@@ -50,6 +50,8 @@ export interface DocumentLayout {
   /** The part of the canvas that the document fills, in dp. */
   contentRect: Rect;
   fitScale: number;
+  /** Shows a whole page. Below `fitScale` when a continuous page is taller than the canvas. */
+  minScale: number;
   isContinuous: boolean;
 }
 
@@ -75,12 +77,23 @@ export function createLayout(options: CanvasOptions): DocumentLayout {
     width: Math.max(1, size.width - 2 * margin),
     height: Math.max(1, size.height - top - margin),
   };
+  const pageHeight = shownPages.reduce((tallest, page) => Math.max(tallest, page.height), 1);
+  const wholePageScale = contentRect.height / pageHeight;
   const fitScale = Math.min(
     contentRect.width / width,
-    isContinuous ? MAX_CONTINUOUS_FIT_SCALE : contentRect.height / height,
+    isContinuous ? MAX_CONTINUOUS_FIT_SCALE : wholePageScale,
   );
+  const minScale = Math.min(fitScale, wholePageScale);
   const documentSize = { width, height };
-  return { placedPages, documentSize, canvasSize: size, contentRect, fitScale, isContinuous };
+  return {
+    placedPages,
+    documentSize,
+    canvasSize: size,
+    contentRect,
+    fitScale,
+    minScale,
+    isContinuous,
+  };
 }
 
 function clampOffset(offset: number, start: number, slack: number, alignment: number): number {
@@ -99,8 +112,8 @@ export function clampCamera(layout: DocumentLayout, { x, y, scale }: Camera): Ca
   };
 }
 
-function clampScale({ fitScale }: DocumentLayout, scale: number): number {
-  return clamp(scale, fitScale, fitScale * MAX_ZOOM);
+function clampScale({ minScale, fitScale }: DocumentLayout, scale: number): number {
+  return clamp(scale, minScale, fitScale * MAX_ZOOM);
 }
 
 export function toDocumentPoint(camera: Camera, { x, y }: Point): Point {

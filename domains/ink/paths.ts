@@ -5,7 +5,7 @@ import { getDrawnWidth, interpolatePoint, type InkPoint, type Stroke } from './m
 import { roundCorners } from './smoothing';
 
 /** An unfilled SVG path with round caps and joins. Lengths are in path units. */
-export interface InkPath {
+interface InkPath {
   data: string;
   color: string;
   width: number;
@@ -105,22 +105,18 @@ const traceStroke = {
 
 /**
  * Returns the paths in drawing order: highlighter, then pen. Consecutive pen strokes of one color
- * share a path per width. At most `maxMergeCount` strokes share one, so that a screen parses only
- * a short path again after a new stroke.
+ * share a path per width.
  */
 export function buildInkPaths(
   strokes: readonly Stroke[],
   detail: PathDetail = 'normal',
-  maxMergeCount = Infinity,
 ): InkPath[] {
   const layers: Record<Stroke['kind'], InkPath[]> = { highlighter: [], pen: [] };
-  let run = { color: '', strokeCount: 0, pathsByWidth: new Map<number, InkPath>() };
+  let run = { color: '', pathsByWidth: new Map<number, InkPath>() };
   for (const stroke of strokes) {
     const { kind, color } = stroke;
     const isOpaque = kind === 'pen';
-    if (isOpaque && (color !== run.color || ++run.strokeCount >= maxMergeCount)) {
-      run = { color, strokeCount: 0, pathsByWidth: new Map() };
-    }
+    if (isOpaque && color !== run.color) run = { color, pathsByWidth: new Map() };
     for (const [width, data] of traceStroke[detail](stroke)) {
       const sharedPath = isOpaque ? run.pathsByWidth.get(width) : undefined;
       if (sharedPath) {

@@ -71,6 +71,11 @@ export function getSingleImage(items: readonly InkItem[]): SurfaceImage | undefi
   return items.length === 1 ? items.find(isImage) : undefined;
 }
 
+/** Returns the padded bounds of anything but a single image, whose outline is its own edge. */
+export function getOutlineRect(items: readonly InkItem[], scale: number): Rect {
+  return inflateRect(getItemsBounds(items), OUTLINE_PADDING_DP / scale);
+}
+
 export interface SelectionOutline {
   /** Clockwise from the top left. Each is a handle. */
   corners: Point[];
@@ -80,10 +85,7 @@ export interface SelectionOutline {
 /** Returns the outline in page coordinates, for a page shown at `scale` dp per point. */
 export function getSelectionOutline(items: readonly InkItem[], scale: number): SelectionOutline {
   const image = getSingleImage(items);
-  if (!image) {
-    const bounds = inflateRect(getItemsBounds(items), OUTLINE_PADDING_DP / scale);
-    return { corners: getCorners(bounds), rotationHandle: null };
-  }
+  if (!image) return { corners: getCorners(getOutlineRect(items, scale)), rotationHandle: null };
   const distance = image.height / 2 + ROTATION_HANDLE_OFFSET_DP / scale;
   const radians = (image.rotation * Math.PI) / 180;
   const rotationHandle = {
@@ -93,7 +95,7 @@ export function getSelectionOutline(items: readonly InkItem[], scale: number): S
   return { corners: getImageCorners(image), rotationHandle };
 }
 
-export function transformImage(image: SurfaceImage, transform: Transform): SurfaceImage {
+function transformImage(image: SurfaceImage, transform: Transform): SurfaceImage {
   const center = toCanvasPoint(transform, getImageCenter(image));
   return {
     ...image,

@@ -52,15 +52,21 @@ export function deleteSelection(editor: InkEditor): void {
   commitItems(editor, [], getSelectedItems(editor));
 }
 
+/** Also selects the lasso, which offers Paste: a new image is selected under any tool. */
+function fillClipboard(editor: InkEditor, items: readonly InkItem[]): void {
+  inkClipboard.setState({ items });
+  editor.selectTool('lasso');
+}
+
 export function copySelection(editor: InkEditor): void {
-  inkClipboard.setState({ items: getSelectedItems(editor) });
+  fillClipboard(editor, getSelectedItems(editor));
   editor.selectItems([]);
 }
 
 export function cutSelection(editor: InkEditor): void {
   const items = getSelectedItems(editor);
   deleteSelection(editor);
-  inkClipboard.setState({ items });
+  fillClipboard(editor, items);
 }
 
 export function pasteClipboard(editor: InkEditor): void {

@@ -9,6 +9,9 @@ const MAX_STRAIGHT_GAP_PT = 1.2;
 
 const MAX_SPLINE_STEP_COUNT = 16;
 
+/** Between neighbors farther apart, a bend is the letter's shape, and averaging would shrink it. */
+const MAX_JITTER_SPAN_PT = 1;
+
 /** Returns the centripetal Catmull–Rom tangent at `point`, scaled for the segment to `next`. */
 function getTangent(previous: InkPoint, point: InkPoint, next: InkPoint, axis: 'x' | 'y'): number {
   const before = Math.sqrt(getDistance(previous, point));
@@ -81,7 +84,7 @@ function averageNeighbors(points: readonly InkPoint[]): InkPoint[] {
   return points.map((point, index) => {
     const previous = points[index - 1];
     const next = points[index + 1];
-    if (!previous || !next) return point;
+    if (!previous || !next || getDistance(previous, next) > MAX_JITTER_SPAN_PT) return point;
     const nearest = interpolatePoint(previous, next, projectOntoSegment(point, previous, next));
     return { ...getMidpoint(point, nearest), pressure: point.pressure };
   });

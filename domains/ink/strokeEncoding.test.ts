@@ -53,6 +53,11 @@ it('joins sparse samples with a curve instead of chords', () => {
   expect(Math.min(...radii)).toBeGreaterThan(19.85);
 });
 
+it('does not shrink a small loop whose samples are 0.6 pt apart', () => {
+  const radii = storePoints(traceCircle(1.5, 16)).map((point) => getDistance(point, CENTER));
+  expect(Math.min(...radii)).toBeGreaterThan(1.47);
+});
+
 it('stores a diagonal with the steps of a digitizer as a straight line', () => {
   const points = Array.from({ length: 101 }, (_, index) => ({
     x: Math.ceil(index / 2) * 0.1,

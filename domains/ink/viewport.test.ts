@@ -79,6 +79,28 @@ it.each([
   expect(getFrames().zoom).toBe(expectedZoom);
 });
 
+describe('on a canvas shorter than a page', () => {
+  const size = { width: 648, height: 448 };
+  beforeEach(() => viewport.configure({ ...canvas.options, size }));
+
+  it('zooms out to the whole page', () => {
+    zoomBy(0.1);
+    expect(getFrames().zoom).toBe(0.5);
+  });
+
+  it('stops at fit a pinch that starts zoomed in', () => {
+    zoomBy(3);
+    zoomBy(0.1);
+    expect(getFrames().zoom).toBe(1);
+  });
+
+  it('stays zoomed out after a jump to another page', () => {
+    zoomBy(0.1);
+    viewport.configure({ ...canvas.options, size, pageIndex: 40 });
+    expect(getFrames().zoom).toBe(0.5);
+  });
+});
+
 it('rasterizes at the settled scale, within 2.5 canvas areas', () => {
   zoomBy(MAX_ZOOM);
   const { region, scale } = getFrames().mountedPages[0]!.frame;

@@ -40,6 +40,8 @@ import {
 const PULL_DISTANCE_DP = 150;
 const PAGE_TURN_DISTANCE_DP = 70;
 
+const ZOOM_TOLERANCE = 0.01;
+
 /** A drag past an edge of the document: up past its end, or sideways past a single page. */
 export type Overscroll = 'pullPastEnd' | 'swipePastFirstPage' | 'swipePastLastPage';
 
@@ -195,7 +197,8 @@ export function createViewport(
     if (view?.pageId === pageId) {
       camera = getViewCamera(layout, view, placed);
     } else {
-      camera = getViewCamera(layout, { pageId, x: placed.width / 2, y: 0, zoom: 1 }, placed);
+      const zoom = Math.min(1, view?.zoom ?? 1);
+      camera = getViewCamera(layout, { pageId, x: placed.width / 2, y: 0, zoom }, placed);
     }
     // A new `pages` array in the middle of a scroll must not interrupt it.
     if (isSettled || view?.pageId !== pageId) return settle();
@@ -203,10 +206,17 @@ export function createViewport(
     publishFrames();
   }
 
+  /** A gesture that starts zoomed in stops at fit; the next one goes on to the whole page. */
+  function getGestureCamera(from: Point, to: Point, scaleFactor: number): Camera {
+    const isZoomedIn = (frames.getState().view?.zoom ?? 1) > 1 + ZOOM_TOLERANCE;
+    const limits = isZoomedIn ? { ...layout, minScale: layout.fitScale } : layout;
+    return getMovedCamera(limits, camera, { from, to, scaleFactor });
+  }
+
   function move(from: Point, to: Point, scaleFactor: number): void {
     animation = null;
     const timeMs = clock.monotonicNow();
-    const moved = getMovedCamera(layout, camera, { from, to, scaleFactor });
+    const moved = getGestureCamera(from, to, scaleFactor);
     const x = moved.x + overscroll.x;
     const y = moved.y + overscroll.y;
     const clamped = clampCamera(layout, { ...moved, x, y });
@@ -222,7 +232,7 @@ export function createViewport(
   function scroll(from: Point, to: Point, scaleFactor: number): void {
     animation = null;
     overscroll = ZERO;
-    moveCamera(getMovedCamera(layout, camera, { from, to, scaleFactor }));
+    moveCamera(getGestureCamera(from, to, scaleFactor));
   }
 
   function release(): Overscroll | null {

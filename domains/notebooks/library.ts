@@ -26,9 +26,18 @@ const comparators: Record<NotebookOrder, (first: LibraryEntry, second: LibraryEn
   created: (first, second) => second.createdAt - first.createdAt,
 };
 
-export function listLibrary(database: Database, order: NotebookOrder): LibraryEntry[] {
+/** Only the search and the bookmark view need `hasBookmarks`, which reads every page's position. */
+export function listLibrary(
+  database: Database,
+  order: NotebookOrder,
+  hasBookmarks = false,
+): LibraryEntry[] {
+  const bookmarks = hasBookmarks ? listBookmarks(database) : [];
   return listNotebooks(database)
-    .map((notebook) => ({ ...notebook, bookmarks: listBookmarks(database, notebook.id) }))
+    .map((notebook) => ({
+      ...notebook,
+      bookmarks: bookmarks.filter(({ page }) => page.notebookId === notebook.id),
+    }))
     .sort(comparators[order]);
 }
 

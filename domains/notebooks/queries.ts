@@ -1,4 +1,16 @@
-import { and, asc, count, desc, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  asc,
+  count,
+  desc,
+  eq,
+  getTableColumns,
+  isNotNull,
+  isNull,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
+import { alias } from 'drizzle-orm/sqlite-core';
 
 import type { Database } from '@/core/db/database';
 import { getGroup, listGroups, type GroupDetails } from '@/domains/school/queries';
@@ -24,31 +36,25 @@ export function getNotebook({ orm }: Database, notebookId: string): Notebook | n
 }
 
 /** Most recently used first. */
-export function listNotebooks(database: Database): NotebookSummary[] {
+export function listRecentNotebooks(database: Database, limit: number): NotebookSummary[] {
+  const { orm } = database;
   const groupsById = new Map(listGroups(database).map((group) => [group.id, group]));
-  return database.orm
-    .select({
-      notebook: notebooks,
-      pageCount: count(pages.id),
-      openedAt: notebookVisits.openedAt,
-    })
+  const lastUsedAt = sql<number>`coalesce(${notebookVisits.openedAt}, ${notebooks.createdAt})`;
+  return orm
+    .select({ ...getTableColumns(notebooks), pageCount: count(pages.id), lastUsedAt })
     .from(notebooks)
     .leftJoin(pages, and(eq(pages.notebookId, notebooks.id), isNull(pages.deletedAt)))
     .leftJoin(notebookVisits, eq(notebookVisits.notebookId, notebooks.id))
     .where(isNull(notebooks.deletedAt))
     .groupBy(notebooks.id)
+    .orderBy(desc(lastUsedAt), asc(notebooks.id))
+    .limit(limit)
     .all()
-    .map(({ notebook, pageCount, openedAt }) => ({
-      ...notebook,
-      pageCount,
-      lastUsedAt: openedAt ?? notebook.createdAt,
-      group: groupsById.get(notebook.groupId ?? '') ?? null,
-    }))
-    .sort((first, second) => second.lastUsedAt - first.lastUsedAt);
+    .map((notebook) => ({ ...notebook, group: groupsById.get(notebook.groupId ?? '') ?? null }));
 }
 
-export function listRecentNotebooks(database: Database, limit: number): NotebookSummary[] {
-  return listNotebooks(database).slice(0, limit);
+export function listNotebooks(database: Database): NotebookSummary[] {
+  return listRecentNotebooks(database, Number.MAX_SAFE_INTEGER);
 }
 
 function isLivePageOf(notebookId: string): SQL | undefined {
@@ -86,17 +92,23 @@ export function getPage({ orm }: Database, pageId: string): Page | null {
   return orm.select().from(pages).where(eq(pages.id, pageId)).get() ?? null;
 }
 
-/** In page order. */
-export function listBookmarks(database: Database, notebookId: string): Bookmark[] {
-  const bookmarkedPages = database.orm
-    .select()
+/** In page order: those of one notebook or, without `notebookId`, of all. */
+export function listBookmarks({ orm }: Database, notebookId?: string): Bookmark[] {
+  const earlier = alias(pages, 'earlier');
+  const isEarlier = and(
+    eq(earlier.notebookId, pages.notebookId),
+    isNull(earlier.deletedAt),
+    sql`(${earlier.sortKey}, ${earlier.id}) < (${pages.sortKey}, ${pages.id})`,
+  );
+  const isLive = notebookId ? isLivePageOf(notebookId) : isNull(pages.deletedAt);
+  return orm
+    .select({ page: pages, pageIndex: count(earlier.id) })
     .from(pages)
-    .where(and(isLivePageOf(notebookId), eq(pages.isBookmarked, true)))
+    .leftJoin(earlier, isEarlier)
+    .where(and(isLive, eq(pages.isBookmarked, true)))
+    .groupBy(pages.id)
+    .orderBy(asc(pages.sortKey), asc(pages.id))
     .all();
-  const pageIds = bookmarkedPages.length > 0 ? listPageIds(database, notebookId) : [];
-  return bookmarkedPages
-    .map((page) => ({ page, pageIndex: pageIds.indexOf(page.id) }))
-    .sort((first, second) => first.pageIndex - second.pageIndex);
 }
 
 /** Most recently deleted first. */

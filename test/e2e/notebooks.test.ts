@@ -82,7 +82,7 @@ test('notebook: reopens after a restart at the same page, with its ink and bookm
   await createNotebookInApp(page);
   await addPage(page, 2);
   await scribbleOnPage(page, 1);
-  await selectPageOption(page, 'Name the bookmark');
+  await selectPageOption(page, 'Add a named bookmark');
   await page.getByLabel('Bookmark name').fill('Proof');
   await getButton(page, 'Save').click();
 

@@ -48,11 +48,15 @@ async function renderEditor(): Promise<void> {
   });
 }
 
-async function sendSample(phase: StylusSample['phase'], x: number): Promise<void> {
+async function sendSample(
+  phase: StylusSample['phase'],
+  x: number,
+  y = 300 + (x % 7),
+): Promise<void> {
   const sample = {
     phase,
     x,
-    y: 300 + (x % 7),
+    y,
     pressure: 0.4,
     isEraserEnd: false,
     isBarrelButtonPressed: false,
@@ -82,6 +86,22 @@ describe('InkCanvas', () => {
     expect(onRender).not.toHaveBeenCalled();
     await sendSample('up', 500);
     expect(onRender).toHaveBeenCalled();
+  });
+
+  it('renders no component while a selection is dragged', async () => {
+    await renderEditor();
+    await sendSample('down', 100, 300);
+    await sendSample('move', 300, 400);
+    await sendSample('up', 300, 400);
+    await fireEvent.press(screen.getByRole('switch', { name: 'Lasso' }));
+    await sendSample('down', 200, 350);
+    await sendSample('up', 200, 350);
+    await sendSample('down', 200, 350);
+    await sendSample('move', 210, 350);
+    onRender.mockClear();
+    for (let x = 215; x < 300; x += 5) await sendSample('move', x, 350);
+    expect(screen.getByTestId('selection')).toBeOnTheScreen();
+    expect(onRender).not.toHaveBeenCalled();
   });
 
   it('draws a new stroke in its own layer, leaving earlier ink unchanged', async () => {

@@ -44,7 +44,10 @@ export function PageGrid({
   const styles = useStyles();
   const { pageIds, size, actions, isReadOnly } = session;
   const listRef = useRef<FlashListRef<string[]>>(null);
-  const { columnCount, cellWidth, onLayout } = useGrid(useWindowLayout().isTablet ? 140 : 96, GAP);
+  const { columnCount, cellWidth, isMeasured, onLayout } = useGrid(
+    useWindowLayout().isTablet ? 140 : 96,
+    GAP,
+  );
   const thumbnailHeight = getThumbnailHeight(size, cellWidth);
   const rowPitch = thumbnailHeight + MIN_TARGET_SIZE + spacing.xs;
   const rows = useMemo(() => splitIntoRows(pageIds, columnCount), [pageIds, columnCount]);
@@ -127,23 +130,26 @@ export function PageGrid({
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false} onLayout={onLayout} style={styles.fill}>
-        <FlashList
-          ref={listRef}
-          data={rows}
-          scrollEnabled={!drag}
-          maintainVisibleContentPosition={{ disabled: true }}
-          initialScrollIndex={Math.floor(
-            Math.max(0, pageIds.indexOf(currentPageId ?? '')) / columnCount,
-          )}
-          style={styles.list}
-          renderItem={({ item: row, index: rowIndex }) => (
-            <Row align="flex-start" style={[styles.row, { height: rowPitch }]}>
-              {row.map((pageId, columnIndex) =>
-                renderCell(pageId, rowIndex * columnCount + columnIndex),
-              )}
-            </Row>
-          )}
-        />
+        {/* `initialScrollIndex` depends on the measured number of columns. */}
+        {isMeasured && (
+          <FlashList
+            ref={listRef}
+            data={rows}
+            scrollEnabled={!drag}
+            maintainVisibleContentPosition={{ disabled: true }}
+            initialScrollIndex={Math.floor(
+              Math.max(0, pageIds.indexOf(currentPageId ?? '')) / columnCount,
+            )}
+            style={styles.list}
+            renderItem={({ item: row, index: rowIndex }) => (
+              <Row align="flex-start" style={[styles.row, { height: rowPitch }]}>
+                {row.map((pageId, columnIndex) =>
+                  renderCell(pageId, rowIndex * columnCount + columnIndex),
+                )}
+              </Row>
+            )}
+          />
+        )}
         {draggedPageId && (
           <View
             testID="dragged-page"

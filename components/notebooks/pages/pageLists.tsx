@@ -75,7 +75,7 @@ export function DeletedPageList({ session }: { session: NotebookSession }): Reac
       ItemSeparatorComponent={Divider}
       renderItem={({ item: page }) => (
         <ListRow
-          title={page.bookmarkName || t(`paper.caption.${page.paper.type}`)}
+          title={page.bookmarkName || t('page.deleted', { count: 1 })}
           subtitle={formatDate(page.deletedAt ?? 0, 'dateTime')}
           leading={<PageThumbnail pageId={page.id} size={session.size} width={THUMBNAIL_WIDTH} />}
           control={

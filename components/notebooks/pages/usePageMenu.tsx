@@ -22,7 +22,7 @@ function BookmarkSheet({ session, pageIds: [pageId = ''], onClose }: PageSheetPr
   const page = useLiveQuery(getPage, pageId);
   return (
     <PromptSheet
-      title={t('bookmark.rename')}
+      title={t(page?.isBookmarked ? 'bookmark.rename' : 'bookmark.addNamed')}
       label={t('bookmark.name')}
       initialValue={page?.bookmarkName}
       onSubmit={(name) => session.actions.setBookmark(pageId, name)}
@@ -57,13 +57,14 @@ export function usePageMenu(session: NotebookSession): PageMenu {
   );
 
   function getBookmarkItems(pageId: string): MenuItems {
+    const isBookmarked = bookmarks.some(({ page }) => page.id === pageId);
     return [
       {
-        label: t('bookmark.rename'),
+        label: t(isBookmarked ? 'bookmark.rename' : 'bookmark.addNamed'),
         icon: IconBookmarkEdit,
         onPress: () => setRequest({ name: 'bookmark', pageIds: [pageId] }),
       },
-      bookmarks.some(({ page }) => page.id === pageId) && {
+      isBookmarked && {
         label: t('bookmark.remove'),
         icon: IconBookmarkOff,
         onPress: () => actions.setBookmark(pageId, null),

@@ -63,6 +63,7 @@ export const notebooks = {
     title: 'Bookmarks',
     toggle: 'Bookmark this page',
     remove: 'Remove bookmark',
+    addNamed: 'Add a named bookmark',
     rename: 'Name the bookmark',
     name: 'Bookmark name',
     removed: 'Bookmark removed',
@@ -113,7 +114,6 @@ export const notebooks = {
   },
   export: {
     title: 'Export or print',
-    pages: 'Pages',
     scope: {
       all: 'All pages',
       current: 'This page',

@@ -66,6 +66,7 @@ export const notebooks: Translation<typeof english> = {
     title: 'Marcadores',
     toggle: 'Marcar esta página',
     remove: 'Quitar el marcador',
+    addNamed: 'Añadir marcador con nombre',
     rename: 'Poner nombre al marcador',
     name: 'Nombre del marcador',
     removed: 'Marcador quitado',
@@ -109,14 +110,13 @@ export const notebooks: Translation<typeof english> = {
     deleted_other: '{{count}} páginas eliminadas',
     moved_one: 'Página movida a «{{title}}»',
     moved_other: '{{count}} páginas movidas a «{{title}}»',
-    deletedTab: 'Eliminadas',
+    deletedTab: 'Papelera',
     restore: 'Recuperar',
     noDeletedTitle: 'No hay páginas eliminadas',
     noDeletedMessage: 'Las páginas que elimines se pueden recuperar aquí durante 30 días.',
   },
   export: {
     title: 'Exportar o imprimir',
-    pages: 'Páginas',
     scope: {
       all: 'Todas las páginas',
       current: 'Esta página',
