@@ -1,5 +1,3 @@
-import IconPrinter from '@tabler/icons-react-native/IconPrinter';
-import IconShare2 from '@tabler/icons-react-native/IconShare2';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -69,14 +67,12 @@ export function ExportSheet({
       <Button
         fill
         variant="secondary"
-        icon={IconPrinter}
         label={t('common:action.print')}
         disabled={pageIds.length === 0}
         onPress={() => createPdf(services.printing.printPdf)}
       />
       <Button
         fill
-        icon={IconShare2}
         label={t('common:action.exportPdf')}
         disabled={pageIds.length === 0}
         onPress={() => createPdf((uri) => services.sharing.shareFile(uri, PDF_MIME_TYPE))}

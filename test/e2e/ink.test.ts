@@ -4,7 +4,6 @@ import {
   createImageFile,
   dragHandle,
   drawOnPage,
-  getBox,
   getToolButton,
   insertImageFile,
   tracePagePath,
@@ -13,6 +12,7 @@ import { createNotebookInApp } from './notebookSteps';
 import {
   dragFingers,
   drawWithPen,
+  getBox,
   getInkPage,
   getInkPaths,
   sendTouchEvent,
@@ -176,6 +176,7 @@ test('notebook: the eraser splits a stroke, or removes it whole', async ({ page 
     await getButton(page, /^(Whole stroke|Partial)$/).click();
     await page.getByRole('radio', { name: mode }).click();
     await page.keyboard.press('Escape');
+    await expect(page.getByRole('radio', { name: mode })).toBeHidden();
     await drawOnPage(page, x, 150, x, 250);
     await expect.poll(() => countPolylines(page)).toBe(expectedCount);
   }

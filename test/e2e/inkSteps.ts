@@ -1,24 +1,15 @@
 import type { Locator, Page } from '@playwright/test';
 import { PNG } from 'pngjs';
 
-import { drawWithPen, getInkPage, tracePolyline, type WindowPoint } from './pen';
+import {
+  drawWithPen,
+  getBox,
+  getBoxCenter,
+  getInkPage,
+  tracePolyline,
+  type WindowPoint,
+} from './pen';
 import { getButton, pickFiles, selectMenuItem, type TestFile } from './preview';
-
-interface Box extends WindowPoint {
-  width: number;
-  height: number;
-}
-
-export async function getBox(locator: Locator): Promise<Box> {
-  const box = await locator.boundingBox();
-  if (!box) throw new Error(`locator ${String(locator)} is not visible`);
-  return box;
-}
-
-async function getBoxCenter(locator: Locator): Promise<WindowPoint> {
-  const { x, y, width, height } = await getBox(locator);
-  return { x: x + width / 2, y: y + height / 2 };
-}
 
 /** Returns a polyline through a flat list of x and y offsets from `origin`. */
 export function tracePath(origin: WindowPoint, offsets: number[]): WindowPoint[] {

@@ -1,5 +1,5 @@
 import { PDFDocument } from '@cantoo/pdf-lib';
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { PNG } from 'pngjs';
 
 import { en } from '@/core/i18n/en';
@@ -7,7 +7,7 @@ import { createDemoId } from '@/dev/demo/ids';
 
 import { readOutline } from '../fixtures/pdfOutline';
 import { createNotebookInApp } from './notebookSteps';
-import { getInkPage, getInkPaths, scribbleOnPage } from './pen';
+import { getBoxCenter, getInkPage, getInkPaths, scribbleOnPage } from './pen';
 import {
   getPaperColor,
   measureMarkAgreement,
@@ -46,12 +46,6 @@ async function addPage(page: Page, pageNumber: number): Promise<void> {
 async function selectPageOption(page: Page, name: string): Promise<void> {
   await getButton(page, 'More options').click();
   await selectMenuItem(page, name);
-}
-
-async function getCenter(locator: Locator): Promise<[number, number]> {
-  const box = await locator.boundingBox();
-  if (!box) throw new Error(`locator ${locator} is not visible`);
-  return [box.x + box.width / 2, box.y + box.height / 2];
 }
 
 test('acceptance 8: a notebook with 3 pages, one bookmarked, exports a 3-page PDF', async ({
@@ -132,10 +126,13 @@ test('notebook: a thumbnail opens its page', async ({ page }) => {
 test('notebook: holding and dragging a page reorders it', async ({ page }) => {
   await installApp(page, 'demo', EQUATIONS_PATH);
   await getButton(page, 'All pages').click();
-  await getButton(page, 'Page 1').hover();
+  const getOverviewPage = (name: string) =>
+    page.getByRole('dialog').getByRole('button', { name, exact: true });
+  await getOverviewPage('Page 1').hover();
   await page.mouse.down();
   await page.getByTestId('dragged-page').waitFor();
-  await page.mouse.move(...(await getCenter(getButton(page, 'Page 4'))), { steps: 4 });
+  const target = await getBoxCenter(getOverviewPage('Page 4'));
+  await page.mouse.move(target.x, target.y, { steps: 4 });
   await page.mouse.up();
 
   await page.getByRole('radio', { name: 'Bookmarks' }).click();

@@ -8,6 +8,29 @@ export interface WindowPoint {
   pressure?: number;
 }
 
+interface Box extends WindowPoint {
+  width: number;
+  height: number;
+}
+
+/** Measures after two animation frames, because the camera reaches the views on the next frame. */
+export async function getBox(locator: Locator): Promise<Box> {
+  await locator.waitFor({ state: 'attached' });
+  await locator
+    .page()
+    .evaluate(
+      () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
+    );
+  const box = await locator.boundingBox();
+  if (!box) throw new Error(`locator ${String(locator)} is not visible`);
+  return box;
+}
+
+export async function getBoxCenter(locator: Locator): Promise<WindowPoint> {
+  const { x, y, width, height } = await getBox(locator);
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
 const sessions = new WeakMap<Page, Promise<CDPSession>>();
 
 function getSession(page: Page): Promise<CDPSession> {
@@ -45,11 +68,12 @@ export async function drawWithPen(
   const lastPoint = points.at(-1);
   if (!lastPoint) throw new RangeError('points is empty');
   // The events keep their order, and are not delayed by one frame each.
-  await Promise.all(
-    points.map((point, index) => sendPenEvent(page, index === 0 ? 'down' : 'move', point)),
+  const events = points.map((point, index) =>
+    sendPenEvent(page, index === 0 ? 'down' : 'move', point),
   );
-  await beforeLift?.();
-  await sendPenEvent(page, 'up', lastPoint);
+  // Otherwise the pen lifts without a round trip, which on a slow machine would count as a hold.
+  if (beforeLift) await Promise.all(events).then(beforeLift);
+  await Promise.all([...events, sendPenEvent(page, 'up', lastPoint)]);
 }
 
 /** `touchPoints` lists every finger that is down; it is empty for `touchEnd` and `touchCancel`. */
@@ -99,9 +123,8 @@ export function getInkPaths(page: Page, pageIndex = 0): Locator {
 
 /** Draws a short zigzag near the middle of the visible part of a page. */
 export async function scribbleOnPage(page: Page, pageIndex = 0): Promise<void> {
-  const box = await getInkPage(page, pageIndex).boundingBox();
+  const box = await getBox(getInkPage(page, pageIndex));
   const windowHeight = page.viewportSize()?.height ?? 0;
-  if (!box) throw new Error(`page with pageIndex ${pageIndex} is not visible`);
   const x = box.x + box.width / 3;
   const y = (Math.max(box.y, 0) + Math.min(box.y + box.height, windowHeight)) / 2;
   const vertices = [0, 1, 2, 3].map((index) => ({ x: x + index * 30, y: y + (index % 2) * 30 }));

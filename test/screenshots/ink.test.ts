@@ -3,12 +3,11 @@ import { createDemoId } from '@/dev/demo/ids';
 import {
   createImageFile,
   dragHandle,
-  getBox,
   getToolButton,
   insertImageFile,
   tracePath,
 } from '../e2e/inkSteps';
-import { dragFingers, drawWithPen, getInkPage } from '../e2e/pen';
+import { dragFingers, drawWithPen, getBox, getInkPage } from '../e2e/pen';
 import { getButton, getText, installApp, setCondition } from '../e2e/preview';
 import { defineScreenshots } from './defineScreenshots';
 
@@ -45,6 +44,8 @@ defineScreenshots('ink', async ({ page, text: { ink, common }, capture }) => {
     capture('ink', 'lasso'),
   );
   await capture('ink', 'selection');
+  await drawWithPen(page, traceInPercent(25, 32, 60, 62), () => capture('ink', 'dragging'));
+  await getButton(page, common.action.undo).click();
 
   await getToolButton(page, ink.tool.laser).click();
   await drawWithPen(page, traceInPercent(10, 30, 50, 31, 14, 35, 48, 36), () =>

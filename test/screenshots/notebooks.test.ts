@@ -6,6 +6,7 @@ import { defineScreenshots } from './defineScreenshots';
 defineScreenshots('notebook list', async ({ page, text, capture }) => {
   const { library, bookmark, notebook } = text.notebooks;
   await installApp(page, 'demo', '/notebooks');
+  await page.getByRole('button', { name: notebook.new }).waitFor();
   await capture('notebooks', 'default');
   await page.getByRole('radio', { name: library.bySubject }).click();
   await capture('notebooks', 'by-subject');
@@ -46,6 +47,7 @@ defineScreenshots('notebook editor', async ({ page, text, capture }) => {
   await closeSheet();
 
   await getButton(page, notebooks.page.overview).click();
+  await page.getByRole('dialog').getByText('3', { exact: true }).waitFor();
   await capture('page-overview', 'pages');
   await getButton(page, notebooks.page.select).click();
   await page.getByRole('dialog').getByRole('checkbox').nth(3).click();

@@ -1,5 +1,3 @@
-import IconChecks from '@tabler/icons-react-native/IconChecks';
-import IconFilePlus from '@tabler/icons-react-native/IconFilePlus';
 import IconShare2 from '@tabler/icons-react-native/IconShare2';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -139,20 +137,9 @@ export function PageOverviewSheet({
     </Row>
   ) : (
     <>
-      <Button
-        fill
-        variant="secondary"
-        icon={IconChecks}
-        label={t('page.select')}
-        onPress={() => setSelection([])}
-      />
+      <Button fill variant="secondary" label={t('page.select')} onPress={() => setSelection([])} />
       {!isReadOnly && (
-        <Button
-          fill
-          icon={IconFilePlus}
-          label={t('page.add')}
-          onPress={() => actions.insertPage(pageIds.length)}
-        />
+        <Button fill label={t('page.add')} onPress={() => actions.insertPage(pageIds.length)} />
       )}
     </>
   );
