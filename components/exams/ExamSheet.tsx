@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useLastGroup } from '@/components/gradebook/useLastGroup';
+import { useDefaultGroup } from '@/components/gradebook/useDefaultGroup';
 import { OptionalGroupField } from '@/components/notebooks/OptionalGroupField';
 import { DateField, FormSheet, FormTextField, showToast } from '@/components/ui';
 import { useDatabase } from '@/core/services';
@@ -16,13 +16,13 @@ import type { Exam } from '@/domains/exams/schema';
 export function ExamSheet({ exam, onClose }: { exam?: Exam; onClose: () => void }): ReactElement {
   const { t } = useTranslation(['exams', 'common']);
   const database = useDatabase();
-  const lastGroup = useLastGroup();
+  const defaultGroup = useDefaultGroup();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(examFormSchema),
     defaultValues: exam ?? {
       title: '',
       heading: listExams(database)[0]?.heading ?? '',
-      groupId: lastGroup?.id ?? null,
+      groupId: defaultGroup?.id ?? null,
       date: null,
       instructions: '',
     },

@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { FormSheet, TextField } from '@/components/ui';
 import { useGradePresenter } from '@/domains/gradebook/presenter';
-
-import { HiddenWhileProjecting } from './masking/HiddenWhileProjecting';
 
 const MAX_COMMENT_LENGTH = 1500;
 
@@ -17,34 +16,48 @@ interface CommentSheetProps {
   onClose: () => void;
 }
 
-/** Edits a comment or a note. The text is hidden, and kept, while grades are masked. */
+/** Edits a comment or a note. While grades are masked, a masked field appends to the hidden text. */
 export function CommentSheet({
   label,
   initialText,
   onSave,
   ...props
 }: CommentSheetProps): ReactElement {
-  const [text, setText] = useState(initialText);
+  const { t } = useTranslation('gradebook');
   const { isMasked } = useGradePresenter();
-  const isDirty = text !== initialText;
+  const [{ text, maskedText }, setDraft] = useState({ text: initialText, maskedText: '' });
+  const fullText = [text, maskedText].filter(Boolean).join('\n');
+  const isDirty = fullText !== initialText;
 
   function saveText(): void {
-    if (isDirty) onSave(text.trim());
+    if (isDirty) onSave(fullText.trim());
     props.onClose();
   }
 
   return (
     <FormSheet {...props} isDirty={isDirty} onSubmit={saveText}>
-      <HiddenWhileProjecting>
+      {isMasked ? (
+        <TextField
+          key="masked"
+          label={label}
+          hint={t('masking.commentHint')}
+          value={maskedText}
+          onChangeText={(value) => setDraft({ text, maskedText: value })}
+          maxLength={MAX_COMMENT_LENGTH}
+          secureTextEntry
+          autoComplete="off"
+          autoFocus
+        />
+      ) : (
         <TextField
           label={label}
-          value={text}
-          onChangeText={setText}
-          maxLength={MAX_COMMENT_LENGTH}
+          value={fullText}
+          onChangeText={(value) => setDraft({ text: value, maskedText: '' })}
+          maxLength={Math.max(MAX_COMMENT_LENGTH, fullText.length)}
           multiline
-          autoFocus={!isMasked}
+          autoFocus
         />
-      </HiddenWhileProjecting>
+      )}
     </FormSheet>
   );
 }

@@ -1,44 +1,51 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Screen, usePreference } from '@/components/ui';
+import { runAction, Screen } from '@/components/ui';
 import { useLiveQuery } from '@/core/db/useLiveQuery';
-import { lastGroupPreference } from '@/domains/gradebook/preferences';
+import { useServices } from '@/core/services';
+import { lastOpenedPreference } from '@/domains/gradebook/defaultGroup';
 import { getGroup, listCurrentGroups } from '@/domains/school/queries';
 
 import { GradebookProvider, useToday } from './GradebookProvider';
 import { GroupGradebook } from './GroupGradebook';
 import { NoGroupsState } from './NoGroupsState';
-import { useLastGroup } from './useLastGroup';
+import { useDefaultGroup } from './useDefaultGroup';
 
-/** The gradebook of `groupId` or, without it, of the current group that was opened last. */
-export function GradesScreen({
-  groupId,
-  periodId,
-}: {
+interface GradesScreenProps {
+  /** Without it the screen shows the default group. */
   groupId?: string;
   periodId?: string;
-}): ReactElement {
+}
+
+export function GradesScreen({ groupId, periodId }: GradesScreenProps): ReactElement {
   const { t } = useTranslation();
-  const lastGroup = useLastGroup();
-  const [, setLastGroupId] = usePreference(lastGroupPreference);
+  const { clock, preferences } = useServices();
+  const navigation = useNavigation<{ setParams(params: { groupId: string }): void }>();
   const requestedGroup = useLiveQuery(getGroup, groupId ?? '');
+  const defaultGroup = useDefaultGroup();
   const currentGroups = useLiveQuery(listCurrentGroups, useToday());
-  const group = requestedGroup ?? lastGroup ?? currentGroups[0];
+  const shownGroupId = (requestedGroup ?? defaultGroup ?? currentGroups[0])?.id;
 
   useEffect(() => {
-    if (groupId) setLastGroupId(groupId);
-  }, [groupId, setLastGroupId]);
+    if (!shownGroupId) return;
+    if (shownGroupId === groupId) {
+      runAction(() => preferences.set(lastOpenedPreference, { groupId, openedAtMs: clock.now() }));
+    } else {
+      // The route keeps the group, so that it does not change when the next lesson starts.
+      navigation.setParams({ groupId: shownGroupId });
+    }
+  }, [groupId, shownGroupId, clock, navigation, preferences]);
 
-  if (!group)
+  if (!shownGroupId)
     return (
       <Screen title={t('navigation.grades')}>
         <NoGroupsState />
       </Screen>
     );
   return (
-    <GradebookProvider groupId={group.id}>
+    <GradebookProvider groupId={shownGroupId}>
       <GroupGradebook
         requestedPeriodId={periodId}
         onPeriodChange={(termId) => router.setParams({ termId })}

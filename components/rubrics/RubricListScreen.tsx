@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useLastGroup } from '@/components/gradebook/useLastGroup';
+import { useDefaultGroup } from '@/components/gradebook/useDefaultGroup';
 import {
   Button,
   EmptyState,
@@ -31,7 +31,7 @@ export function RubricListScreen(): ReactElement {
   const rubrics = useLiveQuery(listRubrics);
   const [isCreating, setIsCreating] = useState(false);
   const createAction = { label: t('new'), onPress: () => setIsCreating(true) };
-  const groupId = useLastGroup()?.id;
+  const groupId = useDefaultGroup()?.id;
   const importAction = {
     label: t('import'),
     onPress: () =>

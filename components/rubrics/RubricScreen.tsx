@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ActivitySheet } from '@/components/gradebook/activities/ActivitySheet';
 import { openRubricScoring } from '@/components/gradebook/navigation';
-import { useLastGroup } from '@/components/gradebook/useLastGroup';
+import { useDefaultGroup } from '@/components/gradebook/useDefaultGroup';
 import {
   Banner,
   Button,
@@ -38,7 +38,7 @@ export function RubricScreen({ rubricId }: { rubricId: string }): ReactElement {
   const navigation = useNavigation<{ setParams(params: { id: string }): void }>();
   const rubric = useLiveQuery(getRubric, rubricId);
   const activities = useLiveQuery(listRubricActivities, rubricId);
-  const lastGroup = useLastGroup();
+  const defaultGroup = useDefaultGroup();
   const [openSheet, setOpenSheet] = useState<'rubric' | 'activity' | null>(null);
   const isListed = rubric?.deletedAt === null;
   if (!rubric || (!isListed && activities.length === 0)) return <MissingState />;
@@ -88,7 +88,7 @@ export function RubricScreen({ rubricId }: { rubricId: string }): ReactElement {
       {openSheet === 'rubric' && (
         <RubricSheet
           rubric={rubric}
-          groupId={activities.at(-1)?.groupId ?? lastGroup?.id}
+          groupId={activities.at(-1)?.groupId ?? defaultGroup?.id}
           onSaved={(id) => navigation.setParams({ id })}
           onClose={() => setOpenSheet(null)}
         />
@@ -99,7 +99,7 @@ export function RubricScreen({ rubricId }: { rubricId: string }): ReactElement {
             title: rubric.title,
             type: 'project',
             rubricId,
-            ...(lastGroup && { groupId: lastGroup.id }),
+            ...(defaultGroup && { groupId: defaultGroup.id }),
           }}
           onCreated={(activityId, values) => values.rubricId && openRubricScoring(activityId)}
           onClose={() => setOpenSheet(null)}

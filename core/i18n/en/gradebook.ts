@@ -96,6 +96,7 @@ export const gradebook = {
     guidanceOnlyHint: 'Shown in grey and left out of every average',
     emptyTitle: 'No activities yet',
     emptyMessage: 'Add an exam, daily work, a submission or a project to start grading.',
+    created: 'Activity created',
     saved: 'Activity saved',
     deleted: 'Activity deleted',
     fill: 'Fill column',
@@ -195,6 +196,7 @@ export const gradebook = {
   masking: {
     banner: 'Grades are hidden while a display is connected. You can still enter them.',
     hidden: 'Hidden while projecting',
+    commentHint: 'While you project, what you type is hidden and added after any saved text.',
     coveredTitle: 'Hidden while your screen is shared',
     coveredMessage:
       'The class can see this screen. Stop mirroring or recording to see students and grades.',

@@ -100,6 +100,7 @@ export const gradebook: Translation<typeof english> = {
     emptyTitle: 'Aún no hay actividades',
     emptyMessage:
       'Añade un examen, trabajo diario, una entrega o un proyecto para empezar a calificar.',
+    created: 'Actividad creada',
     saved: 'Actividad guardada',
     deleted: 'Actividad eliminada',
     fill: 'Rellenar la columna',
@@ -199,6 +200,8 @@ export const gradebook: Translation<typeof english> = {
   masking: {
     banner: 'Las notas se ocultan mientras haya una pantalla conectada. Puedes seguir poniéndolas.',
     hidden: 'Oculto mientras proyectas',
+    commentHint:
+      'Mientras proyectas, lo que escribas se oculta y se añade al final del texto guardado.',
     coveredTitle: 'Oculto mientras compartes la pantalla',
     coveredMessage:
       'La clase puede ver esta pantalla. Deja de duplicarla o de grabarla para ver alumnos y notas.',
