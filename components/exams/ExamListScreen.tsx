@@ -4,7 +4,15 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, IconButton, IconTile, ListCard, ListRow, Screen } from '@/components/ui';
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  IconTile,
+  ListCard,
+  ListRow,
+  Screen,
+} from '@/components/ui';
 import { useLiveQuery } from '@/core/db/useLiveQuery';
 import { formatDate } from '@/core/i18n/format';
 import { joinDetails } from '@/core/text';
@@ -17,18 +25,23 @@ export function ExamListScreen(): ReactElement {
   const { t } = useTranslation('exams');
   const exams = useLiveQuery(listExams);
   const [isCreating, setIsCreating] = useState(false);
+  const [showsArchived, setShowsArchived] = useState(false);
+  const visibleExams = exams.filter(({ group }) => showsArchived || !group?.year.isArchived);
+  const hiddenCount = exams.length - visibleExams.length;
   const createAction = { label: t('new'), onPress: () => setIsCreating(true) };
   return (
     <Screen
       title={t('title')}
-      context={t('count', { count: exams.length })}
+      context={visibleExams.length > 0 ? t('count', { count: visibleExams.length }) : undefined}
       hasBackButton
       isNarrow
       actions={
-        exams.length > 0 && <IconButton variant="primary" icon={IconPlus} {...createAction} />
+        visibleExams.length > 0 && (
+          <IconButton variant="primary" icon={IconPlus} {...createAction} />
+        )
       }
     >
-      {exams.length === 0 ? (
+      {visibleExams.length === 0 ? (
         <EmptyState
           icon={IconFileText}
           accent="rose"
@@ -38,14 +51,14 @@ export function ExamListScreen(): ReactElement {
         />
       ) : (
         <ListCard>
-          {exams.map((exam) => (
+          {visibleExams.map((exam) => (
             <ListRow
               key={exam.id}
               title={exam.title}
               subtitle={joinDetails(
                 exam.group?.name,
                 exam.date && formatDate(exam.date, 'short'),
-                t('questionCount', { count: exam.questions.length }),
+                t('questionCount', { count: exam.questionCount }),
               )}
               leading={
                 <IconTile icon={IconFileText} accent={exam.group?.subject.color ?? 'slate'} />
@@ -55,6 +68,13 @@ export function ExamListScreen(): ReactElement {
             />
           ))}
         </ListCard>
+      )}
+      {hiddenCount > 0 && (
+        <Button
+          variant="text"
+          label={t('showArchived', { count: hiddenCount })}
+          onPress={() => setShowsArchived(true)}
+        />
       )}
       {isCreating && <ExamSheet onClose={() => setIsCreating(false)} />}
     </Screen>

@@ -9,11 +9,11 @@ import {
   deleteExam,
   duplicateExam,
   restoreExam,
-  type ExamDetails,
+  type LinkedExam,
 } from '@/domains/exams/repository';
 
 interface ExamMenuProps extends Pick<IconButtonProps, 'variant'> {
-  exam: ExamDetails;
+  exam: LinkedExam;
   onDeleted?: () => void;
 }
 

@@ -52,9 +52,9 @@ export function ExamScreen({ examId }: { examId: string }): ReactElement {
   const closeSheet = (): void => setSheet(null);
   const addAction = { label: t('question.add'), onPress: () => setSheet({ name: 'question' }) };
 
-  function linkActivity(activityId: string): void {
-    updateExam(database, examId, { activityId });
-    showToast({ message: t('activity.created') });
+  function moveWithUndo(question: Question, toIndex: number): void {
+    const onUndo = moveQuestion(database, question, toIndex);
+    showToast({ message: t('question.moved'), onUndo });
   }
 
   const footer = questions.length > 0 && (
@@ -121,7 +121,7 @@ export function ExamScreen({ examId }: { examId: string }): ReactElement {
             getLabel={(question) =>
               t('question.number', { number: questions.indexOf(question) + 1 })
             }
-            onMove={(question, toIndex) => moveQuestion(database, question, toIndex)}
+            onMove={moveWithUndo}
             renderItem={(question, dragHandle, index) => (
               <QuestionCard
                 question={question}
@@ -142,7 +142,7 @@ export function ExamScreen({ examId }: { examId: string }): ReactElement {
         <ActivitySheet
           groupId={group?.id}
           initialValues={proposeActivity(database, exam)}
-          onCreated={linkActivity}
+          onCreated={(activityId) => updateExam(database, examId, { activityId })}
           onClose={closeSheet}
         />
       )}

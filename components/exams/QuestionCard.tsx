@@ -37,6 +37,11 @@ export function QuestionCard({
   const label = t('question.number', { number });
   const Container = onEdit ? Touchable : View;
 
+  function duplicateWithUndo(): void {
+    const copyId = duplicateQuestion(database, question);
+    showToast({ message: t('question.added'), onUndo: () => deleteQuestion(database, copyId) });
+  }
+
   function deleteWithUndo(): void {
     deleteQuestion(database, question.id);
     showToast({
@@ -75,7 +80,7 @@ export function QuestionCard({
             {
               label: t('common:action.duplicate'),
               icon: IconCopy,
-              onPress: () => duplicateQuestion(database, question),
+              onPress: duplicateWithUndo,
             },
             {
               label: t('common:action.delete'),

@@ -1,4 +1,4 @@
-import { startOfMinute } from 'date-fns/startOfMinute';
+import { startOfMinute } from 'date-fns';
 
 import { usePreference } from '@/components/ui';
 import { useLiveQuery } from '@/core/db/useLiveQuery';

@@ -40,7 +40,7 @@ export function RubricListScreen(): ReactElement {
   return (
     <Screen
       title={t('title')}
-      context={t('count', { count: rubrics.length })}
+      context={rubrics.length > 0 ? t('count', { count: rubrics.length }) : undefined}
       hasBackButton
       isNarrow
       actions={

@@ -42,7 +42,6 @@ export function RubricMenu({ rubric, variant, onDeleted }: RubricMenuProps): Rea
   return (
     <DocumentMenu
       variant={variant}
-
       title={title}
       items={[
         {

@@ -99,7 +99,6 @@ export function RubricScreen({ rubricId }: { rubricId: string }): ReactElement {
             title: rubric.title,
             type: 'project',
             rubricId,
-            ...(defaultGroup && { groupId: defaultGroup.id }),
           }}
           onCreated={(activityId, values) => values.rubricId && openRubricScoring(activityId)}
           onClose={() => setOpenSheet(null)}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, Row, Section, SelectField, type Option } from '@/components/ui';
+import { findHeader } from '@/domains/spreadsheets/header';
 import type { RowFilter, StudentMapping } from '@/domains/spreadsheets/mapping';
 import { getColumnTitle } from '@/domains/spreadsheets/proposeMapping';
 import { listColumnValues } from '@/domains/spreadsheets/proposeStudentMapping';
@@ -20,8 +21,8 @@ interface StudentFieldsProps {
 export function StudentFields({ sheet, mapping, onChange }: StudentFieldsProps): ReactElement {
   const { t } = useTranslation('spreadsheets');
   const { headerRowNumber, nameColumnIndexes, filters } = mapping;
-  const getTitle = (columnIndex: number): string =>
-    getColumnTitle(sheet, headerRowNumber, columnIndex);
+  const header = findHeader(sheet, headerRowNumber);
+  const getTitle = (columnIndex: number): string => getColumnTitle(header, columnIndex);
   const columnOptions = sheet.columnIndexes.map((value) => ({ value, label: getTitle(value) }));
   const listOptions = (noneLabel: string): Option<number | null>[] => [
     { value: null, label: noneLabel },

@@ -1,4 +1,4 @@
-import { and, asc, desc, eq, isNull } from 'drizzle-orm';
+import { and, asc, count, desc, eq, isNull } from 'drizzle-orm';
 
 import type { Database } from '@/core/db/database';
 import { createLastSortKey, createSortKeyAt } from '@/core/db/sortKeys';
@@ -6,14 +6,24 @@ import { MAX_TITLE_LENGTH } from '@/core/validation';
 import { getActivity, type ActivityValues } from '@/domains/gradebook/activities';
 import type { Activity } from '@/domains/gradebook/schema';
 import { toHundredths } from '@/domains/rubrics/decimalText';
-import { findTermForDate, getGroup, listTerms, type GroupDetails } from '@/domains/school/queries';
+import {
+  findTermForDate,
+  getGroup,
+  listGroups,
+  listTerms,
+  type GroupDetails,
+} from '@/domains/school/queries';
 
 import type { ExamValues } from './forms';
 import { examQuestions, exams, type Exam, type Question, type QuestionContent } from './schema';
 
-export interface ExamDetails extends Exam {
-  /** Null without a link, or while the linked record is deleted. */
+export interface LinkedExam extends Exam {
+  /** Null without a link, or while the group is deleted. */
   group: GroupDetails | null;
+}
+
+export interface ExamDetails extends LinkedExam {
+  /** Null without a link, or while the activity is deleted. */
   activity: Activity | null;
   questions: Question[];
   totalPoints: number;
@@ -28,26 +38,37 @@ function listQuestions({ orm }: Database, examId: string): Question[] {
     .all();
 }
 
-function loadDetails(database: Database, exam: Exam): ExamDetails {
-  const questions = listQuestions(database, exam.id);
-  return {
-    ...exam,
-    group: exam.groupId ? getGroup(database, exam.groupId) : null,
-    activity: exam.activityId ? getActivity(database, exam.activityId) : null,
-    questions,
-    totalPoints: questions.reduce((sum, { points }) => sum + toHundredths(points), 0) / 100,
-  };
+/** Newest first. */
+export function listExams(database: Database): (LinkedExam & { questionCount: number })[] {
+  const groupsById = new Map(listGroups(database).map((group) => [group.id, group]));
+  return database.orm
+    .select({ exam: exams, questionCount: count(examQuestions.id) })
+    .from(exams)
+    .leftJoin(
+      examQuestions,
+      and(eq(examQuestions.examId, exams.id), isNull(examQuestions.deletedAt)),
+    )
+    .where(isNull(exams.deletedAt))
+    .groupBy(exams.id)
+    .orderBy(desc(exams.createdAt))
+    .all()
+    .map(({ exam, questionCount }) => ({
+      ...exam,
+      questionCount,
+      group: groupsById.get(exam.groupId ?? '') ?? null,
+    }));
 }
 
-/** Newest first. */
-export function listExams(database: Database): ExamDetails[] {
-  return database.orm
-    .select()
+/** The `heading` of the newest exam, which a new one repeats. */
+export function getLatestHeading({ orm }: Database): string {
+  const exam = orm
+    .select({ heading: exams.heading })
     .from(exams)
     .where(isNull(exams.deletedAt))
     .orderBy(desc(exams.createdAt))
-    .all()
-    .map((exam) => loadDetails(database, exam));
+    .limit(1)
+    .get();
+  return exam?.heading ?? '';
 }
 
 export function getExam(database: Database, examId: string): ExamDetails | null {
@@ -56,7 +77,15 @@ export function getExam(database: Database, examId: string): ExamDetails | null 
     .from(exams)
     .where(and(eq(exams.id, examId), isNull(exams.deletedAt)))
     .get();
-  return exam ? loadDetails(database, exam) : null;
+  if (!exam) return null;
+  const questions = listQuestions(database, examId);
+  return {
+    ...exam,
+    group: exam.groupId ? getGroup(database, exam.groupId) : null,
+    activity: exam.activityId ? getActivity(database, exam.activityId) : null,
+    questions,
+    totalPoints: questions.reduce((sum, { points }) => sum + toHundredths(points), 0) / 100,
+  };
 }
 
 export function createExam(database: Database, values: ExamValues & { id?: string }): string {
@@ -82,7 +111,7 @@ export function restoreExam(database: Database, examId: string): void {
 }
 
 /** The copy has no date and no activity, and no group when the original's year is archived. */
-export function duplicateExam(database: Database, exam: ExamDetails, title: string): string {
+export function duplicateExam(database: Database, exam: LinkedExam, title: string): string {
   return database.runTransaction((transaction) => {
     const examId = createExam(database, {
       title: title.slice(0, MAX_TITLE_LENGTH),
@@ -93,7 +122,11 @@ export function duplicateExam(database: Database, exam: ExamDetails, title: stri
     });
     transaction.insertMany(
       examQuestions,
-      exam.questions.map((question) => ({ ...question, id: transaction.createId(), examId })),
+      listQuestions(database, exam.id).map((question) => ({
+        ...question,
+        id: transaction.createId(),
+        examId,
+      })),
     );
     return examId;
   });
@@ -119,20 +152,23 @@ export function updateQuestion(
   return () => writeContent({ text, points, answer, filePath, criterionIds });
 }
 
-export function duplicateQuestion(database: Database, question: Question): void {
+export function duplicateQuestion(database: Database, question: Question): string {
   const siblings = listQuestions(database, question.examId);
   const sortKey = createSortKeyAt(siblings, siblings.findIndex(({ id }) => id === question.id) + 1);
-  database.runTransaction((transaction) =>
+  return database.runTransaction((transaction) =>
     transaction.insert(examQuestions, { ...question, id: transaction.createId(), sortKey }),
   );
 }
 
-/** `toIndex` is the index of the question after the move. */
-export function moveQuestion(database: Database, question: Question, toIndex: number): void {
+/** `toIndex` is the index of the question after the move. Returns the function that undoes it. */
+export function moveQuestion(database: Database, question: Question, toIndex: number): () => void {
   const siblings = listQuestions(database, question.examId).filter(({ id }) => id !== question.id);
-  database.runTransaction((transaction) =>
-    transaction.update(examQuestions, question.id, { sortKey: createSortKeyAt(siblings, toIndex) }),
-  );
+  const writeSortKey = (sortKey: string): void =>
+    database.runTransaction((transaction) =>
+      transaction.update(examQuestions, question.id, { sortKey }),
+    );
+  writeSortKey(createSortKeyAt(siblings, toIndex));
+  return () => writeSortKey(question.sortKey);
 }
 
 export function deleteQuestion(database: Database, questionId: string): void {

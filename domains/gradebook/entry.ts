@@ -4,13 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { i18n } from '@/core/i18n';
 
 import { parseGrade } from './decimals';
-import {
-  getPeriodActivities,
-  getRecord,
-  getRecordGrade,
-  YEAR_PERIOD,
-  type Gradebook,
-} from './gradebook';
+import { getPeriodActivities, getRecord, getRecordGrade, type Gradebook } from './gradebook';
 import type { GradebookStore } from './gradebookStore';
 import type { CellAddress, Grade, GradeChange } from './grades';
 import type { Activity } from './schema';
@@ -56,13 +50,6 @@ export function isInvalidDraft(draft: string | null): boolean {
   return !!draft && parseGrade(draft) === null;
 }
 
-/** Grading a submission also ticks it as submitted. */
-function createValueChange(activity: Activity, change: Partial<Grade>): Partial<Grade> {
-  if (activity.type !== 'submission') return change;
-  if (change.status === 'notPresented') return { ...change, isSubmitted: false };
-  return typeof change.valueTenths === 'number' ? { ...change, isSubmitted: true } : change;
-}
-
 export const fillColumnFormSchema = z.object({
   grade: z
     .string()
@@ -86,7 +73,7 @@ export function createColumnChanges(
     .map(({ id }) => ({
       activityId: activity.id,
       studentId: id,
-      ...createValueChange(activity, change),
+      ...change,
     }));
 }
 
@@ -111,24 +98,29 @@ export function createGradeEntry(store: GradebookStore, scope: EntryScope): Grad
     const students = scope.studentId
       ? [{ id: scope.studentId }]
       : (store.getGradebook()?.structure.students ?? []);
-    const activities = scope.activityId
-      ? [{ id: scope.activityId }]
-      : listActivities(scope.periodId);
+    const activities = listActivities(scope.periodId).filter(
+      ({ id }) => !scope.activityId || id === scope.activityId,
+    );
     const studentId = findId(students, cell.studentId, studentOffset);
     const activityId = findId(activities, cell.activityId, activityOffset);
     return studentId && activityId ? { studentId, activityId } : null;
   }
 
-  function editCell(change: Partial<Grade>): void {
+  /** Null once the selected student or activity has left the scope, such as by sync. */
+  function getSelectedCell(): CellAddress | null {
     const { cell } = state.getState();
-    const activity = listActivities(YEAR_PERIOD).find(({ id }) => id === cell?.activityId);
-    if (cell && activity) store.editGrades([{ ...cell, ...createValueChange(activity, change) }]);
+    return cell && findCell(cell, 0, 0);
+  }
+
+  function editCell(change: Partial<Grade>): void {
+    const cell = getSelectedCell();
+    if (cell) store.editGrades([{ ...cell, ...change }]);
     state.setState({ draft: null });
   }
 
   function commitDraft(): boolean {
     const { draft } = state.getState();
-    if (isInvalidDraft(draft)) return false;
+    if (isInvalidDraft(draft) && getSelectedCell()) return false;
     if (draft !== null) editCell({ valueTenths: parseGrade(draft) });
     return true;
   }

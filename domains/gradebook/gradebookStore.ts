@@ -13,6 +13,7 @@ import {
   getGrade,
   listChangedKeys,
   updateGrades,
+  writeGrades,
   type CellAddress,
   type Grade,
   type GradeChange,
@@ -94,12 +95,13 @@ function createGradebookStore(database: Database, groupId: string): GradebookSto
     return cache;
   }
 
-  function writeGrades(changes: readonly GradeChange[]): GradeChange[] {
+  /** `write` returns its inverse changes, whose cells are read again. */
+  function runWrite(write: () => GradeChange[]): GradeChange[] {
     const { gradebook, tableNames } = getCache();
     if (!gradebook) throw new Error(`group ${groupId} is deleted or unknown`);
     isEditing = true;
     try {
-      const inverseChanges = updateGrades(database, changes);
+      const inverseChanges = write();
       const revision = database.getRevision(tableNames);
       cache = {
         gradebook: refreshCells(database, gradebook, inverseChanges),
@@ -120,7 +122,7 @@ function createGradebookStore(database: Database, groupId: string): GradebookSto
 
   function revertEdit(edit: Edit): void {
     if (!listEdits().includes(edit)) return;
-    writeGrades(edit.inverseChanges);
+    runWrite(() => writeGrades(database, edit.inverseChanges));
     undoStack = undoStack.filter((other) => other !== edit);
     notifyListeners();
   }
@@ -134,7 +136,7 @@ function createGradebookStore(database: Database, groupId: string): GradebookSto
       return () => listeners.delete(listener);
     },
     editGrades(changes) {
-      const edit = { inverseChanges: writeGrades(changes) };
+      const edit = { inverseChanges: runWrite(() => updateGrades(database, changes)) };
       if (edit.inverseChanges.length === 0) return null;
       undoStack = [...undoStack, edit].slice(-MAX_UNDO_COUNT);
       notifyListeners();

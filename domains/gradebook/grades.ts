@@ -1,4 +1,4 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, inArray, isNull } from 'drizzle-orm';
 
 import type { Database } from '@/core/db/database';
 import { createDeterministicId } from '@/core/db/ids';
@@ -78,22 +78,86 @@ function applyChange(previous: Grade, change: Partial<Grade>): Grade {
   return { ...grade, status: null };
 }
 
-/** Applies the changes atomically, and returns the changes that undo them. */
-export function updateGrades(database: Database, changes: readonly GradeChange[]): GradeChange[] {
+function listDistinct(changes: readonly GradeChange[], key: keyof CellAddress): string[] {
+  return [...new Set(changes.map((change) => change[key]))];
+}
+
+/** The existing rows of the changed cells, by id. One with a tombstone is empty. */
+function loadStoredGrades({ orm }: Database, changes: readonly GradeChange[]): Map<string, Grade> {
+  const rows = orm
+    .select({ id: grades.id, deletedAt: grades.deletedAt, ...gradeColumns })
+    .from(grades)
+    .where(
+      and(
+        inArray(grades.activityId, listDistinct(changes, 'activityId')),
+        inArray(grades.studentId, listDistinct(changes, 'studentId')),
+      ),
+    )
+    .all();
+  return new Map(
+    rows.map(({ id, deletedAt, ...grade }) => [id, deletedAt === null ? grade : EMPTY_GRADE]),
+  );
+}
+
+/**
+ * Applies the changes exactly as given, atomically, and returns the changes that undo them. Undo
+ * calls it directly; any other edit goes through `updateGrades`.
+ */
+export function writeGrades(database: Database, changes: readonly GradeChange[]): GradeChange[] {
   return database.runTransaction((transaction) => {
+    const storedGrades = loadStoredGrades(database, changes);
+    const changedCells = new Map<string, CellAddress & Grade>();
     const inverseChanges: GradeChange[] = [];
     for (const { activityId, studentId, ...change } of changes) {
       const address = { activityId, studentId };
-      const previous = getGrade(database, address);
+      const id = getGradeId(address);
+      const previous = changedCells.get(id) ?? storedGrades.get(id) ?? EMPTY_GRADE;
       const next = applyChange(previous, change);
       const changedKeys = listChangedKeys(previous, next);
       if (changedKeys.length === 0) continue;
-      transaction.upsert(grades, getGradeId(address), { ...address, ...next });
+      changedCells.set(id, { ...address, ...next });
       inverseChanges.push({
         ...address,
         ...Object.fromEntries(changedKeys.map((key) => [key, previous[key]])),
       });
     }
+
+    // An import or a filled column creates many rows, which are inserted in batches.
+    const newRows = [];
+    for (const [id, cell] of changedCells) {
+      if (storedGrades.has(id)) transaction.upsert(grades, id, cell);
+      else newRows.push({ id, ...cell });
+    }
+    transaction.insertMany(grades, newRows);
     return inverseChanges.reverse();
   });
+}
+
+function applySubmissionRule(change: GradeChange): GradeChange {
+  if (change.status === 'notPresented') return { ...change, isSubmitted: false };
+  return typeof change.valueTenths === 'number' ? { ...change, isSubmitted: true } : change;
+}
+
+/**
+ * Applies the changes atomically, and returns the changes that undo them through `writeGrades`. In
+ * a submission, a value also sets `isSubmitted`, and the status `notPresented` clears it.
+ */
+export function updateGrades(database: Database, changes: readonly GradeChange[]): GradeChange[] {
+  const submissions = database.orm
+    .select({ id: activities.id })
+    .from(activities)
+    .where(
+      and(
+        inArray(activities.id, listDistinct(changes, 'activityId')),
+        eq(activities.type, 'submission'),
+      ),
+    )
+    .all();
+  const submissionIds = new Set(submissions.map(({ id }) => id));
+  return writeGrades(
+    database,
+    changes.map((change) =>
+      submissionIds.has(change.activityId) ? applySubmissionRule(change) : change,
+    ),
+  );
 }

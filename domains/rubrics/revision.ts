@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 
 import type { Database } from '@/core/db/database';
 import { updateActivity } from '@/domains/gradebook/activities';
-import { getGrade, updateGrades, type GradeChange } from '@/domains/gradebook/grades';
+import { getGrade, updateGrades, writeGrades, type GradeChange } from '@/domains/gradebook/grades';
 
 import { toRubricContent, type RubricDraft } from './form';
 import { calculateRubricGrade } from './grading';
@@ -102,7 +102,7 @@ export function reviseRubric(
     assignRubric(rubricId);
     const undo = (): void =>
       database.runTransaction(() => {
-        updateGrades(database, inverseChanges);
+        writeGrades(database, inverseChanges);
         assignRubric(rubric.id);
         restoreRubric(database, rubric.id);
         deleteRubric(database, rubricId);

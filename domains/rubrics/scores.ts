@@ -2,7 +2,7 @@ import { and, eq, isNull } from 'drizzle-orm';
 
 import type { Database } from '@/core/db/database';
 import { createDeterministicId } from '@/core/db/ids';
-import { getGrade, updateGrades, type CellAddress } from '@/domains/gradebook/grades';
+import { getGrade, updateGrades, writeGrades, type CellAddress } from '@/domains/gradebook/grades';
 
 import { calculateRubricGrade } from './grading';
 import { rubricScores, type Rubric, type Selections } from './schema';
@@ -73,6 +73,6 @@ export function selectLevel(
   return () =>
     database.runTransaction(() => {
       storeSelections(database, rubric.id, address, previous);
-      updateGrades(database, inverseChanges);
+      writeGrades(database, inverseChanges);
     });
 }

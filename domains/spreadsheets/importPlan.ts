@@ -10,7 +10,7 @@ import {
   YEAR_PERIOD,
 } from '@/domains/gradebook/gradebook';
 import type { Gradebook, GradebookStructure } from '@/domains/gradebook/gradebook';
-import { updateGrades } from '@/domains/gradebook/grades';
+import { updateGrades, writeGrades } from '@/domains/gradebook/grades';
 import type { Activity } from '@/domains/gradebook/schema';
 import { addStudents, deleteStudents, setListNumbers } from '@/domains/gradebook/students';
 import { findTermForDate } from '@/domains/school/queries';
@@ -192,7 +192,7 @@ export function applyImport(database: Database, plan: ImportPlan): () => void {
     );
     return () =>
       database.runTransaction(() => {
-        updateGrades(database, inverseChanges);
+        writeGrades(database, inverseChanges);
         for (const activityId of newActivityIds.values()) deleteActivity(database, activityId);
         deleteStudents(database, [...newStudentIds.values()]);
       });

@@ -26,15 +26,8 @@ import {
 const PERSONAL_VALUE_PATTERN =
   /^\D?[\d ]{5,}\D?$|^\+\d[\d ]{7,}$|\S@\S|^\d{1,4}[/.-]\d{1,2}[/.-]\d{2,4}/;
 
-export function getColumnTitle(
-  sheet: Sheet,
-  headerRowNumber: number | null,
-  columnIndex: number,
-): string {
-  const title = getCellText(findHeader(sheet, headerRowNumber), columnIndex).slice(
-    0,
-    MAX_TITLE_LENGTH,
-  );
+export function getColumnTitle(header: SheetRow | undefined, columnIndex: number): string {
+  const title = getCellText(header, columnIndex).slice(0, MAX_TITLE_LENGTH);
   return title || i18n.t('spreadsheets:column', { letter: formatColumnLetter(columnIndex) });
 }
 
@@ -92,7 +85,7 @@ function proposeGradeColumns(sheet: Sheet, mapping: StudentMapping): GradeColumn
   const hasPointsColumn = columnIndexes.some((index) => kinds.get(index) === 'points');
 
   return columnIndexes.map((columnIndex) => {
-    const title = getColumnTitle(sheet, mapping.headerRowNumber, columnIndex);
+    const title = getColumnTitle(header, columnIndex);
     const typeLabel = getCellText(labelledRows.type, columnIndex);
     // The grades of an exported gradebook, which has a type row, are already out of 10.
     const titlePointsCell = typeLabel ? undefined : createTextCell(findMaximumScoreText(title));

@@ -97,6 +97,7 @@ function parseWithXlsx(content: Uint8Array | string): WorkBook {
       raw: true,
       cellNF: true,
       cellFormula: false,
+      cellHTML: false,
       sheetRows: PARSED_ROW_COUNT,
     });
   } catch (cause) {

@@ -41,15 +41,16 @@ function ActivityRow({ activity }: { activity: Activity }): ReactElement {
   );
 }
 
-/** A period's activities on a phone, each opening its own column. */
+/** A period's activities on a phone, the newest first, each opening its own column. */
 export function ActivityList({ periodId }: { periodId: string }): ReactElement {
-  const activities = getPeriodActivities(useStructure(), periodId);
+  const activities = [...getPeriodActivities(useStructure(), periodId)].reverse();
   return (
     <TableCard>
       <FlashList
         key={periodId}
         data={activities}
         keyExtractor={({ id }) => id}
+        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item }) => (
           <>
             <ActivityRow activity={item} />

@@ -1,7 +1,7 @@
 import IconArrowBackUp from '@tabler/icons-react-native/IconArrowBackUp';
 import IconHandClick from '@tabler/icons-react-native/IconHandClick';
 import IconX from '@tabler/icons-react-native/IconX';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -9,6 +9,7 @@ import {
   Button,
   Card,
   Column,
+  hideToast,
   IconButton,
   IconIllustration,
   Row,
@@ -19,7 +20,7 @@ import {
 } from '@/components/ui';
 import { joinDetails } from '@/core/text';
 import { isInvalidDraft } from '@/domains/gradebook/entry';
-import { getPeriodActivities, getRecordGrade, YEAR_PERIOD } from '@/domains/gradebook/gradebook';
+import { getPeriodActivities, getRecordGrade } from '@/domains/gradebook/gradebook';
 import { useGradePresenter } from '@/domains/gradebook/presenter';
 import type { Activity, Student } from '@/domains/gradebook/schema';
 import { spacing } from '@/tokens';
@@ -42,10 +43,13 @@ export interface Selection {
 export function useSelection(): Selection | null {
   const structure = useStructure();
   const cell = useEntryState((state) => state.cell);
-  const student = [...structure.students, ...structure.withdrawnStudents].find(
-    ({ id }) => id === cell?.studentId,
-  );
-  const activity = getPeriodActivities(structure, YEAR_PERIOD).find(
+  const { scope } = useEntry();
+  // Only the page of a withdrawn student shows their cells.
+  const student = [
+    ...structure.students,
+    ...(scope.studentId ? structure.withdrawnStudents : []),
+  ].find(({ id }) => id === cell?.studentId);
+  const activity = getPeriodActivities(structure, scope.periodId).find(
     ({ id }) => id === cell?.activityId,
   );
   return student && activity ? { student, activity } : null;
@@ -63,7 +67,6 @@ export function Keypad({
   layout,
 }: Selection & { layout: KeypadLayout }): ReactElement {
   const { t } = useTranslation('gradebook');
-
   const entry = useEntry();
   const { presentGrade, presentText } = useGradePresenter();
   const { students } = useStructure();
@@ -83,6 +86,9 @@ export function Keypad({
     ? [student.displayName, activity.title]
     : [joinDetails(position, activity.title), student.displayName];
   const draftColor = isInvalid ? 'error' : 'primaryText';
+
+  // A toast could cover the keys, and its Undo could be taken for the keypad's.
+  useEffect(() => hideToast(), []);
 
   const value = (
     <Text

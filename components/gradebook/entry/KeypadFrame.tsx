@@ -2,7 +2,7 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { BackHandler, Platform, ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { Appear, createThemedStyles, hideToast, runAction, useWindowLayout } from '@/components/ui';
+import { Appear, createThemedStyles, runAction, useWindowLayout } from '@/components/ui';
 import { radii, shadows, spacing } from '@/tokens';
 
 import { useIsShort } from '../layout';
@@ -14,9 +14,6 @@ function KeypadDock(selection: Selection): ReactElement {
   const entry = useEntry();
   const { isTablet } = useWindowLayout();
   const isShort = useIsShort();
-
-  // A toast would cover the bottom keys, and a tap meant for them could press its Undo.
-  useEffect(() => hideToast(), []);
 
   useEffect(() => {
     if (Platform.OS !== 'android') return;

@@ -47,18 +47,22 @@ export function StudentNotes({ student }: { student: Student }): ReactElement {
     });
   }
 
-  function saveNote(note: StudentNote | 'new', text: string): void {
-    if (note === 'new') {
-      if (text !== '') addStudentNote(database, student.id, text);
-    } else if (text === '') {
-      removeNote(note);
-    } else {
-      updateStudentNote(database, note.id, text);
-      showToast({
-        message: t('student.noteSaved'),
-        onUndo: () => updateStudentNote(database, note.id, note.text),
-      });
-    }
+  function addNote(text: string): void {
+    if (text === '') return;
+    const noteId = addStudentNote(database, student.id, text);
+    showToast({
+      message: t('student.noteSaved'),
+      onUndo: () => deleteStudentNote(database, noteId),
+    });
+  }
+
+  function editNote(note: StudentNote, text: string): void {
+    if (text === '') return removeNote(note);
+    updateStudentNote(database, note.id, text);
+    showToast({
+      message: t('student.noteSaved'),
+      onUndo: () => updateStudentNote(database, note.id, note.text),
+    });
   }
 
   return (
@@ -106,7 +110,7 @@ export function StudentNotes({ student }: { student: Student }): ReactElement {
           subtitle={t('student.notes')}
           label={t('student.note')}
           initialText={editedNote === 'new' ? '' : editedNote.text}
-          onSave={(text) => saveNote(editedNote, text)}
+          onSave={(text) => (editedNote === 'new' ? addNote(text) : editNote(editedNote, text))}
           onClose={() => setEditedNote(null)}
         />
       )}

@@ -10,6 +10,7 @@ import {
   useMenuAnchor,
   useTheme,
 } from '@/components/ui';
+import { formatDate } from '@/core/i18n/format';
 import { joinDetails } from '@/core/text';
 import { getPeriodActivities, getRecordGrade } from '@/domains/gradebook/gradebook';
 import { formatActivityKind } from '@/domains/gradebook/labels';
@@ -28,7 +29,7 @@ import { FrozenTable } from './FrozenTable';
 import { TableRow, type TableLayout } from './TableRow';
 
 const MIN_COLUMN_WIDTH = 114;
-const HEADER_HEIGHT = 72;
+const HEADER_HEIGHT = 80;
 
 function ActivityHeader({ activity }: { activity: Activity }): ReactElement {
   const { t } = useTranslation();
@@ -39,11 +40,12 @@ function ActivityHeader({ activity }: { activity: Activity }): ReactElement {
   const { anchorRef, isOpen, openMenu, closeMenu } = useMenuAnchor();
   const { items, sheet } = useActivityMenu(activity);
   const kind = formatActivityKind(activity, weights);
+  const date = formatDate(activity.date, 'short');
   return (
     <>
       <Touchable
         ref={anchorRef}
-        aria-label={joinDetails(t('action.moreFor', { name: activity.title }), kind)}
+        aria-label={joinDetails(t('action.moreFor', { name: activity.title }), kind, date)}
         onPress={isReadOnly ? undefined : openMenu}
         style={[styles.cell, styles.header, activity.guidanceOnly && styles.guidance]}
       >
@@ -57,6 +59,9 @@ function ActivityHeader({ activity }: { activity: Activity }): ReactElement {
             },
           ]}
         />
+        <Text variant="secondary" color="textSecondary" numberOfLines={1} style={styles.detail}>
+          {date}
+        </Text>
         <Text
           variant="labelStrong"
           color={activity.guidanceOnly ? 'textSecondary' : 'textPrimary'}
@@ -70,7 +75,7 @@ function ActivityHeader({ activity }: { activity: Activity }): ReactElement {
           color="textSecondary"
           align="center"
           numberOfLines={1}
-          style={styles.kind}
+          style={styles.detail}
         >
           {kind}
         </Text>
@@ -166,7 +171,7 @@ export function ActivityGrid({ periodId }: { periodId: string }): ReactElement {
 const useStyles = createThemedStyles(({ colors, scheme }) => ({
   cell: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   header: { paddingHorizontal: spacing.xs },
-  kind: { fontSize: 11.5, letterSpacing: -0.1 },
+  detail: { fontSize: 11.5, lineHeight: 15, letterSpacing: -0.1 },
   typeBar: { position: 'absolute', top: 0, left: 0, right: 0, height: 3 },
   guidance: { backgroundColor: scheme === 'dark' ? colors.surfaceVariant : colors.background },
   selected: {

@@ -10,6 +10,7 @@ import { StudentDataGuard } from '@/components/gradebook/masking/StudentDataGuar
 import {
   Button,
   EmptyState,
+  hideToast,
   IconButton,
   MenuButton,
   MissingState,
@@ -75,6 +76,8 @@ function Scoring({ activityId, initialStudentId }: ScoringScreenProps): ReactEle
 
   const runEdit = (edit: () => () => void): void =>
     runAction(() => {
+      // A toast's Undo could be taken for this screen's.
+      hideToast();
       const undo = edit();
       setUndoSteps((steps) => [...steps, { studentId: student.id, undo }]);
     });

@@ -7,7 +7,7 @@ import { Banner, Column, Row, Text } from '@/components/ui';
 import { useLiveQuery } from '@/core/db/useLiveQuery';
 import { useServices } from '@/core/services';
 import { joinDetails } from '@/core/text';
-import { getGrade, updateGrades, type CellAddress } from '@/domains/gradebook/grades';
+import { getGrade, updateGrades, writeGrades, type CellAddress } from '@/domains/gradebook/grades';
 import { useGradePresenter } from '@/domains/gradebook/presenter';
 import { calculateRubricGrade } from '@/domains/rubrics/grading';
 import type { Rubric } from '@/domains/rubrics/schema';
@@ -66,7 +66,7 @@ export function StudentScorecard({
 
   function applyRubricGrade(): () => void {
     const inverseChanges = updateGrades(database, [{ ...address, valueTenths: rubricTenths }]);
-    return () => updateGrades(database, inverseChanges);
+    return () => writeGrades(database, inverseChanges);
   }
 
   return (

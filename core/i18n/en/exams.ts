@@ -8,9 +8,9 @@ export const exams = {
   points_other: '{{points}} points',
   total: 'Total',
   new: 'New exam',
-  emptyTitle: 'Build your first exam',
+  emptyTitle: 'Build an exam',
   emptyMessage: 'Write the questions here and get a clean PDF with its answer key.',
-
+  showArchived: 'Show exams of archived years ({{count}})',
   deleted: '“{{title}}” deleted',
   header: {
     saved: 'Header saved',
@@ -25,7 +25,9 @@ export const exams = {
     noInstructions: 'No instructions',
   },
   question: {
+    added: 'Question added',
     saved: 'Question saved',
+    moved: 'Question moved',
     number: 'Question {{number}}',
     add: 'Add question',
     edit: 'Edit question',
@@ -57,7 +59,6 @@ export const exams = {
   activity: {
     create: 'Create gradebook activity',
     open: 'Open in the gradebook',
-    created: 'Activity created',
   },
   print: {
     preview: 'Preview and print',

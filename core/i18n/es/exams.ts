@@ -11,9 +11,9 @@ export const exams: Translation<typeof english> = {
   points_other: '{{points}} puntos',
   total: 'Total',
   new: 'Nuevo examen',
-  emptyTitle: 'Prepara tu primer examen',
+  emptyTitle: 'Prepara un examen',
   emptyMessage: 'Escribe aquí las preguntas y obtén un PDF limpio con su solucionario.',
-
+  showArchived: 'Ver los de cursos archivados ({{count}})',
   deleted: '«{{title}}» eliminado',
   header: {
     saved: 'Cabecera guardada',
@@ -28,7 +28,9 @@ export const exams: Translation<typeof english> = {
     noInstructions: 'Sin instrucciones',
   },
   question: {
+    added: 'Pregunta añadida',
     saved: 'Pregunta guardada',
+    moved: 'Pregunta movida',
     number: 'Pregunta {{number}}',
     add: 'Añadir pregunta',
     edit: 'Editar pregunta',
@@ -60,7 +62,6 @@ export const exams: Translation<typeof english> = {
   activity: {
     create: 'Crear la actividad en Notas',
     open: 'Abrir en Notas',
-    created: 'Actividad creada',
   },
   print: {
     preview: 'Ver e imprimir',
