@@ -6,47 +6,46 @@ import { useTranslation } from 'react-i18next';
 
 import { useDefaultGroup } from '@/components/gradebook/useDefaultGroup';
 import { OptionalGroupField } from '@/components/notebooks/OptionalGroupField';
-import { DateField, FormSheet, FormTextField, showToast } from '@/components/ui';
+import { DateField, FormTextField, RecordSheet, showToast } from '@/components/ui';
+import { useLiveQuery } from '@/core/db/useLiveQuery';
 import { useDatabase } from '@/core/services';
-import { examFormSchema } from '@/domains/exams/forms';
-import { createExam, listExams, updateExam } from '@/domains/exams/repository';
+import { examFormSchema, type ExamValues } from '@/domains/exams/forms';
+import { createExam, getLatestHeading, updateExam } from '@/domains/exams/repository';
 import type { Exam } from '@/domains/exams/schema';
 
 /** Edits the header of `exam`, or creates an exam and opens it. */
 export function ExamSheet({ exam, onClose }: { exam?: Exam; onClose: () => void }): ReactElement {
-  const { t } = useTranslation(['exams', 'common']);
+  const { t } = useTranslation('exams');
   const database = useDatabase();
   const defaultGroup = useDefaultGroup();
-  const { control, handleSubmit, formState } = useForm({
+  const latestHeading = useLiveQuery(getLatestHeading);
+  const form = useForm<ExamValues>({
     resolver: zodResolver(examFormSchema),
     defaultValues: exam ?? {
       title: '',
-      heading: listExams(database)[0]?.heading ?? '',
+      heading: latestHeading,
       groupId: defaultGroup?.id ?? null,
       date: null,
       instructions: '',
     },
   });
+  const { control } = form;
 
-  const saveExam = handleSubmit((values) => {
-    if (exam) {
-      updateExam(database, exam.id, values);
-      showToast({
-        message: t('header.saved'),
-        onUndo: () => updateExam(database, exam.id, examFormSchema.parse(exam)),
-      });
-    } else {
-      router.push(`/exam/${createExam(database, values)}`);
-    }
-    onClose();
-  });
+  function saveExam(values: ExamValues): void {
+    if (!exam) return router.push(`/exam/${createExam(database, values)}`);
+    updateExam(database, exam.id, values);
+    showToast({
+      message: t('header.saved'),
+      onUndo: () => updateExam(database, exam.id, examFormSchema.parse(exam)),
+    });
+  }
 
   return (
-    <FormSheet
+    <RecordSheet
       title={t(exam ? 'header.edit' : 'new')}
-      submitLabel={t(exam ? 'common:action.save' : 'common:action.create')}
-      isDirty={formState.isDirty}
-      onSubmit={saveExam}
+      form={form}
+      isNew={!exam}
+      onSave={saveExam}
       onClose={onClose}
     >
       <FormTextField
@@ -76,6 +75,6 @@ export function ExamSheet({ exam, onClose }: { exam?: Exam; onClose: () => void 
         placeholder={t('header.instructionsPlaceholder')}
         multiline
       />
-    </FormSheet>
+    </RecordSheet>
   );
 }

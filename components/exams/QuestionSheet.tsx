@@ -4,11 +4,16 @@ import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { CriteriaField } from '@/components/curriculum/CriteriaField';
-import { ChipGroup, FormSheet, FormTextField, showToast } from '@/components/ui';
+import { ChipGroup, FormTextField, RecordSheet, showToast } from '@/components/ui';
 import { useDatabase } from '@/core/services';
 import { questionFormSchema, toQuestionFormValues } from '@/domains/exams/forms';
-import { addQuestion, updateQuestion, type ExamDetails } from '@/domains/exams/repository';
-import { questionKinds, type Question } from '@/domains/exams/schema';
+import {
+  addQuestion,
+  deleteQuestion,
+  updateQuestion,
+  type ExamDetails,
+} from '@/domains/exams/repository';
+import { questionKinds, type Question, type QuestionContent } from '@/domains/exams/schema';
 
 import { answerFields } from './answerFields';
 import { QuestionImageField } from './QuestionImage';
@@ -23,28 +28,34 @@ interface QuestionSheetProps {
 export function QuestionSheet({ exam, question, onClose }: QuestionSheetProps): ReactElement {
   const { t } = useTranslation('exams');
   const database = useDatabase();
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(questionFormSchema),
     defaultValues: toQuestionFormValues(question),
   });
+  const { control } = form;
   const AnswerFields = answerFields[useWatch({ control, name: 'kind' })];
 
-  const saveQuestion = handleSubmit((content) => {
+  function saveQuestion(content: QuestionContent): void {
     if (question) {
-      const undo = updateQuestion(database, question, content);
-      showToast({ message: t('question.saved'), onUndo: undo });
+      showToast({
+        message: t('question.saved'),
+        onUndo: updateQuestion(database, question, content),
+      });
     } else {
-      addQuestion(database, exam.id, content);
+      const questionId = addQuestion(database, exam.id, content);
+      showToast({
+        message: t('question.added'),
+        onUndo: () => deleteQuestion(database, questionId),
+      });
     }
-    onClose();
-  });
+  }
 
   return (
-    <FormSheet
+    <RecordSheet
       title={t(question ? 'question.edit' : 'question.add')}
       width={620}
-      isDirty={formState.isDirty}
-      onSubmit={saveQuestion}
+      form={form}
+      onSave={saveQuestion}
       onClose={onClose}
     >
       <Controller
@@ -84,6 +95,6 @@ export function QuestionSheet({ exam, question, onClose }: QuestionSheetProps): 
           />
         )}
       />
-    </FormSheet>
+    </RecordSheet>
   );
 }

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import {
   ChipGroup,
   Field,
-  FormSheet,
   FormTextField,
+  RecordSheet,
   SegmentedControl,
   SelectField,
 } from '@/components/ui';
@@ -33,10 +33,10 @@ export function GradeColumnSheet({
   onSave,
   onClose,
 }: GradeColumnSheetProps): ReactElement {
-  const { t } = useTranslation(['spreadsheets', 'gradebook', 'common']);
+  const { t } = useTranslation(['spreadsheets', 'gradebook']);
   const { column } = target;
   const { terms } = plan.structure;
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(gradeColumnFormSchema),
     defaultValues: {
       activityId: target.activity?.id ?? null,
@@ -46,6 +46,7 @@ export function GradeColumnSheet({
       maximumScore: formatDecimal(column.maximumScore),
     },
   });
+  const { control } = form;
   const { field: activityId } = useController({ control, name: 'activityId' });
   const { field: type } = useController({ control, name: 'type' });
   const { field: termIndex } = useController({ control, name: 'termIndex' });
@@ -61,14 +62,11 @@ export function GradeColumnSheet({
     }));
 
   return (
-    <FormSheet
+    <RecordSheet
       title={column.title}
-      isDirty={formState.isDirty}
+      form={form}
+      onSave={(values) => onSave({ ...values, isMaximumConfirmed: true })}
       onClose={onClose}
-      onSubmit={handleSubmit((values) => {
-        onSave({ ...values, isMaximumConfirmed: true });
-        onClose();
-      })}
     >
       <SelectField<string | null>
         label={t('mapping.activity')}
@@ -106,10 +104,11 @@ export function GradeColumnSheet({
       <FormTextField
         control={control}
         name="maximumScore"
-        keyboardType="decimal-pad"
+        inputMode="decimal"
+        selectTextOnFocus
         label={t('mapping.maximumScore')}
         hint={t('mapping.maximumHint')}
       />
-    </FormSheet>
+    </RecordSheet>
   );
 }

@@ -7,6 +7,7 @@ import { extractTable } from '@/domains/spreadsheets/extractTable';
 import type { Flag } from '@/domains/spreadsheets/flags';
 import { DEFAULT_MAXIMUM_SCORE } from '@/domains/spreadsheets/gradeValues';
 import { createRubricContent, hasValidGrid } from '@/domains/spreadsheets/importRubric';
+import { findHeader } from '@/domains/spreadsheets/header';
 import type { ImportKind, TableMapping } from '@/domains/spreadsheets/mapping';
 import {
   getColumnTitle,
@@ -58,7 +59,7 @@ function applyAnswers(
   { filter, maximumScores }: Answers,
 ): TableMapping {
   const getTitle = (columnIndex: number): string =>
-    getColumnTitle(sheet, mapping.headerRowNumber, columnIndex);
+    getColumnTitle(findHeader(sheet, mapping.headerRowNumber), columnIndex);
   const findColumn = (title: string): number => findByName(sheet.columnIndexes, getTitle, title);
   const scoresByColumn = new Map(
     Object.entries(maximumScores ?? {}).map(([title, score]) => [findColumn(title), score]),
@@ -84,7 +85,7 @@ function describeMapping(
   { headerRowNumber, filters, gradeColumns }: TableMapping,
 ): Answers {
   const filterEntries = filters.map(({ columnIndex, value }) => [
-    getColumnTitle(sheet, headerRowNumber, columnIndex),
+    getColumnTitle(findHeader(sheet, headerRowNumber), columnIndex),
     value,
   ]);
   const rescaledColumns = gradeColumns.filter(

@@ -12,9 +12,9 @@ import {
   ChipGroup,
   DateField,
   Field,
-  FormSheet,
   FormTextField,
   ListCard,
+  RecordSheet,
   Row,
   SelectField,
   Sheet,
@@ -27,6 +27,7 @@ import { joinDetails } from '@/core/text';
 import {
   activityFormSchema,
   createActivity,
+  deleteActivity,
   listActivities,
   proposeSchedule,
   updateActivity,
@@ -47,6 +48,7 @@ import {
 import { useToday } from '../GradebookProvider';
 import { useSizeScale } from '../layout';
 import { NoGroupsState } from '../NoGroupsState';
+import { useDefaultGroup } from '../useDefaultGroup';
 import { WeightsSheet } from './WeightsSheet';
 
 const MIN_SCHEDULE_FIELD_WIDTH = 160;
@@ -100,15 +102,17 @@ function ActivityForm({
   onCreated = openGradebook,
   onClose,
 }: ActivityFormProps): ReactElement {
-  const { t } = useTranslation(['gradebook', 'common']);
+  const { t } = useTranslation('gradebook');
   const database = useDatabase();
   const terms = useLiveQuery(listTerms, yearId);
   const today = useToday();
   const schedule = proposeSchedule(terms, initialValues?.date ?? today, initialValues?.termId);
-  const { control, handleSubmit, formState, setValue } = useForm<ActivityValues>({
+  const defaultGroupId = useDefaultGroup()?.id;
+  const initialGroup = groups.find(({ id }) => groups.length === 1 || id === defaultGroupId);
+  const form = useForm<ActivityValues>({
     resolver: zodResolver(activityFormSchema),
     defaultValues: activity ?? {
-      groupId: groups.length === 1 ? groups[0]?.id : '',
+      groupId: initialGroup?.id ?? '',
       title: '',
       type: 'exam',
       guidanceOnly: false,
@@ -118,10 +122,11 @@ function ActivityForm({
       ...schedule,
     },
   });
+  const { control, setValue } = form;
   const groupId = useWatch({ control, name: 'groupId' });
   const scheduleFieldStyle = { flexGrow: 1, flexBasis: MIN_SCHEDULE_FIELD_WIDTH * useSizeScale() };
 
-  const submitForm = handleSubmit((values) => {
+  function saveActivity(values: ActivityValues): void {
     if (activity) {
       updateActivity(database, activity.id, values);
       showToast({
@@ -129,18 +134,22 @@ function ActivityForm({
         onUndo: () => updateActivity(database, activity.id, activityFormSchema.parse(activity)),
       });
     } else {
-      onCreated(createActivity(database, values), values);
+      const activityId = createActivity(database, values);
+      showToast({
+        message: t('activity.created'),
+        onUndo: () => deleteActivity(database, activityId),
+      });
+      onCreated(activityId, values);
     }
-    onClose();
-  });
+  }
 
   return (
-    <FormSheet
+    <RecordSheet
       title={t(activity ? 'activity.edit' : 'activity.new')}
       subtitle={groups.length === 1 && groups[0] ? formatGroupTitle(groups[0]) : undefined}
-      submitLabel={activity ? undefined : t('common:action.create')}
-      isDirty={formState.isDirty}
-      onSubmit={submitForm}
+      form={form}
+      isNew={!activity}
+      onSave={saveActivity}
       onClose={onClose}
     >
       {groups.length > 1 && (
@@ -251,7 +260,7 @@ function ActivityForm({
           )}
         />
       </ListCard>
-    </FormSheet>
+    </RecordSheet>
   );
 }
 

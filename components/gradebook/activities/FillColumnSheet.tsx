@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormSheet, FormTextField, ListCard, SwitchRow } from '@/components/ui';
+import { FormTextField, ListCard, RecordSheet, SwitchRow } from '@/components/ui';
 import { fillColumnFormSchema } from '@/domains/gradebook/entry';
 import { useGradePresenter } from '@/domains/gradebook/presenter';
 
@@ -16,22 +16,19 @@ interface FillColumnSheetProps {
 export function FillColumnSheet({ onFill, ...props }: FillColumnSheetProps): ReactElement {
   const { t } = useTranslation('gradebook');
   const { isMasked } = useGradePresenter();
-  const { control, handleSubmit } = useForm({
+  const form = useForm({
     resolver: zodResolver(fillColumnFormSchema),
     defaultValues: { grade: '', onlyEmpty: true },
   });
-  const submitForm = handleSubmit(({ grade, onlyEmpty }) => {
-    onFill(grade, onlyEmpty);
-    props.onClose();
-  });
+  const { control } = form;
   return (
-    <FormSheet
+    <RecordSheet
       {...props}
       title={t('activity.fill')}
       submitLabel={t('activity.fill')}
       width={440}
-      isDirty={false}
-      onSubmit={submitForm}
+      form={form}
+      onSave={({ grade, onlyEmpty }) => onFill(grade, onlyEmpty)}
     >
       <FormTextField
         control={control}
@@ -55,6 +52,6 @@ export function FillColumnSheet({ onFill, ...props }: FillColumnSheetProps): Rea
           )}
         />
       </ListCard>
-    </FormSheet>
+    </RecordSheet>
   );
 }

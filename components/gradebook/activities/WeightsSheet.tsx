@@ -7,8 +7,8 @@ import { View } from 'react-native';
 import {
   Column,
   createThemedStyles,
-  FormSheet,
   FormTextField,
+  RecordSheet,
   Row,
   showToast,
   Text,
@@ -25,6 +25,7 @@ import {
   setWeights,
   TOTAL_WEIGHT_TENTHS,
   weightsFormSchema,
+  type Weights,
 } from '@/domains/gradebook/weights';
 import { radii } from '@/tokens';
 
@@ -51,31 +52,31 @@ export function WeightsSheet({
     submission: formatField('submission'),
     project: formatField('project'),
   };
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(weightsFormSchema),
     defaultValues: { weights: savedTexts },
   });
+  const { control, formState } = form;
   const texts = useWatch({ control, name: 'weights' });
   const getWeight = (type: ActivityType): number => parseWeight(texts[type]) ?? 0;
   const totalTenths = activityTypes.reduce((sum, type) => sum + getWeight(type), 0);
   const hasValidTotal = totalTenths === TOTAL_WEIGHT_TENTHS;
 
-  const submitForm = handleSubmit(({ weights }) => {
+  function saveWeights({ weights }: { weights: Weights }): void {
     setWeights(database, groupId, weights);
     showToast({
       message: t('weights.saved'),
       onUndo: () => setWeights(database, groupId, savedWeights),
     });
-    onClose();
-  });
+  }
 
   return (
-    <FormSheet
+    <RecordSheet
       title={t('weights.title')}
       subtitle={t('weights.subtitle')}
       width={460}
-      isDirty={formState.isDirty}
-      onSubmit={submitForm}
+      form={form}
+      onSave={saveWeights}
       onClose={onClose}
     >
       {FIELD_ROWS.map((types, index) => (
@@ -118,7 +119,7 @@ export function WeightsSheet({
           </Text>
         )}
       </Column>
-    </FormSheet>
+    </RecordSheet>
   );
 }
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, FormSheet, FormTextField, SelectField, showToast } from '@/components/ui';
+import { Banner, FormTextField, RecordSheet, SelectField, showToast } from '@/components/ui';
 import { useLiveQuery } from '@/core/db/useLiveQuery';
 import { useDatabase } from '@/core/services';
 import { joinDetails } from '@/core/text';
@@ -26,10 +26,11 @@ export function AddStudentsSheet({ onClose }: { onClose: () => void }): ReactEle
   const database = useDatabase();
   const { group, students, withdrawnStudents } = useStructure();
   const otherGroups = useLiveQuery(listGroupsWithStudents).filter(({ id }) => id !== group.id);
-  const { control, handleSubmit, setValue } = useForm({
+  const form = useForm({
     resolver: zodResolver(studentListFormSchema),
     defaultValues: { names: '' },
   });
+  const { control, setValue } = form;
   const names = parseStudentNames(useWatch({ control, name: 'names' }));
   const duplicateNames = findDuplicateNames(
     names,
@@ -40,27 +41,29 @@ export function AddStudentsSheet({ onClose }: { onClose: () => void }): ReactEle
     const copiedNames = listActiveStudents(database, sourceGroupId).map(
       ({ displayName }) => displayName,
     );
-    setValue('names', [...names, ...copiedNames].join('\n'), { shouldValidate: true });
+    setValue('names', [...names, ...copiedNames].join('\n'), {
+      shouldDirty: true,
+      shouldValidate: true,
+    });
   }
 
-  const submitForm = handleSubmit((values) => {
+  function saveStudents(values: { names: string[] }): void {
     const studentIds = addStudents(database, group.id, values.names);
     showToast({
       message: t('students.added', { count: studentIds.length }),
       onUndo: () => deleteStudents(database, studentIds),
     });
-    onClose();
-  });
+  }
 
   return (
-    <FormSheet
+    <RecordSheet
       title={t('students.add')}
       subtitle={formatGroupTitle(group)}
       submitLabel={
         names.length === 0 ? t('students.add') : t('students.addCount', { count: names.length })
       }
-      isDirty={names.length > 0}
-      onSubmit={submitForm}
+      form={form}
+      onSave={saveStudents}
       onClose={onClose}
     >
       <FormTextField
@@ -92,6 +95,6 @@ export function AddStudentsSheet({ onClose }: { onClose: () => void }): ReactEle
           onChange={copyNames}
         />
       )}
-    </FormSheet>
+    </RecordSheet>
   );
 }
