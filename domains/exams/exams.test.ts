@@ -65,6 +65,21 @@ it('moves a question to toIndex', async () => {
   expect(getTexts(loadExam())).toEqual(['Choose', 'Solve x < 2']);
 });
 
+it('undoes a move', async () => {
+  const { database, loadExam } = await setUpExam();
+  for (const question of loadExam().questions.slice(0, 1))
+    repository.moveQuestion(database, question, 1)();
+  expect(getTexts(loadExam())).toEqual(['Solve x < 2', 'Choose']);
+});
+
+it('lists an exam with its group and the count of its remaining questions', async () => {
+  const { database, loadExam } = await setUpExam();
+  for (const { id } of loadExam().questions.slice(0, 1)) repository.deleteQuestion(database, id);
+  expect(repository.listExams(database)).toMatchObject([
+    { questionCount: 1, group: { id: demoGroupIds.eso2B } },
+  ]);
+});
+
 it('inserts a duplicated question after its original', async () => {
   const { database, loadExam } = await setUpExam();
   for (const question of loadExam().questions.slice(0, 1))

@@ -1,7 +1,7 @@
 import { createTestServices } from '@/test/createTestServices';
 import { createGradebookFixture } from '@/test/fixtures/gradebook';
 
-import { getActivity } from './activities';
+import { deleteActivity, getActivity } from './activities';
 import { createColumnChanges, createGradeEntry } from './entry';
 import { getGradebookStore } from './gradebookStore';
 import { getGrade } from './grades';
@@ -55,6 +55,15 @@ it('stays on an invalid draft and saves nothing', async () => {
   entry.selectNext();
   expect(entry.state.getState()).toMatchObject({ cell: { studentId }, draft: '11' });
   expect(listValues()).toEqual([60, null]);
+});
+
+it('discards an invalid draft once its activity is deleted', async () => {
+  const { database, entry, activityId, studentId, addActivity } = await createEntry();
+  const otherCell = { activityId: addActivity([]), studentId };
+  entry.typeText('11');
+  deleteActivity(database, activityId);
+  entry.selectCell(otherCell);
+  expect(entry.state.getState()).toEqual({ cell: otherCell, draft: null });
 });
 
 it('saves a valid draft on closing', async () => {

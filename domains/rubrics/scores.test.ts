@@ -1,6 +1,6 @@
 import { demoGroupIds, demoTermIds } from '@/dev/demo/ids';
 import { seedSchool } from '@/dev/demo/school';
-import { createActivity, getActivity } from '@/domains/gradebook/activities';
+import { createActivity, getActivity, updateActivity } from '@/domains/gradebook/activities';
 import { getGrade, updateGrades } from '@/domains/gradebook/grades';
 import { addStudents, listActiveStudents } from '@/domains/gradebook/students';
 import { createTestServices } from '@/test/createTestServices';
@@ -70,6 +70,13 @@ function tripleFirstWeight(draft: RubricDraft): RubricDraft {
 }
 
 describe('selectLevel', () => {
+  it('ticks a submission once it has a grade', async () => {
+    const { database, address, scoreRows } = await setUpScoring();
+    updateActivity(database, address.activityId, { type: 'submission' });
+    scoreRows(0, 1);
+    expect(getGrade(database, address).isSubmitted).toBe(true);
+  });
+
   it('stores the selections, and the grade once every row has a level', async () => {
     const { database, rubric, address, scoreRows, getTenths } = await setUpScoring();
     scoreRows(0);

@@ -48,6 +48,16 @@ function listMatchedNames({ matches }: ImportPlan): (string | null | undefined)[
   return matches.map(({ student }) => student && `${student.listNumber} ${student.displayName}`);
 }
 
+it('ticks the submissions that receive a grade', () => {
+  const group = createGroup('Gil, Ana');
+  const activityId = group.addActivity([], { title: 'Essay', type: 'submission' });
+  applyImport(services.database, createPlan(group, encodeLines('Alumno;Essay', 'Ana Gil;7')));
+  expect(getGrade(services.database, { activityId, studentId: group.studentId })).toMatchObject({
+    valueTenths: 70,
+    isSubmitted: true,
+  });
+});
+
 describe('matching', () => {
   it.each(['MARTA ALONSO RUIZ', 'alonso  ruíz ,marta', 'Alonso Ruiz Marta'])(
     'recognises %s',

@@ -1,14 +1,17 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { en } from '@/core/i18n/en';
+import { seedExams } from '@/dev/demo/exams';
 import { seedGradebook } from '@/dev/demo/gradebook';
-import { createDemoId, demoGroupIds } from '@/dev/demo/ids';
+import { createDemoId, demoGroupIds, demoYearId } from '@/dev/demo/ids';
 import { seedRubrics } from '@/dev/demo/rubrics';
 import { seedSchool } from '@/dev/demo/school';
 import { createExam, getExam } from '@/domains/exams/repository';
 import { getGrade } from '@/domains/gradebook/grades';
 import { listRubrics } from '@/domains/rubrics/repository';
+import { setYearArchived } from '@/domains/school/repository';
 
+import { pressButton, selectMenuItem } from './gradebookSteps';
 import { createScreenServices, renderApp } from './renderApp';
 
 const address = {
@@ -18,7 +21,7 @@ const address = {
 
 async function createSeededServices() {
   const services = await createScreenServices();
-  for (const seed of [seedSchool, seedGradebook, seedRubrics]) await seed(services);
+  for (const seed of [seedSchool, seedGradebook, seedRubrics, seedExams]) await seed(services);
   return services;
 }
 
@@ -94,4 +97,54 @@ it('gives an exam’s activity the date of the exam', async () => {
   await fireEvent.press(screen.getByRole('button', { name: 'Create' }));
   await screen.findByText(en.exams.activity.open);
   expect(getExam(database, examId)?.activity?.date).toBe('2027-02-11');
+});
+
+it('links a criterion to a row', async () => {
+  const services = await createSeededServices();
+  await renderApp(services, '/rubrics');
+  await pressButton('New rubric');
+  await fireEvent.changeText(screen.getByLabelText('Title'), 'Debate');
+  await fireEvent.changeText(screen.getByLabelText('Row 1'), 'Arguments');
+  await pressButton(/^Assessment criteria/);
+  await fireEvent.press(await screen.findByText(/^Comprobar un resultado/));
+  await pressButton('Save');
+  await screen.findByText('1 row · 4 levels');
+  expect(listRubrics(services.database)[0]?.rows[0]?.criterionId).toMatch(/:2\.1$/);
+});
+
+it('exports a blank rubric', async () => {
+  const services = await createSeededServices();
+  await renderApp(services, `/rubric/${createDemoId('rubric:poster')}`);
+  await pressButton('Options for Maths poster');
+  await selectMenuItem('Export PDF');
+  await waitFor(() => expect(services.sharing.sharedFiles).toHaveLength(1));
+  expect(services.printing.requests[0]?.html).toContain('Serious errors or missing');
+});
+
+it('shows an error when storage is too full for an exam’s PDF', async () => {
+  const services = await createSeededServices();
+  await renderApp(services, `/exam/${createDemoId('exam:equations')}`);
+  services.storageSpace.isFull = true;
+  await pressButton('Preview and print');
+  expect(await screen.findByText(en.common.error.storageFull)).toBeOnTheScreen();
+});
+
+it('undoes the creation of a question', async () => {
+  const services = await createSeededServices();
+  await renderApp(services, `/exam/${createDemoId('exam:equations')}`);
+  await pressButton('Add question');
+  await fireEvent.changeText(screen.getByLabelText('Question'), 'Define an equation');
+  await pressButton('Save');
+  await screen.findByText('5 questions');
+  await pressButton('Undo');
+  expect(screen.getByText('4 questions')).toBeOnTheScreen();
+});
+
+it('lists the exams of an archived year on request', async () => {
+  const services = await createSeededServices();
+  setYearArchived(services.database, demoYearId, true);
+  await renderApp(services, '/exams');
+  expect(screen.queryByText('Linear equations')).toBeNull();
+  await pressButton('Show exams of archived years (1)');
+  expect(screen.getByText('Linear equations')).toBeOnTheScreen();
 });

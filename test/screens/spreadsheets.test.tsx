@@ -5,14 +5,15 @@ import { onboardingCompletedPreference } from '@/domains/settings/preferences';
 
 import { cachePickedFile } from '../fakes/documents';
 import { createGradebookFixture } from '../fixtures/gradebook';
-import { createRosterWorkbook } from '../fixtures/spreadsheets';
+import { createRosterWorkbook, encodeLines } from '../fixtures/spreadsheets';
+import { pressButton, selectMenuItem } from './gradebookSteps';
 import { createScreenServices, renderApp } from './renderApp';
 
-async function openReceivedRoster(hasGroupId: boolean) {
+async function openReceivedFile(bytes: Uint8Array, hasGroupId = true) {
   const services = await createScreenServices();
   await services.preferences.set(onboardingCompletedPreference, true);
   const { groupId } = createGradebookFixture(services.database, []);
-  const { uri } = await cachePickedFile(services.files, 'lista.xlsx', createRosterWorkbook());
+  const { uri } = await cachePickedFile(services.files, 'lista', bytes);
   await renderApp(
     services,
     `/import/spreadsheet?uri=${encodeURIComponent(uri)}${hasGroupId ? `&groupId=${groupId}` : ''}`,
@@ -22,17 +23,41 @@ async function openReceivedRoster(hasGroupId: boolean) {
 }
 
 it('imports a clean class list with Confirm alone', async () => {
-  const { services, groupId } = await openReceivedRoster(true);
+  const { services, groupId } = await openReceivedFile(createRosterWorkbook());
   await fireEvent.press(screen.getByRole('button', { name: 'Confirm' }));
   expect(listStudents(services.database, groupId)).toHaveLength(25);
 });
 
 it('asks for the group of a file received by "Open with"', async () => {
-  await openReceivedRoster(false);
+  await openReceivedFile(createRosterWorkbook(), false);
   expect(screen.getByRole('button', { name: 'Group: Choose' })).toBeOnTheScreen();
 });
 
 it('removes its copy of the file once it is read', async () => {
-  const { services, uri } = await openReceivedRoster(true);
+  const { services, uri } = await openReceivedFile(createRosterWorkbook());
   expect(services.files.getSize(uri)).toBeNull();
+});
+
+it('flags a duplicate name', async () => {
+  await openReceivedFile(encodeLines('Alumno', 'Gil, Ana', 'GIL, ANA'));
+  expect(screen.getByText('Duplicate name, each row is its own student')).toBeOnTheScreen();
+});
+
+it('refuses 201 students for one group', async () => {
+  const names = Array.from({ length: 201 }, (_, index) => `Gil ${index}, Ana`);
+  await openReceivedFile(encodeLines('Alumno', ...names));
+  expect(
+    screen.getByText(/It has 201 students for this group, and the limit is 200/),
+  ).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Confirm' })).toBeDisabled();
+});
+
+it('reads the names from the column that the teacher chooses', async () => {
+  await openReceivedFile(encodeLines('Alumno;Alias', 'Gil, Ana;Anita'));
+  await fireEvent.press(screen.getByRole('radio', { name: 'Columns' }));
+  await pressButton(/^Full name/);
+  await selectMenuItem('Alias');
+  await screen.findByRole('button', { name: 'Full name: Alias' });
+  await pressButton('Continue');
+  expect(screen.getByText('Anita')).toBeOnTheScreen();
 });
