@@ -9,7 +9,7 @@ import { saveTimetable } from '@/domains/planner/timetable';
 import { setRegion } from '@/domains/school/region';
 import { createGroup as createSchoolGroup } from '@/domains/school/repository';
 import { schoolYears } from '@/domains/school/schema';
-import { colorSchemes } from '@/tokens';
+import { palettes } from '@/tokens';
 
 import { createClassSlot } from '../fixtures/planner';
 import { createGroup, layOutTable, pressButton, selectMenuItem } from './gradebookSteps';
@@ -113,7 +113,7 @@ it('shows a guidance-only grade in grey, even below 5', async () => {
   const group = await createGroup();
   group.addActivity([30], { guidanceOnly: true });
   await group.openGrid();
-  expect(screen.getByText('3.0')).toHaveStyle({ color: colorSchemes.light.textSecondary });
+  expect(screen.getByText('3.0')).toHaveStyle({ color: palettes.light.textSecondary });
 });
 
 it('undoes the creation of an activity', async () => {
