@@ -1,9 +1,9 @@
 import IconTable from '@tabler/icons-react-native/IconTable';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native';
 
-import { Banner, Column, EmptyState, Row, Screen, SegmentedControl } from '@/components/ui';
+import { Banner, Column, EmptyState, Row, Screen } from '@/components/ui';
 import { joinDetails } from '@/core/text';
 import {
   getPeriodActivities,
@@ -35,9 +35,8 @@ import { StudentAverages } from './students/StudentAverages';
 import { ActivityGrid } from './table/ActivityGrid';
 import { YearGrid } from './table/YearGrid';
 import { GroupSummary } from './values/GroupSummary';
+import { ViewControl, type GradebookView } from './ViewControl';
 import { WithSidePanel } from './WithSidePanel';
-
-type GradebookView = 'activities' | 'students' | 'criteria' | 'competences';
 
 /** A phone has no grid, so it lists the activities and the students in separate views. */
 const PHONE_VIEWS: GradebookView[] = ['activities', 'students', 'criteria', 'competences'];
@@ -137,7 +136,6 @@ export function GroupGradebook({
   onPeriodChange,
 }: GroupGradebookProps): ReactElement {
   const { t } = useTranslation('gradebook');
-
   const hasGrid = useIsSpacious();
   const isShort = useIsShort();
   const isWide = useIsWide();
@@ -176,21 +174,12 @@ export function GroupGradebook({
           <Column fill gap="md" style={{ paddingBottom: isShort ? spacing.sm : spacing.xl }}>
             {students.length > 0 && (
               <Controls justify="space-between" gap="sm" wrap={hasInlineControls}>
-                {/* With large text the four labels are wider than a phone. */}
-                <ScrollView
-                  horizontal
-                  showsHorizontalScrollIndicator={false}
-                  style={styles.views}
-                  contentContainerStyle={styles.viewsContent}
-                >
-                  <SegmentedControl
-                    label={t('view.label')}
-                    isDense={!hasInlineControls}
-                    options={views.map((value) => ({ value, label: t(`view.${value}`) }))}
-                    value={view}
-                    onChange={setSelectedView}
-                  />
-                </ScrollView>
+                <ViewControl
+                  views={views}
+                  value={view}
+                  isFullWidth={!hasInlineControls}
+                  onChange={setSelectedView}
+                />
                 <PeriodControl periodId={periodId} onChange={onPeriodChange} />
               </Controls>
             )}
@@ -212,8 +201,3 @@ export function GroupGradebook({
     </EntryProvider>
   );
 }
-
-const styles = StyleSheet.create({
-  views: { flexGrow: 0 },
-  viewsContent: { flexGrow: 1, flexDirection: 'column' },
-});

@@ -84,12 +84,14 @@ export function RubricGrid({
           <Card key={rowIndex} gap="md">
             <Row gap="sm">
               {criterion && <CriterionCode code={criterion.code} />}
-              <Text variant="bodyStrong" style={styles.fill}>
-                {row.title}
-              </Text>
-              <Text variant="secondary" color="textSecondary">
-                {t('share', { percent: calculateRowPercent(rows, row) })}
-              </Text>
+              <Row fill wrap justify="space-between" style={styles.heading}>
+                <Text variant="bodyStrong" style={styles.title}>
+                  {row.title}
+                </Text>
+                <Text variant="secondary" color="textSecondary">
+                  {t('share', { percent: calculateRowPercent(rows, row) })}
+                </Text>
+              </Row>
             </Row>
             <Row
               {...(onPressLevel && { role: 'radiogroup', 'aria-label': row.title })}
@@ -116,6 +118,8 @@ export function RubricGrid({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   fill: { flex: 1 },
+  heading: { columnGap: spacing.sm },
+  title: { flexShrink: 1 },
   cell: {
     minHeight: MIN_TARGET_SIZE,
     flexGrow: 1,

@@ -1,6 +1,5 @@
 import IconChecklist from '@tabler/icons-react-native/IconChecklist';
 import IconPencil from '@tabler/icons-react-native/IconPencil';
-import IconPlus from '@tabler/icons-react-native/IconPlus';
 import { useNavigation } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -43,21 +42,25 @@ export function RubricScreen({ rubricId }: { rubricId: string }): ReactElement {
   const isListed = rubric?.deletedAt === null;
   if (!rubric || (!isListed && activities.length === 0)) return <MissingState />;
 
-  const actions = (
+  const footer = isListed && (
     <>
-      {isListed && (
-        <IconButton
-          variant="outlined"
-          icon={IconPencil}
-          label={t('edit')}
-          onPress={() => setOpenSheet('rubric')}
-        />
-      )}
-      <RubricMenu variant="outlined" rubric={rubric} onDeleted={navigateBack} />
+      <IconButton
+        variant="outlined"
+        icon={IconPencil}
+        label={t('edit')}
+        onPress={() => setOpenSheet('rubric')}
+      />
+      <Button fill isCompact label={t('createActivity')} onPress={() => setOpenSheet('activity')} />
     </>
   );
   return (
-    <Screen title={rubric.title} context={formatRubricSize(rubric)} hasBackButton actions={actions}>
+    <Screen
+      title={rubric.title}
+      context={formatRubricSize(rubric)}
+      hasBackButton
+      actions={<RubricMenu variant="outlined" rubric={rubric} onDeleted={navigateBack} />}
+      footer={footer}
+    >
       {!isListed && <Banner message={t('retired')} />}
       <RubricGrid rubric={rubric} />
       <Section title={t('activities')}>
@@ -75,14 +78,6 @@ export function RubricScreen({ rubricId }: { rubricId: string }): ReactElement {
               />
             ))}
           </ListCard>
-        )}
-        {isListed && (
-          <Button
-            variant="tonal"
-            icon={IconPlus}
-            label={t('createActivity')}
-            onPress={() => setOpenSheet('activity')}
-          />
         )}
       </Section>
       {openSheet === 'rubric' && (

@@ -51,12 +51,13 @@ export function GradeColumnList({
   function renderColumn(column: GradeColumn): ReactElement {
     const target = plan.targets.find((candidate) => candidate.column === column);
     const needsMaximum = unscaledColumns.includes(column);
+    const description = target ? describeTarget(target) : t('mapping.skipped');
     return (
       <ListRow
         key={column.columnIndex}
         title={column.title}
         titleColor={target ? 'textPrimary' : 'textSecondary'}
-        subtitle={target ? describeTarget(target) : t('mapping.skipped')}
+        subtitle={needsMaximum ? undefined : description}
         trailing={
           needsMaximum ? <Badge tone="warning" label={t('mapping.setMaximum')} /> : undefined
         }

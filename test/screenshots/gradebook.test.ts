@@ -53,6 +53,11 @@ defineScreenshots('gradebook', async ({ page, isPhone, text: { gradebook, common
   await capture('grade-entry', 'invalid');
   await setCondition(page, 'display', 'connected');
   await capture('grade-entry', 'masked');
+  await getButton(page, common.action.undo).click();
+  await getButton(page, gradebook.entry.comment).click();
+  await getText(page, gradebook.masking.commentHint).waitFor();
+  await capture('grade-entry', 'masked-comment');
+  await getButton(page, common.action.close).click();
   await setCondition(page, 'display', 'disconnected');
   await setCondition(page, 'screenCapture', 'on');
   await capture('gradebook', 'mirrored');

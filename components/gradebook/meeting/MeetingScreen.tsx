@@ -108,14 +108,12 @@ function MeetingTable({ periodId }: { periodId: string }): ReactElement {
           ListHeaderComponent={
             isWide ? null : (
               <>
-                <Column gap="lg" style={styles.listHeader}>
-                  {summary}
-                  {notice}
-                </Column>
+                <Column style={styles.listBlock}>{summary}</Column>
                 <Divider />
               </>
             )
           }
+          ListFooterComponent={isWide ? null : <Column style={styles.listBlock}>{notice}</Column>}
           renderItem={({ item }) => <MeetingRow row={item} periodId={periodId} />}
         />
       </TableCard>
@@ -180,6 +178,6 @@ export function MeetingScreen({
 const styles = StyleSheet.create({
   content: { paddingBottom: spacing.xl },
   summaryCard: { paddingHorizontal: spacing.xxl, paddingVertical: spacing.md },
-  listHeader: { padding: spacing.lg },
+  listBlock: { padding: spacing.lg },
   hint: { flexShrink: 1 },
 });

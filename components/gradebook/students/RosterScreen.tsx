@@ -98,6 +98,7 @@ function Roster(): ReactElement {
             <Button
               fill
               variant="secondary"
+              isCompact
               icon={IconSortAscendingLetters}
               label={t('students.renumber')}
               onPress={() => runAction(renumberList)}

@@ -1,0 +1,58 @@
+import { useRef, type ComponentRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
+import { SegmentedControl, useWindowLayout } from '@/components/ui';
+
+export type GradebookView = 'activities' | 'students' | 'criteria' | 'competences';
+
+interface ViewControlProps {
+  views: GradebookView[];
+  value: GradebookView;
+  /** Takes a phone's whole width, and scrolls when the labels are wider. */
+  isFullWidth: boolean;
+  onChange: (view: GradebookView) => void;
+}
+
+export function ViewControl({
+  views,
+  value,
+  isFullWidth,
+  onChange,
+}: ViewControlProps): ReactElement {
+  const { t } = useTranslation('gradebook');
+  const { screenInset } = useWindowLayout();
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+
+  function selectView(view: GradebookView): void {
+    if (views.indexOf(view) < views.length / 2) scrollRef.current?.scrollTo({ x: 0 });
+    else scrollRef.current?.scrollToEnd();
+    onChange(view);
+  }
+
+  const control = (
+    <SegmentedControl
+      label={t('view.label')}
+      isDense={isFullWidth}
+      options={views.map((view) => ({ value: view, label: t(`view.${view}`) }))}
+      value={value}
+      onChange={selectView}
+    />
+  );
+  if (!isFullWidth) return control;
+  return (
+    <ScrollView
+      ref={scrollRef}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={{ flexGrow: 0, marginHorizontal: -screenInset }}
+      contentContainerStyle={{
+        flexGrow: 1,
+        flexDirection: 'column',
+        paddingHorizontal: screenInset,
+      }}
+    >
+      {control}
+    </ScrollView>
+  );
+}
