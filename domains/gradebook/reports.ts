@@ -42,7 +42,7 @@ section + section { break-before: page; page-break-before: always; }
 .tiles { display: flex; gap: 8pt; margin-bottom: 12pt; }
 .tile { flex: 1 1 auto; padding: 7pt 10pt; border-radius: 7pt; background: #F5F6F8; }
 .tile b { display: block; font-size: 15pt; white-space: nowrap; }
-.notes { margin-top: 8pt; }
+.legend { margin: -5pt 0 7pt; }
 </style>`;
 
 function renderValue({ text, isFailing }: PresentedValue): Html {
@@ -68,9 +68,10 @@ function renderHeader(title: string, details: string): Html {
   </header>`;
 }
 
-function renderNotes(rows: readonly MeetingRow[]): Html {
+/** It goes above the tables: below them it could end up alone on a page. */
+function renderLegend(rows: readonly MeetingRow[]): Html {
   const hasProposedMark = rows.some(({ isProposed }) => isProposed);
-  return html`<p class="secondary notes">
+  return html`<p class="secondary legend">
     ${t('report.flagNote')} ${hasProposedMark && t('report.proposedNote')}
   </p>`;
 }
@@ -108,6 +109,7 @@ export function buildGroupReport(source: MeetingSource): PrintDocument {
       ${renderTile(t('summary.groupAverage'), renderValue(presentAverage(groupAverage)))}
       ${statistics.distribution.map(({ mark, studentCount }) => renderTile(mark, studentCount))}
     </div>
+    ${renderLegend(rows)}
     <table>
       <thead>
         <tr>
@@ -122,8 +124,7 @@ export function buildGroupReport(source: MeetingSource): PrintDocument {
       <tbody>
         ${rows.map(renderRow)}
       </tbody>
-    </table>
-    ${renderNotes(rows)}`;
+    </table>`;
   const title = joinDetails(
     t('report.group'),
     structure.group.name,
@@ -189,6 +190,7 @@ export function buildStudentReports(
           ${listGradingPeriods(structure.terms).map(({ id, name }) => renderTile(name, renderValue(presentAverage(getAverage(row.record, id)))))}
           ${renderTile(t('meeting.officialMark'), renderMark(row))}
         </div>
+        ${renderLegend([row])}
         ${
           row.comment !== '' &&
           html`<h2>${t('entry.comment')}</h2>
@@ -199,7 +201,7 @@ export function buildStudentReports(
           html`<h2>${t('meeting.missingWork')}</h2>
             <p>${joinDetails(...row.missingActivities.map(({ title }) => title))}</p>`
         }
-        ${terms.map(({ id }) => renderTermGrades(structure, id, row))} ${renderNotes([row])}
+        ${terms.map(({ id }) => renderTermGrades(structure, id, row))}
       </section>`,
   );
   const subject = rows.length === 1 ? rows[0]?.student.displayName : structure.group.name;
