@@ -5,21 +5,24 @@ import { useTranslation } from 'react-i18next';
 import { FormSheet } from './FormSheet';
 import type { SheetProps } from './Sheet';
 
-interface RecordSheetProps<Values extends FieldValues> extends Omit<SheetProps, 'footer'> {
-  form: UseFormReturn<Values>;
-  /** False when the sheet edits a stored record. */
-  isNew: boolean;
-  /** Receives valid values. The sheet closes unless it throws. */
-  onSave: (values: Values) => void;
+interface RecordSheetProps<Values extends FieldValues, Output> extends Omit<SheetProps, 'footer'> {
+  form: UseFormReturn<Values, unknown, Output>;
+  /** Labels the button Create instead of Save. */
+  isNew?: boolean;
+  /** Replaces either label. */
+  submitLabel?: string;
+  /** Receives the values that the form's schema returns. The sheet closes unless it throws. */
+  onSave: (values: Output) => void;
 }
 
 /** A `FormSheet` that creates or edits one record with a react-hook-form form. */
-export function RecordSheet<Values extends FieldValues>({
+export function RecordSheet<Values extends FieldValues, Output>({
   form,
   isNew,
+  submitLabel,
   onSave,
   ...props
-}: RecordSheetProps<Values>): ReactElement {
+}: RecordSheetProps<Values, Output>): ReactElement {
   const { t } = useTranslation();
   const { isDirty } = useFormState({ control: form.control });
   const submitRecord = form.handleSubmit((values) => {
@@ -29,7 +32,7 @@ export function RecordSheet<Values extends FieldValues>({
   return (
     <FormSheet
       {...props}
-      submitLabel={t(isNew ? 'action.create' : 'action.save')}
+      submitLabel={submitLabel ?? t(isNew ? 'action.create' : 'action.save')}
       isDirty={isDirty}
       onSubmit={submitRecord}
     />

@@ -24,6 +24,7 @@ export * from './overlayStore';
 export * from './Popover';
 export * from './ProgressBar';
 export * from './PromptSheet';
+export * from './RecordSheet';
 export * from './Screen';
 export * from './ScreenFocusProvider';
 export * from './Section';
