@@ -7,6 +7,7 @@ import { createDemoId, demoGroupIds, demoYearId } from '@/dev/demo/ids';
 import { seedRubrics } from '@/dev/demo/rubrics';
 import { seedSchool } from '@/dev/demo/school';
 import { createExam, getExam } from '@/domains/exams/repository';
+import { lastOpenedPreference } from '@/domains/gradebook/defaultGroup';
 import { getGrade } from '@/domains/gradebook/grades';
 import { listRubrics } from '@/domains/rubrics/repository';
 import { setYearArchived } from '@/domains/school/repository';
@@ -101,12 +102,17 @@ it('gives an exam’s activity the date of the exam', async () => {
 
 it('links a criterion to a row', async () => {
   const services = await createSeededServices();
+  await services.preferences.set(lastOpenedPreference, {
+    groupId: demoGroupIds.eso2B,
+    openedAtMs: 0,
+  });
   await renderApp(services, '/rubrics');
   await pressButton('New rubric');
   await fireEvent.changeText(screen.getByLabelText('Title'), 'Debate');
   await fireEvent.changeText(screen.getByLabelText('Row 1'), 'Arguments');
   await pressButton(/^Assessment criteria/);
   await fireEvent.press(await screen.findByText(/^Comprobar un resultado/));
+  await pressButton('Done');
   await pressButton('Save');
   await screen.findByText('1 row · 4 levels');
   expect(listRubrics(services.database)[0]?.rows[0]?.criterionId).toMatch(/:2\.1$/);

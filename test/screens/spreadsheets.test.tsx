@@ -55,9 +55,9 @@ it('refuses 201 students for one group', async () => {
 it('reads the names from the column that the teacher chooses', async () => {
   await openReceivedFile(encodeLines('Alumno;Alias', 'Gil, Ana;Anita'));
   await fireEvent.press(screen.getByRole('radio', { name: 'Columns' }));
-  await pressButton(/^Full name/);
+  await pressButton('Name: Alumno');
   await selectMenuItem('Alias');
-  await screen.findByRole('button', { name: 'Full name: Alias' });
+  await screen.findByRole('button', { name: 'Name: Alias' });
   await pressButton('Continue');
   expect(screen.getByText('Anita')).toBeOnTheScreen();
 });
