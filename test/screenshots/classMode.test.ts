@@ -18,11 +18,11 @@ defineScreenshots('class mode', async ({ page, isPhone, text, capture }) => {
   await display.locator('canvas').waitFor();
   await capture('class-mode', 'projecting');
   await capture('audience', 'pdf', display);
-  await page.getByLabel(projection.blank).click();
+  await page.getByRole('switch', { name: projection.blank }).click();
   await display.getByTestId('neutral-screen').waitFor();
   await capture('class-mode', 'blanked');
   await capture('audience', 'neutral', display);
-  await page.getByLabel(projection.blank).click();
+  await page.getByRole('switch', { name: projection.blank }).click();
   if (isPhone) {
     await page.getByLabel(classMode.panel.title).click();
     await capture('class-mode', 'panel');
