@@ -16,6 +16,7 @@ import {
 import { useLiveQuery } from '@/core/db/useLiveQuery';
 import { useDatabase } from '@/core/services';
 import { copyUnit } from '@/domains/copying/copyUnit';
+import type { GroupDetails } from '@/domains/school/queries';
 import { dropsCriteria, getCriterionLinks } from '@/domains/units/criterionLinks';
 import { copyFormSchema } from '@/domains/units/forms';
 import { getUnit, listGroupsWithUnits } from '@/domains/units/queries';
@@ -33,6 +34,18 @@ interface CopyUnitSheetProps {
   onClose: () => void;
 }
 
+/** Prefers a group of the target's subject and level, then one of its subject. */
+function findClosestGroup(
+  candidates: GroupDetails[],
+  target: GroupDetails | undefined,
+): GroupDetails | undefined {
+  const subjectGroups = candidates.filter(({ subject }) => subject.name === target?.subject.name);
+  const levelGroup = subjectGroups.find(
+    (group) => group.curriculumLevel === target?.curriculumLevel,
+  );
+  return levelGroup ?? subjectGroups[0] ?? candidates[0];
+}
+
 export function CopyUnitSheet({
   unitId,
   groupId,
@@ -43,7 +56,13 @@ export function CopyUnitSheet({
   const database = useDatabase();
   const groups = useLiveQuery(listGroupsWithUnits, undefined);
   const sourceGroups = groups.filter(({ id, units }) => id !== groupId && units.length > 0);
-  const [sourceGroupId, setSourceGroupId] = useState(sourceGroups[0]?.id ?? null);
+  const [sourceGroupId, setSourceGroupId] = useState(
+    () =>
+      findClosestGroup(
+        sourceGroups,
+        groups.find(({ id }) => id === groupId),
+      )?.id ?? null,
+  );
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(copyFormSchema),
     defaultValues: { unitId: unitId ?? '', groupId: groupId ?? '', includesAnnotations: false },

@@ -2,10 +2,10 @@ import type { JobOptions } from '@/core/async';
 import type { Database } from '@/core/db/database';
 import type { Transaction } from '@/core/db/transaction';
 import { MAX_TITLE_LENGTH } from '@/core/validation';
+import { copySurface } from '@/domains/ink/repository';
+import { commitWithInk, type NewSurface } from '@/domains/ink/stagedInk';
 import { getNotebook, listPages } from '@/domains/notebooks/queries';
 import { notebooks, pages, type Notebook, type Page } from '@/domains/notebooks/schema';
-
-import { commitCopy, type SurfaceCopy } from './stagedInk';
 
 type NotebookChanges = Partial<Pick<Notebook, 'title' | 'groupId'>>;
 
@@ -13,7 +13,7 @@ type NotebookChanges = Partial<Pick<Notebook, 'title' | 'groupId'>>;
 export interface NotebookCopy {
   notebook: Notebook;
   pages: Page[];
-  surfaces: SurfaceCopy[];
+  surfaces: NewSurface[];
 }
 
 export function prepareNotebookCopy(database: Database, notebookId: string): NotebookCopy {
@@ -25,7 +25,7 @@ export function prepareNotebookCopy(database: Database, notebookId: string): Not
     for (const page of listPages(database, notebookId)) {
       const id = createId();
       copy.pages.push({ ...page, id, notebookId: notebook.id });
-      copy.surfaces.push({ sourceId: page.id, targetId: id });
+      copy.surfaces.push({ id, writeInk: () => copySurface(database, page.id, id) });
     }
     return copy;
   });
@@ -50,7 +50,7 @@ export function copyNotebook(
   options: JobOptions = {},
 ): Promise<string> {
   const copy = prepareNotebookCopy(database, notebookId);
-  return commitCopy(
+  return commitWithInk(
     database,
     copy.surfaces,
     (transaction) => insertNotebookCopy(transaction, copy, changes),

@@ -1,5 +1,7 @@
 import type { JobOptions } from '@/core/async';
 import type { Database } from '@/core/db/database';
+import { copySurface } from '@/domains/ink/repository';
+import { commitWithInk, type NewSurface } from '@/domains/ink/stagedInk';
 import { createAnnotationId, listAnnotations } from '@/domains/units/annotations';
 import {
   getCriterionLinks,
@@ -11,7 +13,6 @@ import { createUnit } from '@/domains/units/repository';
 import { annotations, materials, type Annotation, type Material } from '@/domains/units/schema';
 
 import { insertNotebookCopy, prepareNotebookCopy, type NotebookCopy } from './copyNotebook';
-import { commitCopy, type SurfaceCopy } from './stagedInk';
 
 export interface CopyOptions extends JobOptions {
   includesAnnotations: boolean;
@@ -23,7 +24,7 @@ interface UnitCopy {
   materials: Material[];
   notebooks: NotebookCopy[];
   annotations: Annotation[];
-  surfaces: SurfaceCopy[];
+  surfaces: NewSurface[];
 }
 
 export function prepareUnitCopy(
@@ -49,7 +50,7 @@ export function prepareUnitCopy(
       for (const annotation of includesAnnotations ? listAnnotations(database, material.id) : []) {
         const id = createAnnotationId(materialId, annotation.pageIndex);
         copy.annotations.push({ ...annotation, id, materialId });
-        copy.surfaces.push({ sourceId: annotation.id, targetId: id });
+        copy.surfaces.push({ id, writeInk: () => copySurface(database, annotation.id, id) });
       }
     }
     return copy;
@@ -88,5 +89,10 @@ export function copyUnit(
   options: CopyOptions,
 ): Promise<string> {
   const copy = prepareUnitCopy(database, unitId, options);
-  return commitCopy(database, copy.surfaces, () => insertUnitCopy(database, copy, group), options);
+  return commitWithInk(
+    database,
+    copy.surfaces,
+    () => insertUnitCopy(database, copy, group),
+    options,
+  );
 }

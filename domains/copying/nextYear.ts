@@ -5,6 +5,7 @@ import type { Database } from '@/core/db/database';
 import { setGroupCurriculum } from '@/domains/curriculum/repository';
 import { groupCurricula } from '@/domains/curriculum/schema';
 import { getWeights, setWeights } from '@/domains/gradebook/weights';
+import { commitWithInk } from '@/domains/ink/stagedInk';
 import { listPeriods, savePeriods } from '@/domains/planner/periods';
 import { listGroups, listYears, type GroupDetails } from '@/domains/school/queries';
 import { createGroup, createSubject, createYear, listSubjects } from '@/domains/school/repository';
@@ -14,7 +15,6 @@ import type { TargetGroup } from '@/domains/units/criterionLinks';
 import { listUnits } from '@/domains/units/queries';
 
 import { insertUnitCopy, prepareUnitCopy, type CopyOptions } from './copyUnit';
-import { commitCopy } from './stagedInk';
 
 interface SourceGroup extends GroupDetails {
   /** The next year's group of this name and subject. */
@@ -131,5 +131,5 @@ export function startNextYear(
     return yearId;
   }
 
-  return commitCopy(database, surfaces, insertRows, options);
+  return commitWithInk(database, surfaces, insertRows, options);
 }

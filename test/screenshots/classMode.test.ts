@@ -7,8 +7,10 @@ defineScreenshots('class mode', async ({ page, isPhone, text, capture }) => {
   const { classMode, planner, projection, common } = text;
   await installApp(page, 'demo');
   await getButton(page, planner.lesson.start).click();
+  await getButton(page, classMode.end.button).waitFor();
   await capture('class-mode', 'start');
   await getButton(page, projection.project).click();
+  await getButton(page, projection.noDisplay.confirm).waitFor();
   await capture('class-mode', 'no-display');
   await getButton(page, common.action.cancel).click();
 
@@ -58,6 +60,7 @@ defineScreenshots('class mode', async ({ page, isPhone, text, capture }) => {
   await restartApp(page, '/');
   await getButton(page, planner.lesson.resume).click();
   await getButton(page, classMode.end.button).click();
+  await getButton(page, classMode.end.confirm).waitFor();
   await capture('class-mode', 'end');
   await getButton(page, classMode.end.confirm).click();
   await page.waitForURL('/');
@@ -65,5 +68,6 @@ defineScreenshots('class mode', async ({ page, isPhone, text, capture }) => {
   await setCondition(page, 'clock', '2027-01-19T12:45');
   await restartApp(page, '/');
   await getButton(page, planner.lesson.start).click();
+  await getButton(page, classMode.empty.write).waitFor();
   await capture('class-mode', 'no-materials');
 });

@@ -12,6 +12,7 @@ defineScreenshots('unit', async ({ page, text, capture }) => {
   await installApp(page, 'demo', steps.DEMO_UNIT_PATH);
   await capture('unit', 'default');
   await getButton(page, text.units.add.title).click();
+  await getButton(page, text.units.kind.notebook).waitFor();
   await capture('unit', 'add-material');
   await getButton(page, text.units.kind.notebook).click();
   await getButton(page, text.units.add.newNotebook).waitFor();
@@ -25,9 +26,11 @@ defineScreenshots('unit', async ({ page, text, capture }) => {
   await selectScreenAction(page, text.units.copy.toGroup, text);
   await getButton(page, new RegExp(`^${text.units.copy.targetGroup}:`)).click();
   await selectMenuItem(page, '4º ESO C');
+  await getText(page, text.units.copy.criteriaDropped).waitFor();
   await capture('unit', 'copy');
   await closeSheet();
   await selectScreenAction(page, text.units.file.share, text);
+  await getText(page, text.units.file.privacy).waitFor();
   await capture('unit', 'share');
   const unitFile = await steps.confirmShare(page, text);
 
@@ -77,6 +80,7 @@ defineScreenshots('material', async ({ page, text, capture }) => {
   await capture('unit', 'file-rejected');
   await restartApp(page);
   await selectItemAction(page, 'Ratio', text.units.material.moveToUnit, text);
+  await getButton(page, text.common.action.close).waitFor();
   await capture('unit', 'move-material');
   await getButton(page, text.common.action.close).click();
   const states = [
@@ -95,13 +99,17 @@ defineScreenshots('material', async ({ page, text, capture }) => {
 
   await installApp(page, 'demo', steps.DEMO_UNIT_PATH);
   await page.getByRole('listitem').first().getByRole('button').first().click();
+  await getButton(page, text.common.action.edit).waitFor();
   await capture('material', 'note');
   await getButton(page, text.common.action.edit).click();
+  await getButton(page, text.units.note.bold).waitFor();
   await capture('material', 'note-editor');
   await getButton(page, text.common.action.close).click();
   await goBack();
   await page.getByRole('listitem').nth(1).getByRole('button').first().click();
+  await page.getByTestId('pdf-page-1').waitFor();
   await getText(page, '1 / 12').click();
+  await getButton(page, text.units.viewer.go).waitFor();
   await capture('material', 'go-to-page');
   await getButton(page, text.units.viewer.page.replace('{{number}}', '4')).click();
   await page.getByTestId('pdf-page-4').waitFor();

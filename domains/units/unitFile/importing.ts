@@ -4,11 +4,13 @@ import { generateNKeysBetween } from 'fractional-indexing';
 import type { JobOptions } from '@/core/async';
 import type { Transaction } from '@/core/db/transaction';
 import { throwIfAborted } from '@/core/errors';
+import type { Random } from '@/core/ports/device';
 import type { Services } from '@/core/services';
 import { strokes, surfaceImages } from '@/domains/ink/schema';
+import { commitWithInk, type NewSurface } from '@/domains/ink/stagedInk';
 import { notebooks, pages } from '@/domains/notebooks/schema';
 
-import { ensureAnnotation } from '../annotations';
+import { createAnnotationId, ensureAnnotation } from '../annotations';
 import { runAttachmentBatch } from '../attachmentBatch';
 import { selectKeptCriterionIds, type TargetGroup } from '../criterionLinks';
 import { getExtension } from '../fileFormats';
@@ -51,70 +53,100 @@ function insertInk(
   );
 }
 
+/** A staged material with the ids that its rows will have. */
+interface ImportedMaterial extends StagedMaterial {
+  id: string;
+  /** Empty unless it is a notebook. */
+  pageIds: string[];
+}
+
+function assignIds(random: Random, material: StagedMaterial): ImportedMaterial {
+  const { definition } = material;
+  const pageIds = 'pages' in definition ? definition.pages.map(() => random.createUuid()) : [];
+  return { ...material, id: random.createUuid(), pageIds };
+}
+
+function listSurfaces(material: ImportedMaterial, getFilePath: GetFilePath): NewSurface[] {
+  return [...material.inkByPage].map(([pageIndex, ink]) => {
+    const id = material.pageIds[pageIndex] ?? createAnnotationId(material.id, pageIndex);
+    return { id, writeInk: (transaction) => insertInk(transaction, id, ink, getFilePath) };
+  });
+}
+
 function insertNotebook(
   transaction: Transaction,
   definition: Extract<ManifestMaterial, { kind: 'notebook' }>,
+  pageIds: string[],
   groupId: string,
-): { id: string; pageIds: string[] } {
-  const id = transaction.insert(notebooks, {
+): string {
+  const notebookId = transaction.insert(notebooks, {
     ...definition,
     groupId,
     createdAt: transaction.nowMs,
   });
   const sortKeys = generateNKeysBetween(null, null, definition.pages.length);
-  const pageRows = definition.pages.map((page, pageIndex) => ({
-    ...page,
-    notebookId: id,
-    sortKey: sortKeys[pageIndex] ?? '',
-  }));
-  return { id, pageIds: transaction.insertMany(pages, pageRows) };
+  transaction.insertMany(
+    pages,
+    definition.pages.map((page, pageIndex) => ({
+      ...page,
+      id: pageIds[pageIndex],
+      notebookId,
+      sortKey: sortKeys[pageIndex] ?? '',
+    })),
+  );
+  return notebookId;
 }
 
 /** Appends the staged unit to `group`, under new ids, and resolves to its id. */
 export function importStagedUnit(
   services: Pick<Services, 'database' | 'files' | 'random'>,
-  { directoryUri, manifest, materials }: StagedUnit,
+  { directoryUri, manifest, materials: stagedMaterials }: StagedUnit,
   group: TargetGroup,
   { signal, onProgress }: JobOptions = {},
 ): Promise<string> {
-  const { database } = services;
+  const { database, random } = services;
+  const materials = stagedMaterials.map((material) => assignIds(random, material));
+  const filePaths = new Map<string, string>();
+
+  function getFilePath(entryPath: string): string {
+    const filePath = filePaths.get(entryPath);
+    if (!filePath) throw new RangeError(`entryPath ${entryPath} was not stored`);
+    return filePath;
+  }
+
+  function insertRows(transaction: Transaction): string {
+    const unitId = createUnit(database, {
+      groupId: group.id,
+      title: manifest.title,
+      criterionIds: selectKeptCriterionIds(manifest, group),
+    });
+    for (const { id, definition, pageRuns, pageIds, inkByPage } of materials) {
+      const isNotebook = definition.kind === 'notebook';
+      addMaterial(database, unitId, {
+        ...definition,
+        id,
+        pageRuns,
+        filePath: 'file' in definition ? getFilePath(definition.file) : null,
+        notebookId: isNotebook ? insertNotebook(transaction, definition, pageIds, group.id) : null,
+      });
+      if (isNotebook) continue;
+      for (const pageIndex of inkByPage.keys()) ensureAnnotation(transaction, id, pageIndex);
+    }
+    return unitId;
+  }
+
+  // The files are the first half of the progress, and the ink the second.
   return runAttachmentBatch(services, async (storeFile) => {
     const entryPaths = new Set(materials.flatMap(listFileEntryPaths));
-    const filePaths = new Map<string, string>();
     for (const path of entryPaths) {
-      filePaths.set(path, await storeFile(`${directoryUri}${path}`, getExtension(path)));
-      onProgress?.(filePaths.size / entryPaths.size);
       throwIfAborted(signal);
+      filePaths.set(path, await storeFile(`${directoryUri}${path}`, getExtension(path)));
+      onProgress?.(filePaths.size / entryPaths.size / 2);
     }
-
-    function getFilePath(entryPath: string): string {
-      const filePath = filePaths.get(entryPath);
-      if (!filePath) throw new RangeError(`entryPath ${entryPath} was not stored`);
-      return filePath;
-    }
-
-    return database.runTransaction((transaction) => {
-      const unitId = createUnit(database, {
-        groupId: group.id,
-        title: manifest.title,
-        criterionIds: selectKeptCriterionIds(manifest, group),
-      });
-      for (const { definition, pageRuns, inkByPage } of materials) {
-        const notebook =
-          definition.kind === 'notebook' ? insertNotebook(transaction, definition, group.id) : null;
-        const materialId = addMaterial(database, unitId, {
-          ...definition,
-          pageRuns,
-          filePath: 'file' in definition ? getFilePath(definition.file) : null,
-          notebookId: notebook?.id,
-        });
-        for (const [pageIndex, ink] of inkByPage) {
-          const surfaceId =
-            notebook?.pageIds[pageIndex] ?? ensureAnnotation(transaction, materialId, pageIndex);
-          insertInk(transaction, surfaceId, ink, getFilePath);
-        }
-      }
-      return unitId;
+    const surfaces = materials.flatMap((material) => listSurfaces(material, getFilePath));
+    return commitWithInk(database, surfaces, insertRows, {
+      signal,
+      onProgress: (fraction) => onProgress?.((1 + fraction) / 2),
     });
   });
 }

@@ -7,8 +7,8 @@ import type { Orm } from '@/core/db/orm';
 import { localState, outbox } from '@/core/db/schema';
 import type { Transaction } from '@/core/db/transaction';
 import { isStorageFullError, throwIfAborted } from '@/core/errors';
-import { copySurface } from '@/domains/ink/repository';
-import { strokes, surfaceImages } from '@/domains/ink/schema';
+
+import { strokes, surfaceImages } from './schema';
 
 // Staged ink belongs to a page or an annotation that has no row yet, so nothing shows it, and it is
 // not in the outbox, so sync does not send it. A journal in `local_state` lists its surface ids.
@@ -17,9 +17,10 @@ const JOURNAL_KEY_PREFIX = 'stagedSurface/';
 const isJournalRow = like(localState.key, `${JOURNAL_KEY_PREFIX}%`);
 const inkTables = [strokes, surfaceImages];
 
-export interface SurfaceCopy {
-  sourceId: string;
-  targetId: string;
+/** A page or an annotation that has no row yet. */
+export interface NewSurface {
+  id: string;
+  writeInk(transaction: Transaction): void;
 }
 
 function isStaged(orm: Orm, table: (typeof inkTables)[number]): SQL {
@@ -27,15 +28,16 @@ function isStaged(orm: Orm, table: (typeof inkTables)[number]): SQL {
   return inArray(table.surfaceId, surfaceIds);
 }
 
-function stageSurface(database: Database, { sourceId, targetId }: SurfaceCopy): void {
-  database.runTransaction(({ orm }) => {
+function stageSurface(database: Database, surface: NewSurface): void {
+  database.runTransaction((transaction) => {
+    const { orm } = transaction;
     const lastSequence =
       orm
         .select({ value: max(outbox.sequence) })
         .from(outbox)
         .get()?.value ?? 0;
-    setLocalState(orm, JOURNAL_KEY_PREFIX + targetId, targetId);
-    copySurface(database, sourceId, targetId);
+    setLocalState(orm, JOURNAL_KEY_PREFIX + surface.id, surface.id);
+    surface.writeInk(transaction);
     orm.delete(outbox).where(gt(outbox.sequence, lastSequence)).run();
   });
 }
@@ -49,8 +51,8 @@ function publishStagedInk(orm: Orm): void {
 }
 
 /**
- * Deletes the ink of a copy that did not commit. No copy may be running. When storage is too full
- * even for that, the journal remains for the next call.
+ * Deletes the ink of a `commitWithInk` that did not finish. None may be running. When storage is too
+ * full even for that, the journal remains for the next call.
  */
 export function discardStagedInk(database: Database): void {
   if (!database.orm.select().from(localState).where(isJournalRow).get()) return;
@@ -66,11 +68,11 @@ export function discardStagedInk(database: Database): void {
 
 /**
  * Stages the ink one surface at a time, with progress, and then runs `insertRows` in one
- * transaction, so that a copy appears whole or not at all.
+ * transaction, so that a copy or an import appears whole or not at all.
  */
-export async function commitCopy<Result>(
+export async function commitWithInk<Result>(
   database: Database,
-  surfaces: SurfaceCopy[],
+  surfaces: NewSurface[],
   insertRows: (transaction: Transaction) => Result,
   { signal, onProgress }: JobOptions,
 ): Promise<Result> {

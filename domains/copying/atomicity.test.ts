@@ -4,7 +4,10 @@ import { outbox } from '@/core/db/schema';
 import { CancellationError, isStorageFullError } from '@/core/errors';
 import { loadSurface } from '@/domains/ink/repository';
 import { strokes } from '@/domains/ink/schema';
+import { discardStagedInk } from '@/domains/ink/stagedInk';
 import { listSyncedTables } from '@/domains/trash/relations';
+import { importStagedUnit } from '@/domains/units/unitFile/importing';
+import { exportBytes, stageBytes } from '@/test/fixtures/unitFiles';
 import {
   countStrokes,
   createFilledUnitFixture,
@@ -15,7 +18,6 @@ import {
 import { copyNotebook } from './copyNotebook';
 import { copyUnit } from './copyUnit';
 import { planNextYear, startNextYear } from './nextYear';
-import { discardStagedInk } from './stagedInk';
 
 type Fixture = Awaited<ReturnType<typeof createFilledUnitFixture>>;
 type RunCopy = (fixture: Fixture, options: JobOptions) => Promise<string>;
@@ -25,6 +27,10 @@ const copiesByName: Record<string, RunCopy> = {
     copyNotebook(database, findMaterial(database, unitId, 'notebook').notebookId!, {}, options),
   copyUnit: ({ database, unitId, sameLevelGroup }, options) =>
     copyUnit(database, unitId, sameLevelGroup, { ...options, includesAnnotations: true }),
+  importStagedUnit: async (fixture, options) => {
+    const stagedUnit = await stageBytes(fixture, await exportBytes(fixture));
+    return importStagedUnit(fixture.services, stagedUnit, fixture.sameLevelGroup, options);
+  },
   startNextYear: ({ database, yearId, group }, options) =>
     startNextYear(database, planNextYear(database, yearId)!, [group.id], {
       ...options,
@@ -66,14 +72,14 @@ describe.each(Object.entries(copiesByName))('%s', (_name, runCopy) => {
     expect(listRows(fixture.database)).toEqual(expectedRows);
   });
 
-  it('leaves no row at the next launch when storage fills up midway', async () => {
+  it('leaves no row at the next launch when storage fills up after its last step', async () => {
     const fixture = await createFilledUnitFixture();
     const { storageSpace } = fixture.services;
     const expectedRows = listRows(fixture.database);
 
-    const error = await runCopy(fixture, { onProgress: () => (storageSpace.isFull = true) }).catch(
-      (reason: unknown) => reason,
-    );
+    const error = await runCopy(fixture, {
+      onProgress: (fraction) => (storageSpace.isFull = fraction === 1),
+    }).catch((reason: unknown) => reason);
     storageSpace.isFull = false;
     discardStagedInk(fixture.database);
 
