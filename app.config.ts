@@ -78,11 +78,11 @@ const config: ExpoConfig = {
       backgroundColor: PRIMARY_COLOR,
     },
     // Requested by the template or by libraries, for features that Pauta does not use.
+    // WRITE_EXTERNAL_STORAGE stays: up to Android 9, expo-image-picker needs it to open the camera.
     blockedPermissions: [
       'DOWNLOAD_WITHOUT_NOTIFICATION',
       'READ_EXTERNAL_STORAGE',
       'SYSTEM_ALERT_WINDOW',
-      'WRITE_EXTERNAL_STORAGE',
     ].map((name) => `android.permission.${name}`),
     intentFilters: [
       {

@@ -5,6 +5,8 @@ export interface Palette {
   textPrimary: string;
   textSecondary: string;
   divider: string;
+  /** Border of inputs, and of dialogs and popovers. */
+  border: string;
   /** Outline of controls that have no fill, such as an unchecked checkbox. */
   outline: string;
   primary: string;
@@ -46,6 +48,7 @@ export const palettes: Record<ColorScheme, Palette> = {
     textPrimary: '#111827',
     textSecondary: '#5F6673',
     divider: applyOpacity('#111827', 0.08),
+    border: applyOpacity('#111827', 0.16),
     outline: '#8A919E',
     primaryText: '#1D61E7',
     primaryContainer: '#EBF1FD',
@@ -63,6 +66,7 @@ export const palettes: Record<ColorScheme, Palette> = {
     textPrimary: '#FAFAFA',
     textSecondary: '#A1A1AA',
     divider: applyOpacity('#FAFAFA', 0.08),
+    border: applyOpacity('#FAFAFA', 0.18),
     outline: '#71717A',
     primaryText: '#6EA3FF',
     primaryContainer: '#1C2940',

@@ -11,7 +11,7 @@ import {
   usePreference,
   WindowInsetsContext,
 } from '@/components/ui';
-import { i18n, selectLanguage } from '@/core/i18n';
+import { applyLanguage } from '@/core/i18n';
 import { useServices } from '@/core/services';
 import { appearancePreference, languagePreference } from '@/domains/settings/preferences';
 import { palettes } from '@/tokens';
@@ -27,9 +27,7 @@ export function AppFrame({ children }: { children: ReactNode }): ReactElement {
   const isCovered = useOverlayStore((state) => state.isConcealed || state.overlayIds.length > 0);
 
   useLayoutEffect(() => {
-    void i18n.changeLanguage(
-      language === 'system' ? selectLanguage(device.getLanguageCodes()) : language,
-    );
+    applyLanguage(language, device);
   }, [device, language]);
 
   useLayoutEffect(() => {

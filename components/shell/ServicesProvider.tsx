@@ -3,10 +3,11 @@ import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 
 import { reportError } from '@/core/errorReporting';
 import { TEMPORARY_DIRECTORY } from '@/core/files';
-import { i18n, selectLanguage } from '@/core/i18n';
+import { applyLanguage } from '@/core/i18n';
 import { openServices } from '@/core/openServices';
 import type { Adapters } from '@/core/ports/adapters';
 import { ServicesContext, type Services } from '@/core/services';
+import { languagePreference } from '@/domains/settings/preferences';
 import { startCrashLog } from '@/domains/system/crashReports';
 
 import { loadFonts } from './fonts';
@@ -22,12 +23,14 @@ async function startApp(adaptersPromise: Promise<Adapters>): Promise<StartResult
     startCrashLog(adapters);
     // Android copies the fonts to the cache, which fails on a full disk. The system font then serves.
     const fontsPromise = loadFonts().catch(reportError);
-    await i18n.changeLanguage(selectLanguage(adapters.device.getLanguageCodes()));
+    // The recovery screen has no access to the stored preference.
+    applyLanguage('system', adapters.device);
     // Exports and staged imports of the previous launch; removing them also frees a full disk.
     await adapters.files
       .remove(`${adapters.files.cacheDirectoryUri}${TEMPORARY_DIRECTORY}`)
       .catch(reportError);
     const services = await openServices(adapters);
+    applyLanguage(services.preferences.get(languagePreference), adapters.device);
     await fontsPromise;
     return { services };
   } catch (error) {

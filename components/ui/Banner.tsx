@@ -57,6 +57,7 @@ const styles = StyleSheet.create({
   text: { paddingVertical: spacing.md },
   stackedAction: {
     alignSelf: 'flex-start',
+    justifyContent: 'flex-start',
     marginLeft: -spacing.xs,
     marginTop: -spacing.xs,
     marginBottom: -spacing.md,

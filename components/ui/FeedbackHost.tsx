@@ -18,7 +18,6 @@ import { Touchable } from './Touchable';
 import { useBackButton } from './useBackButton';
 import { useWindowInsets } from './windowInsets';
 
-const TOAST_DURATION_MS = 6000;
 /** Clears the phone's tab bar and its create button. */
 const PHONE_TOAST_OFFSET = 92;
 const FOOTER_TOAST_OFFSET = 64;
@@ -33,7 +32,9 @@ function ToastBubble({ toast }: { toast: Toast }): ReactElement {
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timeoutId = setTimeout(hideToast, TOAST_DURATION_MS);
+    // The bubble mounts again whenever an overlay opens or closes.
+    const remainingMs = useFeedbackStore.getState().toastDeadlineMs - performance.now();
+    const timeoutId = setTimeout(hideToast, remainingMs);
     return () => clearTimeout(timeoutId);
   }, [toast]);
 

@@ -95,7 +95,7 @@ export const useInputStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: spacing.md,
     borderRadius: radii.input,
     borderWidth: 1.5,
-    borderColor: colors.divider,
+    borderColor: colors.border,
     backgroundColor: colors.surface,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },

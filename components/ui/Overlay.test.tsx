@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { createScreenServices, renderComponent } from '@/test/screens/renderApp';
 
-import { runJob } from './feedback';
+import { runJob, showToast } from './feedback';
 import { useOverlayStore } from './overlayStore';
 import { PromptSheet } from './PromptSheet';
 import { ScreenFocusContext } from './ScreenFocusProvider';
@@ -91,4 +91,12 @@ it('cancels the running job, and keeps the sheet, on a close request', async () 
 
   expect(screen.queryByText('Exporting')).toBeNull();
   expect(onClose).not.toHaveBeenCalled();
+});
+
+it('hides an earlier confirmation toast when a sheet opens', async () => {
+  showToast({ message: 'Task added' });
+
+  await renderSheets(<Sheet title="New task" onClose={onClose} />);
+
+  expect(screen.queryByText('Task added')).toBeNull();
 });

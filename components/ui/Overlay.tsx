@@ -11,7 +11,7 @@ import { Keyboard, Modal, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { AutoScrollContext } from './AutoScrollView';
-import { useFeedbackStore } from './feedback';
+import { hideToast, useFeedbackStore } from './feedback';
 import { FeedbackHost } from './FeedbackHost';
 import { requestPresentation, useOverlayStore } from './overlayStore';
 import { ScreenFocusContext } from './ScreenFocusProvider';
@@ -48,6 +48,11 @@ export function Overlay({ label, onClose, hasScrim, children }: OverlayProps): R
     Keyboard.dismiss();
     return requestPresentation(overlayId, depth);
   }, [overlayId, depth, isScreenFocused]);
+
+  useLayoutEffect(() => {
+    // An earlier confirmation would cover the new sheet's first lines.
+    if (hasScrim && !useFeedbackStore.getState().toast?.isError) hideToast();
+  }, [hasScrim]);
 
   function requestClose(): void {
     const { job } = useFeedbackStore.getState();

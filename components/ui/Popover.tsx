@@ -83,7 +83,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     position: 'absolute',
     borderRadius: radii.card - spacing.xs,
     borderWidth: 1,
-    borderColor: colors.divider,
+    borderColor: colors.border,
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },

@@ -52,7 +52,7 @@ function ScreenHeader({
       )}
       <Column fill>
         {!!context && (
-          <Text variant="label" color="textSecondary" numberOfLines={1}>
+          <Text variant="label" color="textSecondary" numberOfLines={2}>
             {context}
           </Text>
         )}
@@ -61,7 +61,7 @@ function ScreenHeader({
             style={{ flexShrink: 1 }}
             role="heading"
             variant={hasBackButton && !isTablet ? 'heading' : 'title'}
-            numberOfLines={2}
+            numberOfLines={isTablet ? 2 : 3}
           >
             {title}
           </Text>

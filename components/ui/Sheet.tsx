@@ -53,7 +53,7 @@ export function Sheet({
         { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
       ];
   const header = (
-    <Row gap="sm" style={styles.header}>
+    <Row gap="sm" style={[styles.header, !!subtitle && styles.headerWithSubtitle]}>
       <Column fill>
         <Text role="heading" variant="section" numberOfLines={3}>
           {title}
@@ -114,7 +114,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
   container: { flex: 1, pointerEvents: 'box-none' },
   frame: { flexShrink: 1, backgroundColor: colors.surface, boxShadow: shadows.floating },
   bottomSheet: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
-  dialog: { alignSelf: 'center', maxWidth: '94%', borderRadius: radii.sheet },
+  dialog: {
+    alignSelf: 'center',
+    maxWidth: '94%',
+    borderRadius: radii.sheet,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
   fullHeight: { flex: 1 },
   header: {
     paddingLeft: spacing.xl,
@@ -122,6 +128,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingTop: spacing.md,
     paddingBottom: spacing.xs,
   },
+  headerWithSubtitle: { paddingTop: spacing.lg, paddingBottom: spacing.md },
   content: {
     gap: spacing.lg,
     paddingHorizontal: spacing.xl,

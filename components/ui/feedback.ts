@@ -21,13 +21,21 @@ export interface Job {
 
 interface FeedbackState {
   toast: Toast | null;
+  /** When the toast disappears, on the clock of `performance.now`. */
+  toastDeadlineMs: number;
   job: Job | null;
 }
 
-export const useFeedbackStore = create<FeedbackState>(() => ({ toast: null, job: null }));
+const TOAST_DURATION_MS = 6000;
+
+export const useFeedbackStore = create<FeedbackState>(() => ({
+  toast: null,
+  toastDeadlineMs: 0,
+  job: null,
+}));
 
 export function showToast(toast: Toast): void {
-  useFeedbackStore.setState({ toast });
+  useFeedbackStore.setState({ toast, toastDeadlineMs: performance.now() + TOAST_DURATION_MS });
 }
 
 export function hideToast(): void {

@@ -4,6 +4,7 @@ import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
+import type { Device } from '../ports/device';
 import { en } from './en';
 import { es } from './es';
 
@@ -41,4 +42,13 @@ export function selectLanguage(deviceLanguageCodes: string[]): Language {
     (code) => code === 'en' || SPANISH_LANGUAGE_CODES.includes(code),
   );
   return code === undefined || code === 'en' ? 'en' : 'es';
+}
+
+/** Sets the language, unless it is already set: every change renders all translated text again. */
+export function applyLanguage(
+  setting: Language | 'system',
+  device: Pick<Device, 'getLanguageCodes'>,
+): void {
+  const language = setting === 'system' ? selectLanguage(device.getLanguageCodes()) : setting;
+  if (language !== i18n.language) void i18n.changeLanguage(language);
 }

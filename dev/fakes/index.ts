@@ -1,7 +1,9 @@
 import type { Adapters } from '@/core/ports/adapters';
+import type { SqliteConnection } from '@/core/ports/sqliteConnection';
 import { createFakeArchives } from '@/test/fakes/archives';
 import { webCryptoRandom } from '@/test/fakes/device';
 
+import { defineCondition } from '../previewControls';
 import type { BrowserStorage } from './browserStorage';
 import { createPreviewClock } from './clock';
 import { previewDateTimePicker } from './dateTimePicker';
@@ -20,6 +22,20 @@ import { createPreviewSystemAdapters } from './system';
 import { createPreviewToolsAdapters } from './tools';
 import { createPreviewUnitsAdapters } from './units';
 
+function createConnectionOpener(connection: SqliteConnection): () => SqliteConnection {
+  let isUnreadable = false;
+  defineCondition({
+    name: 'database',
+    label: 'Database (after a reload)',
+    values: ['readable', 'unreadable'],
+    apply: (value) => (isUnreadable = value === 'unreadable'),
+  });
+  return () => {
+    if (isUnreadable) throw new Error('unable to open database file');
+    return connection;
+  };
+}
+
 export function createPreviewAdapters({ connection, files }: BrowserStorage): Adapters {
   const lifecycle = createPreviewLifecycle();
   const base = { clock: createPreviewClock(lifecycle), files, lifecycle };
@@ -31,7 +47,7 @@ export function createPreviewAdapters({ connection, files }: BrowserStorage): Ad
     documentPicker: createPreviewDocumentPicker(files),
     haptics: { play: () => undefined },
     images: createPreviewImages(files),
-    openConnection: () => connection,
+    openConnection: createConnectionOpener(connection),
     preferenceStorage: createLocalStorage('preferences'),
     printing: createPreviewPrinting(files),
     random: webCryptoRandom,

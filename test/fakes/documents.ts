@@ -1,5 +1,3 @@
-import { PDFDocument } from '@cantoo/pdf-lib';
-
 import type {
   DocumentPicker,
   PickedFile,
@@ -8,6 +6,7 @@ import type {
   Sharing,
 } from '@/core/ports/documents';
 import type { FileStorage } from '@/core/ports/fileStorage';
+import { loadPdfLib } from '@/core/print/pdfLib';
 
 export interface FakePrinting extends Printing {
   readonly requests: PrintRequest[];
@@ -23,7 +22,7 @@ export function createFakePrinting(files: FileStorage): FakePrinting {
     printedUris,
     async renderPdf(request) {
       requests.push(request);
-      const document = await PDFDocument.create();
+      const document = await loadPdfLib().PDFDocument.create();
       const pageCount = request.html.match(/<section\b/g)?.length ?? 1;
       for (let index = 0; index < pageCount; index++)
         document.addPage([request.width, request.height]);

@@ -1,4 +1,4 @@
-import { getButton, installApp, restartApp, selectMenuItem } from '../e2e/preview';
+import { getButton, installApp, restartApp, selectMenuItem, setCondition } from '../e2e/preview';
 import { defineScreenshots } from './defineScreenshots';
 
 defineScreenshots('shell', async ({ page, text, capture }) => {
@@ -10,6 +10,10 @@ defineScreenshots('shell', async ({ page, text, capture }) => {
   await capture('missing', 'default');
   await restartApp(page, '/open?uri=file:///missing');
   await capture('open-file', 'error');
+  await setCondition(page, 'database', 'unreadable');
+  await restartApp(page, '/');
+  await capture('recovery', 'start');
+  await setCondition(page, 'database', 'readable');
 
   await restartApp(page, '/search');
   await capture('search', 'initial');

@@ -79,6 +79,12 @@ export const common = {
     activity: 'Activity',
     idea: 'Idea',
   },
+  areaSummary: {
+    notebooks: 'Your handwritten notes',
+    subjects: 'Groups, units and materials',
+    tools: 'Noise light, timer and wheel',
+    settings: 'Sync, backup and help',
+  },
   navigation: {
     home: 'Home',
     timetable: 'Timetable',

@@ -82,6 +82,12 @@ export const common: Translation<typeof english> = {
     activity: 'Actividad',
     idea: 'Idea',
   },
+  areaSummary: {
+    notebooks: 'Tus apuntes escritos a mano',
+    subjects: 'Grupos, unidades y materiales',
+    tools: 'Semáforo de ruido, temporizador y ruleta',
+    settings: 'Sincronización, copias y ayuda',
+  },
   navigation: {
     home: 'Inicio',
     timetable: 'Horario',
