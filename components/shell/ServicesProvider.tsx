@@ -13,18 +13,16 @@ import { startCrashLog } from '@/domains/system/crashReports';
 import { loadFonts } from './fonts';
 import { RecoveryScreen } from './RecoveryScreen';
 
-void SplashScreen.preventAutoHideAsync();
-
 type StartResult = { services: Services } | { error: unknown };
 
 async function startApp(adaptersPromise: Promise<Adapters>): Promise<StartResult> {
   try {
     const adapters = await adaptersPromise;
+    // The recovery screen has no access to the stored preference.
+    applyLanguage('system', adapters.device);
     startCrashLog(adapters);
     // Android copies the fonts to the cache, which fails on a full disk. The system font then serves.
     const fontsPromise = loadFonts().catch(reportError);
-    // The recovery screen has no access to the stored preference.
-    applyLanguage('system', adapters.device);
     // Exports and staged imports of the previous launch; removing them also frees a full disk.
     await adapters.files
       .remove(`${adapters.files.cacheDirectoryUri}${TEMPORARY_DIRECTORY}`)

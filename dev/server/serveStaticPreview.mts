@@ -9,7 +9,7 @@ const OUTPUT_DIRECTORY = 'dist-preview';
 const BUNDLE_PATH = `${OUTPUT_DIRECTORY}/index.js`;
 const SOURCE_PATTERNS = [
   '{app,components,core,dev,domains,drizzle,tokens,test/fakes}/**',
-  '{package-lock.json,babel.config.js,assets/generated/*.ttf}',
+  '{package-lock.json,babel.config.js,metro.config.js,assets/generated/*.ttf}',
 ];
 
 function isBundleStale(): boolean {
