@@ -1,11 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { Profiler } from 'react';
 
 import { TimerCard } from '@/components/timer/TimerCard';
 import { ToolAudienceView } from '@/components/tools/ToolAudienceView';
 import { useTimerControls } from '@/components/timer/useTimerControls';
+import { advanceChallenge } from '@/domains/tools/challengeRun';
 import { getJar, updateJar } from '@/domains/tools/jar';
 import { startNoiseSession, stopNoiseSession } from '@/domains/tools/noiseSession';
+import { updateWheel } from '@/domains/tools/wheel';
 
 import { insertTaughtGroup } from '../fixtures/classTools';
 import { createScreenServices, renderApp, renderComponent } from './renderApp';
@@ -89,6 +92,21 @@ it('celebrates a full jar, then empties it', async () => {
 
   await act(() => jest.advanceTimersByTime(10_000));
   expect(getJar(services.database, groupId).marbleCount).toBe(0);
+});
+
+it('opens the prizes, not the students, for a spin that the class won', async () => {
+  const services = await createScreenServices();
+  const { database } = services;
+  const groupId = insertTaughtGroup(database);
+  services.microphone.permission = 'granted';
+  updateWheel(database, groupId, { source: 'students' });
+  await renderApp(services, '/tool/challenges');
+  await fireEvent.press(await screen.findByText('Stay green for 20 minutes'));
+  await act(() => advanceChallenge(database, 'green', 20 * millisecondsInMinute));
+
+  await fireEvent.press(screen.getByRole('button', { name: 'Spin the wheel' }));
+
+  expect(await screen.findByText('1 spin won')).toBeOnTheScreen();
 });
 
 it.each(['noise', 'jar', 'challenges', 'wheel', 'timer'] as const)(

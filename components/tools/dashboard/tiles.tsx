@@ -65,10 +65,11 @@ function Tile({
             variant={isTablet ? 'section' : 'bodyStrong'}
             numberOfLines={name.split(' ').length}
             adjustsFontSizeToFit
+            style={styles.name}
           >
             {name}
           </Text>
-          <Text variant="secondary" color="textSecondary" numberOfLines={2}>
+          <Text variant="secondary" color="textSecondary" numberOfLines={3}>
             {subtitle}
           </Text>
         </Column>
@@ -190,5 +191,6 @@ export function IdeasTile({ groupId }: GroupProps): ReactElement {
 const styles = StyleSheet.create({
   tile: { flexGrow: 1 },
   card: { flexGrow: 1 },
+  name: { marginRight: -spacing.sm },
   compactCard: { paddingHorizontal: spacing.md },
 });

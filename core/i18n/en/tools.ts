@@ -158,7 +158,7 @@ export const tools = {
     chartTitle_one: 'Seconds in red, last session',
     chartTitle_other: 'Seconds in red, last {{count}} sessions',
     chartLabel: 'Seconds in red, oldest first: {{values}}',
-    legend: 'Green bars spent under 3% of the session in red; red bars, 8% or more.',
+    legend: 'Green bar: under 3% of the session in red. Red bar: 8% or more.',
     emptyTitle: 'No sessions yet',
     emptyMessage:
       'Each time you use the noise light with this group, its time in red is saved here.',

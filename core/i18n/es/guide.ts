@@ -131,7 +131,7 @@ export const guide: Translation<typeof english> = {
       title: 'Reunir los materiales de una unidad',
       steps: [
         'Abre un grupo en Materias y toca «Añadir unidad».',
-        'Con «Añadir material», añade PDF, presentaciones, enlaces, notas y cuadernos.',
+        'Con «Añadir material», añade PDF, presentaciones, enlaces, apuntes y cuadernos.',
         'Arrástralos para ponerlos en el orden en que los usas.',
       ].join('\n'),
     },
@@ -228,7 +228,7 @@ export const guide: Translation<typeof english> = {
       steps: [
         'Apúntala desde el botón +.',
         'La encontrarás en la caja de ideas.',
-        'Desde sus opciones, conviértela en tarea o en nota de una unidad.',
+        'Desde sus opciones, conviértela en tarea o en apunte de una unidad.',
       ].join('\n'),
     },
     students: {
