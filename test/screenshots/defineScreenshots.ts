@@ -39,6 +39,9 @@ const extraVariants = [
 
 const variants = process.env.SCREENSHOT_VARIANTS === 'extra' ? extraVariants : standardVariants;
 
+/** Lets measured layouts settle before a picture. */
+const LAYOUT_DELAY_MS = 250;
+
 const ACCESSIBILITY_RULES = [
   'aria-allowed-attr',
   'aria-command-name',
@@ -104,8 +107,11 @@ export function defineScreenshots(
       test.use({ viewport, colorScheme: scheme, locale: locales[language] });
       test(`${title} ${suffix}`, async ({ page }) => {
         async function capture(screen: string, state: string, window = page): Promise<void> {
-          if (fontScale !== 1) await page.evaluate(scaleText, fontScale);
-          await page.waitForTimeout(250);
+          await page.waitForTimeout(LAYOUT_DELAY_MS);
+          if (fontScale !== 1) {
+            await page.evaluate(scaleText, fontScale);
+            await page.waitForTimeout(LAYOUT_DELAY_MS);
+          }
           await window.screenshot({ path: `screenshots/${screen}--${state}--${suffix}.png` });
           expect.soft(await findAccessibilityViolations(window), `${screen}--${state}`).toEqual([]);
         }
