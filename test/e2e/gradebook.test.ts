@@ -1,9 +1,8 @@
-import { execFileSync } from 'node:child_process';
-
 import type { Locator, Page } from '@playwright/test';
 
 import { createDemoId, demoGroupIds, demoTermIds } from '@/dev/demo/ids';
 
+import { extractPdfPages } from './pdfText';
 import {
   captureSharedFile,
   expect,
@@ -45,13 +44,6 @@ async function addGradedActivity(
   await getButton(page, 'Create').click();
   await getCell(page, title).click();
   await pressKeys(page, digit, 'Next');
-}
-
-function extractPdfPages(buffer: Buffer): string[] {
-  return execFileSync('pdftotext', ['-layout', '-', '-'], { input: buffer })
-    .toString()
-    .split('\f')
-    .slice(0, -1);
 }
 
 test('acceptance 2: exams 8 and 6 at 60% with daily work 5 at 40% average 6.20', async ({

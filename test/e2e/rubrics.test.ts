@@ -1,9 +1,8 @@
-import { execFileSync } from 'node:child_process';
-
 import type { Page } from '@playwright/test';
 
 import { createDemoId } from '@/dev/demo/ids';
 
+import { extractPdfPages } from './pdfText';
 import {
   captureSharedFile,
   expect,
@@ -15,12 +14,6 @@ import {
 } from './preview';
 
 const SCORING_PATH = `/scoring/${createDemoId('activity:eso2B:poster')}`;
-
-function readPdfPages(pdf: Buffer): string[] {
-  return execFileSync('pdftotext', ['-layout', '-', '-'], { input: pdf, encoding: 'utf8' })
-    .split('\f')
-    .slice(0, -1);
-}
 
 async function selectLevels(page: Page, ...labels: string[]): Promise<void> {
   for (const [rowIndex, label] of labels.entries()) {
@@ -60,7 +53,7 @@ test('rubric: the scored rubrics export one sheet per student', async ({ page })
   const { buffer } = await captureSharedFile(page, () =>
     selectMenuItem(page, 'Export the scored rubrics'),
   );
-  const grades = readPdfPages(buffer).map((text) => /Nov 2026\s+(\d+\.\d)/.exec(text)?.[1]);
+  const grades = extractPdfPages(buffer).map((text) => /Nov 2026\s+(\d+\.\d)/.exec(text)?.[1]);
   expect(grades).toEqual(['9.0', '7.3', '4.3', '9.8', '6.8']);
 });
 
@@ -79,7 +72,7 @@ test('exam: a new exam exports with its answer key on a separate sheet', async (
   await getButton(page, 'Preview and print').click();
   await page.getByRole('switch', { name: 'Include the answer key' }).click();
   const { buffer } = await captureSharedFile(page, () => getButton(page, 'Export PDF').click());
-  const [examText, keyText] = readPdfPages(buffer);
+  const [examText, keyText] = extractPdfPages(buffer);
   expect(examText).toContain('Test <b>&"');
   expect(examText).not.toContain('Four apples');
   expect(keyText).toContain('Four apples');
