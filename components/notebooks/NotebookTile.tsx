@@ -20,6 +20,8 @@ import { applyOpacity, spacing } from '@/tokens';
 
 import { openNotebook } from './navigation';
 
+const MIN_WIDTH_FOR_DATE = 130;
+
 interface NotebookTileProps {
   notebook: NotebookSummary;
   width: number;
@@ -33,9 +35,10 @@ export function NotebookTile({ notebook, width, control }: NotebookTileProps): R
   const styles = useStyles();
   const nowMs = useCurrentMinute();
   const year = notebook.group?.year;
+  const date = year?.isArchived ? year.name : formatRelativeDate(notebook.lastUsedAt, nowMs);
   const details = joinDetails(
     t('pageCount', { count: notebook.pageCount }),
-    year?.isArchived ? year.name : formatRelativeDate(notebook.lastUsedAt, nowMs),
+    width >= MIN_WIDTH_FOR_DATE && date,
   );
   return (
     <View style={{ width }}>

@@ -111,6 +111,12 @@ describe('images', () => {
     insertImage(canvas.editor, { filePath: 'attachments/a.jpg', width: 2000, height: 1000 }),
   );
 
+  it('selects the lasso, which offers Paste, when an image is copied under a pen', () => {
+    canvas.editor.state.setState({ tool: 'ballpoint' });
+    copySelection(canvas.editor);
+    expect(canvas.editor.state.getState().tool).toBe('lasso');
+  });
+
   it('inserts an image in the middle of the page with its aspect ratio', () => {
     expect(getImage()).toMatchObject({ centerX: 300, centerY: 400, width: 360, height: 180 });
   });
