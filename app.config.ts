@@ -94,7 +94,7 @@ const config: ExpoConfig = {
   },
   experiments: { inlineModules: { watchedDirectories: ['app-intents'] } },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-sqlite',
     'expo-video',
     ['expo-build-properties', { android: { usesCleartextTraffic: true } }],

@@ -6,15 +6,17 @@ import { LockGate } from '@/components/lock/LockGate';
 import { ProjectionServices } from '@/components/projection/ProjectionServices';
 import { ShowControlsButton } from '@/components/projection/ShowControlsButton';
 import { AppFrame } from '@/components/shell/AppFrame';
+import { RenderErrorBoundary } from '@/components/shell/RecoveryScreen';
 import { RouteStack } from '@/components/shell/RouteStack';
 import { SyncServices } from '@/components/sync/SyncServices';
 import { SystemServices } from '@/components/system/SystemServices';
 import { ToolServices } from '@/components/tools/ToolServices';
 import { MaintenanceServices } from '@/components/trash/MaintenanceServices';
 
-export { RenderErrorBoundary as ErrorBoundary } from '@/components/shell/RecoveryScreen';
+export const ErrorBoundary = RenderErrorBoundary;
 
-export const unstable_settings = { anchor: '(main)' };
+// Each screen has its own boundary, so that Settings and its backup stay reachable when one fails.
+export const unstable_settings = { anchor: '(main)', screenErrorBoundary: RenderErrorBoundary };
 
 export default function RootLayout(): ReactElement {
   return (

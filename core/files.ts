@@ -7,7 +7,8 @@ export const ATTACHMENT_DIRECTORY = 'attachments/';
 /** Subdirectory of the cache directory for exports and staging. */
 export const TEMPORARY_DIRECTORY = 'temporary/';
 
-const MAX_FILE_NAME_LENGTH = 80;
+/** A character takes up to 4 bytes, and a file name with its extension at most 255. */
+const MAX_FILE_NAME_LENGTH = 60;
 
 interface FileServices {
   files: FileStorage;

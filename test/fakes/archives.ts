@@ -11,10 +11,15 @@ function assertUnencoded(uri: string): void {
 export function createFakeArchives(files: FileStorage): Archives {
   return {
     async createZip(sourceDirectoryUri, zipUri) {
+      assertUnencoded(sourceDirectoryUri);
       assertUnencoded(zipUri);
       const contents: Record<string, Uint8Array> = {};
       for (const uri of await files.listFiles(sourceDirectoryUri)) {
-        contents[uri.slice(sourceDirectoryUri.length)] = await files.readBytes(uri);
+        const path = uri.slice(sourceDirectoryUri.length);
+        // Android also writes an entry for each directory.
+        for (const { index } of path.matchAll(/\//g))
+          contents[path.slice(0, index + 1)] = new Uint8Array();
+        contents[path] = await files.readBytes(uri);
       }
       await files.writeBytes(zipUri, zipSync(contents, { level: 1 }));
     },
@@ -31,6 +36,7 @@ export function createFakeArchives(files: FileStorage): Archives {
     },
     async extractZip(zipUri, outputDirectoryUri) {
       assertUnencoded(zipUri);
+      assertUnencoded(outputDirectoryUri);
       for (const [path, bytes] of Object.entries(unzipSync(await files.readBytes(zipUri)))) {
         if (path.startsWith('/') || path.split('/').includes('..')) {
           throw new Error(`ERR_UNSAFE_PATH: entry ${path} leaves outputDirectoryUri`);

@@ -6,6 +6,17 @@ import type { StorageSpace } from './storageSpace';
 
 const AVAILABLE_BYTES = 8e9;
 
+const MAX_FILE_NAME_BYTES = 255;
+
+/** Android parses the URI with `java.net.URI`, and both platforms limit the length of a name. */
+function assertValidFileUri(uri: string): void {
+  if (!/^file:\/\/(\/[\w\-.~!$&'()*+,;=:@%]+)+$/.test(uri))
+    throw new Error(`uri ${uri} is not an absolute, percent-encoded file URI`);
+  const fileName = decodeURIComponent(uri.slice(uri.lastIndexOf('/') + 1));
+  if (new TextEncoder().encode(fileName).length > MAX_FILE_NAME_BYTES)
+    throw new Error(`ENAMETOOLONG: uri ${uri}`);
+}
+
 export interface FakeFileStorage extends FileStorage {
   /** Contents by URI. */
   readonly entries: Map<string, Uint8Array>;
@@ -22,7 +33,7 @@ export function createFakeFileStorage(
   }
 
   function writeEntry(uri: string, bytes: Uint8Array): void {
-    if (!uri.startsWith('file:///')) throw new Error(`uri ${uri} is not an absolute file URI`);
+    assertValidFileUri(uri);
     // Like the real file system, a failed write leaves a partial file.
     entries.set(uri, storageSpace.isFull ? new Uint8Array() : bytes.slice());
     if (storageSpace.isFull) throw new Error('ENOSPC: No space left on device');
@@ -57,6 +68,7 @@ export function createFakeFileStorage(
     },
     async move(sourceUri, destinationUri) {
       assertUnused(destinationUri);
+      assertValidFileUri(destinationUri);
       entries.set(destinationUri, readEntry(sourceUri));
       entries.delete(sourceUri);
     },

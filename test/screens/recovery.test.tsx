@@ -1,4 +1,5 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { Text } from 'react-native';
 
 import { ServicesProvider } from '@/components/shell/ServicesProvider';
@@ -54,4 +55,24 @@ it('shows the recovery screen when a screen throws while rendering', async () =>
   await renderApp(services, '/trash');
 
   expect(await screen.findByText('Something went wrong')).toBeOnTheScreen();
+});
+
+it('returns from the recovery screen to the previous screen', async () => {
+  await renderApp(services, '/settings');
+  services.connection.run('alter table activities rename to activities_copy', []);
+  await act(() => router.push('/trash'));
+
+  await fireEvent.press(await screen.findByRole('button', { name: 'Back' }));
+
+  expect(await screen.findByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
+});
+
+it('keeps the navigation when Home throws while rendering', async () => {
+  services.connection.run('alter table notebooks rename to notebooks_copy', []);
+  await renderApp(services);
+  await screen.findByText('Something went wrong');
+
+  await fireEvent.press(screen.getByRole('link', { name: 'More' }));
+
+  expect(await screen.findByRole('button', { name: 'Settings' })).toBeOnTheScreen();
 });
