@@ -1,7 +1,7 @@
 import IconArchive from '@tabler/icons-react-native/IconArchive';
 import IconRestore from '@tabler/icons-react-native/IconRestore';
 import IconShieldLock from '@tabler/icons-react-native/IconShieldLock';
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { exportStudentData } from '@/components/gradebook/masking/exportStudentData';
@@ -9,11 +9,13 @@ import { LostValuesLink } from '@/components/sync/LostValuesLink';
 import {
   Banner,
   Card,
+  ConfirmSheet,
   EmptyState,
   IconTile,
   ListCard,
   ListRow,
   runAction,
+  runAfterDismissal,
   Screen,
   Text,
 } from '@/components/ui';
@@ -33,6 +35,7 @@ export function BackupScreen({ backupUri }: { backupUri?: string }): ReactElemen
   const controller = useSyncController();
   const lastBackupText = useLastBackupText();
   const { pickBackup, previewBackup, restoreSheet } = useRestoreFlow();
+  const [isConfirming, setIsConfirming] = useState(false);
 
   const previewOpenedFile = useEffectEvent(previewBackup);
   useEffect(() => {
@@ -44,7 +47,8 @@ export function BackupScreen({ backupUri }: { backupUri?: string }): ReactElemen
       (options) => controller.runWhileSuspended(() => createBackup(services, options)),
       async (uri) => {
         await services.sharing.shareFile(uri, BACKUP_MIME_TYPE);
-        saveBackupTime(services.database, services.clock.now());
+        // The share sheet resolves the same way after a cancellation, so only the teacher knows.
+        runAfterDismissal(() => setIsConfirming(true));
       },
     );
   }
@@ -74,6 +78,16 @@ export function BackupScreen({ backupUri }: { backupUri?: string }): ReactElemen
       </ListCard>
       <LostValuesLink />
       {restoreSheet}
+      {isConfirming && (
+        <ConfirmSheet
+          title={t('confirmation.title')}
+          message={t('confirmation.message')}
+          confirmLabel={t('confirmation.saved')}
+          cancelLabel={t('confirmation.notSaved')}
+          onConfirm={() => runAction(() => saveBackupTime(services.database, services.clock.now()))}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -7,11 +7,14 @@ import { IconTile, ListCard, ListRow } from '@/components/ui';
 import { useLiveQuery } from '@/core/db/useLiveQuery';
 import { useCurrentMinute } from '@/core/useCurrentMinute';
 import { listLostValues } from '@/domains/sync/lostValues';
+import { listPurgeConflicts } from '@/domains/sync/purgeConflicts';
 
-/** Shown only while there are lost values. */
+/** Shown only while there are lost values or purge conflicts. */
 export function LostValuesLink(): ReactElement | null {
   const { t } = useTranslation('sync');
-  const count = useLiveQuery(listLostValues, useCurrentMinute()).length;
+  const count =
+    useLiveQuery(listLostValues, useCurrentMinute()).length +
+    useLiveQuery(listPurgeConflicts).length;
   if (count === 0) return null;
   return (
     <ListCard>

@@ -4,19 +4,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  Button,
-  Card,
   Column,
   createThemedStyles,
   EmptyState,
   Row,
-  runAction,
   Screen,
   showToast,
   Text,
 } from '@/components/ui';
 import { useLiveQuery } from '@/core/db/useLiveQuery';
-import { formatDate } from '@/core/i18n/format';
 import { useDatabase } from '@/core/services';
 import { joinDetails } from '@/core/text';
 import { useCurrentMinute } from '@/core/useCurrentMinute';
@@ -28,7 +24,11 @@ import {
   restoreLostValue,
   type LostValue,
 } from '@/domains/sync/lostValues';
+import { listPurgeConflicts } from '@/domains/sync/purgeConflicts';
 import { radii, spacing } from '@/tokens';
+
+import { ConflictCard } from './ConflictCard';
+import { PurgeConflictCard } from './PurgeConflictCard';
 
 interface VersionCellProps {
   caption: string;
@@ -52,7 +52,6 @@ function VersionCell({ caption, text, isReplaced }: VersionCellProps): ReactElem
 
 function LostValueCard({ lostValue }: { lostValue: LostValue }): ReactElement {
   const { t } = useTranslation('sync');
-  const styles = useStyles();
   const database = useDatabase();
   const { kindLabel, fields, note } = presentLostValue(lostValue, useGradePresenter());
 
@@ -68,46 +67,29 @@ function LostValueCard({ lostValue }: { lostValue: LostValue }): ReactElement {
   }
 
   return (
-    <Column style={styles.item}>
-      <Card gap="md">
-        <Column>
-          <Text variant="label" color="textSecondary">
-            {joinDetails(kindLabel, formatDate(lostValue.editedAt, 'dateTime'))}
-          </Text>
-          <Text variant="section" numberOfLines={3}>
-            {joinDetails(...lostValue.names) || kindLabel}
-          </Text>
-        </Column>
-        {fields.map(({ label, replacedText, currentText }) => (
-          <Row key={label} gap="sm" align="stretch">
-            <VersionCell
-              caption={joinDetails(label, t('lostValues.replaced'))}
-              text={replacedText}
-              isReplaced
-            />
-            <VersionCell caption={joinDetails(label, t('lostValues.current'))} text={currentText} />
-          </Row>
-        ))}
-        {!!note && (
-          <Text variant="secondary" color="textSecondary">
-            {note}
-          </Text>
-        )}
-        <Row gap="sm" justify="flex-end">
-          <Button
-            variant="secondary"
-            isCompact
-            label={t('lostValues.discard')}
-            onPress={() => runAction(discardValue)}
+    <ConflictCard
+      kindLabel={kindLabel}
+      timeMs={lostValue.editedAt}
+      names={lostValue.names}
+      onRestore={restoreValue}
+      onDiscard={discardValue}
+    >
+      {fields.map(({ label, replacedText, currentText }) => (
+        <Row key={label} gap="sm" align="stretch">
+          <VersionCell
+            caption={joinDetails(label, t('lostValues.replaced'))}
+            text={replacedText}
+            isReplaced
           />
-          <Button
-            isCompact
-            label={t('lostValues.restore')}
-            onPress={() => runAction(restoreValue)}
-          />
+          <VersionCell caption={joinDetails(label, t('lostValues.current'))} text={currentText} />
         </Row>
-      </Card>
-    </Column>
+      ))}
+      {!!note && (
+        <Text variant="secondary" color="textSecondary">
+          {note}
+        </Text>
+      )}
+    </ConflictCard>
   );
 }
 
@@ -115,7 +97,8 @@ export function LostValuesScreen(): ReactElement {
   const { t } = useTranslation('sync');
   const styles = useStyles();
   const lostValues = useLiveQuery(listLostValues, useCurrentMinute());
-  const isEmpty = lostValues.length === 0;
+  const entries = [...useLiveQuery(listPurgeConflicts), ...lostValues];
+  const isEmpty = entries.length === 0;
   return (
     <Screen title={t('lostValues.title')} hasBackButton isNarrow isScrollable={isEmpty}>
       {isEmpty ? (
@@ -127,14 +110,20 @@ export function LostValuesScreen(): ReactElement {
         />
       ) : (
         <FlashList
-          data={lostValues}
-          keyExtractor={({ hlcTimestamp }) => hlcTimestamp}
+          data={entries}
+          keyExtractor={(item) => ('purgeId' in item ? item.purgeId : item.hlcTimestamp)}
           ListHeaderComponent={
-            <Text color="textSecondary" style={styles.item}>
+            <Text color="textSecondary" style={styles.explanation}>
               {t('lostValues.explanation')}
             </Text>
           }
-          renderItem={({ item }) => <LostValueCard lostValue={item} />}
+          renderItem={({ item }) =>
+            'purgeId' in item ? (
+              <PurgeConflictCard conflict={item} />
+            ) : (
+              <LostValueCard lostValue={item} />
+            )
+          }
         />
       )}
     </Screen>
@@ -142,7 +131,7 @@ export function LostValuesScreen(): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  item: { paddingBottom: spacing.lg },
+  explanation: { paddingBottom: spacing.lg },
   version: {
     padding: spacing.md,
     borderRadius: radii.input,

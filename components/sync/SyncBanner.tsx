@@ -3,7 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui';
+import { useLiveQuery } from '@/core/db/useLiveQuery';
 import { useSyncSummary } from '@/domains/sync/hooks';
+import { listPurgeConflicts } from '@/domains/sync/purgeConflicts';
 
 import { phaseIcons } from './phaseIcons';
 
@@ -12,8 +14,22 @@ export function NewerVersionBanner(): ReactElement {
   return <Banner title={t('notice.newerTitle')} message={t('notice.newerMessage')} />;
 }
 
-/** Shown while sync is paused or needs a newer app. */
-export function SyncBanner(): ReactElement | null {
+function PurgeConflictBanner(): ReactElement | null {
+  const { t } = useTranslation('sync');
+  if (useLiveQuery(listPurgeConflicts).length === 0) return null;
+  return (
+    <Banner
+      tone="warning"
+      message={t('purgeConflict.notice')}
+      action={{
+        label: t('purgeConflict.review'),
+        onPress: () => router.push('/settings/replaced-edits'),
+      }}
+    />
+  );
+}
+
+function StatusBanner(): ReactElement | null {
   const { t } = useTranslation('sync');
   const summary = useSyncSummary();
   if (!summary?.pauseReason) return summary?.report?.hasNewerFiles ? <NewerVersionBanner /> : null;
@@ -25,5 +41,15 @@ export function SyncBanner(): ReactElement | null {
       message={t(`pauseReason.${summary.pauseReason}`)}
       action={{ label: t('action.details'), onPress: () => router.push('/settings/sync') }}
     />
+  );
+}
+
+/** Shown while sync is paused, needs a newer app, or has a purge conflict to review. */
+export function SyncBanner(): ReactElement {
+  return (
+    <>
+      <StatusBanner />
+      <PurgeConflictBanner />
+    </>
   );
 }

@@ -32,6 +32,12 @@ function formatField(key: FieldKey, values: RecordValues, presenter: GradePresen
   return text || t('lostValues.emptyValue');
 }
 
+export function getKindLabel(tableName: string): string {
+  return tableName in english.lostValues.kind
+    ? t(`lostValues.kind.${tableName as KindKey}`)
+    : t('lostValues.otherKind');
+}
+
 /** Describes the differences in the teacher's words. `presenter` masks every value while projecting. */
 export function presentLostValue(
   lostValue: LostValue,
@@ -49,10 +55,7 @@ export function presentLostValue(
   );
   const otherNote = fieldKeys.length < changedKeys.size ? t('lostValues.otherChanges') : null;
   return {
-    kindLabel:
-      tableName in english.lostValues.kind
-        ? t(`lostValues.kind.${tableName as KindKey}`)
-        : t('lostValues.otherKind'),
+    kindLabel: getKindLabel(tableName),
     fields: fieldKeys.map((key) => ({
       label: t(`lostValues.field.${key}`),
       replacedText: presenter.presentText(formatField(key, values, presenter)),

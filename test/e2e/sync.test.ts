@@ -101,6 +101,7 @@ test('a backup restores the year on a new installation, from onboarding', async 
   await installApp(page, 'demo', '/settings/backup');
   const backup = await captureSharedFile(page, () => getButton(page, 'Back up now').click());
   expect(backup.name).toBe('Pauta-2027-01-19.pautabackup');
+  await getButton(page, 'Yes, saved').click();
   await expect(getText(page, 'Last backup: 19 Jan 2027')).toBeVisible();
 
   await installApp(page, 'empty', '/onboarding');

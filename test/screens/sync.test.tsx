@@ -1,10 +1,20 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { getLastBackupTime } from '@/domains/backup/backupTime';
+import { notebooks } from '@/domains/notebooks/schema';
 import { runSync } from '@/domains/sync/engine';
 import { getSyncState, saveSyncDirectory } from '@/domains/sync/syncState';
+import { purgeRecord } from '@/domains/trash/purge';
 
 import { createSyncDevice } from '../createSyncDevice';
-import { createGradeCell, readGrade, setGrade } from '../syncSteps';
+import {
+  createGradeCell,
+  createPage,
+  drawStroke,
+  listStrokeColors,
+  readGrade,
+  setGrade,
+} from '../syncSteps';
 import { createScreenServices, renderApp } from './renderApp';
 
 /** The tablet's 4.5 loses to the phone's later 8.5. */
@@ -78,4 +88,37 @@ it('explains that a picked file is not a backup', async () => {
   await fireEvent.press(screen.getByRole('button', { name: /Restore from a backup/ }));
 
   expect(await screen.findByText(/isn’t a Pauta backup/)).toBeOnTheScreen();
+});
+
+it('leads from Home to ink that another device purged, and restores it', async () => {
+  const services = await createScreenServices();
+  const phone = await createSyncDevice(services.cloud);
+  saveSyncDirectory(services.database, 'School');
+  createGradeCell(services);
+  const { notebookId, pageId } = createPage(services);
+  await runSync(services);
+  await runSync(phone);
+  drawStroke(services, pageId, 'red');
+  purgeRecord(phone.database, notebooks, notebookId);
+  await runSync(phone);
+  await runSync(services);
+  await renderApp(services, '/');
+
+  await fireEvent.press(await screen.findByRole('button', { name: 'Review' }));
+  await fireEvent.press(await screen.findByRole('button', { name: 'Restore' }));
+
+  expect(listStrokeColors(services, pageId)).toEqual(['red']);
+});
+
+it.each([
+  ['counts a backup that the teacher has saved', 'Yes, saved', true],
+  ['does not count a backup whose share sheet was cancelled', 'Not yet', false],
+])('%s', async (_, answer, isCounted) => {
+  const services = await createScreenServices();
+  await renderApp(services, '/settings/backup');
+
+  await fireEvent.press(screen.getByRole('button', { name: 'Back up now' }));
+  await fireEvent.press(await screen.findByRole('button', { name: answer }));
+
+  expect(getLastBackupTime(services.database) !== null).toBe(isCounted);
 });

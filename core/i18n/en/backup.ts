@@ -8,6 +8,13 @@ export const backup = {
     action: 'Back up now',
     privacy: 'The file holds student data and isn’t encrypted. Keep it where only you can open it.',
   },
+  confirmation: {
+    title: 'Did you save the backup?',
+    message:
+      'Pauta can’t tell whether the file was saved. Until you confirm, it doesn’t count as a backup.',
+    saved: 'Yes, saved',
+    notSaved: 'Not yet',
+  },
   restore: {
     action: 'Restore from a backup',
     description: 'You see what the file holds before anything changes.',

@@ -93,6 +93,15 @@ export const sync = {
     accessMessage:
       'This can happen after you sign out of your cloud app or move the folder. Sign in again, then tap Folder and choose the same one. Nothing is deleted meanwhile.',
   },
+  purgeConflict: {
+    notice: 'Another device deleted something for good before receiving your latest changes to it.',
+    review: 'Review',
+    explanation:
+      'Another device deleted this for good before receiving your latest changes. Restoring brings it back everywhere, with those changes.',
+    restored: 'Restored with your changes',
+    discardTitle: 'Discard it for good?',
+    discardMessage: 'Your changes to it are lost too. This can’t be undone.',
+  },
   lostValues: {
     title: 'Replaced edits',
     explanation:

@@ -12,6 +12,13 @@ export const backup: Translation<typeof english> = {
     privacy:
       'El archivo contiene datos del alumnado y no está cifrado. Guárdalo donde solo tú puedas abrirlo.',
   },
+  confirmation: {
+    title: '¿Has guardado la copia?',
+    message:
+      'Pauta no puede saber si el archivo se ha guardado. Mientras no lo confirmes, no cuenta como copia.',
+    saved: 'Sí, guardada',
+    notSaved: 'Todavía no',
+  },
   restore: {
     action: 'Restaurar una copia',
     description: 'Verás qué contiene el archivo antes de cambiar nada.',

@@ -98,6 +98,15 @@ export const sync: Translation<typeof english> = {
     accessMessage:
       'Puede pasar al cerrar sesión en tu nube o al mover la carpeta. Inicia sesión de nuevo, toca Carpeta y elige la misma. Mientras tanto no se borra nada.',
   },
+  purgeConflict: {
+    notice: 'Otro dispositivo eliminó algo para siempre antes de recibir tus últimos cambios.',
+    review: 'Revisar',
+    explanation:
+      'Otro dispositivo lo eliminó para siempre antes de recibir tus últimos cambios. Si lo recuperas, vuelve a todos tus dispositivos con esos cambios.',
+    restored: 'Se ha recuperado con tus cambios',
+    discardTitle: '¿Descartarlo para siempre?',
+    discardMessage: 'También se pierden los cambios que hiciste. No se puede deshacer.',
+  },
   lostValues: {
     title: 'Cambios sustituidos',
     explanation:
