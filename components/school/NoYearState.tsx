@@ -8,7 +8,7 @@ import { useLiveQuery } from '@/core/db/useLiveQuery';
 import { useCurrentMinute } from '@/core/useCurrentMinute';
 import { listYears } from '@/domains/school/queries';
 import { proposeNextYear } from '@/domains/school/yearProposal';
-import { useSyncSummary } from '@/domains/sync/hooks';
+import { useIsFirstSyncRunning } from '@/domains/sync/hooks';
 
 import { YearSheet } from './YearSheet';
 
@@ -18,10 +18,10 @@ export function NoYearState(): ReactElement {
   const [isCreating, setIsCreating] = useState(false);
   const years = useLiveQuery(listYears);
   const { name } = proposeNextYear(useCurrentMinute(), years);
-  const syncSummary = useSyncSummary();
+  const isFirstSyncRunning = useIsFirstSyncRunning();
   const isFirst = years.length === 0;
   // A year created now would duplicate the one that is about to arrive.
-  if (isFirst && syncSummary?.phase === 'syncing' && syncSummary.lastSyncAt === null)
+  if (isFirst && isFirstSyncRunning)
     return (
       <EmptyState
         icon={IconCloudDownload}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui';
 import { useLiveQuery } from '@/core/db/useLiveQuery';
-import { useSyncSummary } from '@/domains/sync/hooks';
+import { useSyncActivity } from '@/domains/sync/hooks';
 import { listPurgeConflicts } from '@/domains/sync/purgeConflicts';
 
 import { phaseIcons } from './phaseIcons';
@@ -31,14 +31,15 @@ function PurgeConflictBanner(): ReactElement | null {
 
 function StatusBanner(): ReactElement | null {
   const { t } = useTranslation('sync');
-  const summary = useSyncSummary();
-  if (!summary?.pauseReason) return summary?.report?.hasNewerFiles ? <NewerVersionBanner /> : null;
+  const pauseReason = useSyncActivity((activity) => activity.pauseReason);
+  const hasNewerFiles = useSyncActivity(({ report }) => report?.hasNewerFiles);
+  if (!pauseReason) return hasNewerFiles ? <NewerVersionBanner /> : null;
   return (
     <Banner
       tone="warning"
       icon={phaseIcons.paused.icon}
       title={t('phase.paused')}
-      message={t(`pauseReason.${summary.pauseReason}`)}
+      message={t(`pauseReason.${pauseReason}`)}
       action={{ label: t('action.details'), onPress: () => router.push('/settings/sync') }}
     />
   );

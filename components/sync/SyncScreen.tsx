@@ -6,9 +6,12 @@ import { StyleSheet } from 'react-native';
 
 import { Button, ListCard, ListRow, runAction, Screen, Section, Text } from '@/components/ui';
 import { toTimeOfDay } from '@/core/dates';
+import { useLiveQuery } from '@/core/db/useLiveQuery';
 import { formatRelativeDate } from '@/core/i18n/format';
 import { useCurrentMinute } from '@/core/useCurrentMinute';
-import { useSyncController, useSyncSummary, type SyncSummary } from '@/domains/sync/hooks';
+import { useSyncActivity, useSyncController } from '@/domains/sync/hooks';
+import { countPendingChanges } from '@/domains/sync/outbox';
+import { getSyncState, type SyncState } from '@/domains/sync/syncState';
 
 import { LostValuesLink } from './LostValuesLink';
 import { ExplanationRow, PrivacyRow, ProvidersRow, SyncIntroduction } from './SyncIntroduction';
@@ -24,18 +27,22 @@ function DetailValue({ text, isLink }: { text: string; isLink?: boolean }): Reac
   );
 }
 
-function SyncDetails({ summary }: { summary: SyncSummary }): ReactElement {
+function PendingCount(): ReactElement {
+  return <DetailValue text={String(useLiveQuery(countPendingChanges))} />;
+}
+
+function SyncDetails({ directoryName, lastSyncAt }: SyncState): ReactElement {
   const { t } = useTranslation('sync');
   const controller = useSyncController();
   const nowMs = useCurrentMinute();
-  const { directoryName, lastSyncAt, pendingCount, report } = summary;
+  const report = useSyncActivity((activity) => activity.report);
   const lastSyncText =
     lastSyncAt === null
       ? t('details.never')
       : `${formatRelativeDate(lastSyncAt, nowMs)}, ${toTimeOfDay(lastSyncAt)}`;
   return (
     <>
-      <SyncStatusCard summary={summary} />
+      <SyncStatusCard isFirstSync={lastSyncAt === null} />
       {report && <SyncNotices report={report} />}
       <ListCard>
         <ListRow
@@ -44,10 +51,7 @@ function SyncDetails({ summary }: { summary: SyncSummary }): ReactElement {
           onPress={() => runAction(controller.connect)}
         />
         <ListRow title={t('details.lastSync')} trailing={<DetailValue text={lastSyncText} />} />
-        <ListRow
-          title={t('details.pending')}
-          trailing={<DetailValue text={String(pendingCount)} />}
-        />
+        <ListRow title={t('details.pending')} trailing={<PendingCount />} />
       </ListCard>
       <LostValuesLink />
       <ListCard>
@@ -72,8 +76,8 @@ function SyncDetails({ summary }: { summary: SyncSummary }): ReactElement {
 export function SyncScreen(): ReactElement {
   const { t } = useTranslation('sync');
   const controller = useSyncController();
-  const summary = useSyncSummary();
-  const footer = !summary && (
+  const state = useLiveQuery(getSyncState);
+  const footer = !state && (
     <Button
       fill
       icon={IconFolder}
@@ -83,8 +87,8 @@ export function SyncScreen(): ReactElement {
   );
   return (
     <Screen title={t('title')} hasBackButton isNarrow footer={footer}>
-      {summary ? (
-        <SyncDetails summary={summary} />
+      {state ? (
+        <SyncDetails {...state} />
       ) : (
         <>
           <SyncIntroduction />

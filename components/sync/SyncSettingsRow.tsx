@@ -4,13 +4,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconTile, ListRow } from '@/components/ui';
-import { useSyncSummary } from '@/domains/sync/hooks';
+import { useSyncPhase } from '@/domains/sync/hooks';
 
 import { phaseIcons } from './phaseIcons';
 
 export function SyncSettingsRow(): ReactElement {
   const { t } = useTranslation('sync');
-  const phase = useSyncSummary()?.phase;
+  const phase = useSyncPhase();
   return (
     <ListRow
       leading={

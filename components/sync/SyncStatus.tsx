@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Text, Touchable, useTheme, useWindowLayout } from '@/components/ui';
-import { useSyncSummary } from '@/domains/sync/hooks';
+import { useSyncPhase } from '@/domains/sync/hooks';
 import { MIN_TARGET_SIZE, spacing } from '@/tokens';
 
 import { phaseIcons } from './phaseIcons';
@@ -14,7 +14,7 @@ export function SyncStatus(): ReactElement | null {
   const { t } = useTranslation('sync');
   const { colors } = useTheme();
   const { isTablet } = useWindowLayout();
-  const phase = useSyncSummary()?.phase;
+  const phase = useSyncPhase();
   if (!phase) return null;
   const PhaseIcon = phaseIcons[phase].icon;
   const color = phase === 'paused' ? 'warning' : 'textSecondary';

@@ -14,19 +14,37 @@ import {
   Text,
   useWindowLayout,
 } from '@/components/ui';
-import { useSyncController, type SyncSummary } from '@/domains/sync/hooks';
+import { useSyncActivity, useSyncController, useSyncPhase } from '@/domains/sync/hooks';
 
 import { phaseIcons } from './phaseIcons';
 
-export function SyncStatusCard({ summary }: { summary: SyncSummary }): ReactElement {
+function SyncProgressBar(): ReactElement | null {
+  const { t } = useTranslation('sync');
+  const progress = useSyncActivity((activity) => activity.progress);
+  if (!progress) return null;
+  const label = t(`progress.${progress.phase}`, { ...progress });
+  return (
+    <Column gap="sm">
+      <ProgressBar fraction={progress.completedCount / progress.totalCount} label={label} />
+      <Text variant="label" color="textSecondary">
+        {label}
+      </Text>
+    </Column>
+  );
+}
+
+export function SyncStatusCard({ isFirstSync }: { isFirstSync: boolean }): ReactElement | null {
   const { t } = useTranslation('sync');
   const controller = useSyncController();
   const { isTablet } = useWindowLayout();
-  const { phase, pauseReason, progress, lastSyncAt, isRunning } = summary;
+  const phase = useSyncPhase();
+  const pauseReason = useSyncActivity((activity) => activity.pauseReason);
+  const isRunning = useSyncActivity((activity) => activity.isRunning);
+  if (!phase) return null;
 
   function getMessage(): string {
     if (pauseReason) return t(`pauseReason.${pauseReason}`);
-    if (lastSyncAt === null) return t('firstSyncMessage');
+    if (isFirstSync) return t('firstSyncMessage');
     if (phase === 'incomplete') return t('incompleteMessage');
     return phase === 'pending' ? t('pendingMessage') : t('syncedMessage');
   }
@@ -47,7 +65,6 @@ export function SyncStatusCard({ summary }: { summary: SyncSummary }): ReactElem
         onPress={controller.requestSync}
       />
     );
-  const progressLabel = progress && t(`progress.${progress.phase}`, { ...progress });
   return (
     <Card gap="lg">
       <Row gap="lg">
@@ -62,17 +79,7 @@ export function SyncStatusCard({ summary }: { summary: SyncSummary }): ReactElem
         </Column>
         {isTablet && button}
       </Row>
-      {progress && !!progressLabel && (
-        <Column gap="sm">
-          <ProgressBar
-            fraction={progress.completedCount / progress.totalCount}
-            label={progressLabel}
-          />
-          <Text variant="label" color="textSecondary">
-            {progressLabel}
-          </Text>
-        </Column>
-      )}
+      <SyncProgressBar />
       {!isTablet && button}
     </Card>
   );

@@ -3,15 +3,17 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet, IconTile, runAction, runAfterDismissal, SwitchRow } from '@/components/ui';
-import { useSyncController, useSyncSummary } from '@/domains/sync/hooks';
+import { useLiveQuery } from '@/core/db/useLiveQuery';
+import { useSyncController } from '@/domains/sync/hooks';
+import { getSyncState } from '@/domains/sync/syncState';
 
 /** Turns sync on or off, after saying what that means for the data. */
 export function SyncSwitchRow(): ReactElement {
   const { t } = useTranslation('sync');
   const controller = useSyncController();
-  const summary = useSyncSummary();
+  const state = useLiveQuery(getSyncState);
   const [isConfirming, setIsConfirming] = useState(false);
-  const confirmation = summary
+  const confirmation = state
     ? {
         title: t('toggle.turnOffTitle'),
         message: t('toggle.turnOffMessage'),
@@ -29,8 +31,8 @@ export function SyncSwitchRow(): ReactElement {
       <SwitchRow
         leading={<IconTile icon={IconCloud} />}
         title={t('toggle.label')}
-        subtitle={summary ? summary.directoryName : t('off')}
-        value={summary !== null}
+        subtitle={state ? state.directoryName : t('off')}
+        value={state !== null}
         onChange={() => setIsConfirming(true)}
       />
       {isConfirming && <ConfirmSheet {...confirmation} onClose={() => setIsConfirming(false)} />}

@@ -3,7 +3,7 @@ import type { Random } from '../ports/device';
 import type { SqliteConnection } from '../ports/sqliteConnection';
 import { advanceHlc } from './hlc';
 import { DEVICE_ID_KEY, getLocalState, LAST_HLC_TIMESTAMP_KEY, setLocalState } from './localState';
-import { createOrm, type Orm } from './orm';
+import { createOrm, rollBack, type Orm } from './orm';
 import { createTransaction, type Transaction } from './transaction';
 
 export type CommitListener = (changedTableNames: ReadonlySet<string>) => void;
@@ -122,13 +122,4 @@ export function createDatabase({ connection, clock, random }: DatabaseOptions): 
     getRevision: (tableNames) =>
       tableNames.reduce((sum, name) => sum + (revisions.get(name) ?? 0), 0),
   };
-}
-
-function rollBack(connection: SqliteConnection): void {
-  try {
-    connection.run('rollback', []);
-  } catch (error) {
-    // After SQLITE_FULL or an I/O error, SQLite may have rolled back already.
-    if (!String(error).includes('no transaction is active')) throw error;
-  }
 }

@@ -10,6 +10,15 @@ export type TableObserver = (tableName: string) => void;
 const READ_TABLE_PATTERN = /\b(?:from|join) "(\w+)"/gi;
 const WRITTEN_TABLE_PATTERN = /^\s*(?:(?:insert|replace)[a-z ]* into|update|delete from) "(\w+)"/i;
 
+export function rollBack(connection: SqliteConnection): void {
+  try {
+    connection.run('rollback', []);
+  } catch (error) {
+    // After SQLITE_FULL or an I/O error, SQLite may have rolled back already.
+    if (!String(error).includes('no transaction is active')) throw error;
+  }
+}
+
 /**
  * Runs Drizzle's expo-sqlite driver over `connection`, and reports the tables that each statement
  * reads or writes. Drizzle quotes table names, and raw SQL must do the same.
@@ -27,6 +36,8 @@ export function createOrm(
   const client = {
     prepareSync: (sql: string) => ({
       executeSync(parameters: SqlValue[]) {
+        // A failure of the migrator's rollback would hide the error of the migration.
+        if (sql === 'ROLLBACK') return rollBack(connection);
         reportTables(sql);
         if (!/^\s*(select|with|pragma)\b/i.test(sql)) return connection.run(sql, parameters);
         const rows = connection.selectObjects(sql, parameters);

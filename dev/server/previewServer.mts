@@ -6,7 +6,7 @@ import sirv from 'sirv';
 
 import type { PrintRequest } from '../../core/ports/documents.ts';
 import { printPdf } from './printPdf.mts';
-import { handleSyncRequest, SYNC_URL_PREFIX } from './syncDirectories.mts';
+import { handleSyncRequest, handleSyncUpgrade, SYNC_URL_PREFIX } from './syncDirectories.mts';
 
 type RequestHandler = (request: IncomingMessage, response: ServerResponse) => void;
 
@@ -45,5 +45,7 @@ export function startPreviewServer(
 
   return createServer((request, response) => {
     handleRequest(request, response).catch((error) => response.writeHead(500).end(String(error)));
-  }).listen(port, '127.0.0.1');
+  })
+    .on('upgrade', handleSyncUpgrade)
+    .listen(port, '127.0.0.1');
 }

@@ -3,6 +3,7 @@ import { spawn, spawnSync } from 'node:child_process';
 import { createProxyServer } from 'http-proxy-3';
 
 import { startPreviewServer } from './previewServer.mts';
+import { SYNC_URL_PREFIX } from './syncDirectories.mts';
 
 const metroPort = Number(process.env.METRO_PORT ?? 8081);
 const previewPort = Number(process.env.PREVIEW_PORT ?? 8080);
@@ -22,7 +23,10 @@ process.on('SIGTERM', () => metro.kill());
 const proxy = createProxyServer({ target: `http://127.0.0.1:${metroPort}`, ws: true });
 startPreviewServer(previewPort, BUNDLE_URL, (request, response) =>
   proxy.web(request, response, () => response.writeHead(503).end('Metro is still starting')),
-).on('upgrade', (request, socket, head) => proxy.ws(request, socket, head, () => socket.destroy()));
+).on('upgrade', (request, socket, head) => {
+  if (request.url?.startsWith(SYNC_URL_PREFIX)) return;
+  proxy.ws(request, socket, head, () => socket.destroy());
+});
 
 console.log(`
   Preview in Chromium   http://localhost:${previewPort}/?seed=demo

@@ -10,7 +10,7 @@ import type { Services } from '@/core/services';
 
 import { hasUnmergedRecords, removeCorruptFiles, runSync, type SyncReport } from './engine';
 import { createGuardedStore } from './guardedStore';
-import { getLastSequence } from './outbox';
+import { hasPendingChanges } from './outbox';
 import type { SyncEngineServices, SyncProgress } from './session';
 import { clearSyncState, getSyncState, saveSyncDirectory, saveSyncResult } from './syncState';
 
@@ -121,7 +121,7 @@ function createSyncController(services: SyncControllerServices): SyncController 
     function syncIfPending(): void {
       clearTimeout(editTimeoutId);
       editTimeoutId = undefined;
-      if (getLastSequence(database.orm) > 0) void requestSync();
+      if (hasPendingChanges(database)) void requestSync();
     }
     const pollIntervalId = setInterval(() => {
       const isIdle = editTimeoutId === undefined && !activity.getState().isRunning;

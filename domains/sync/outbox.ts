@@ -22,6 +22,10 @@ export function getLastSequence(orm: Orm): number {
   );
 }
 
+export function hasPendingChanges({ orm }: Database): boolean {
+  return getLastSequence(orm) > 0;
+}
+
 /** The oldest entries up to `lastSequence`. */
 export function listOutboxEntries(orm: Orm, lastSequence: number, limit: number): OutboxEntry[] {
   return orm

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { getLastBackupTime } from '@/domains/backup/backupTime';
 import { notebooks } from '@/domains/notebooks/schema';
+import { onboardingCompletedPreference } from '@/domains/settings/preferences';
 import { runSync } from '@/domains/sync/engine';
 import { getSyncState, saveSyncDirectory } from '@/domains/sync/syncState';
 import { purgeRecord } from '@/domains/trash/purge';
@@ -94,7 +95,7 @@ it('leads from Home to ink that another device purged, and restores it', async (
   const services = await createScreenServices();
   const phone = await createSyncDevice(services.cloud);
   saveSyncDirectory(services.database, 'School');
-  createGradeCell(services);
+  await services.preferences.set(onboardingCompletedPreference, true);
   const { notebookId, pageId } = createPage(services);
   await runSync(services);
   await runSync(phone);
