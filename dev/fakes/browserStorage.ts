@@ -7,7 +7,9 @@ import { createSqlJsConnection } from '@/test/fakes/sqlJsConnection';
 import { defineCommand, defineCondition } from '../previewControls';
 
 const DATABASE_KEY = 'database';
-const SAVE_DELAY_MS = 30;
+const MIN_SAVE_DELAY_MS = 30;
+/** A save exports the whole database, so a larger one waits longer for a pause between commits. */
+const SAVE_DELAY_MS_PER_BYTE = 50 / 1e6;
 
 export interface BrowserStorage {
   connection: SqliteConnection;
@@ -53,6 +55,7 @@ export async function openBrowserStorage(): Promise<BrowserStorage> {
   const sqlJs = await window.initSqlJs({ locateFile: (name) => `/vendor/sql.js/dist/${name}` });
   const storedEntries = new Map(await entries<string, Uint8Array>());
   const sqlJsDatabase = new sqlJs.Database(storedEntries.get(DATABASE_KEY));
+  let databaseByteCount = storedEntries.get(DATABASE_KEY)?.length ?? 0;
   storedEntries.delete(DATABASE_KEY);
   const fileEntries = new ObservedMap(storedEntries);
   const changedKeys = new Set<string>();
@@ -61,6 +64,7 @@ export async function openBrowserStorage(): Promise<BrowserStorage> {
   function readEntry(key: string): Uint8Array | undefined {
     if (key !== DATABASE_KEY) return fileEntries.get(key);
     const bytes = sqlJsDatabase.export();
+    databaseByteCount = bytes.length;
     // `export` reopens the database, which resets its pragmas.
     sqlJsDatabase.run('pragma foreign_keys = on');
     return bytes;
@@ -76,7 +80,10 @@ export async function openBrowserStorage(): Promise<BrowserStorage> {
   function scheduleSave(key: string): void {
     changedKeys.add(key);
     clearTimeout(saveTimeoutId);
-    saveTimeoutId = setTimeout(flush, SAVE_DELAY_MS);
+    saveTimeoutId = setTimeout(
+      flush,
+      MIN_SAVE_DELAY_MS + databaseByteCount * SAVE_DELAY_MS_PER_BYTE,
+    );
   }
 
   const storageSpace = { isFull: false };
