@@ -15,7 +15,6 @@ import {
 import { toTimeOfDay } from '@/core/dates';
 import { useLiveQuery } from '@/core/db/useLiveQuery';
 import { formatDate, formatFileSize } from '@/core/i18n/format';
-import { joinDetails } from '@/core/text';
 import type { OpenedBackup } from '@/domains/backup/openBackup';
 import type { RestoreMode } from '@/domains/backup/restoreBackup';
 import { getSyncState } from '@/domains/sync/syncState';
@@ -47,11 +46,9 @@ function BackupContents({ backup }: { backup: OpenedBackup }): ReactElement {
       ))}
       <Row accessible gap="sm" justify="space-between" style={[styles.tile, styles.filesTile]}>
         <Text variant="secondary" color="textSecondary">
-          {t('restore.files')}
+          {t('restore.files', { count: attachments.length })}
         </Text>
-        <Text variant="labelStrong">
-          {joinDetails(String(attachments.length), byteCount > 0 && formatFileSize(byteCount))}
-        </Text>
+        {byteCount > 0 && <Text variant="labelStrong">{formatFileSize(byteCount)}</Text>}
       </Row>
     </Row>
   );

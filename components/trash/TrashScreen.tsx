@@ -61,6 +61,8 @@ function TrashRow({ item, nowMs, onPurge }: TrashRowProps): ReactElement {
     1,
     RETENTION_DAY_COUNT - differenceInCalendarDays(nowMs, item.deletedAt),
   );
+  const details = joinDetails(item.title && kindLabel, item.parentTitle);
+  const daysLeftText = t('daysLeft', { count: remainingDayCount });
   const { icon, accent } = kindIcons[item.kind];
 
   function restoreItem(): void {
@@ -74,11 +76,7 @@ function TrashRow({ item, nowMs, onPurge }: TrashRowProps): ReactElement {
         <ListRow
           leading={isTablet && <IconTile icon={icon} accent={accent} />}
           title={title}
-          subtitle={joinDetails(
-            item.title && kindLabel,
-            item.parentTitle,
-            t('daysLeft', { count: remainingDayCount }),
-          )}
+          subtitle={details ? `${details}\n${daysLeftText}` : daysLeftText}
           control={
             <Row gap="xs">
               <Button
@@ -112,12 +110,7 @@ export function TrashScreen(): ReactElement {
   }
 
   const emptyButton = (
-    <IconButton
-      variant="outlined"
-      icon={IconTrash}
-      label={t('purgeAll')}
-      onPress={() => setItemsToPurge(items)}
-    />
+    <Button variant="text" isCompact label={t('purgeAll')} onPress={() => setItemsToPurge(items)} />
   );
   return (
     <Screen

@@ -37,7 +37,10 @@ export function createOrm(
     prepareSync: (sql: string) => ({
       executeSync(parameters: SqlValue[]) {
         // A failure of the migrator's rollback would hide the error of the migration.
-        if (sql === 'ROLLBACK') return rollBack(connection);
+        if (sql === 'ROLLBACK') {
+          rollBack(connection);
+          return { changes: 0, lastInsertRowId: 0 };
+        }
         reportTables(sql);
         if (!/^\s*(select|with|pragma)\b/i.test(sql)) return connection.run(sql, parameters);
         const rows = connection.selectObjects(sql, parameters);

@@ -102,6 +102,18 @@ describe('on a new installation', () => {
     expect(getContents(newTablet)).toEqual([[], new Map()]);
   });
 
+  it('removes the ink that it has written when the restore is cancelled midway', async () => {
+    const backup = await openBytes(newTablet, bytes);
+    const controller = new AbortController();
+    const options = { signal: controller.signal, onProgress: () => controller.abort() };
+
+    await expect(restoreBackup(newTablet, backup, 'keepNewer', options)).rejects.toThrow(
+      CancellationError,
+    );
+
+    expect(getContents(newTablet)).toEqual([[], new Map()]);
+  });
+
   it('asks for an update when the backup is from a newer version', async () => {
     const newerBytes = await editArchive(
       bytes,

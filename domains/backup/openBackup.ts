@@ -36,15 +36,21 @@ export const READ_BATCH_SIZE = 500;
 /** Onboarding can set the region before a restore, and a purge counts through its markers. */
 const UNCOUNTED_TABLE_NAMES: string[] = [getTableName(sharedSettings), PURGES_TABLE_NAME];
 
+interface BackupRecord {
+  /** The encoded record, because the restoring transaction is synchronous and cannot read files. */
+  line: string;
+  hlcTimestamp: string;
+  /** Set on ink. */
+  surfaceId: string | undefined;
+}
+
 /** A backup that is extracted and fully validated. Pass it to `restoreBackup` or `closeBackup`. */
 export interface OpenedBackup {
   manifest: BackupManifest;
   /** The temporary directory of the extracted entries. */
   contentsUri: string;
-  /** The encoded records, because the restoring transaction is synchronous and cannot read files. */
-  parts: Uint8Array[];
-  /** The `hlcTimestamp` of every record, by record key. */
-  versions: Map<string, string>;
+  /** By record key, parents first. */
+  records: Map<string, BackupRecord>;
   /** The number of rows that are not deleted, directly or through a parent, by table name. */
   rowCounts: Record<string, number>;
   /** Rows that this device has added, changed or deleted since the backup. */
@@ -55,12 +61,10 @@ function assertValid(condition: unknown): asserts condition {
   if (!condition) throw new UserFacingError(t('error.unreadable'));
 }
 
-export function decodePart(part: Uint8Array): SyncRecord[] {
-  return decodeLines(part).map((line) => {
-    const record = decodeRecord(line);
-    assertValid(record);
-    return record;
-  });
+export function decodeLine(line: string): SyncRecord {
+  const record = decodeRecord(line);
+  assertValid(record);
+  return record;
 }
 
 /** The keys of the rows that `record` references. */
@@ -115,9 +119,8 @@ async function readRecords(
   contentsUri: string,
   { partHashes }: BackupManifest,
   completeStep: () => Promise<void>,
-): Promise<Pick<OpenedBackup, 'parts' | 'versions' | 'rowCounts'>> {
-  const parts: Uint8Array[] = [];
-  const versions = new Map<string, string>();
+): Promise<Pick<OpenedBackup, 'records' | 'rowCounts'>> {
+  const records = new Map<string, BackupRecord>();
   const rowCounts: Record<string, number> = {};
   const hiddenKeys = new Set<string>();
   const purgedKeys = new Set<string>();
@@ -126,11 +129,12 @@ async function readRecords(
   for (const [partIndex, contentHash] of partHashes.entries()) {
     const part = await readEntry(services, `${contentsUri}${getPartPath(partIndex)}`);
     assertValid((await calculateContentHash(services, part)) === contentHash);
-    parts.push(part);
-    for (const record of decodePart(part)) {
+    for (const line of decodeLines(part)) {
+      const record = decodeLine(line);
       const key = getRecordKey(record.tableName, record.id);
-      assertValid(!versions.has(key));
-      versions.set(key, record.hlcTimestamp);
+      assertValid(!records.has(key));
+      const surfaceId = record.values?.surfaceId as string | undefined;
+      records.set(key, { line, hlcTimestamp: record.hlcTimestamp, surfaceId });
       for (const parentKey of listParentKeys(record, { isRequiredOnly: false }))
         referencedKeys.add(parentKey);
       const hasHiddenParent = listParentKeys(record, { isRequiredOnly: true }).some((parentKey) =>
@@ -142,12 +146,12 @@ async function readRecords(
     }
     await completeStep();
   }
-  for (const key of referencedKeys) assertValid(versions.has(key) && !purgedKeys.has(key));
-  return { parts, versions, rowCounts };
+  for (const key of referencedKeys) assertValid(records.has(key) && !purgedKeys.has(key));
+  return { records, rowCounts };
 }
 
-function isNewerWork(record: SyncRecord, versions: Map<string, string>): boolean {
-  const version = versions.get(getRecordKey(record.tableName, record.id));
+function isNewerWork(record: SyncRecord, records: OpenedBackup['records']): boolean {
+  const version = records.get(getRecordKey(record.tableName, record.id))?.hlcTimestamp;
   if (UNCOUNTED_TABLE_NAMES.includes(record.tableName)) return false;
   return version ? record.hlcTimestamp > version : !!record.values && !record.values.deletedAt;
 }
@@ -170,7 +174,7 @@ export async function openBackup(
       return awaitCheckpoint();
     }
 
-    const records = await readRecords(services, contentsUri, manifest, completeStep);
+    const { records, rowCounts } = await readRecords(services, contentsUri, manifest, completeStep);
     for (const { filePath, byteCount, chunkHashes } of manifest.attachments) {
       assertValid(files.getSize(`${contentsUri}${filePath}`) === byteCount);
       const actual = await createAttachmentManifest(services, contentsUri, filePath, { signal });
@@ -180,10 +184,10 @@ export async function openBackup(
 
     let newerRecordCount = 0;
     for (const batch of iterateRecords(database.orm, READ_BATCH_SIZE)) {
-      newerRecordCount += batch.filter((record) => isNewerWork(record, records.versions)).length;
+      newerRecordCount += batch.filter((record) => isNewerWork(record, records)).length;
       await awaitCheckpoint();
     }
-    return { ...records, manifest, contentsUri, newerRecordCount };
+    return { records, rowCounts, manifest, contentsUri, newerRecordCount };
   } catch (error) {
     await files.remove(contentsUri);
     throw error;

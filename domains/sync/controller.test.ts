@@ -61,6 +61,19 @@ it('syncs once, shortly after a series of edits', async () => {
   expect(tablet.syncStore.callCounts).toMatchObject({ list: 1, write: 2 });
 });
 
+it('sends an edit that is made during the run of a slow store', async () => {
+  tablet.syncStore.latencyMs = EDIT_DELAY_MS;
+  createTask(tablet.database, { title: 'Before the run' });
+  await advanceTime(2.5 * EDIT_DELAY_MS);
+  expect(controller.activity.getState().isRunning).toBe(true);
+
+  createTask(tablet.database, { title: 'During the run' });
+  await advanceTime(10 * EDIT_DELAY_MS);
+  await runSync(phone);
+
+  expect(listTaskTitles(phone)).toEqual(['Before launch', 'Before the run', 'During the run']);
+});
+
 it('pauses while offline, although the store would accept writes', async () => {
   tablet.connectivity.setOnline(false);
   createTask(tablet.database, { title: 'Offline' });

@@ -8,7 +8,7 @@ interface RecordFile {
   tableName: string;
   id: string;
   hlcTimestamp: string;
-  values: Record<string, unknown>;
+  values: Record<string, unknown> | null;
 }
 
 /** Points the installation at a directory of the preview server, a new one by default. */
@@ -24,6 +24,31 @@ export async function listSyncFiles(page: Page, directoryUrl: string): Promise<s
   return (await page.request.get(directoryUrl)).json();
 }
 
+async function readFirstRecord(
+  page: Page,
+  directoryUrl: string,
+  tableName: string,
+): Promise<RecordFile> {
+  const name = (await listSyncFiles(page, directoryUrl)).find((candidate) =>
+    candidate.includes(`.record.${tableName}.`),
+  );
+  return (await page.request.get(`${directoryUrl}${name}`)).json();
+}
+
+async function writeRecord(page: Page, directoryUrl: string, record: RecordFile): Promise<void> {
+  const { tableName, id, hlcTimestamp } = record;
+  const data = JSON.stringify(record);
+  const contentHash = createHash('sha256').update(data).digest('hex').slice(0, 32);
+  await page.request.put(
+    `${directoryUrl}v1.record.${tableName}.${id}.${hlcTimestamp}.${contentHash}.json`,
+    { data },
+  );
+}
+
+function createLaterTimestamp({ hlcTimestamp }: RecordFile): string {
+  return hlcTimestamp.replace(/-.*/, '-zzzz-otherdevice');
+}
+
 /** Writes a later version of a row of `tableName`, as a device that had never seen the row would. */
 export async function writeConcurrentEdit(
   page: Page,
@@ -31,19 +56,29 @@ export async function writeConcurrentEdit(
   tableName: string,
   changes: Record<string, unknown>,
 ): Promise<void> {
-  const name = (await listSyncFiles(page, directoryUrl)).find((candidate) =>
-    candidate.includes(`.record.${tableName}.`),
-  );
-  const record: RecordFile = await (await page.request.get(`${directoryUrl}${name}`)).json();
-  const hlcTimestamp = record.hlcTimestamp.replace(/-.*/, '-zzzz-otherdevice');
-  const data = JSON.stringify({
+  const record = await readFirstRecord(page, directoryUrl, tableName);
+  await writeRecord(page, directoryUrl, {
     ...record,
-    hlcTimestamp,
+    hlcTimestamp: createLaterTimestamp(record),
     values: { ...record.values, ...changes },
   });
-  const contentHash = createHash('sha256').update(data).digest('hex').slice(0, 32);
-  await page.request.put(
-    `${directoryUrl}v1.record.${tableName}.${record.id}.${hlcTimestamp}.${contentHash}.json`,
-    { data },
-  );
+}
+
+/** Purges a row of `tableName`, as a device that had not received its latest version would. */
+export async function writeConcurrentPurge(
+  page: Page,
+  directoryUrl: string,
+  tableName: string,
+): Promise<void> {
+  const record = await readFirstRecord(page, directoryUrl, tableName);
+  const hlcTimestamp = createLaterTimestamp(record);
+  const values = { rootTableName: tableName, rootId: record.id, seenHlcTimestamps: {} };
+  await writeRecord(page, directoryUrl, {
+    ...record,
+    tableName: 'purges',
+    id: hlcTimestamp,
+    hlcTimestamp,
+    values,
+  });
+  await writeRecord(page, directoryUrl, { ...record, hlcTimestamp, values: null });
 }

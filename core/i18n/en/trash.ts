@@ -9,7 +9,7 @@ export const trash = {
   restoreItem: 'Restore {{title}}',
   restored: '“{{title}}” restored',
   purgeItem: 'Delete {{title}} for good',
-  purgeAll: 'Delete everything for good',
+  purgeAll: 'Empty',
   confirm: {
     title_one: 'Delete this for good?',
     title_other: 'Delete {{count}} items for good?',

@@ -12,7 +12,7 @@ export const trash: Translation<typeof english> = {
   restoreItem: 'Recuperar {{title}}',
   restored: 'Se ha recuperado «{{title}}»',
   purgeItem: 'Eliminar {{title}} para siempre',
-  purgeAll: 'Vaciar la papelera',
+  purgeAll: 'Vaciar',
   confirm: {
     title_one: '¿Eliminarlo para siempre?',
     title_other: '¿Eliminar {{count}} elementos para siempre?',
