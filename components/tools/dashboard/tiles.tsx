@@ -59,13 +59,12 @@ function Tile({
       style={styles.tile}
     >
       <Card gap="sm" style={[styles.card, !isTablet && styles.compactCard]}>
-        <Column>
+        <Column style={styles.header}>
           {/* With large text, a single word shrinks instead of breaking. */}
           <Text
             variant={isTablet ? 'section' : 'bodyStrong'}
             numberOfLines={name.split(' ').length}
             adjustsFontSizeToFit
-            style={styles.name}
           >
             {name}
           </Text>
@@ -191,6 +190,6 @@ export function IdeasTile({ groupId }: GroupProps): ReactElement {
 const styles = StyleSheet.create({
   tile: { flexGrow: 1 },
   card: { flexGrow: 1 },
-  name: { marginRight: -spacing.sm },
+  header: { marginRight: -spacing.sm },
   compactCard: { paddingHorizontal: spacing.md },
 });
