@@ -190,6 +190,6 @@ export function IdeasTile({ groupId }: GroupProps): ReactElement {
 const styles = StyleSheet.create({
   tile: { flexGrow: 1 },
   card: { flexGrow: 1 },
-  header: { marginRight: -spacing.sm },
+  header: { marginRight: -spacing.xs },
   compactCard: { paddingHorizontal: spacing.md },
 });

@@ -288,7 +288,7 @@ export const guide = {
       title: 'Back up everything',
       steps: [
         'Tap “Back up now”.',
-        'Save the file somewhere other than this device. It holds student data.',
+        'Save the file somewhere other than this device, and confirm it in Pauta. It holds student data.',
         '“Restore from a backup” brings it back, here or on a new device.',
       ].join('\n'),
     },

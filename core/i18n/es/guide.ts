@@ -259,7 +259,7 @@ export const guide: Translation<typeof english> = {
       title: 'Calificar con una rúbrica',
       steps: [
         'Crea una rúbrica y describe cada nivel una sola vez.',
-        'Elige «Usar en una actividad nueva».',
+        'Elige «Usar en una actividad».',
         'Toca un nivel en cada fila, alumno por alumno. La calificación pasa a Notas.',
       ].join('\n'),
     },
@@ -291,7 +291,7 @@ export const guide: Translation<typeof english> = {
       title: 'Hacer una copia de seguridad',
       steps: [
         'Toca «Hacer una copia ahora».',
-        'Guarda el archivo fuera de este dispositivo. Contiene datos del alumnado.',
+        'Guarda el archivo fuera de este dispositivo y confírmalo en Pauta. Contiene datos del alumnado.',
         '«Restaurar una copia» lo recupera, aquí o en un dispositivo nuevo.',
       ].join('\n'),
     },
