@@ -76,7 +76,8 @@ export function InkToolbar({
   const { kind } = writingTools[writingTool];
   if (latestTools[kind] !== writingTool) setLatestTools({ ...latestTools, [kind]: writingTool });
 
-  const fits = (part: keyof typeof MIN_WIDTHS): boolean => (width ?? Infinity) >= MIN_WIDTHS[part];
+  const hasRoomFor = (part: keyof typeof MIN_WIDTHS): boolean =>
+    (width ?? Infinity) >= MIN_WIDTHS[part];
 
   function renderToolButton(tool: Tool): ReactElement {
     const isCurrent = tool === currentTool;
@@ -98,7 +99,7 @@ export function InkToolbar({
   }
 
   function renderStyleControls(): ReactElement {
-    if (!fits('quickStyle')) {
+    if (!hasRoomFor('quickStyle')) {
       return (
         <CurrentStyleButton
           tool={currentTool === 'eraser' ? 'eraser' : writingTool}
@@ -120,21 +121,23 @@ export function InkToolbar({
   return (
     <View style={styles.area} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       <ToolbarSurface aria-label={t('toolbar')} style={width === null && styles.unmeasured}>
-        {(fits('allTools') ? WRITING_TOOLS : Object.values(latestTools)).map(renderToolButton)}
+        {(hasRoomFor('allTools') ? WRITING_TOOLS : Object.values(latestTools)).map(
+          renderToolButton,
+        )}
         {renderToolButton('eraser')}
         {renderToolButton('lasso')}
         {hasImageTool && <ImageButton onImport={(image) => insertImage(editor, image)} />}
         {renderToolButton('laser')}
         <ToolbarDivider />
         {renderStyleControls()}
-        {hasHistoryButtons && fits('historyButtons') && (
+        {hasHistoryButtons && hasRoomFor('historyButtons') && (
           <>
             <ToolbarDivider />
             <InkHistoryButtons editor={editor} />
           </>
         )}
       </ToolbarSurface>
-      {hasHistoryButtons && !fits('historyButtons') && (
+      {hasHistoryButtons && !hasRoomFor('historyButtons') && (
         <ToolbarSurface
           aria-label={t('history')}
           style={[styles.history, { bottom: insets.bottom + spacing.md }]}

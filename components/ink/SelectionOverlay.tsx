@@ -136,7 +136,7 @@ export function SelectionOverlay(props: SelectionOverlayProps): ReactElement {
 
 const styles = StyleSheet.create({
   dragged: { transformOrigin: 'left top' },
-  outline: { position: 'absolute', zIndex: Z_INDEXES.live, borderWidth: 1.5, borderColor: primary },
+  outline: { position: 'absolute', zIndex: Z_INDEXES.live, borderWidth: 2, borderColor: primary },
   dashed: { borderStyle: 'dashed' },
   handle: {
     position: 'absolute',

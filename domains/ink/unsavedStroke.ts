@@ -5,7 +5,7 @@ import { isStorageFullError } from '@/core/errors';
 import type { Services } from '@/core/services';
 
 import type { Stroke } from './model';
-import { releaseStorageReserve } from './storageReserve';
+import { isStorageLow, releaseStorageReserve } from './storageReserve';
 
 export const RETRY_INTERVAL_MS = 2000;
 
@@ -68,7 +68,8 @@ export function startStrokeRetries(
     clearInterval(intervalId);
     if (!unsaved) return;
     intervalId = setInterval(retryStroke, RETRY_INTERVAL_MS);
-    if (isStorageFullError(unsaved.error))
+    // SQLite can also report a full disk as an I/O error.
+    if (isStorageFullError(unsaved.error) || isStorageLow(files))
       releaseStorageReserve(files).then(retryStroke, reportError);
   });
   return () => {

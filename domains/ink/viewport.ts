@@ -197,8 +197,8 @@ export function createViewport(
     if (view?.pageId === pageId) {
       camera = getViewCamera(layout, view, placed);
     } else {
-      const zoom = Math.min(1, view?.zoom ?? 1);
-      camera = getViewCamera(layout, { pageId, x: placed.width / 2, y: 0, zoom }, placed);
+      const zoom = layout.isContinuous && view ? view.zoom : 1;
+      camera = getViewCamera(layout, { pageId, x: 0, y: 0, zoom }, placed);
     }
     // A new `pages` array in the middle of a scroll must not interrupt it.
     if (isSettled || view?.pageId !== pageId) return settle();
