@@ -6,7 +6,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import { getAttachmentUri } from '@/core/files';
 import { useServices } from '@/core/services';
-import { inflateRect, intersectRects, type Rect } from '@/domains/ink/geometry';
+import { inflateRect, intersectRects, type Rect, type Size } from '@/domains/ink/geometry';
 import { getImageRect, getImageSourceRect } from '@/domains/ink/imageGeometry';
 import type { Stroke, SurfaceContent, SurfaceImage } from '@/domains/ink/model';
 import type { PageFrame } from '@/domains/ink/pageFrames';
@@ -99,7 +99,10 @@ const CommittedInk = memo(function CommittedInk({ strokes, frame }: StrokeLayerP
   );
 });
 
-export function toAbsoluteStyle({ x, y, width, height }: Rect, scale: number) {
+export function toAbsoluteStyle(
+  { x, y, width, height }: Rect,
+  scale: number,
+): Size & { left: number; top: number } {
   return { left: x * scale, top: y * scale, width: width * scale, height: height * scale };
 }
 
