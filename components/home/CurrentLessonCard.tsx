@@ -22,10 +22,16 @@ import { formatTimeRange } from '@/domains/planner/agenda';
 import { countMinutesUntil } from '@/domains/planner/dateRanges';
 import { getLastClassNote, getPlanSummary, getResumePoint } from '@/domains/planner/lessons';
 import type { CurrentLesson } from '@/domains/planner/occurrences';
-import { formatGroupTitle } from '@/domains/school/labels';
 import { applyOpacity, radii, shadows, spacing } from '@/tokens';
 
 const MINUTES_PER_HOUR = 60;
+
+/** The longest name that fits on one line of the card on a small phone. */
+const MAX_UNBROKEN_LENGTH = 14;
+
+function preventLineBreaks(name: string): string {
+  return name.length <= MAX_UNBROKEN_LENGTH ? name.replaceAll(' ', '\u00a0') : name;
+}
 
 export function CurrentLessonCard({
   occurrence,
@@ -72,7 +78,7 @@ export function CurrentLessonCard({
       </Row>
       <Column gap="xs">
         <Text role="heading" variant="heading" color="onPrimary" numberOfLines={3}>
-          {formatGroupTitle(group)}
+          {joinDetails(group.subject.name, preventLineBreaks(group.name))}
         </Text>
         <Text color="onPrimary" numberOfLines={3}>
           {details}

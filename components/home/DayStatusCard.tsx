@@ -81,7 +81,11 @@ export function DayStatusCard({
         />
       )}
       {day.dayOff?.reason === 'betweenTerms' && (
-        <ListRow title={t('planner:dayOff.editTerms')} onPress={onDayOffPress} />
+        <ListRow
+          title={t('planner:dayOff.editTerms')}
+          leading={<IconTile icon={IconCalendarEvent} accent="slate" />}
+          onPress={onDayOffPress}
+        />
       )}
     </StatusCard>
   );

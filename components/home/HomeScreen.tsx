@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BackupReminder } from '@/components/backup/BackupReminder';
 import { UpcomingEvents } from '@/components/calendar/UpcomingEvents';
+import { useTermLabel } from '@/components/calendar/useTermLabel';
 import { NoSubjectsState } from '@/components/school/NoSubjectsState';
 import { NotebookShelf } from '@/components/school/NotebookShelf';
 import { NoYearState } from '@/components/school/NoYearState';
@@ -21,7 +22,6 @@ import { formatDate } from '@/core/i18n/format';
 import { joinDetails } from '@/core/text';
 import { useCurrentMinute } from '@/core/useCurrentMinute';
 import { listRecentNotebooks } from '@/domains/notebooks/queries';
-import { containsDate } from '@/domains/planner/dateRanges';
 import { listPendingTasks } from '@/domains/planner/tasks';
 import { getCurrentYear, listTerms } from '@/domains/school/queries';
 import { listSubjects } from '@/domains/school/repository';
@@ -66,9 +66,7 @@ function Home(): ReactElement {
   const today = toCalendarDate(nowMs);
   const year = useLiveQuery(getCurrentYear, today);
   const subjects = useLiveQuery(listSubjects, year?.id ?? '');
-  const term = useLiveQuery(listTerms, year?.id ?? '').find((candidate) =>
-    containsDate(candidate, today),
-  );
+  const termLabel = useTermLabel(useLiveQuery(listTerms, year?.id ?? ''), today);
   /** Held here because the copy changes `year`, which replaces the card that opened the sheet. */
   const [sourceYearId, setSourceYearId] = useState<string | null>(null);
 
@@ -107,10 +105,7 @@ function Home(): ReactElement {
   return (
     <Screen
       title={t('title')}
-      context={joinDetails(
-        formatDate(today, 'full'),
-        term && t('common:term', { index: term.index }),
-      )}
+      context={joinDetails(formatDate(today, 'full'), termLabel)}
       actions={
         <>
           <SyncStatus />

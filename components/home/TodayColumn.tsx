@@ -5,8 +5,7 @@ import { AgendaRow } from '@/components/calendar/AgendaRow';
 import { DayNotices } from '@/components/calendar/DayNotices';
 import { useAgendaNavigation } from '@/components/calendar/useAgendaNavigation';
 import { openArea } from '@/components/shell/areas';
-import { TimetableSetupState } from '@/components/timetable/TimetableSetupState';
-import { Card, ListCard, Section } from '@/components/ui';
+import { ListCard, Section } from '@/components/ui';
 import { toCalendarDate } from '@/core/dates';
 import { useLiveQuery } from '@/core/db/useLiveQuery';
 import {
@@ -23,6 +22,7 @@ import type { SchoolYear } from '@/domains/school/schema';
 import { CurrentLessonCard } from './CurrentLessonCard';
 import { DayStatusCard } from './DayStatusCard';
 import { PendingTasks } from './PendingTasks';
+import { SetupCard } from './SetupCard';
 import { YearEndCard } from './YearEndCard';
 
 interface TodayColumnProps {
@@ -62,11 +62,7 @@ export function TodayColumn({
           onDayOffPress={navigation.getDayOffHandler(today)}
         />
       );
-    return (
-      <Card>
-        <TimetableSetupState yearId={year.id} />
-      </Card>
-    );
+    return <SetupCard yearId={year.id} />;
   }
 
   function renderItems(today: AgendaDay, items: AgendaItem[], isPast: boolean): ReactElement {

@@ -3,7 +3,15 @@ import IconTrash from '@tabler/icons-react-native/IconTrash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, IconButton, MissingState, runAction, Screen } from '@/components/ui';
+import {
+  Banner,
+  Button,
+  IconButton,
+  MissingState,
+  runAction,
+  Screen,
+  useWindowLayout,
+} from '@/components/ui';
 import { Columns } from '@/components/ui/Columns';
 import { useLiveQuery } from '@/core/db/useLiveQuery';
 import { useDatabase } from '@/core/services';
@@ -26,6 +34,7 @@ export interface LessonScreenProps {
 export function UnscheduledPlanScreen({ lessonKey, onKeyChange }: LessonScreenProps): ReactElement {
   const { t } = useTranslation(['planner', 'common']);
   const database = useDatabase();
+  const { isTablet } = useWindowLayout();
   const lesson = useLiveQuery(getUnscheduledLesson, lessonKey);
   const group = useLiveQuery(getGroup, lesson?.groupId ?? '');
   const [isScheduling, setIsScheduling] = useState(false);
@@ -33,6 +42,14 @@ export function UnscheduledPlanScreen({ lessonKey, onKeyChange }: LessonScreenPr
 
   const isReadOnly = group.year.isArchived;
   const contentProps = { lessonKey, content: lesson, isReadOnly };
+  const scheduleButton = (
+    <Button
+      fill={!isTablet}
+      icon={IconCalendarRepeat}
+      label={t('unscheduled.schedule')}
+      onPress={() => setIsScheduling(true)}
+    />
+  );
   return (
     <Screen
       hasBackButton
@@ -40,28 +57,22 @@ export function UnscheduledPlanScreen({ lessonKey, onKeyChange }: LessonScreenPr
       context={group.subject.name}
       actions={
         !isReadOnly && (
-          <IconButton
-            variant="outlined"
-            icon={IconTrash}
-            label={t('common:action.delete')}
-            onPress={() =>
-              runAction(() => deleteLessonWithUndo(database, lesson.id, t('unscheduled.deleted')))
-            }
-          />
+          <>
+            {isTablet && scheduleButton}
+            <IconButton
+              variant="outlined"
+              icon={IconTrash}
+              label={t('common:action.delete')}
+              onPress={() =>
+                runAction(() => deleteLessonWithUndo(database, lesson.id, t('unscheduled.deleted')))
+              }
+            />
+          </>
         )
       }
-      footer={
-        !isReadOnly && (
-          <Button
-            fill
-            icon={IconCalendarRepeat}
-            label={t('unscheduled.schedule')}
-            onPress={() => setIsScheduling(true)}
-          />
-        )
-      }
+      footer={!isReadOnly && !isTablet && scheduleButton}
     >
-      <Banner message={t('unscheduled.overflow')} />
+      <Banner message={t('unscheduled.overflowNotice')} />
       <Columns
         start={<PlanFields {...contentProps} />}
         end={

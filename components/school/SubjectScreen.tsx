@@ -1,12 +1,10 @@
 import IconPlus from '@tabler/icons-react-native/IconPlus';
-import IconUsers from '@tabler/icons-react-native/IconUsers';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
   Button,
-  EmptyState,
   IconTile,
   ListCard,
   ListRow,
@@ -27,6 +25,7 @@ import { ArchivedBanner } from './ArchivedBanner';
 import { CardGrid } from './CardGrid';
 import { countActiveStudents } from './groupCounts';
 import { GroupSheet } from './GroupSheet';
+import { NoGroupsState } from './NoGroupsState';
 import { RecordMenu } from './RecordMenu';
 import { getSubjectIcon } from './subjectIcons';
 import { SubjectSheet } from './SubjectSheet';
@@ -39,8 +38,9 @@ function GroupCard({ group }: { group: GroupDetails }): ReactElement {
   const units = useLiveQuery(listUnits, group.id);
   const studentCount = useLiveQuery(countActiveStudents, [group.id]);
   const subtitle = joinDetails(
-    formatCurriculumLevel(group.curriculumLevel),
-    studentCount > 0 && t('count.students', { count: studentCount }),
+    studentCount > 0
+      ? t('count.students', { count: studentCount })
+      : formatCurriculumLevel(group.curriculumLevel),
     units.length === 0 ? t('group.noUnits') : t('count.units', { count: units.length }),
   );
   return (
@@ -73,11 +73,20 @@ function GroupCard({ group }: { group: GroupDetails }): ReactElement {
   );
 }
 
-export function SubjectScreen({ subjectId }: { subjectId: string }): ReactElement {
+interface SubjectScreenProps {
+  subjectId: string;
+  /** Opens the form of a new group at once. */
+  startsWithGroupForm: boolean;
+}
+
+export function SubjectScreen({
+  subjectId,
+  startsWithGroupForm,
+}: SubjectScreenProps): ReactElement {
   const { t } = useTranslation('school');
   const { isTablet } = useWindowLayout();
   const subject = useLiveQuery(getSubject, subjectId);
-  const [isAddingGroup, setIsAddingGroup] = useState(false);
+  const [isAddingGroup, setIsAddingGroup] = useState(startsWithGroupForm);
   if (!subject) return <MissingState />;
 
   const { year, groups } = subject;
@@ -106,15 +115,7 @@ export function SubjectScreen({ subjectId }: { subjectId: string }): ReactElemen
         <Button variant="tonal" {...addAction} />
       )}
       {groups.length === 0 ? (
-        <EmptyState
-          icon={IconUsers}
-          accent={subject.color}
-          title={t('group.emptyTitle')}
-          message={t('group.emptyMessage')}
-          action={
-            year.isArchived ? undefined : { label: t('group.add'), onPress: addAction.onPress }
-          }
-        />
+        <NoGroupsState subject={subject} onAdd={year.isArchived ? undefined : addAction.onPress} />
       ) : (
         <CardGrid>
           {groups.map((group) => (

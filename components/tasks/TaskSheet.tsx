@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import IconCalendar from '@tabler/icons-react-native/IconCalendar';
 import IconTrash from '@tabler/icons-react-native/IconTrash';
 import { useState, type ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -30,7 +30,12 @@ import {
 
 import { LessonField, type TaskFieldProps } from './LessonField';
 
-function DueDateField({ today, value, onChange }: TaskFieldProps): ReactElement {
+function DueDateField({
+  today,
+  value,
+  hasLesson,
+  onChange,
+}: TaskFieldProps & { hasLesson: boolean }): ReactElement {
   const { t } = useTranslation(['tasks', 'common']);
   const [isPicking, setIsPicking] = useState(false);
   const presets = [
@@ -40,7 +45,10 @@ function DueDateField({ today, value, onChange }: TaskFieldProps): ReactElement 
   ];
   const customDate = presets.some(({ date }) => date === value) ? null : value;
   return (
-    <Field label={t('form.dueDate')}>
+    <Field
+      label={t('form.dueDate')}
+      hint={hasLesson && !value ? t('form.dueWithLesson') : undefined}
+    >
       <Row role="radiogroup" aria-label={t('form.dueDate')} gap="sm" wrap>
         {presets.map(({ date, label }) => (
           <Chip
@@ -94,6 +102,7 @@ export function TaskSheet({ task, lessonKey, onClose }: TaskSheetProps): ReactEl
       lessonKey: task?.lesson ? task.lessonId : (lessonKey ?? null),
     },
   });
+  const hasLesson = !!useWatch({ control, name: 'lessonKey' });
 
   const saveTask = handleSubmit((values) => {
     if (task) updateTask(database, task.id, values);
@@ -129,7 +138,12 @@ export function TaskSheet({ task, lessonKey, onClose }: TaskSheetProps): ReactEl
         control={control}
         name="dueDate"
         render={({ field }) => (
-          <DueDateField today={today} value={field.value ?? null} onChange={field.onChange} />
+          <DueDateField
+            today={today}
+            hasLesson={hasLesson}
+            value={field.value ?? null}
+            onChange={field.onChange}
+          />
         )}
       />
       <Controller

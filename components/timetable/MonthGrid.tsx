@@ -6,7 +6,6 @@ import { getItemAccent } from '@/components/calendar/agendaPresentation';
 import { Card, createThemedStyles, Row, Text, useTheme, useWindowLayout } from '@/components/ui';
 import { i18n } from '@/core/i18n';
 import { formatDate } from '@/core/i18n/format';
-import { joinDetails } from '@/core/text';
 import { isCancelledItem, type AgendaDay } from '@/domains/planner/agenda';
 import { isWeekend } from '@/domains/planner/dateRanges';
 import { applyOpacity, radii, spacing, TINT_OPACITY, type AccentName } from '@/tokens';
@@ -20,7 +19,7 @@ const MAX_LINE_COUNTS = { landscape: 4, portrait: 6 };
 function formatShortDayOff({ dayOff, weekday }: AgendaDay): string | null {
   if (dayOff?.reason === 'holiday') return dayOff.event.title;
   return dayOff?.reason === 'betweenTerms' && !isWeekend(weekday)
-    ? i18n.t('planner:dayOff.betweenTerms')
+    ? i18n.t('planner:dayOff.title')
     : null;
 }
 
@@ -35,7 +34,7 @@ function listLines(day: AgendaDay): { text: string; accent: AccentName }[] {
       ...items.filter(({ type }) => type === 'meeting'),
       ...items.filter(({ type }) => type === 'class'),
     ].map((item) => ({
-      text: joinDetails(item.startTime, item.title),
+      text: `${item.startTime} ${item.title}`,
       accent: getItemAccent(item),
     })),
   ];

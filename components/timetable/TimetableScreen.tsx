@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { WIDE_LAYOUT_MIN_WIDTH } from '@/components/calendar/layout';
 import { UpcomingEvents } from '@/components/calendar/UpcomingEvents';
 import { useAgendaNavigation } from '@/components/calendar/useAgendaNavigation';
+import { useTermLabel } from '@/components/calendar/useTermLabel';
 import { NoYearState } from '@/components/school/NoYearState';
 import {
   Banner,
@@ -28,7 +29,7 @@ import {
   hasOwnEntries,
   selectVisibleDays,
 } from '@/domains/planner/agenda';
-import { containsDate, getMonthGridRange, getWeekRange } from '@/domains/planner/dateRanges';
+import { getMonthGridRange, getWeekRange } from '@/domains/planner/dateRanges';
 import { getTimetable } from '@/domains/planner/timetable';
 import { getCurrentYear, listYears } from '@/domains/school/queries';
 import type { SchoolYear } from '@/domains/school/schema';
@@ -69,7 +70,7 @@ function Calendar({
 
   const weekDays = selectVisibleDays(agenda.days, isTablet ? undefined : date);
   const selectedDay = agenda.days.find((day) => day.date === date);
-  const term = agenda.terms.find((candidate) => containsDate(candidate, date));
+  const termLabel = useTermLabel(agenda.terms, date);
   const isEmpty = needsSetup && isWeek && !agenda.days.some(hasOwnEntries);
   const isHeaderWide = width >= WIDE_LAYOUT_MIN_WIDTH;
 
@@ -144,7 +145,7 @@ function Calendar({
       context={joinDetails(
         isWeek ? formatDaysRange(weekDays) : formatDate(date, 'monthYear'),
         year.id !== defaultYear.id && year.name,
-        term && t('common:term', { index: term.index }),
+        termLabel,
       )}
       isScrollable={!(isTablet && isWeek)}
       actions={

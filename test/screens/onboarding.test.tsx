@@ -1,7 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { createBackup } from '@/domains/backup/createBackup';
 import { listYears } from '@/domains/school/queries';
+import { getRegion } from '@/domains/school/region';
 import { onboardingCompletedPreference } from '@/domains/settings/preferences';
 import { runSync } from '@/domains/sync/engine';
 import { getSyncState, saveSyncDirectory } from '@/domains/sync/syncState';
@@ -27,6 +28,15 @@ it('turns sync on in the last step', async () => {
 
   expect(await screen.findByText('Add your subjects')).toBeOnTheScreen();
   expect(getSyncState(services.database)).not.toBeNull();
+});
+
+it('stores the chosen region', async () => {
+  await renderApp(services);
+  await pressButtons('Get started');
+
+  await fireEvent(screen.getByLabelText('Region'), 'valueChange', 'es-ga');
+
+  expect(getRegion(services.database)).toBe('es-ga');
 });
 
 it('creates one year on a double tap of Continue', async () => {

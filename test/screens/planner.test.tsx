@@ -7,9 +7,10 @@ import { saveEvent } from '@/domains/planner/events';
 import { ensureLesson, setLessonStatus } from '@/domains/planner/lessons';
 import { listPendingTasks } from '@/domains/planner/tasks';
 import { getTimetable } from '@/domains/planner/timetable';
-import { listGroups } from '@/domains/school/queries';
+import { listGroups, listYears } from '@/domains/school/queries';
 import { deleteSchoolRecord, setYearArchived } from '@/domains/school/repository';
 import { onboardingCompletedPreference } from '@/domains/settings/preferences';
+import { createUnit } from '@/domains/units/repository';
 
 import { createEventValues, createPlannerFixture, type PlannerFixture } from '../fixtures/planner';
 import { pressTwice } from './pressTwice';
@@ -157,18 +158,65 @@ it('links a task to the last class of the year', async () => {
   expect(listPendingTasks(fixture.database)).toMatchObject([{ lesson: { date: '2027-06-22' } }]);
 });
 
-it('starts next year with the groups of this one', async () => {
-  await renderApp(services, '/years');
-  await fireEvent.press(screen.getByRole('button', { name: 'Options for 2026–27' }));
-  await selectMenuItem('Start next year from this one');
-  // Unlike `fireEvent`, `userEvent` does not await the handler, which waits for a fake timer.
-  await userEvent.press(screen.getByRole('button', { name: 'Start the year' }));
+describe('the list of years', () => {
+  async function selectYearAction(name: string | RegExp): Promise<void> {
+    await renderApp(services, '/years');
+    await fireEvent.press(screen.getByRole('button', { name: 'Options for 2026–27' }));
+    await selectMenuItem(name);
+  }
 
-  expect(await screen.findByText('2027–28')).toBeOnTheScreen();
-  expect(listGroups(fixture.database).map(({ year, name }) => `${year.name} ${name}`)).toEqual([
-    '2027–28 2º ESO B',
-    '2026–27 2º ESO B',
-  ]);
+  it('renames a year', async () => {
+    await selectYearAction('Edit school year');
+    await fireEvent.changeText(screen.getByLabelText('Name'), 'First year');
+    await fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+    expect(listYears(fixture.database)).toMatchObject([{ name: 'First year' }]);
+  });
+
+  it('archives a year', async () => {
+    await selectYearAction(/^Archive/);
+    expect(screen.getByText('Archived')).toBeOnTheScreen();
+  });
+
+  it('starts next year with the groups of this one', async () => {
+    await selectYearAction(en.units.nextYear.title);
+    // Unlike `fireEvent`, `userEvent` does not await the handler, which waits for a fake timer.
+    await userEvent.press(screen.getByRole('button', { name: en.units.nextYear.submit }));
+
+    expect(await screen.findByText('2027–28')).toBeOnTheScreen();
+    expect(listGroups(fixture.database).map(({ year, name }) => `${year.name} ${name}`)).toEqual([
+      '2027–28 2º ESO B',
+      '2026–27 2º ESO B',
+    ]);
+  });
+});
+
+describe('a subject', () => {
+  it('shows its groups with their units', async () => {
+    createUnit(fixture.database, fixture.groupId, 'Fractions');
+    await renderApp(services, `/subject/${fixture.subjectId}`);
+    expect(screen.getByText('2º ESO B')).toBeOnTheScreen();
+    expect(screen.getByText('Fractions')).toBeOnTheScreen();
+  });
+
+  it('proposes the next group of the series, with its level', async () => {
+    await renderApp(services, `/subject/${fixture.subjectId}?action=addGroup`);
+    await fireEvent.press(screen.getByRole('button', { name: 'Create' }));
+    expect(listGroups(fixture.database)[1]).toMatchObject({
+      name: '2º ESO C',
+      curriculumLevel: 'eso-2',
+    });
+  });
+});
+
+it('shows a new meeting in the timetable', async () => {
+  await renderApp(services, '/timetable');
+  await fireEvent.press(screen.getByRole('button', { name: 'Add to the calendar' }));
+  await selectMenuItem(en.planner.event.add.meeting);
+  await fireEvent.changeText(screen.getByLabelText('Title'), 'Staff meeting');
+  await fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  expect(
+    screen.getByRole('button', { name: 'Staff meeting · Tue 19 · 16:00–17:00' }),
+  ).toBeOnTheScreen();
 });
 
 it('keeps a scheduled timetable when the current one is edited', async () => {

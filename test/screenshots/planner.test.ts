@@ -2,6 +2,7 @@ import { createDemoId, demoGroupIds, demoSubjectIds, demoYearId } from '@/dev/de
 
 import {
   getButton,
+  getText,
   installApp,
   pickDateTime,
   restartApp,
@@ -37,9 +38,19 @@ defineScreenshots('onboarding', async ({ page, text, capture }) => {
   await getButton(page, text.common.action.create).click();
   await capture('subject', 'empty');
   await restartApp(page, '/');
+  await capture('home', 'no-groups');
+  await getButton(page, text.school.group.add).click();
+  await page.getByRole('textbox', { name: text.school.group.name }).fill('1º Bachillerato A');
+  await capture('group', 'form');
+  await getButton(page, text.common.action.create).click();
+  await getText(page, '1º Bachillerato A').waitFor();
+  await restartApp(page, '/');
   await capture('home', 'no-timetable');
   await getButton(page, text.planner.setup.action).click();
+  await getText(page, text.planner.periods.subtitle).waitFor();
   await capture('timetable-editor', 'periods');
+  await restartApp(page, '/tasks');
+  await capture('tasks', 'empty');
 });
 
 defineScreenshots('timetable', async ({ page, text, capture }) => {
@@ -52,6 +63,11 @@ defineScreenshots('timetable', async ({ page, text, capture }) => {
   await capture('lesson', 'menu');
   await selectMenuItem(page, planner.copy.action);
   await capture('lesson', 'copy');
+  await getButton(page, text.common.action.close).click();
+  await getButton(page, planner.lesson.options).click();
+  await selectMenuItem(page, planner.lesson.cancel);
+  await getText(page, planner.lesson.cancelTitle).waitFor();
+  await capture('lesson', 'cancel');
   await restartApp(page, '/timetable');
   await capture('timetable', 'week');
   await page.getByRole('radio', { name: planner.view.month, exact: true }).click();
@@ -59,6 +75,11 @@ defineScreenshots('timetable', async ({ page, text, capture }) => {
   await getButton(page, planner.event.addToCalendar).click();
   await selectMenuItem(page, planner.event.add.holiday);
   await capture('timetable', 'holiday-form');
+  await getButton(page, text.common.action.close).click();
+  await getButton(page, planner.event.addToCalendar).click();
+  await selectMenuItem(page, planner.extra.add);
+  await getText(page, planner.field.starts).waitFor();
+  await capture('timetable', 'extra-class-form');
   await restartApp(page, `/timetable-editor/${demoYearId}`);
   await capture('timetable-editor', 'default');
   await getButton(page, planner.editor.otherTime).click();
@@ -106,6 +127,8 @@ defineScreenshots('school', async ({ page, text, capture }) => {
   await capture('home', 'day-off');
   await setCondition(page, 'clock', '2027-03-23T09:00');
   await capture('home', 'between-terms');
+  await setCondition(page, 'clock', '2027-07-01T09:00');
+  await capture('home', 'year-over');
 });
 
 defineScreenshots('overflow', async ({ page, text, capture }) => {

@@ -4,6 +4,6 @@ import type { ReactElement } from 'react';
 import { SubjectScreen } from '@/components/school/SubjectScreen';
 
 export default function SubjectRoute(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  return <SubjectScreen subjectId={id} />;
+  const { id, action } = useLocalSearchParams<{ id: string; action?: string }>();
+  return <SubjectScreen subjectId={id} startsWithGroupForm={action === 'addGroup'} />;
 }

@@ -1,5 +1,5 @@
 import { usePreventRemove } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet, navigateBack } from '@/components/ui';
@@ -19,7 +19,12 @@ export function useDiscardGuard(isDirty: boolean): DiscardGuard {
     setStatus('asking'),
   );
 
+  /** Keeps the second press of a double tap from leaving the previous screen too. */
+  const hasLeftRef = useRef(false);
+
   function leaveScreen(): void {
+    if (hasLeftRef.current) return;
+    hasLeftRef.current = true;
     setStatus('leaving');
     disablePrevention();
     navigateBack();
