@@ -192,7 +192,7 @@ describe('the list of years', () => {
 
 describe('a subject', () => {
   it('shows its groups with their units', async () => {
-    createUnit(fixture.database, fixture.groupId, 'Fractions');
+    createUnit(fixture.database, { groupId: fixture.groupId, title: 'Fractions' });
     await renderApp(services, `/subject/${fixture.subjectId}`);
     expect(screen.getByText('2º ESO B')).toBeOnTheScreen();
     expect(screen.getByText('Fractions')).toBeOnTheScreen();
