@@ -7,9 +7,9 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   CheckboxRow,
-  FormSheet,
   FormTextField,
   ListCard,
+  RecordSheet,
   runAction,
   SegmentedControl,
   showToast,
@@ -70,7 +70,7 @@ export function EventSheet({
   const { t } = useTranslation(['planner', 'common']);
   const { database, clock } = useServices();
   const defaultDate = initialDate ?? toCalendarDate(clock.now());
-  const { control, handleSubmit, formState, setValue } = useForm({
+  const form = useForm({
     resolver: zodResolver(eventSchema),
     defaultValues: {
       kind: event?.kind ?? initialKind,
@@ -83,14 +83,9 @@ export function EventSheet({
       shouldMovePlans: true,
     },
   });
+  const { control, setValue } = form;
   const [kind, startDate, endDate] = useWatch({ control, name: ['kind', 'startDate', 'endDate'] });
   const isHoliday = kind === 'holiday';
-
-  const submitEvent = handleSubmit((values) => {
-    const change = saveEvent(database, values, event?.id);
-    onClose();
-    showShiftToast(change, t('event.saved'));
-  });
 
   function removeEvent(eventId: string): void {
     const { undo } = deleteEvent(database, eventId);
@@ -111,10 +106,10 @@ export function EventSheet({
     />
   );
   return (
-    <FormSheet
+    <RecordSheet
       title={t(event ? `event.kind.${kind}` : `event.add.${kind}`)}
-      isDirty={formState.isDirty}
-      onSubmit={submitEvent}
+      form={form}
+      onSave={(values) => showShiftToast(saveEvent(database, values, event?.id), t('event.saved'))}
       onClose={onClose}
     >
       {!event && (
@@ -167,6 +162,6 @@ export function EventSheet({
           onPress={() => runAction(() => removeEvent(event.id))}
         />
       )}
-    </FormSheet>
+    </RecordSheet>
   );
 }

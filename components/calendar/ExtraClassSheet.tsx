@@ -4,7 +4,7 @@ import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { openLesson } from '@/components/lessons/navigation';
-import { FormSheet, SelectField } from '@/components/ui';
+import { RecordSheet, SelectField } from '@/components/ui';
 import type { CalendarDate } from '@/core/dates';
 import { useLiveQuery } from '@/core/db/useLiveQuery';
 import { useDatabase } from '@/core/services';
@@ -31,7 +31,7 @@ export function ExtraClassSheet({
   const { t } = useTranslation(['planner', 'common']);
   const database = useDatabase();
   const groups = useLiveQuery(listGroups, year.id);
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(extraClassSchema),
     defaultValues: {
       groupId: '',
@@ -41,17 +41,13 @@ export function ExtraClassSheet({
       room: '',
     },
   });
-  const submitClass = handleSubmit((values) => {
-    const lessonId = createExtraClass(database, values);
-    onClose();
-    openLesson(lessonId);
-  });
+  const { control } = form;
   return (
-    <FormSheet
+    <RecordSheet
       title={t('extra.add')}
       submitLabel={t('common:action.add')}
-      isDirty={formState.isDirty}
-      onSubmit={submitClass}
+      form={form}
+      onSave={(values) => openLesson(createExtraClass(database, values))}
       onClose={onClose}
     >
       <Controller
@@ -76,6 +72,6 @@ export function ExtraClassSheet({
       />
       <FormTimeRangeFields control={control} />
       <FormRoomField control={control} name="room" />
-    </FormSheet>
+    </RecordSheet>
   );
 }

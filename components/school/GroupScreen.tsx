@@ -133,7 +133,6 @@ function NotebooksSection({ group }: { group: GroupDetails }): ReactElement {
 }
 
 export function GroupScreen({ groupId }: { groupId: string }): ReactElement {
-  const { t } = useTranslation('school');
   const group = useLiveQuery(getGroup, groupId);
   const { isTablet } = useWindowLayout();
   if (!group) return <MissingState />;

@@ -73,6 +73,7 @@ export function GroupSheet({
         label={t('group.name')}
         placeholder={t('group.namePlaceholder')}
         autoFocus={!group}
+        selectTextOnFocus={!group}
         onChangeText={changeName}
       />
       <Controller

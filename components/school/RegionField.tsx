@@ -22,7 +22,8 @@ export function RegionField(): ReactElement {
     <Field label={t('region.label')} hint={t('region.hint')}>
       <View style={inputStyles.input}>
         <Picker
-          aria-label={t('region.label')}
+          // The native pickers do not forward `aria-label`.
+          accessibilityLabel={t('region.label')}
           prompt={t('region.label')}
           selectedValue={region}
           onValueChange={(value) => runAction(() => setRegion(database, value))}

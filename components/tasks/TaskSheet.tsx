@@ -10,8 +10,8 @@ import {
   Chip,
   DateTimeDialog,
   Field,
-  FormSheet,
   FormTextField,
+  RecordSheet,
   Row,
   runAction,
   showToast,
@@ -26,6 +26,7 @@ import {
   taskSchema,
   updateTask,
   type TaskDetails,
+  type TaskValues,
 } from '@/domains/planner/tasks';
 
 import { LessonField, type TaskFieldProps } from './LessonField';
@@ -94,7 +95,7 @@ export function TaskSheet({ task, lessonKey, onClose }: TaskSheetProps): ReactEl
   const { t } = useTranslation(['tasks', 'common']);
   const { database, clock } = useServices();
   const today = toCalendarDate(clock.now());
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(taskSchema),
     defaultValues: {
       title: task?.title ?? '',
@@ -102,13 +103,18 @@ export function TaskSheet({ task, lessonKey, onClose }: TaskSheetProps): ReactEl
       lessonKey: task?.lesson ? task.lessonId : (lessonKey ?? null),
     },
   });
+  const { control } = form;
   const hasLesson = !!useWatch({ control, name: 'lessonKey' });
 
-  const saveTask = handleSubmit((values) => {
-    if (task) updateTask(database, task.id, values);
-    else createTask(database, values);
+  function saveTask(values: TaskValues): void {
+    if (task) return updateTask(database, task.id, values);
+    createTask(database, values);
+    showToast({ message: t('added') });
+  }
+
+  const submitFromKeyboard = form.handleSubmit((values) => {
+    saveTask(values);
     onClose();
-    if (!task) showToast({ message: t('added') });
   });
 
   function removeTask(taskId: string): void {
@@ -118,11 +124,11 @@ export function TaskSheet({ task, lessonKey, onClose }: TaskSheetProps): ReactEl
   }
 
   return (
-    <FormSheet
+    <RecordSheet
       title={t(task ? 'edit' : 'new')}
       submitLabel={task ? undefined : t('add')}
-      isDirty={formState.isDirty}
-      onSubmit={saveTask}
+      form={form}
+      onSave={saveTask}
       onClose={onClose}
     >
       <FormTextField
@@ -132,7 +138,7 @@ export function TaskSheet({ task, lessonKey, onClose }: TaskSheetProps): ReactEl
         placeholder={t('form.titlePlaceholder')}
         autoFocus={!task}
         returnKeyType="done"
-        onSubmitEditing={() => runAction(saveTask)}
+        onSubmitEditing={() => runAction(submitFromKeyboard)}
       />
       <Controller
         control={control}
@@ -161,6 +167,6 @@ export function TaskSheet({ task, lessonKey, onClose }: TaskSheetProps): ReactEl
           onPress={() => runAction(() => removeTask(task.id))}
         />
       )}
-    </FormSheet>
+    </RecordSheet>
   );
 }

@@ -13,6 +13,7 @@ import { applyOpacity, radii, spacing, TINT_OPACITY, type AccentName } from '@/t
 import { DayCell, DayDots, DayNumber } from './DayCell';
 import type { DayPickerProps } from './WeekStrip';
 
+const EN_SPACE = '\u2002';
 const DAYS_PER_WEEK = 7;
 const MAX_LINE_COUNTS = { landscape: 4, portrait: 6 };
 
@@ -34,7 +35,7 @@ function listLines(day: AgendaDay): { text: string; accent: AccentName }[] {
       ...items.filter(({ type }) => type === 'meeting'),
       ...items.filter(({ type }) => type === 'class'),
     ].map((item) => ({
-      text: `${item.startTime} ${item.title}`,
+      text: `${item.startTime}${EN_SPACE}${item.title}`,
       accent: getItemAccent(item),
     })),
   ];

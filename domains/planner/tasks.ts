@@ -16,7 +16,7 @@ export const taskSchema = z.object({
   lessonKey: z.string().nullish(),
 });
 
-type TaskValues = z.infer<typeof taskSchema>;
+export type TaskValues = z.infer<typeof taskSchema>;
 
 export interface TaskDetails extends Task {
   /** Null without a lesson, and when the lesson is deleted, directly or through its group. */

@@ -10,8 +10,8 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   Column,
-  FormSheet,
   MenuButton,
+  RecordSheet,
   Row,
   Stepper,
   Text,
@@ -41,10 +41,11 @@ interface PeriodsSheetProps {
 
 export function PeriodsSheet({ periods, onSave, onClose }: PeriodsSheetProps): ReactElement {
   const { t } = useTranslation(['planner', 'common']);
-  const { control, handleSubmit, formState, setValue } = useForm({
+  const form = useForm({
     resolver: zodResolver(schoolDaySchema),
     defaultValues: toSchoolDay(periods),
   });
+  const { control, setValue } = form;
   const [startTime, rows] = useWatch({ control, name: ['startTime', 'rows'] });
   const times = calculatePeriodTimes({ startTime, rows });
   const setRows = (nextRows: PeriodRow[]): void =>
@@ -98,12 +99,12 @@ export function PeriodsSheet({ periods, onSave, onClose }: PeriodsSheetProps): R
   }
 
   return (
-    <FormSheet
+    <RecordSheet
       title={t('periods.title')}
       subtitle={t('periods.subtitle')}
       submitLabel={t('common:action.done')}
-      isDirty={formState.isDirty}
-      onSubmit={handleSubmit((schoolDay) => onSave(calculatePeriodTimes(schoolDay)))}
+      form={form}
+      onSave={(schoolDay) => onSave(calculatePeriodTimes(schoolDay))}
       onClose={onClose}
     >
       <Controller
@@ -139,6 +140,6 @@ export function PeriodsSheet({ periods, onSave, onClose }: PeriodsSheetProps): R
           onPress={() => setRows([...rows, TYPICAL_BREAK])}
         />
       </Row>
-    </FormSheet>
+    </RecordSheet>
   );
 }

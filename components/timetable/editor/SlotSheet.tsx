@@ -5,7 +5,7 @@ import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormRoomField, FormTimeRangeFields } from '@/components/calendar/formFields';
-import { Button, FormSheet, FormTextField, SelectField } from '@/components/ui';
+import { Button, FormTextField, RecordSheet, SelectField } from '@/components/ui';
 import { MAX_TITLE_LENGTH } from '@/core/validation';
 import { formatWeekday } from '@/domains/planner/agenda';
 import { formatSlotTitle, slotSchema, type SlotDraft } from '@/domains/planner/timetable';
@@ -30,10 +30,11 @@ export function SlotSheet({
   onClose,
 }: SlotSheetProps): ReactElement {
   const { t } = useTranslation(['planner', 'common']);
-  const { control, handleSubmit, formState, setValue } = useForm({
+  const form = useForm({
     resolver: zodResolver(slotSchema),
     defaultValues: slot,
   });
+  const { control, setValue } = form;
   const [kind, groupId] = useWatch({ control, name: ['kind', 'groupId'] });
 
   function selectType(typeId: string): void {
@@ -45,11 +46,11 @@ export function SlotSheet({
   }
 
   return (
-    <FormSheet
+    <RecordSheet
       title={t(onRemove ? 'editor.editSlot' : 'editor.newSlot')}
       submitLabel={t('common:action.done')}
-      isDirty={formState.isDirty}
-      onSubmit={handleSubmit(onSave)}
+      form={form}
+      onSave={onSave}
       onClose={onClose}
     >
       <SelectField
@@ -89,6 +90,6 @@ export function SlotSheet({
           onPress={onRemove}
         />
       )}
-    </FormSheet>
+    </RecordSheet>
   );
 }

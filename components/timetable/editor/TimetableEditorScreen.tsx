@@ -141,7 +141,6 @@ function VersionEditor({
   function changePeriods(newPeriods: PeriodTimes[]): void {
     setSlots(slots.map((slot) => retimeSlot(slot, periods, newPeriods)));
     setPeriods(newPeriods);
-    setOpenSheet(null);
   }
 
   function saveChanges({ validFrom, validUntil }: Validity): void {
