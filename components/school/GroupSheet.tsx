@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormTextField, SelectField } from '@/components/ui';
-import { RecordSheet } from '@/components/ui/RecordSheet';
+import { FormTextField, RecordSheet, SelectField } from '@/components/ui';
 import { useDatabase } from '@/core/services';
 import { curriculumLevels, inferCurriculumLevel } from '@/domains/school/curriculumLevels';
 import { formatCurriculumLevel } from '@/domains/school/labels';

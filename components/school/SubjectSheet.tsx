@@ -5,8 +5,15 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AccentPicker, Field, FormTextField, IconTile, Row, Touchable } from '@/components/ui';
-import { RecordSheet } from '@/components/ui/RecordSheet';
+import {
+  AccentPicker,
+  Field,
+  FormTextField,
+  IconTile,
+  RecordSheet,
+  Row,
+  Touchable,
+} from '@/components/ui';
 import { useLiveQuery } from '@/core/db/useLiveQuery';
 import { useDatabase } from '@/core/services';
 import {

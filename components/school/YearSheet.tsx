@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RecordSheet } from '@/components/ui/RecordSheet';
+import { RecordSheet } from '@/components/ui';
 import { useServices } from '@/core/services';
 import { listYears } from '@/domains/school/queries';
 import {

@@ -2,7 +2,7 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { createBackup } from '@/domains/backup/createBackup';
 import { listYears } from '@/domains/school/queries';
-import { getRegion, regions } from '@/domains/school/region';
+import { getRegion } from '@/domains/school/region';
 import { onboardingCompletedPreference } from '@/domains/settings/preferences';
 import { runSync } from '@/domains/sync/engine';
 import { getSyncState, saveSyncDirectory } from '@/domains/sync/syncState';
@@ -34,9 +34,7 @@ it('stores the chosen region', async () => {
   await renderApp(services);
   await pressButtons('Get started');
 
-  await fireEvent(screen.getByLabelText('Region'), 'change', {
-    nativeEvent: { newValue: 'es-ga', position: regions.indexOf('es-ga') },
-  });
+  await fireEvent(screen.getByLabelText('Region'), 'valueChange', 'es-ga');
 
   expect(getRegion(services.database)).toBe('es-ga');
 });
