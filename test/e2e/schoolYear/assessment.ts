@@ -102,10 +102,11 @@ export function defineAssessmentTests(getPage: () => Page): void {
     const page = getPage();
     await setCondition(page, 'clock', '2026-12-16T16:00');
     await openMeeting(page);
-    await pressButtons(page, gradebook.meeting.confirmAll);
     await expect(getGradeCell(page, SECOND_STUDENT, gradebook.meeting.officialMark)).toHaveText(
       'IN',
     );
+    await pressButtons(page, gradebook.meeting.confirmAll);
+    await expect(getActiveText(page, gradebook.meeting.confirmed)).toBeVisible();
     await pressButtons(page, gradebook.report.title);
     const report = await captureSharedFile(page, () =>
       selectMenuItem(page, gradebook.report.group),

@@ -117,6 +117,7 @@ test('school year: a lost tablet is replaced from the backup made on the phone',
   const backupFile = await captureSharedFile(phone, () =>
     pressButtons(phone, backup.create.action),
   );
+  await pressButtons(phone, backup.confirmation.saved);
 
   tablet = await installOnNewDevice(browser, TABLET_VIEWPORT, '2027-03-02T17:00', pageErrors);
   await pressButtons(tablet, onboarding.welcome.existing);
