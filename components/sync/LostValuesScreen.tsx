@@ -119,7 +119,7 @@ export function LostValuesScreen(): ReactElement {
           }
           renderItem={({ item }) =>
             'purgeId' in item ? (
-              <PurgeConflictCard conflict={item} />
+              <PurgeConflictCard key={item.purgeId} conflict={item} />
             ) : (
               <LostValueCard lostValue={item} />
             )

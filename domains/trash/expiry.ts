@@ -1,5 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { and, lt } from 'drizzle-orm';
+import { lt } from 'drizzle-orm';
 
 import type { SyncedTable } from '@/core/db/columns';
 import type { Database } from '@/core/db/database';
@@ -13,6 +13,7 @@ import { materials } from '@/domains/units/schema';
 
 import { purgeRecord } from './purge';
 import { RETENTION_DAY_COUNT, trashTables } from './repository';
+import { listTreeVersions } from './rowTree';
 import { purgeConflicts } from './schema';
 
 const RETENTION_MS = RETENTION_DAY_COUNT * millisecondsInDay;
@@ -41,7 +42,10 @@ function updateClockStableSince({ orm }: Database, nowMs: number): number {
   return Number(getLocalState(orm, STABLE_SINCE_KEY));
 }
 
-/** Purges what was deleted over 30 days ago. After a jump of the clock it waits 30 days. */
+/**
+ * Purges what was deleted over 30 days ago, unless something inside it has changed in the last 30
+ * days. After a jump of the clock it waits 30 days.
+ */
 export function purgeExpiredRecords(database: Database): void {
   database.runTransaction(({ orm, nowMs }) => {
     const cutoffMs = nowMs - RETENTION_MS;
@@ -53,9 +57,13 @@ export function purgeExpiredRecords(database: Database): void {
       const expiredRows = orm
         .select({ id: table.id })
         .from(table)
-        .where(and(lt(table.deletedAt, cutoffMs), lt(table.hlcTimestamp, cutoffHlc)))
+        .where(lt(table.deletedAt, cutoffMs))
         .all();
-      for (const { id } of expiredRows) purgeRecord(database, table, String(id));
+      for (const id of expiredRows.map((row) => String(row.id))) {
+        const versions = listTreeVersions(orm, table, id);
+        const isExpired = versions.every(({ hlcTimestamp }) => hlcTimestamp < cutoffHlc);
+        if (isExpired) purgeRecord(database, table, id);
+      }
     }
   });
 }

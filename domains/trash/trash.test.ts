@@ -141,6 +141,18 @@ it('purges a row once it has been deleted for over 30 days', () => {
   expect(listTrashItems(database)).toEqual([]);
 });
 
+it('keeps a deleted row for 30 days after the latest change inside it', () => {
+  purgeExpiredRecords(database);
+  softDelete(groups, groupId);
+  checkDaily(29);
+  insertMaterial(groupId);
+
+  checkDaily(30);
+  expect(listTrashItems(database)).toHaveLength(1);
+  checkDaily(1);
+  expect(listTrashItems(database)).toEqual([]);
+});
+
 it('keeps a row whose deletedAt comes from a clock that is a year behind', () => {
   checkDaily(40);
   database.runTransaction((transaction) =>
