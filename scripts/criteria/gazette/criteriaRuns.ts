@@ -111,15 +111,15 @@ function parseCriteria(
     else if (layout !== 'paragraphs') items.at(-1)?.lines.push(line);
     else items.push({ code: null, specificCompetenceCode, lines: [line] });
   }
-  return items.map(({ code, specificCompetenceCode, lines: itemLines }, index) => ({
-    code,
-    // A misprinted code between two of its heading's may also name a later competence.
-    specificCompetenceCode:
-      [items[index - 1], items[index + 1]].every(
-        (neighbour) => neighbour?.specificCompetenceCode === competenceCode,
-      ) && competenceCode
-        ? competenceCode
-        : specificCompetenceCode,
+  // A misprinted code may also name a later competence, between two criteria that agree with the heading.
+  items.forEach((item, index) => {
+    const previousCode = items[index - 1]?.specificCompetenceCode;
+    const nextCode = items[index + 1]?.specificCompetenceCode;
+    if (previousCode === competenceCode && nextCode === competenceCode)
+      item.specificCompetenceCode = competenceCode;
+  });
+  return items.map(({ lines: itemLines, ...item }) => ({
+    ...item,
     text:
       layout === 'paragraphs'
         ? itemLines.join('')
