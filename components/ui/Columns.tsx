@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { Column, Row } from './Stack';
+import { Column } from './Stack';
 import { useWindowLayout } from './theme';
 
 /** The start column is slightly wider than the end one. */
@@ -9,15 +9,18 @@ const START_COLUMN_FLEX = 1.1;
 /** Two columns on tablets, and `start` above `end` on phones. */
 export function Columns({ start, end }: { start: ReactNode; end: ReactNode }): ReactElement {
   const { isTablet } = useWindowLayout();
-  const Container = isTablet ? Row : Column;
   return (
-    <Container gap={isTablet ? 'xxl' : 'md'} align={isTablet ? 'flex-start' : 'stretch'}>
+    // One container type for both layouts, so that a rotation does not remount the children.
+    <Column
+      gap={isTablet ? 'xxl' : 'md'}
+      style={isTablet && { flexDirection: 'row', alignItems: 'flex-start' }}
+    >
       <Column gap="md" style={isTablet && { flex: START_COLUMN_FLEX }}>
         {start}
       </Column>
       <Column gap="md" fill={isTablet}>
         {end}
       </Column>
-    </Container>
+    </Column>
   );
 }

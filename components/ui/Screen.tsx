@@ -10,7 +10,7 @@ import { spacing } from '@/tokens';
 import { AutoScrollView } from './AutoScrollView';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
-import { Text } from './Text';
+import { MAX_TITLE_FONT_SCALE, Text } from './Text';
 import { createThemedStyles, useWindowLayout } from './theme';
 import { ToastClearance } from './ToastClearance';
 
@@ -61,6 +61,7 @@ function ScreenHeader({
             style={{ flexShrink: 1 }}
             role="heading"
             variant={hasBackButton && !isTablet ? 'heading' : 'title'}
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
             numberOfLines={isTablet ? 2 : 3}
           >
             {title}

@@ -6,7 +6,7 @@ import { typography, type Palette, type TextVariant } from '@/tokens';
 import { useTheme } from './theme';
 
 const MAX_FONT_SCALE = 1.6;
-const MAX_TITLE_FONT_SCALE = 1.1;
+export const MAX_TITLE_FONT_SCALE = 1.1;
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
