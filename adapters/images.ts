@@ -10,20 +10,29 @@ import {
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
 
-import { toPixelRegion, type EncodedImage, type Images } from '@/core/ports/images';
+import {
+  toPixelRegion,
+  type EncodedImage,
+  type ImageFormat,
+  type Images,
+} from '@/core/ports/images';
 
 const JPEG_QUALITY = 0.85;
+
+const SAVE_FORMATS = { jpg: SaveFormat.JPEG, png: SaveFormat.PNG };
 
 /** `addEdits` receives the decoded, upright image, for its size. */
 async function editImage(
   uri: string,
+  format: ImageFormat,
   addEdits: (context: ImageManipulatorContext, original: ImageRef) => void,
 ): Promise<EncodedImage> {
   const context = ImageManipulator.manipulate(uri);
   try {
     addEdits(context, await context.renderAsync());
     const image = await context.renderAsync();
-    return await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+    const saved = await image.saveAsync({ format: SAVE_FORMATS[format], compress: JPEG_QUALITY });
+    return { ...saved, format };
   } finally {
     context.release();
   }
@@ -39,13 +48,13 @@ export const images: Images = {
     const uri = (await launchPicker({ mediaTypes: 'images' })).assets?.[0]?.uri;
     return uri ? { status: 'picked', uri } : { status: 'cancelled' };
   },
-  encodeJpeg: (uri, maxDimension) =>
-    editImage(uri, (context, { width, height }) => {
+  encodeImage: (uri, maxDimension, format) =>
+    editImage(uri, format, (context, { width, height }) => {
       if (Math.max(width, height) <= maxDimension) return;
       context.resize(width > height ? { width: maxDimension } : { height: maxDimension });
     }),
-  cropJpeg: (uri, region) =>
-    editImage(uri, (context, original) => {
+  cropImage: (uri, region, format) =>
+    editImage(uri, format, (context, original) => {
       const { x, y, width, height } = toPixelRegion(region, original);
       context.crop({ originX: x, originY: y, width, height });
     }),

@@ -42,7 +42,7 @@ export function PageBackground({
         source={{ uri: files.getSourceUri(uri) }}
         resizeMode="stretch"
         onError={() => onError()}
-        style={StyleSheet.absoluteFill}
+        style={[StyleSheet.absoluteFill, styles.paper]}
       />
     );
   }

@@ -1,9 +1,13 @@
 export type ImagePickResult =
   { status: 'picked'; uri: string } | { status: 'cancelled' } | { status: 'permissionDenied' };
 
+/** Also the file extension. */
+export type ImageFormat = 'jpg' | 'png';
+
 export interface EncodedImage {
-  /** A JPEG in the cache directory. */
+  /** A file in the cache directory. */
   uri: string;
+  format: ImageFormat;
   width: number;
   height: number;
 }
@@ -33,7 +37,7 @@ export interface Images {
    * Re-encodes the image upright, with its longer side at most `maxDimension` pixels. Rejects when
    * the image cannot be decoded.
    */
-  encodeJpeg(uri: string, maxDimension: number): Promise<EncodedImage>;
+  encodeImage(uri: string, maxDimension: number, format: ImageFormat): Promise<EncodedImage>;
   /** Encodes only `region`, given in fractions of the image. */
-  cropJpeg(uri: string, region: ImageRegion): Promise<EncodedImage>;
+  cropImage(uri: string, region: ImageRegion, format: ImageFormat): Promise<EncodedImage>;
 }

@@ -1,4 +1,5 @@
 import { getAttachmentUri, storeAttachment } from '@/core/files';
+import { readImageFormat } from '@/core/imageFormat';
 import type { Services } from '@/core/services';
 
 import type { SurfaceContent, SurfaceImage } from './model';
@@ -14,9 +15,10 @@ async function applyCrop(
   const uri = getAttachmentUri(services.files, image.filePath);
   // Each export reports a missing file in its own way.
   if ((width === 1 && height === 1) || services.files.getSize(uri) === null) return image;
-  const cropped = await services.images.cropJpeg(uri, { x, y, width, height });
+  const format = await readImageFormat(services.files, uri);
+  const cropped = await services.images.cropImage(uri, { x, y, width, height }, format);
   // No row references the copy, so the clean-up of unused files removes it.
-  const filePath = await storeAttachment(services, cropped.uri, 'jpg');
+  const filePath = await storeAttachment(services, cropped.uri, format);
   await services.files.remove(cropped.uri);
   return { ...image, filePath, cropX: 0, cropY: 0, cropWidth: 1, cropHeight: 1 };
 }

@@ -1,4 +1,5 @@
 import { getAttachmentUri } from '@/core/files';
+import { readImageDataUri } from '@/core/imageFormat';
 import type { FileStorage } from '@/core/ports/fileStorage';
 import { html, type Html } from '@/core/print/html';
 
@@ -12,12 +13,12 @@ async function buildImageMarkup(files: FileStorage, image: SurfaceImage): Promis
   if (files.getSize(uri) === null) return null;
   const rect = getImageRect(image);
   const source = getImageSourceRect(image);
-  const base64 = await files.readBase64(uri);
+  const dataUri = await readImageDataUri(files, uri);
   // prettier-ignore
   return html`<g transform="rotate(${image.rotation} ${image.centerX} ${image.centerY})">
 <svg x="${rect.x}" y="${rect.y}" width="${rect.width}" height="${rect.height}">
 <image x="${source.x}" y="${source.y}" width="${source.width}" height="${source.height}"
-preserveAspectRatio="none" href="data:image/jpeg;base64,${base64}"/></svg></g>`;
+preserveAspectRatio="none" href="${dataUri}"/></svg></g>`;
 }
 
 /** Returns the images and the ink as children for an `<svg>` whose user unit is one point. */

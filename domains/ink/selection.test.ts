@@ -168,6 +168,11 @@ describe('importImage', () => {
     });
   });
 
+  it('keeps a PNG as a PNG', async () => {
+    const { filePath } = await importBytes(Uint8Array.of(0x89, 0x50, 0x4e, 0x47));
+    expect(filePath).toMatch(/\.png$/);
+  });
+
   it('explains an unreadable image', async () => {
     await expect(importBytes(Uint8Array.of(0))).rejects.toThrow(UserFacingError);
   });

@@ -1,6 +1,7 @@
 import { yieldToEventLoop, type JobOptions } from '@/core/async';
 import { isStorageFullError, throwIfAborted, UserFacingError } from '@/core/errors';
 import { i18n } from '@/core/i18n';
+import { readImageFormat } from '@/core/imageFormat';
 import type { PickedFile } from '@/core/ports/documents';
 import { A4_LANDSCAPE } from '@/core/print/pdf';
 import type { Services } from '@/core/services';
@@ -27,14 +28,17 @@ async function storeImage(
   storeFile: StoreFile,
   uri: string,
 ): Promise<StoredContent> {
-  const image = await images.encodeJpeg(uri, MAX_IMAGE_DIMENSION).catch((cause: unknown) => {
-    if (isStorageFullError(cause)) throw cause;
-    throw new UserFacingError(i18n.t('units:problem.damagedImage'), { cause });
-  });
+  const format = await readImageFormat(files, uri);
+  const image = await images
+    .encodeImage(uri, MAX_IMAGE_DIMENSION, format)
+    .catch((cause: unknown) => {
+      if (isStorageFullError(cause)) throw cause;
+      throw new UserFacingError(i18n.t('units:problem.damagedImage'), { cause });
+    });
   const scale = A4_LANDSCAPE.width / Math.max(image.width, image.height);
   const pageRun = { width: image.width * scale, height: image.height * scale, pageCount: 1 };
   try {
-    return { kind: 'image', filePath: await storeFile(image.uri, 'jpg'), pageRuns: [pageRun] };
+    return { kind: 'image', filePath: await storeFile(image.uri, format), pageRuns: [pageRun] };
   } finally {
     await files.remove(image.uri);
   }

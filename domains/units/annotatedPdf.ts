@@ -1,9 +1,10 @@
-import type { PDFDocument, PDFPage } from '@cantoo/pdf-lib';
+import type { PDFDocument, PDFImage, PDFPage } from '@cantoo/pdf-lib';
 
 import { yieldToEventLoop, type JobOptions } from '@/core/async';
 import { throwIfAborted, UserFacingError } from '@/core/errors';
 import { createExportUri, getAttachmentUri } from '@/core/files';
 import { i18n } from '@/core/i18n';
+import { getImageFormat } from '@/core/imageFormat';
 import type { FileStorage } from '@/core/ports/fileStorage';
 import { loadPdfLib } from '@/core/print/pdfLib';
 import { getImageSourceRect } from '@/domains/ink/imageGeometry';
@@ -24,9 +25,13 @@ function readAttachment(files: FileStorage, filePath: string | null): Promise<Ui
   return files.readBytes(uri);
 }
 
+function embedImage(document: PDFDocument, bytes: Uint8Array): Promise<PDFImage> {
+  return getImageFormat(bytes) === 'png' ? document.embedPng(bytes) : document.embedJpg(bytes);
+}
+
 async function drawImage(files: FileStorage, page: PDFPage, image: SurfaceImage): Promise<void> {
   const pdfLib = loadPdfLib();
-  const embeddedImage = await page.doc.embedJpg(await readAttachment(files, image.filePath));
+  const embeddedImage = await embedImage(page.doc, await readAttachment(files, image.filePath));
   const source = getImageSourceRect(image);
   page.pushOperators(
     pdfLib.pushGraphicsState(),
@@ -74,7 +79,7 @@ async function loadOriginal(files: FileStorage, material: Material): Promise<PDF
   if (material.kind !== 'image' || !size) return loadPdf(bytes);
   const document = await loadPdfLib().PDFDocument.create();
   const { width, height } = size;
-  document.addPage([width, height]).drawImage(await document.embedJpg(bytes), { width, height });
+  document.addPage([width, height]).drawImage(await embedImage(document, bytes), { width, height });
   return document;
 }
 

@@ -6,29 +6,29 @@ export interface FakeImages extends Images {
   pickResult: ImagePickResult;
 }
 
-const JPEG_FIRST_BYTE = 0xff;
+const FIRST_BYTES = { jpg: 0xff, png: 0x89 };
 
-/** Treats every file that starts like a JPEG as a 4:3 photo, and every other file as unreadable. */
+/** Treats every file that starts like a JPEG or a PNG as a 4:3 photo, and every other file as unreadable. */
 export function createFakeImages(files: FileStorage): FakeImages {
   const images: FakeImages = {
     pickResult: { status: 'cancelled' },
     pickImage: async () => images.pickResult,
     /** Keeps the share of the bytes that `region` has of the area. */
-    async cropJpeg(sourceUri, region) {
+    async cropImage(sourceUri, region, format) {
       const bytes = await files.readBytes(sourceUri);
-      const uri = `${files.cacheDirectoryUri}ImageManipulator/${crypto.randomUUID()}.jpg`;
+      const uri = `${files.cacheDirectoryUri}ImageManipulator/${crypto.randomUUID()}.${format}`;
       await files.writeBytes(
         uri,
         bytes.slice(0, Math.ceil(bytes.length * region.width * region.height)),
       );
-      return { uri, ...toPixelRegion(region, { width: 400, height: 300 }) };
+      return { uri, format, ...toPixelRegion(region, { width: 400, height: 300 }) };
     },
-    async encodeJpeg(sourceUri, maxDimension) {
+    async encodeImage(sourceUri, maxDimension, format) {
       const bytes = await files.readBytes(sourceUri);
-      if (bytes[0] !== JPEG_FIRST_BYTE) throw new Error(`uri ${sourceUri} cannot be decoded`);
-      const uri = `${files.cacheDirectoryUri}ImageManipulator/${crypto.randomUUID()}.jpg`;
+      if (bytes[0] !== FIRST_BYTES[format]) throw new Error(`uri ${sourceUri} cannot be decoded`);
+      const uri = `${files.cacheDirectoryUri}ImageManipulator/${crypto.randomUUID()}.${format}`;
       await files.writeBytes(uri, bytes);
-      return { uri, width: maxDimension, height: maxDimension * 0.75 };
+      return { uri, format, width: maxDimension, height: maxDimension * 0.75 };
     },
   };
   return images;
