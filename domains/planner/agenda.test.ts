@@ -1,3 +1,4 @@
+import { i18n } from '@/core/i18n';
 import { buildDocumentHtml } from '@/core/print/pdf';
 import {
   createEventValues,
@@ -8,6 +9,7 @@ import {
 import {
   formatDayOff,
   formatDaysRange,
+  formatWeekdayInSentence,
   getAgenda,
   hasOverlap,
   selectVisibleDays,
@@ -102,4 +104,16 @@ it('splits only overlapping items into columns', () => {
     [1, 2],
     [0, 1],
   ]);
+});
+
+describe('formatWeekdayInSentence', () => {
+  afterEach(() => i18n.changeLanguage('en'));
+
+  it.each([
+    ['en', 'Wednesday'],
+    ['es', 'miércoles'],
+  ])('follows the capitalization of the language %s', async (language, expectedName) => {
+    await i18n.changeLanguage(language);
+    expect(formatWeekdayInSentence(3)).toBe(expectedName);
+  });
 });

@@ -234,6 +234,17 @@ it('keeps a scheduled timetable when the current one is edited', async () => {
   ]);
 });
 
+it('leaves only the timetable editor on a double tap of Save', async () => {
+  fixture.setWeekdays([]);
+  await renderApp(services, '/years');
+  await act(() => router.navigate(`/timetable-editor/${fixture.yearId}`));
+  await fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+
+  await pressTwice('Save');
+
+  expect(screen.getByRole('heading', { name: 'School years' })).toBeOnTheScreen();
+});
+
 describe('the lesson plan', () => {
   async function openLesson(): Promise<void> {
     await renderApp(services, `/lesson/${fixture.getClass('2027-01-21').key}`);
