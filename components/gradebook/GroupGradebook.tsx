@@ -152,7 +152,7 @@ export function GroupGradebook({
   const Controls = hasInlineControls ? Row : Column;
 
   return (
-    <EntryProvider key={view} periodId={periodId}>
+    <EntryProvider periodId={periodId}>
       <KeypadFrame hasPanel={isWide}>
         <Screen
           title={group.name}

@@ -2,7 +2,9 @@ import { useRef, type ComponentRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
-import { SegmentedControl, useWindowLayout } from '@/components/ui';
+import { runAction, SegmentedControl, useWindowLayout } from '@/components/ui';
+
+import { useEntry } from './entry/EntryProvider';
 
 export type GradebookView = 'activities' | 'students' | 'criteria' | 'competences';
 
@@ -22,12 +24,16 @@ export function ViewControl({
 }: ViewControlProps): ReactElement {
   const { t } = useTranslation('gradebook');
   const { screenInset } = useWindowLayout();
+  const entry = useEntry();
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
 
   function selectView(view: GradebookView): void {
     if (views.indexOf(view) < views.length / 2) scrollRef.current?.scrollTo({ x: 0 });
     else scrollRef.current?.scrollToEnd();
-    onChange(view);
+    runAction(() => {
+      entry.closeEntry();
+      onChange(view);
+    });
   }
 
   const control = (

@@ -19,6 +19,7 @@ import {
   Screen,
   Section,
   Text,
+  useWindowLayout,
 } from '@/components/ui';
 import { useLiveQuery } from '@/core/db/useLiveQuery';
 import { formatDate } from '@/core/i18n/format';
@@ -35,6 +36,7 @@ export function RubricScreen({ rubricId }: { rubricId: string }): ReactElement {
   const { t } = useTranslation('rubrics');
   // Unlike `router`, it addresses this screen even when Undo is pressed on another one.
   const navigation = useNavigation<{ setParams(params: { id: string }): void }>();
+  const { isTablet } = useWindowLayout();
   const rubric = useLiveQuery(getRubric, rubricId);
   const activities = useLiveQuery(listRubricActivities, rubricId);
   const defaultGroup = useDefaultGroup();
@@ -42,14 +44,14 @@ export function RubricScreen({ rubricId }: { rubricId: string }): ReactElement {
   const isListed = rubric?.deletedAt === null;
   if (!rubric || (!isListed && activities.length === 0)) return <MissingState />;
 
+  const editAction = { icon: IconPencil, label: t('edit'), onPress: () => setOpenSheet('rubric') };
   const footer = isListed && (
     <>
-      <IconButton
-        variant="outlined"
-        icon={IconPencil}
-        label={t('edit')}
-        onPress={() => setOpenSheet('rubric')}
-      />
+      {isTablet ? (
+        <Button fill isCompact variant="secondary" {...editAction} />
+      ) : (
+        <IconButton variant="outlined" {...editAction} />
+      )}
       <Button fill isCompact label={t('createActivity')} onPress={() => setOpenSheet('activity')} />
     </>
   );

@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { en } from '@/core/i18n/en';
 import { listActivities } from '@/domains/gradebook/activities';
 import { getGradebookStore } from '@/domains/gradebook/gradebookStore';
+import { getGrade } from '@/domains/gradebook/grades';
 import { listStudentNotes } from '@/domains/gradebook/studentNotes';
 import { listStudents } from '@/domains/gradebook/students';
 import { saveTimetable } from '@/domains/planner/timetable';
@@ -107,6 +108,16 @@ it('rejects a second decimal inline', async () => {
     await pressButton(name);
   expect(screen.getByText(en.gradebook.entry.invalid)).toBeOnTheScreen();
   expect(screen.getByLabelText('Ana, Exam: No grade')).toBeOnTheScreen();
+});
+
+it('saves the draft when the view changes', async () => {
+  const group = await createGroup();
+  const activityId = group.addActivity([]);
+  await group.openGrid();
+  await pressButton('Ana, Exam: No grade');
+  await pressButton('7');
+  await fireEvent.press(screen.getByRole('radio', { name: 'Criteria' }));
+  expect(getGrade(group.database, { activityId, studentId: group.studentId }).valueTenths).toBe(70);
 });
 
 it('shows a guidance-only grade in grey, even below 5', async () => {
