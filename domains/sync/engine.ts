@@ -69,11 +69,14 @@ async function findChanges(session: Session): Promise<DirectoryChanges> {
     lastName = entries.at(-1)?.name;
   }
 
+  const interruptedNames = new Set(changes.interruptedFiles.map(({ name }) => name));
   for (const names of splitIntoBatches([...listedNames], NAME_BATCH_SIZE)) {
     await session.awaitCheckpoint();
     for (const file of names.flatMap((name) => parseFileName(name) ?? [])) {
       if (file.dataVersion > DATA_VERSION) changes.hasNewerFiles = true;
       else if (file.kind === 'chunk') {
+        // It may be partial. Counting it as absent makes this device upload it again.
+        if (interruptedNames.has(file.name)) continue;
         const copies = changes.chunkFiles.get(file.contentHash) ?? [];
         changes.chunkFiles.set(file.contentHash, [...copies, file]);
       } else if (!verifiedNames.has(file.name)) changes.newFiles.push(file);
