@@ -14,9 +14,9 @@ import { MAX_TITLE_LENGTH } from '@/core/validation';
 import { addMinutesToTime, getDurationMinutes, type TimeRange } from '@/domains/planner/dateRanges';
 
 /** Window width, in units of the text size, below which two dates do not fit side by side. */
-const MIN_DATE_PAIR_WIDTH = 340;
+const MIN_DATE_PAIR_WIDTH = 370;
 
-/** Two date fields in a row, or in a column when large text would cut them short. */
+/** Two date fields in a row, or in a column when a narrow window or large text would cut them short. */
 export function DatePair({ start, end }: { start: ReactElement; end: ReactElement }): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const isStacked = width / fontScale < MIN_DATE_PAIR_WIDTH;

@@ -25,7 +25,7 @@ import { getSlotTypeId, type SlotType } from './slotTypes';
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 /** Five columns of a phone have no room for larger text. */
-const MAX_GRID_FONT_SCALE = 1.1;
+const MAX_GRID_FONT_SCALE = 1.05;
 
 /** The periods, and one more row for each other time that a slot uses. */
 function listRows(periods: PeriodTimes[], slots: SlotDraft[]): PeriodTimes[] {
@@ -148,7 +148,8 @@ export function SlotGrid({
           align="stretch"
           style={!row.isBreak && styles.classRow}
         >
-          <Column justify="center" style={styles.times}>
+          {/* The label of each cell includes its time. */}
+          <Column aria-hidden justify="center" style={styles.times}>
             <Text variant="mono" maxFontSizeMultiplier={MAX_GRID_FONT_SCALE} style={styles.time}>
               {row.startTime}
             </Text>
@@ -183,7 +184,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minHeight: MIN_TARGET_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: 2,
+    paddingVertical: 2,
     borderRadius: radii.input - 2,
     borderWidth: 1.5,
     borderColor: 'transparent',
