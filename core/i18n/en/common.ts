@@ -83,7 +83,7 @@ export const common = {
     notebooks: 'Your handwritten notes',
     subjects: 'Groups, units and materials',
     tools: 'Noise light, timer and wheel',
-    settings: 'Sync, backup and help',
+    settings: 'Your data, privacy and help',
   },
   navigation: {
     home: 'Home',

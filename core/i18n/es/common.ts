@@ -86,7 +86,7 @@ export const common: Translation<typeof english> = {
     notebooks: 'Tus apuntes escritos a mano',
     subjects: 'Grupos, unidades y materiales',
     tools: 'Semáforo de ruido, temporizador y ruleta',
-    settings: 'Sincronización, copias y ayuda',
+    settings: 'Tus datos, privacidad y ayuda',
   },
   navigation: {
     home: 'Inicio',
