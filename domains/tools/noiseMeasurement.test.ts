@@ -60,3 +60,7 @@ it.each([
   );
   expect(new Set(zones)).toEqual(new Set([expectedZone]));
 });
+
+it('limits the level to 100 dB', () => {
+  expect(measureAmplitudes([1], 30).levelDb).toBe(100);
+});

@@ -87,3 +87,9 @@ it('draws from the students of the group, named first name first', () => {
   updateWheel(database, groupId, { source: 'students' });
   expect(drawLabel()).toBe('Ana Ruiz');
 });
+
+it('plays a haptic for each tick, and another for the result', () => {
+  drawLabel();
+  const ticks = listTickTimesMs(useSpinStore.getState().spin).map(() => 'selection');
+  expect(services.haptics.play.mock.calls.flat()).toEqual([...ticks, 'success']);
+});

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { getRegion } from '@/domains/school/region';
 import { languagePreference } from '@/domains/settings/preferences';
 
 import { createScreenServices, renderApp } from './renderApp';
@@ -12,4 +13,23 @@ it('switches the language and stores the choice', async () => {
 
   expect(await screen.findByRole('heading', { name: 'Ajustes' })).toBeOnTheScreen();
   expect(services.preferences.get(languagePreference)).toBe('es');
+});
+
+it('stores the chosen region', async () => {
+  const services = await createScreenServices();
+  await renderApp(services, '/settings');
+
+  await fireEvent(screen.getByLabelText('Region'), 'valueChange', 'es-ga');
+
+  expect(getRegion(services.database)).toBe('es-ga');
+});
+
+it('keeps crash reports only after they are turned on', async () => {
+  const services = await createScreenServices();
+  await renderApp(services, '/settings/crash-reports');
+  expect(services.crashLogFile.read()).toBeNull();
+
+  await fireEvent(screen.getByRole('switch', { name: 'Keep crash reports' }), 'valueChange', true);
+
+  expect(services.crashLogFile.read()).toBe('');
 });

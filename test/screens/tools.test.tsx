@@ -5,9 +5,11 @@ import { Profiler } from 'react';
 import { TimerCard } from '@/components/timer/TimerCard';
 import { ToolAudienceView } from '@/components/tools/ToolAudienceView';
 import { useTimerControls } from '@/components/timer/useTimerControls';
+import { tools } from '@/core/i18n/en/tools';
 import { advanceChallenge } from '@/domains/tools/challengeRun';
 import { getJar, updateJar } from '@/domains/tools/jar';
 import { startNoiseSession, stopNoiseSession } from '@/domains/tools/noiseSession';
+import { toolNames } from '@/domains/tools/toolNames';
 import { updateWheel } from '@/domains/tools/wheel';
 
 import { insertTaughtGroup } from '../fixtures/classTools';
@@ -122,3 +124,20 @@ it.each(['noise', 'jar', 'challenges', 'wheel', 'timer'] as const)(
     expect(screen.queryAllByRole('button')).toEqual([]);
   },
 );
+
+it('has a dashboard tile for each tool', async () => {
+  await renderApp(await createScreenServices(), '/tools');
+
+  for (const tool of toolNames) expect(screen.getByText(tools.name[tool])).toBeOnTheScreen();
+});
+
+it('plays a haptic when the teacher adds a marble', async () => {
+  const services = await createScreenServices();
+  const playHaptic = jest.spyOn(services.haptics, 'play');
+  insertTaughtGroup(services.database);
+  await renderApp(services, '/tool/jar');
+
+  await fireEvent.press(screen.getByRole('button', { name: 'Add a marble' }));
+
+  expect(playHaptic).toHaveBeenCalledWith('impact');
+});
