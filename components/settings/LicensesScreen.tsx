@@ -31,9 +31,12 @@ async function loadNotices(): Promise<Notice[]> {
   return (await import('@/assets/generated/licenses.json')).default;
 }
 
-/** License files are wrapped at a fixed width, which a narrow screen would wrap again. */
+/** Removes the line breaks and horizontal rules that assume a fixed width. */
 function unwrapParagraphs(text: string): string {
-  return text.replace(/(\S)[ \t]*\r?\n[ \t]*(?=\S)/g, '$1 ');
+  return text
+    .replace(/^[-=]{4,}[ \t]*$/gm, '')
+    .replace(/(\r?\n){3,}/g, '\n\n')
+    .replace(/(\S)[ \t]*\r?\n[ \t]*(?=\S)/g, '$1 ');
 }
 
 function NoticeSheet({ notice, onClose }: { notice: Notice; onClose: () => void }): ReactElement {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Card, Column, Row, runAction, Text } from '@/components/ui';
 import { formatDate } from '@/core/i18n/format';
 import { joinDetails } from '@/core/text';
+import { useGradePresenter } from '@/domains/gradebook/presenter';
 import { spacing } from '@/tokens';
 
 interface ConflictCardProps {
@@ -25,6 +26,8 @@ export function ConflictCard({
   children,
 }: ConflictCardProps): ReactElement {
   const { t } = useTranslation('sync');
+  const { isMasked } = useGradePresenter();
+  const title = isMasked ? '' : joinDetails(...names);
   return (
     <Column style={{ paddingBottom: spacing.lg }}>
       <Card gap="md">
@@ -33,7 +36,7 @@ export function ConflictCard({
             {joinDetails(kindLabel, formatDate(timeMs, 'dateTime'))}
           </Text>
           <Text variant="section" numberOfLines={3}>
-            {joinDetails(...names) || kindLabel}
+            {title || kindLabel}
           </Text>
         </Column>
         {children}

@@ -17,7 +17,7 @@ export function SyncSettingsRow(): ReactElement {
         phase ? <IconTile {...phaseIcons[phase]} /> : <IconTile icon={IconRefresh} accent="slate" />
       }
       title={t('details.title')}
-      subtitle={phase ? t(`phase.${phase}`) : t('intro.title')}
+      subtitle={phase ? t(`phase.${phase}`) : t('details.offSummary')}
       onPress={() => router.push('/settings/sync')}
     />
   );

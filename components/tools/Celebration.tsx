@@ -85,6 +85,7 @@ export function Celebration({ size, caption, title }: CelebrationProps): ReactEl
     maxWidth: width * 0.86,
     padding: side * 0.05,
     borderRadius: side * 0.06,
+    borderWidth: side * 0.008,
   };
   return (
     <View style={[StyleSheet.absoluteFill, styles.layer, styles.centered]}>
@@ -110,5 +111,9 @@ const styles = StyleSheet.create({
   layer: { overflow: 'hidden', pointerEvents: 'none' },
   centered: { alignItems: 'center', justifyContent: 'center' },
   piece: { position: 'absolute', left: 0, top: 0 },
-  card: { backgroundColor: palettes.light.surface, boxShadow: shadows.floating },
+  card: {
+    backgroundColor: palettes.light.surface,
+    borderColor: palettes.light.primary,
+    boxShadow: shadows.floating,
+  },
 });

@@ -57,12 +57,11 @@ function TrashRow({ item, nowMs, onPurge }: TrashRowProps): ReactElement {
   const { isTablet } = useWindowLayout();
   const kindLabel = t(`kind.${item.kind}`);
   const title = item.title || kindLabel;
-  const remainingDayCount = Math.max(
-    1,
-    RETENTION_DAY_COUNT - differenceInCalendarDays(nowMs, item.deletedAt),
-  );
+  const remainingDayCount = RETENTION_DAY_COUNT - differenceInCalendarDays(nowMs, item.deletedAt);
   const details = joinDetails(item.title && kindLabel, item.parentTitle);
-  const daysLeftText = t('daysLeft', { count: remainingDayCount });
+  // The purge can be postponed: see `purgeExpiredRecords`.
+  const daysLeftText =
+    remainingDayCount > 0 ? t('daysLeft', { count: remainingDayCount }) : t('expired');
   const { icon, accent } = kindIcons[item.kind];
 
   function restoreItem(): void {

@@ -40,11 +40,16 @@ function runOperation(
   return null;
 }
 
+/** `host` has to be a loopback name, because another site can resolve its own name to loopback. */
+function isPreviewOrigin({ headers: { host = '', origin } }: IncomingMessage): boolean {
+  return origin === `http://${host}` && /^(localhost|127\.0\.0\.1)(:\d+)?$/.test(host);
+}
+
 /** Answers each `SyncOperation` of the socket, in order. */
 export function handleSyncUpgrade(request: IncomingMessage, socket: Duplex, head: Buffer): void {
   if (!request.url?.startsWith(SYNC_URL_PREFIX)) return;
   // Unlike `fetch`, a WebSocket can be opened from any other site.
-  if (request.headers.origin !== `http://${request.headers.host}`) return void socket.destroy();
+  if (!isPreviewOrigin(request)) return void socket.destroy();
   const { directory } = parseSyncUrl(request.url);
   socketServer.handleUpgrade(request, socket, head, (webSocket) => {
     webSocket.on('error', () => webSocket.terminate());

@@ -10,6 +10,7 @@ import { getAttachmentUri } from '@/core/files';
 import { commitWithInk } from '../ink/stagedInk';
 import { createSuccessor, mergeRecords } from '../sync/merge';
 import { rebuildOutbox } from '../sync/outbox';
+import { createPurgeRootChecker } from '../sync/purgeConflictDetection';
 import type { SyncRecord } from '../sync/recordCodec';
 import { hasRow, readRecord } from '../sync/recordStorage';
 import { createCheckpoint } from '../sync/scheduling';
@@ -37,8 +38,10 @@ function restoreRecords(database: Database, plan: RestorePlan, mode: RestoreMode
     const { orm } = transaction;
     // The next timestamp creates a new device id.
     orm.delete(localState).where(eq(localState.key, DEVICE_ID_KEY)).run();
+    const checkPurgeRoot = createPurgeRootChecker();
     const waitingRecords = plan.changedRecords.flatMap((line) => {
       const record = decodeLine(line);
+      if (!record.values) checkPurgeRoot(transaction, record);
       return mergeRecords(database, [
         mode === 'revert' ? restampIfOutdated(transaction, record) : record,
       ]);

@@ -1,9 +1,11 @@
 import { DEVICE_ID_KEY, getLocalState } from '@/core/db/localState';
+import { discardStagedInk } from '@/domains/ink/stagedInk';
 import { getNotebook } from '@/domains/notebooks/queries';
-import { restoreNotebook } from '@/domains/notebooks/repository';
+import { restoreNotebook, updateNotebook } from '@/domains/notebooks/repository';
 import { notebooks } from '@/domains/notebooks/schema';
 import { createTask, deleteTask } from '@/domains/planner/tasks';
 import { listLostValues } from '@/domains/sync/lostValues';
+import { listPurgeConflicts, restorePurgeConflict } from '@/domains/sync/purgeConflicts';
 import { purgeRecord } from '@/domains/trash/purge';
 import { ensureAnnotation } from '@/domains/units/annotations';
 import { createBackupBytes, openBytes, restoreBytes } from '@/test/backupSteps';
@@ -19,6 +21,8 @@ import {
   readGrade,
   setGrade,
 } from '@/test/syncSteps';
+
+import { restoreBackup } from './restoreBackup';
 
 let tablet;
 
@@ -133,4 +137,43 @@ describe('with work that is newer than the backup', () => {
 
     expect([null, oldDeviceId]).not.toContain(getLocalState(tablet.database.orm, DEVICE_ID_KEY));
   });
+});
+
+it('keeps a copy of the pages of a notebook that was renamed after the backup purged it', async () => {
+  const phone = await createSyncDevice(tablet.cloud);
+  const { notebookId, pageId } = createPage(tablet);
+  drawStroke(tablet, pageId, 'black');
+  await syncInOrder(tablet, phone);
+  purgeRecord(phone.database, notebooks, notebookId);
+  tablet.clock.advance(1000);
+  updateNotebook(tablet.database, notebookId, { title: 'Renamed' });
+
+  await restoreBytes(tablet, await createBackupBytes(phone));
+  for (const conflict of listPurgeConflicts(tablet.database))
+    restorePurgeConflict(tablet.database, conflict);
+
+  expect(listStrokeColors(tablet, pageId)).toEqual(['black']);
+});
+
+it('keeps the ink of a page that sync delivers after a failed restore left it staged', async () => {
+  const phone = await createSyncDevice(tablet.cloud);
+  const { pageId } = createPage(phone);
+  drawStroke(phone, pageId, 'black');
+  const backup = await openBytes(tablet, await createBackupBytes(phone));
+  // Unlike the fake's full storage, this also fails the deletion of the staged ink.
+  const runTransaction = jest.spyOn(tablet.database, 'runTransaction');
+  function fillStorage() {
+    runTransaction.mockImplementation(() => {
+      throw new Error('database or disk is full');
+    });
+  }
+  await expect(
+    restoreBackup(tablet, backup, 'keepNewer', { onProgress: fillStorage }),
+  ).rejects.toThrow('full');
+  runTransaction.mockRestore();
+  await syncInOrder(phone, tablet);
+
+  discardStagedInk(tablet.database);
+
+  expect(listStrokeColors(tablet, pageId)).toEqual(['black']);
 });

@@ -1,4 +1,4 @@
-import { getTableName, gt, inArray, like, max, sql, type SQL } from 'drizzle-orm';
+import { and, getTableName, gt, inArray, like, max, sql, type SQL } from 'drizzle-orm';
 
 import { yieldToEventLoop, type JobOptions } from '@/core/async';
 import type { Database } from '@/core/db/database';
@@ -7,6 +7,7 @@ import type { Orm } from '@/core/db/orm';
 import { localState, outbox } from '@/core/db/schema';
 import type { Transaction } from '@/core/db/transaction';
 import { isStorageFullError, throwIfAborted } from '@/core/errors';
+import { surfaceTables } from '@/domains/trash/rowTree';
 
 import { strokes, surfaceImages } from './schema';
 
@@ -58,6 +59,11 @@ export function discardStagedInk(database: Database): void {
   if (!database.orm.select().from(localState).where(isJournalRow).get()) return;
   try {
     database.runTransaction(({ orm }) => {
+      // Sync can deliver a surface that a restore had staged, and its ink is then in use.
+      for (const table of surfaceTables) {
+        const hasRow = inArray(localState.value, orm.select({ id: table.id }).from(table));
+        orm.delete(localState).where(and(isJournalRow, hasRow)).run();
+      }
       for (const table of inkTables) orm.delete(table).where(isStaged(orm, table)).run();
       orm.delete(localState).where(isJournalRow).run();
     });

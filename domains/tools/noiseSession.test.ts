@@ -122,6 +122,16 @@ it('keeps measuring when the storage is full', () => {
   expect(useNoiseStore.getState().measurement.durationMs).toBe(15_000);
 });
 
+it('adds the marbles earned with full storage once there is space', () => {
+  services.storageSpace.isFull = true;
+  emitSeconds(QUIET_DB, 130);
+  services.storageSpace.isFull = false;
+
+  emitSeconds(QUIET_DB, 15);
+
+  expect(getMarbleCount()).toBe(2);
+});
+
 it('ends when its group is deleted', () => {
   database.runTransaction((transaction) => transaction.softDelete(groups, groupId));
   expect(services.microphone.getOpenStreamCount()).toBe(0);

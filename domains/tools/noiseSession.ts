@@ -58,6 +58,7 @@ function createSession(
   const startedAt = clock.now();
   let thresholds = getThresholds(database, groupId);
   let savedDurationMs = 0;
+  let unsavedMarbleCount = 0;
 
   /** A failed write is reported and does not end the session. */
   function runWrite(write: () => void): void {
@@ -68,7 +69,17 @@ function createSession(
     }
   }
 
+  /** After a failed write, the marbles are added with the next save of the record. */
+  function saveMarbles(): void {
+    if (!groupId || unsavedMarbleCount === 0) return;
+    runWrite(() => {
+      addMarbles(database, groupId, unsavedMarbleCount);
+      unsavedMarbleCount = 0;
+    });
+  }
+
   function saveRecord(): void {
+    saveMarbles();
     const { durationMs, redMs } = useNoiseStore.getState().measurement;
     if (!groupId || durationMs < MIN_RECORDED_MS || durationMs === savedDurationMs) return;
     savedDurationMs = durationMs;
@@ -97,7 +108,8 @@ function createSession(
     );
     useNoiseStore.setState({ status: 'listening', measurement });
     if (groupId && measurement.quietMinuteCount > previous.quietMinuteCount) {
-      runWrite(() => addMarbles(database, groupId, 1));
+      unsavedMarbleCount++;
+      saveMarbles();
       haptics.play('impact');
     }
     runWrite(() =>

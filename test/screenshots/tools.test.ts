@@ -11,7 +11,14 @@ import {
   runCommand,
   setCondition,
 } from '../e2e/preview';
+import { formatText } from '../e2e/schoolYear/steps';
 import { defineScreenshots } from './defineScreenshots';
+
+/** With the 28 students of a demo group, they make 40. */
+const EXTRA_STUDENT_NAMES = ['Munuera Gil', 'Ros Vila', 'Fernández de Córdoba Echeverría'].flatMap(
+  (surnames) =>
+    ['Ana', 'Unai', 'Claudia', 'Juan Manuel'].map((firstName) => `${surnames}, ${firstName}`),
+);
 
 /** Opens a tool from the dashboard and waits for its screen. */
 async function openTile(page: Page, name: string): Promise<void> {
@@ -70,51 +77,62 @@ defineScreenshots('noise tools', async ({ page, isPhone, text: { tools, common }
   await capture('noise', 'denied');
 });
 
-defineScreenshots('other tools', async ({ page, text: { tools, timer, common }, capture }) => {
-  const goBack = () => getButton(page, common.action.back).click();
+defineScreenshots(
+  'other tools',
+  async ({ page, text: { tools, timer, gradebook, common }, capture }) => {
+    const goBack = () => getButton(page, common.action.back).click();
 
-  await installApp(page, 'demo', '/tools');
-  await openTile(page, tools.name.wheel);
-  await capture('wheel', 'prizes');
-  await page.getByRole('radio', { name: tools.wheel.source.students }).click();
-  await expect(page.getByRole('radio', { name: tools.wheel.source.students })).toBeChecked();
-  await capture('wheel', 'students');
-  await getButton(page, tools.wheel.spin).click();
-  await getText(page, tools.wheel.result.students).waitFor();
-  await capture('wheel', 'result');
-  await restartApp(page, `/tool/wheel?groupId=${demoGroupIds.eso4C}`);
-  await capture('wheel', 'empty');
-  for (const [state, label] of Object.entries({
-    one: tools.wheel.suggestion.game,
-    two: tools.jar.rule,
-  })) {
-    await getButton(page, tools.wheel.addItem).click();
-    await page.getByRole('textbox').fill(label);
-    await getButton(page, common.action.save).click();
-    await expect(page.getByRole('textbox')).toHaveCount(0);
-    await capture('wheel', state);
-  }
-  await restartApp(page, `/tool/history?groupId=${demoGroupIds.eso4C}`);
-  await capture('noise-history', 'empty');
-  await restartApp(page, '/tools');
-  await openTile(page, tools.name.timer);
-  await getButton(page, timer.toggle.idle).click();
-  await getButton(page, timer.toggle.running).waitFor();
-  await runCommand(page, 'advanceClock', 95_000);
-  await getButton(page, timer.toggle.running).click();
-  await getButton(page, timer.toggle.paused).waitFor();
-  await capture('timer', 'paused');
-  await goBack();
-  await openTile(page, tools.name.history);
-  await capture('noise-history', 'default');
-  await goBack();
-  await openTile(page, tools.name.ideas);
-  await capture('ideas', 'default');
-  await installApp(page, 'empty', '/tools');
-  await capture('tools', 'empty');
-  await openTile(page, tools.name.jar);
-  await capture('jar', 'no-group');
-  await goBack();
-  await openTile(page, tools.name.ideas);
-  await capture('ideas', 'empty');
-});
+    await installApp(page, 'demo', '/tools');
+    await openTile(page, tools.name.wheel);
+    await capture('wheel', 'prizes');
+    await page.getByRole('radio', { name: tools.wheel.source.students }).click();
+    await expect(page.getByRole('radio', { name: tools.wheel.source.students })).toBeChecked();
+    await capture('wheel', 'students');
+    await getButton(page, tools.wheel.spin).click();
+    await getText(page, tools.wheel.result.students).waitFor();
+    await capture('wheel', 'result');
+    await restartApp(page, `/students/${demoGroupIds.eso2B}`);
+    await getButton(page, gradebook.students.add).click();
+    await page.getByLabel(gradebook.students.names).fill(EXTRA_STUDENT_NAMES.join('\n'));
+    await getButton(page, formatText(gradebook.students.addCount_other, { count: 12 })).click();
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+    await restartApp(page, `/tool/wheel?groupId=${demoGroupIds.eso2B}`);
+    await getText(page, formatText(tools.wheel.remaining, { count: 40, totalCount: 40 })).waitFor();
+    await capture('wheel', 'crowded');
+    await restartApp(page, `/tool/wheel?groupId=${demoGroupIds.eso4C}`);
+    await capture('wheel', 'empty');
+    for (const [state, label] of Object.entries({
+      one: tools.wheel.suggestion.game,
+      two: tools.jar.rule,
+    })) {
+      await getButton(page, tools.wheel.addItem).click();
+      await page.getByRole('textbox').fill(label);
+      await getButton(page, common.action.save).click();
+      await expect(page.getByRole('textbox')).toHaveCount(0);
+      await capture('wheel', state);
+    }
+    await restartApp(page, `/tool/history?groupId=${demoGroupIds.eso4C}`);
+    await capture('noise-history', 'empty');
+    await restartApp(page, '/tools');
+    await openTile(page, tools.name.timer);
+    await getButton(page, timer.toggle.idle).click();
+    await getButton(page, timer.toggle.running).waitFor();
+    await runCommand(page, 'advanceClock', 95_000);
+    await getButton(page, timer.toggle.running).click();
+    await getButton(page, timer.toggle.paused).waitFor();
+    await capture('timer', 'paused');
+    await goBack();
+    await openTile(page, tools.name.history);
+    await capture('noise-history', 'default');
+    await goBack();
+    await openTile(page, tools.name.ideas);
+    await capture('ideas', 'default');
+    await installApp(page, 'empty', '/tools');
+    await capture('tools', 'empty');
+    await openTile(page, tools.name.jar);
+    await capture('jar', 'no-group');
+    await goBack();
+    await openTile(page, tools.name.ideas);
+    await capture('ideas', 'empty');
+  },
+);

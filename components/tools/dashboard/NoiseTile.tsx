@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, Row, runAction, showError, Text } from '@/components/ui';
+import { Button, Row, runAction, showError, Text, useWindowLayout } from '@/components/ui';
 import { useServices } from '@/core/services';
 import { startNoiseSession, stopNoiseSession, useNoiseStore } from '@/domains/tools/noiseSession';
 import { radii, spacing } from '@/tokens';
@@ -14,6 +14,7 @@ import { Stage } from '../Stage';
 export function NoiseTile({ groupId }: { groupId: string | null }): ReactElement {
   const { t } = useTranslation('tools');
   const services = useServices();
+  const { isTablet } = useWindowLayout();
   const isOff = useNoiseStore((state) => state.status === 'off');
   const sessionGroupId = useNoiseStore((state) => state.groupId);
 
@@ -38,6 +39,7 @@ export function NoiseTile({ groupId }: { groupId: string | null }): ReactElement
       <Row gap="sm" align="stretch">
         <Button
           isCompact
+          fill={isTablet}
           variant="inverse"
           label={t(isOff ? 'noise.startShort' : 'noise.stopShort')}
           aria-label={t(isOff ? 'noise.startLabel' : 'noise.stopLabel')}

@@ -18,8 +18,10 @@ import { getWheelColor } from '../toolColors';
 const VIEW_BOX = '-100 -100 200 200';
 const RADIUS = 95;
 const HUB_RADIUS = 13;
-const LABEL_END = 89;
+const LABEL_END = 87;
 const MAX_FONT_SIZE = 8;
+/** A label of one line shrinks to this size before it is truncated. */
+const MIN_FONT_SIZE = 4;
 /** Average advance of a character, in ems. */
 const CHARACTER_WIDTH = 0.56;
 const MIN_LABELED_SIZE = 220;
@@ -64,14 +66,16 @@ function SegmentLabel({
   count: number;
   isFlipped: boolean;
 }): ReactElement {
-  const fontSize = Math.min(MAX_FONT_SIZE, 165 / count);
   const maxLineCount = count <= 4 ? 4 : count <= 10 ? 2 : 1;
   const labelWidth = count <= 10 ? 64 : 58;
-  const lines = wrapLabel(
-    label,
-    Math.floor(labelWidth / (fontSize * CHARACTER_WIDTH)),
-    maxLineCount,
+  const fittedFontSize = Math.max(MIN_FONT_SIZE, labelWidth / (label.length * CHARACTER_WIDTH));
+  const fontSize = Math.min(
+    MAX_FONT_SIZE,
+    165 / count,
+    maxLineCount === 1 ? fittedFontSize : Infinity,
   );
+  const maxLength = Math.round(labelWidth / (fontSize * CHARACTER_WIDTH));
+  const lines = wrapLabel(label, maxLength, maxLineCount);
   return (
     <G transform={`rotate(${isFlipped ? 180 : 0})`}>
       {lines.map((line, index) => (
@@ -147,7 +151,7 @@ export function PrizeWheel({ entries, size, spin, isSpinning }: PrizeWheelProps)
       <View style={StyleSheet.absoluteFill}>
         <Svg {...svgProps}>
           <Path
-            d="M-8 -99 H8 L0 -85 Z"
+            d="M-7 -99 H7 L0 -88 Z"
             fill="#111827"
             stroke="#FFFFFF"
             strokeWidth={1.4}

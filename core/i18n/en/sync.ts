@@ -54,6 +54,7 @@ export const sync = {
   },
   details: {
     title: 'Sync details',
+    offSummary: 'How it works',
     folder: 'Folder',
     lastSync: 'Last sync',
     never: 'Not yet',

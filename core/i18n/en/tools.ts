@@ -149,7 +149,7 @@ export const tools = {
     edit: 'Edit challenge',
     deleted: 'Challenge deleted',
     kindLabel: 'Type of challenge',
-    kind: { stayGreen: 'Stay green', limitRed: 'Little red' },
+    kind: { stayGreen: 'Stay green', limitRed: 'Limit red' },
     targetLabel: { stayGreen: 'Time in green', limitRed: 'Red limit' },
     prizeLabel: 'Prize',
     prize: { marbles: 'Marbles', spin: 'A spin' },

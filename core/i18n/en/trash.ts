@@ -5,6 +5,7 @@ export const trash = {
     'Deleted notebooks, pages, years, subjects, groups, units, students, activities and exams stay here for 30 days.',
   daysLeft_one: '1 day left',
   daysLeft_other: '{{count}} days left',
+  expired: 'Due to be deleted',
   restore: 'Restore',
   restoreItem: 'Restore {{title}}',
   restored: '“{{title}}” restored',

@@ -208,7 +208,7 @@ export const guide: Translation<typeof english> = {
       ].join('\n'),
     },
     wheel: {
-      title: 'Sortear un premio o un alumno',
+      title: 'Sortear un premio o un turno',
       steps: [
         'Abre la ruleta y elige «Premios» o «Alumnado».',
         'Activa «No repetir» para que le toque a todo el mundo.',

@@ -34,7 +34,7 @@ export const settings: Translation<typeof english> = {
     message:
       'Se borrarán todos los cursos, cuadernos, notas, archivos y ajustes de este dispositivo, incluida la Papelera.',
     withoutSync:
-      'La sincronización está desactivada. Si no tienes una copia de seguridad, esta es la única.',
+      'La sincronización está desactivada. Sin una copia de seguridad, lo perderás todo.',
     withSync:
       'Antes se desactiva la sincronización. Tu carpeta y tus otros dispositivos lo conservan todo.',
     withPendingChanges:

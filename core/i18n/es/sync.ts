@@ -57,6 +57,7 @@ export const sync: Translation<typeof english> = {
   },
   details: {
     title: 'Detalles de la sincronización',
+    offSummary: 'Cómo funciona',
     folder: 'Carpeta',
     lastSync: 'Última vez',
     never: 'Todavía no',

@@ -8,6 +8,7 @@ export const trash: Translation<typeof english> = {
     'Los cuadernos, páginas, cursos, materias, grupos, unidades, alumnos, actividades y exámenes que elimines se guardan aquí 30 días.',
   daysLeft_one: 'Queda 1 día',
   daysLeft_other: 'Quedan {{count}} días',
+  expired: 'Pendiente de eliminar',
   restore: 'Recuperar',
   restoreItem: 'Recuperar {{title}}',
   restored: 'Se ha recuperado «{{title}}»',
