@@ -2,7 +2,7 @@ import initSqlJs from 'sql.js';
 
 import { TEMPORARY_DIRECTORY } from '@/core/files';
 import type { SqliteConnection } from '@/core/ports/sqliteConnection';
-import { discardStagedInk } from '@/domains/ink/stagedInk';
+import { discardStagedInk } from '@/domains/units/stagedInk';
 
 import type { SyncDevice } from './createSyncDevice';
 import { createTestServices } from './createTestServices';

@@ -5,7 +5,7 @@ import { useLiveQuery } from '@/core/db/useLiveQuery';
 import { reportError } from '@/core/errorReporting';
 import { useServices } from '@/core/services';
 import { useCurrentMinute } from '@/core/useCurrentMinute';
-import { discardStagedInk } from '@/domains/ink/stagedInk';
+import { discardStagedInk } from '@/domains/units/stagedInk';
 import { canPurgeExpiredRecords } from '@/domains/sync/syncState';
 import { purgeExpiredRecords } from '@/domains/trash/expiry';
 import { removeUnusedFiles } from '@/domains/trash/unusedFiles';

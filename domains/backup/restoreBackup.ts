@@ -7,7 +7,7 @@ import { localState } from '@/core/db/schema';
 import type { Transaction } from '@/core/db/transaction';
 import { getAttachmentUri } from '@/core/files';
 
-import { commitWithInk } from '../ink/stagedInk';
+import { commitWithInk } from '../units/stagedInk';
 import { createSuccessor, mergeRecords } from '../sync/merge';
 import { rebuildOutbox } from '../sync/outbox';
 import { createPurgeRootChecker } from '../sync/purgeConflictDetection';

@@ -1,5 +1,5 @@
 import { DEVICE_ID_KEY, getLocalState } from '@/core/db/localState';
-import { discardStagedInk } from '@/domains/ink/stagedInk';
+import { discardStagedInk } from '@/domains/units/stagedInk';
 import { getNotebook } from '@/domains/notebooks/queries';
 import { restoreNotebook, updateNotebook } from '@/domains/notebooks/repository';
 import { notebooks } from '@/domains/notebooks/schema';

@@ -4,7 +4,7 @@ import { outbox } from '@/core/db/schema';
 import { CancellationError, isStorageFullError } from '@/core/errors';
 import { loadSurface } from '@/domains/ink/repository';
 import { strokes } from '@/domains/ink/schema';
-import { discardStagedInk } from '@/domains/ink/stagedInk';
+import { discardStagedInk } from '@/domains/units/stagedInk';
 import { listSyncedTables } from '@/domains/trash/relations';
 import { importStagedUnit } from '@/domains/units/unitFile/importing';
 import { exportBytes, stageBytes } from '@/test/fixtures/unitFiles';

@@ -3,7 +3,7 @@ import type { Database } from '@/core/db/database';
 import type { Transaction } from '@/core/db/transaction';
 import { MAX_TITLE_LENGTH } from '@/core/validation';
 import { copySurface } from '@/domains/ink/repository';
-import { commitWithInk, type NewSurface } from '@/domains/ink/stagedInk';
+import { commitWithInk, type NewSurface } from '@/domains/units/stagedInk';
 import { getNotebook, listPages } from '@/domains/notebooks/queries';
 import { notebooks, pages, type Notebook, type Page } from '@/domains/notebooks/schema';
 

@@ -1,7 +1,7 @@
 import type { JobOptions } from '@/core/async';
 import type { Database } from '@/core/db/database';
 import { copySurface } from '@/domains/ink/repository';
-import { commitWithInk, type NewSurface } from '@/domains/ink/stagedInk';
+import { commitWithInk, type NewSurface } from '@/domains/units/stagedInk';
 import { createAnnotationId, listAnnotations } from '@/domains/units/annotations';
 import {
   getCriterionLinks,

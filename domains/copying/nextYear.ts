@@ -5,7 +5,7 @@ import type { Database } from '@/core/db/database';
 import { setGroupCurriculum } from '@/domains/curriculum/repository';
 import { groupCurricula } from '@/domains/curriculum/schema';
 import { getWeights, setWeights } from '@/domains/gradebook/weights';
-import { commitWithInk } from '@/domains/ink/stagedInk';
+import { commitWithInk } from '@/domains/units/stagedInk';
 import { listPeriods, savePeriods } from '@/domains/planner/periods';
 import { listGroups, listYears, type GroupDetails } from '@/domains/school/queries';
 import { createGroup, createSubject, createYear, listSubjects } from '@/domains/school/repository';

@@ -6,14 +6,9 @@ import type { Orm } from '@/core/db/orm';
 import type { Transaction } from '@/core/db/transaction';
 
 import { strokes } from '../ink/schema';
-import {
-  iterateRowTree,
-  listRowIds,
-  listTreeVersions,
-  surfaceTables,
-  type TreeVersion,
-} from '../trash/rowTree';
+import { iterateRowTree, listRowIds, listTreeVersions, type TreeVersion } from '../trash/rowTree';
 import { purgeConflictRecords, purgeConflicts, purges, type Purge } from '../trash/schema';
+import { surfaceTables } from '../units/surfaceTables';
 import { getRecordKey } from './fileNames';
 import { encodeRecord, type SyncRecord } from './recordCodec';
 import { listOwners, listRecordNames } from './recordOwners';

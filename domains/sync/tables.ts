@@ -5,8 +5,8 @@ import type { SyncedTable } from '@/core/db/columns';
 
 import { strokes } from '../ink/schema';
 import { listSyncedTables, relations } from '../trash/relations';
-import { surfaceTables } from '../trash/rowTree';
 import { purges } from '../trash/schema';
+import { surfaceTables } from '../units/surfaceTables';
 
 interface ParentReference {
   columnKey: string;

@@ -6,15 +6,10 @@ import { compactHistory } from '@/core/db/hlc';
 import { purgedRecords } from '@/core/db/schema';
 import { enqueueRecords, type Transaction } from '@/core/db/transaction';
 import { strokes } from '@/domains/ink/schema';
+import { surfaceTables } from '@/domains/units/surfaceTables';
 
 import { relations } from './relations';
-import {
-  iterateRowTree,
-  listRowIds,
-  listTreeVersions,
-  surfaceTables,
-  type TreeVersion,
-} from './rowTree';
+import { iterateRowTree, listRowIds, listTreeVersions, type TreeVersion } from './rowTree';
 import { purges, type Purge } from './schema';
 
 /** Deletes rows and their descendants, clears optional references, and reports each deleted batch. */

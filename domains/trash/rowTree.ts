@@ -6,15 +6,11 @@ import type { SyncedTable } from '@/core/db/columns';
 import { DEVICE_ID_OFFSET } from '@/core/db/hlc';
 import type { Orm } from '@/core/db/orm';
 import { strokes, surfaceImages } from '@/domains/ink/schema';
-import { pages } from '@/domains/notebooks/schema';
-import { annotations } from '@/domains/units/schema';
+import { surfaceTables } from '@/domains/units/surfaceTables';
 
 import { relations } from './relations';
 
 const BATCH_SIZE = 500;
-
-/** Tables whose ids are the `surfaceId` of ink, which has no foreign key. */
-export const surfaceTables: SyncedTable[] = [pages, annotations];
 
 interface RowBatch {
   table: SyncedTable;

@@ -7,7 +7,7 @@ import { throwIfAborted } from '@/core/errors';
 import type { Random } from '@/core/ports/device';
 import type { Services } from '@/core/services';
 import { strokes, surfaceImages } from '@/domains/ink/schema';
-import { commitWithInk, type NewSurface } from '@/domains/ink/stagedInk';
+import { commitWithInk, type NewSurface } from '@/domains/units/stagedInk';
 import { notebooks, pages } from '@/domains/notebooks/schema';
 
 import { createAnnotationId, ensureAnnotation } from '../annotations';

@@ -7,9 +7,9 @@ import type { Orm } from '@/core/db/orm';
 import { localState, outbox } from '@/core/db/schema';
 import type { Transaction } from '@/core/db/transaction';
 import { isStorageFullError, throwIfAborted } from '@/core/errors';
-import { surfaceTables } from '@/domains/trash/rowTree';
+import { strokes, surfaceImages } from '@/domains/ink/schema';
 
-import { strokes, surfaceImages } from './schema';
+import { surfaceTables } from './surfaceTables';
 
 // Staged ink belongs to a page or an annotation that has no row yet, so nothing shows it, and it is
 // not in the outbox, so sync does not send it. A journal in `local_state` lists its surface ids.
@@ -59,7 +59,7 @@ export function discardStagedInk(database: Database): void {
   if (!database.orm.select().from(localState).where(isJournalRow).get()) return;
   try {
     database.runTransaction(({ orm }) => {
-      // Sync can deliver a surface that a restore had staged, and its ink is then in use.
+      // Sync or an edit can create a surface that a restore had staged. Its ink is then in use.
       for (const table of surfaceTables) {
         const hasRow = inArray(localState.value, orm.select({ id: table.id }).from(table));
         orm.delete(localState).where(and(isJournalRow, hasRow)).run();
