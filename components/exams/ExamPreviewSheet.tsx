@@ -109,6 +109,7 @@ export function ExamPreviewSheet({
     <>
       <Button
         fill
+        isCompact
         variant="secondary"
         icon={IconPrinter}
         label={t('common:action.print')}
@@ -117,6 +118,7 @@ export function ExamPreviewSheet({
       />
       <Button
         fill
+        isCompact
         icon={IconShare2}
         label={t('common:action.exportPdf')}
         disabled={!uri}

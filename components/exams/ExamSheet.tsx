@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import IconX from '@tabler/icons-react-native/IconX';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
@@ -6,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDefaultGroup } from '@/components/gradebook/useDefaultGroup';
 import { OptionalGroupField } from '@/components/notebooks/OptionalGroupField';
-import { DateField, FormTextField, RecordSheet, showToast } from '@/components/ui';
+import { DateField, FormTextField, IconButton, RecordSheet, Row, showToast } from '@/components/ui';
 import { useLiveQuery } from '@/core/db/useLiveQuery';
 import { useDatabase } from '@/core/services';
 import { examFormSchema, type ExamValues } from '@/domains/exams/forms';
@@ -65,7 +66,21 @@ export function ExamSheet({ exam, onClose }: { exam?: Exam; onClose: () => void 
         control={control}
         name="date"
         render={({ field }) => (
-          <DateField label={t('header.date')} value={field.value} onChange={field.onChange} />
+          <Row gap="xs" align="flex-end">
+            <DateField
+              fill
+              label={t('header.date')}
+              value={field.value}
+              onChange={field.onChange}
+            />
+            {field.value && (
+              <IconButton
+                icon={IconX}
+                label={t('header.clearDate')}
+                onPress={() => field.onChange(null)}
+              />
+            )}
+          </Row>
         )}
       />
       <FormTextField

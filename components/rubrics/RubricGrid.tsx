@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CriterionCode } from '@/components/curriculum/CriterionRow';
+import { useSizeScale } from '@/components/gradebook/layout';
 import {
   Card,
   Column,
@@ -20,6 +21,10 @@ import { calculateRowPercent } from '@/domains/rubrics/grading';
 import type { Rubric, RubricLevel, Selections } from '@/domains/rubrics/schema';
 import { MIN_TARGET_SIZE, radii, spacing } from '@/tokens';
 
+const TABLET_CELL_WIDTH = 130;
+/** With larger text, half a phone's width would break a selected level's name mid-word. */
+const MAX_TWO_COLUMN_SCALE = 1.15;
+
 interface LevelCellProps {
   level: RubricLevel;
   descriptor: string | undefined;
@@ -31,6 +36,8 @@ function LevelCell({ level, descriptor, isSelected, onPress }: LevelCellProps): 
   const styles = useStyles();
   const { colors } = useTheme();
   const { isTablet } = useWindowLayout();
+  const sizeScale = useSizeScale();
+  const phoneCellWidth = sizeScale > MAX_TWO_COLUMN_SCALE ? '100%' : '45%';
   const Container = onPress ? Touchable : View;
   const color = isSelected ? 'primaryText' : 'textPrimary';
   return (
@@ -38,7 +45,7 @@ function LevelCell({ level, descriptor, isSelected, onPress }: LevelCellProps): 
       {...(onPress && { role: 'radio', 'aria-checked': isSelected, onPress })}
       style={[
         styles.cell,
-        isTablet ? styles.tabletCell : styles.phoneCell,
+        { flexBasis: isTablet ? TABLET_CELL_WIDTH * sizeScale : phoneCellWidth },
         isSelected && styles.selectedCell,
       ]}
     >
@@ -130,7 +137,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: 'transparent',
     backgroundColor: colors.surfaceVariant,
   },
-  tabletCell: { flexBasis: 130 },
-  phoneCell: { flexBasis: '45%' },
   selectedCell: { borderColor: colors.primaryText, backgroundColor: colors.primaryContainer },
 }));

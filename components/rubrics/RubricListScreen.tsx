@@ -70,7 +70,7 @@ export function RubricListScreen(): ReactElement {
               />
             ))}
           </ListCard>
-          <Button variant="text" icon={IconFileSpreadsheet} {...importAction} />
+          <Button variant="text" isCompact icon={IconFileSpreadsheet} {...importAction} />
         </>
       )}
       {isCreating && (

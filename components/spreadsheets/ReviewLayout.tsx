@@ -1,5 +1,5 @@
 import IconFolderOpen from '@tabler/icons-react-native/IconFolderOpen';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -8,11 +8,13 @@ import {
   Banner,
   Button,
   IconButton,
+  LoadingState,
   Row,
   runAction,
   Screen,
   SegmentedControl,
 } from '@/components/ui';
+import { yieldToEventLoop } from '@/core/async';
 import { joinDetails } from '@/core/text';
 import type { GroupDetails } from '@/domains/school/queries';
 import type { Question } from '@/domains/spreadsheets/mapping';
@@ -65,13 +67,25 @@ export function ReviewLayout({
   const step =
     context.step ?? (questions.length > 0 || isMappingIncomplete ? 'mapping' : 'preview');
   useEffect(() => onStepChange(step), [onStepChange, step]);
+  const [isImporting, setIsImporting] = useState(false);
+
+  async function runImport(): Promise<void> {
+    setIsImporting(true);
+    try {
+      // The import is one synchronous transaction, so its indicator must render first.
+      await yieldToEventLoop();
+      onConfirm?.();
+    } finally {
+      setIsImporting(false);
+    }
+  }
 
   const confirmButton = (
     <Button
       fill={!isWide}
       label={t('preview.confirm')}
-      disabled={!onConfirm}
-      onPress={() => onConfirm && runAction(onConfirm)}
+      disabled={!onConfirm || isImporting}
+      onPress={() => runAction(runImport)}
       style={styles.confirm}
     />
   );
@@ -129,7 +143,7 @@ export function ReviewLayout({
             style={styles.pane}
             contentContainerStyle={styles.content}
           >
-            {preview}
+            {isImporting ? <LoadingState message={t('preview.importing')} /> : preview}
           </ScrollView>
         )}
       </Row>

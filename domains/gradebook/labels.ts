@@ -1,5 +1,5 @@
 import { i18n } from '@/core/i18n';
-import { formatDecimal } from '@/core/i18n/format';
+import { formatDate, formatDecimal } from '@/core/i18n/format';
 import { joinDetails } from '@/core/text';
 
 import type { Term } from '../school/schema';
@@ -69,4 +69,10 @@ export function formatActivityKind({ type, guidanceOnly }: Activity, weights: We
   return guidanceOnly
     ? t('activity.guidanceOnly')
     : joinDetails(t(`typeShort.${type}`), formatWeight(weights[type]));
+}
+
+/** Exam · 60% · 12 Jan. A line never breaks inside the date. */
+export function formatActivityDetails(activity: Activity, weights: Weights): string {
+  const date = formatDate(activity.date, 'short').replaceAll(' ', '\u00a0');
+  return joinDetails(formatActivityKind(activity, weights), date);
 }

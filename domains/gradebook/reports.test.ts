@@ -37,6 +37,14 @@ it('leaves the teacher’s notes out of a student report', () => {
   expect(renderFirstStudentReport()).not.toContain('Family meeting');
 });
 
+it.each([
+  [49, true],
+  [50, false],
+])('with %i tenths, a student report explains the failing symbol: %s', (valueTenths, expected) => {
+  fixture.addActivity([valueTenths, 20]);
+  expect(renderFirstStudentReport().includes('▼ marks a grade below 5.')).toBe(expected);
+});
+
 it('escapes markup in a title', () => {
   fixture.addActivity([80], { title: '<b>&"' });
   expect(renderFirstStudentReport()).toContain('&#60;b&#62;&#38;&#34;');

@@ -45,8 +45,10 @@ section + section { break-before: page; page-break-before: always; }
 .legend { margin: -5pt 0 7pt; }
 </style>`;
 
+const FAILING_SYMBOL = '▼';
+
 function renderValue({ text, isFailing }: PresentedValue): Html {
-  return isFailing ? html`<span class="failing">▼ ${text}</span>` : html`${text}`;
+  return isFailing ? html`<span class="failing">${FAILING_SYMBOL} ${text}</span>` : html`${text}`;
 }
 
 function renderMark({ mark, isProposed }: MeetingRow): Html {
@@ -68,12 +70,18 @@ function renderHeader(title: string, details: string): Html {
   </header>`;
 }
 
-/** It goes above the tables: below them it could end up alone on a page. */
-function renderLegend(rows: readonly MeetingRow[]): Html {
-  const hasProposedMark = rows.some(({ isProposed }) => isProposed);
-  return html`<p class="secondary legend">
-    ${t('report.flagNote')} ${hasProposedMark && t('report.proposedNote')}
-  </p>`;
+/**
+ * Explains only the symbols that `tiles` and `details` use. The legend goes between them: at the end
+ * it could be alone on a page.
+ */
+function renderWithLegend(rows: readonly MeetingRow[], tiles: Html, details: Html): Html {
+  const notes = [
+    [tiles, details].some(({ markup }) => markup.includes(FAILING_SYMBOL)) &&
+      t('report.flagNote', { symbol: FAILING_SYMBOL }),
+    rows.some(({ isProposed }) => isProposed) && t('report.proposedNote'),
+  ].filter(Boolean);
+  return html`<div class="tiles">${tiles}</div>
+    ${notes.length > 0 && html`<p class="secondary legend">${notes.join(' ')}</p>`} ${details}`;
 }
 
 function describeSource({ gradebook, periodId, today }: MeetingSource): string {
@@ -103,28 +111,26 @@ export function buildGroupReport(source: MeetingSource): PrintDocument {
       <td class="number"><b>${renderMark(row)}</b></td>
       <td>${renderComment(row)}</td>
     </tr>`;
+  const tiles = html`${renderTile(joinDetails(t('summary.passRate'), formatMarkPassCount(statistics)), formatPassRate(statistics))}
+  ${renderTile(t('summary.groupAverage'), renderValue(presentAverage(groupAverage)))}
+  ${statistics.distribution.map(({ mark, studentCount }) => renderTile(mark, studentCount))}`;
+  const table = html`<table>
+    <thead>
+      <tr>
+        <th style="width: 30pt">#</th>
+        <th style="width: 165pt">${t('grid.student')}</th>
+        ${periods.map(({ shortName }) => html`<th class="number">${shortName}</th>`)}
+        <th class="number wide">${t('meeting.missing')}</th>
+        <th class="number wide">${t('meeting.mark')}</th>
+        <th>${t('entry.comment')}</th>
+      </tr>
+    </thead>
+    <tbody>
+      ${rows.map(renderRow)}
+    </tbody>
+  </table>`;
   const body = html`${renderHeader(t('meeting.title'), describeSource(source))}
-    <div class="tiles">
-      ${renderTile(joinDetails(t('summary.passRate'), formatMarkPassCount(statistics)), formatPassRate(statistics))}
-      ${renderTile(t('summary.groupAverage'), renderValue(presentAverage(groupAverage)))}
-      ${statistics.distribution.map(({ mark, studentCount }) => renderTile(mark, studentCount))}
-    </div>
-    ${renderLegend(rows)}
-    <table>
-      <thead>
-        <tr>
-          <th style="width: 30pt">#</th>
-          <th style="width: 165pt">${t('grid.student')}</th>
-          ${periods.map(({ shortName }) => html`<th class="number">${shortName}</th>`)}
-          <th class="number wide">${t('meeting.missing')}</th>
-          <th class="number wide">${t('meeting.mark')}</th>
-          <th>${t('entry.comment')}</th>
-        </tr>
-      </thead>
-      <tbody>
-        ${rows.map(renderRow)}
-      </tbody>
-    </table>`;
+  ${renderWithLegend(rows, tiles, table)}`;
   const title = joinDetails(
     t('report.group'),
     structure.group.name,
@@ -182,28 +188,25 @@ export function buildStudentReports(
   } = source;
   const rows = students.map((student) => buildMeetingRow(source, student));
   const terms = structure.terms.filter(({ id }) => periodId === YEAR_PERIOD || id === periodId);
-  const sections = rows.map(
-    (row) =>
-      html`<section>
-        ${renderHeader(row.student.displayName, describeSource(source))}
-        <div class="tiles">
-          ${listGradingPeriods(structure.terms).map(({ id, name }) => renderTile(name, renderValue(presentAverage(getAverage(row.record, id)))))}
-          ${renderTile(t('meeting.officialMark'), renderMark(row))}
-        </div>
-        ${renderLegend([row])}
-        ${
-          row.comment !== '' &&
-          html`<h2>${t('entry.comment')}</h2>
-            ${renderComment(row)}`
-        }
-        ${
-          row.missingActivities.length > 0 &&
-          html`<h2>${t('meeting.missingWork')}</h2>
-            <p>${joinDetails(...row.missingActivities.map(({ title }) => title))}</p>`
-        }
-        ${terms.map(({ id }) => renderTermGrades(structure, id, row))}
-      </section>`,
-  );
+  const sections = rows.map((row) => {
+    const averageTiles = listGradingPeriods(structure.terms).map(({ id, name }) =>
+      renderTile(name, renderValue(presentAverage(getAverage(row.record, id)))),
+    );
+    const tiles = html`${averageTiles}${renderTile(t('meeting.officialMark'), renderMark(row))}`;
+    const comment =
+      row.comment !== '' &&
+      html`<h2>${t('entry.comment')}</h2>
+        ${renderComment(row)}`;
+    const missingWork =
+      row.missingActivities.length > 0 &&
+      html`<h2>${t('meeting.missingWork')}</h2>
+        <p>${joinDetails(...row.missingActivities.map(({ title }) => title))}</p>`;
+    const termTables = terms.map(({ id }) => renderTermGrades(structure, id, row));
+    return html`<section>
+      ${renderHeader(row.student.displayName, describeSource(source))}
+      ${renderWithLegend([row], tiles, html`${comment}${missingWork}${termTables}`)}
+    </section>`;
+  });
   const subject = rows.length === 1 ? rows[0]?.student.displayName : structure.group.name;
   const title = joinDetails(
     t('report.student'),

@@ -100,6 +100,17 @@ it('gives an exam’s activity the date of the exam', async () => {
   expect(getExam(database, examId)?.activity?.date).toBe('2027-02-11');
 });
 
+it('removes the date of an exam', async () => {
+  const services = await createSeededServices();
+  const examId = createDemoId('exam:equations');
+  await renderApp(services, `/exam/${examId}`);
+  await pressButton(/^Header and instructions/);
+  await pressButton('Remove the date');
+  await pressButton('Save');
+  await screen.findByText('Header saved');
+  expect(getExam(services.database, examId)?.date).toBeNull();
+});
+
 it('links a criterion to a row', async () => {
   const services = await createSeededServices();
   await services.preferences.set(lastOpenedPreference, {

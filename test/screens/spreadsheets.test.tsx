@@ -24,8 +24,17 @@ async function openReceivedFile(bytes: Uint8Array, hasGroupId = true) {
 
 it('imports a clean class list with Confirm alone', async () => {
   const { services, groupId } = await openReceivedFile(createRosterWorkbook());
-  await fireEvent.press(screen.getByRole('button', { name: 'Confirm' }));
+  await pressButton('Confirm');
+  await screen.findByText('25 students added');
   expect(listStudents(services.database, groupId)).toHaveLength(25);
+});
+
+it('shows progress and disables Confirm until the import ends', async () => {
+  await openReceivedFile(createRosterWorkbook());
+  await pressButton('Confirm');
+  expect(screen.getByText('Importing…')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Confirm' })).toBeDisabled();
+  await screen.findByText('25 students added');
 });
 
 it('asks for the group of a file received by "Open with"', async () => {

@@ -42,6 +42,10 @@ defineScreenshots('exams', async ({ page, text: { exams, common }, capture }) =>
   await capture('exams', 'default');
   await restartApp(page, `/exam/${createDemoId('exam:equations')}`);
   await capture('exam', 'default');
+  await getButton(page, new RegExp(`^${exams.header.summary}`)).click();
+  await getButton(page, exams.header.clearDate).waitFor();
+  await capture('exam', 'edit-header');
+  await getButton(page, common.action.close).click();
   await getButton(page, exams.print.preview).click();
   await page.getByRole('dialog').locator('canvas').waitFor();
   await capture('exam', 'preview');

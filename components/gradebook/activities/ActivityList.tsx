@@ -1,17 +1,16 @@
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { Badge, Divider, ListRow } from '@/components/ui';
-import { formatDate } from '@/core/i18n/format';
-import { joinDetails } from '@/core/text';
+import { Badge, ListCard, ListRow } from '@/components/ui';
 import { countCompletedCells, getPeriodActivities } from '@/domains/gradebook/gradebook';
-import { formatActivityKind } from '@/domains/gradebook/labels';
+import { formatActivityDetails } from '@/domains/gradebook/labels';
 import { useGradePresenter } from '@/domains/gradebook/presenter';
 import type { Activity } from '@/domains/gradebook/schema';
+import { spacing } from '@/tokens';
 
 import { useGradebookSelector, useStructure } from '../GradebookProvider';
-import { TableCard } from '../table/TableCard';
 import { TypeTile } from './TypeTile';
 
 function ActivityRow({ activity }: { activity: Activity }): ReactElement {
@@ -26,10 +25,7 @@ function ActivityRow({ activity }: { activity: Activity }): ReactElement {
       leading={<TypeTile {...activity} />}
       title={activity.title}
       titleColor={activity.guidanceOnly ? 'textSecondary' : 'textPrimary'}
-      subtitle={joinDetails(
-        formatActivityKind(activity, weights),
-        formatDate(activity.date, 'short'),
-      )}
+      subtitle={formatActivityDetails(activity, weights)}
       trailing={
         <Badge
           tone={isComplete ? 'success' : 'neutral'}
@@ -45,19 +41,26 @@ function ActivityRow({ activity }: { activity: Activity }): ReactElement {
 export function ActivityList({ periodId }: { periodId: string }): ReactElement {
   const activities = [...getPeriodActivities(useStructure(), periodId)].reverse();
   return (
-    <TableCard>
+    <View style={styles.list}>
       <FlashList
         key={periodId}
         data={activities}
         keyExtractor={({ id }) => id}
         maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item }) => (
-          <>
-            <ActivityRow activity={item} />
-            <Divider />
-          </>
+          <View style={styles.item}>
+            <ListCard>
+              <ActivityRow activity={item} />
+            </ListCard>
+          </View>
         )}
       />
-    </TableCard>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // The list extends past the screen's inset, so that it does not clip the cards' shadows.
+  list: { flex: 1, marginHorizontal: -spacing.md },
+  item: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
+});

@@ -3,10 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View, type ViewInstance } from 'react-native';
 
 import { ListCard, ListRow, runAction, useTheme } from '@/components/ui';
-import { formatDate } from '@/core/i18n/format';
-import { joinDetails } from '@/core/text';
 import { getPeriodActivities, getRecordGrade } from '@/domains/gradebook/gradebook';
-import { formatActivityKind } from '@/domains/gradebook/labels';
+import { formatActivityDetails } from '@/domains/gradebook/labels';
 import { useGradePresenter } from '@/domains/gradebook/presenter';
 import type { Activity, Student } from '@/domains/gradebook/schema';
 
@@ -31,10 +29,7 @@ function ActivityGradeRow({
   const isReadOnly = useIsReadOnly();
   const grade = useGradePresenter().presentGrade(getRecordGrade(useRecord(studentId), activity.id));
   const isSelected = useEntryState(({ cell }) => cell?.activityId === activity.id);
-  const details = joinDetails(
-    formatActivityKind(activity, weights),
-    formatDate(activity.date, 'short'),
-  );
+  const details = formatActivityDetails(activity, weights);
   return (
     <View
       ref={isSelected ? selectedRowRef : undefined}

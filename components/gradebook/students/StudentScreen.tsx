@@ -58,7 +58,7 @@ function TermProgress({ studentId }: { studentId: string }): ReactElement {
   return (
     <Section title={t('student.progress')}>
       <Card style={{ height: 170 }}>
-        <ColumnChart columns={columns} />
+        <ColumnChart columns={columns} hasTracks />
       </Card>
     </Section>
   );

@@ -25,9 +25,8 @@ import { TableCard } from './TableCard';
 import { TableHeader, type TableLayout } from './TableRow';
 
 const ROW_HEIGHT = 46;
-
 const TRAILING_WIDTH = 100;
-const MIN_NAME_WIDTH = { tablet: 208, phone: 148 };
+const MIN_NAME_WIDTH = { tablet: 208, phone: 162 };
 const MAX_COLUMN_STRETCH = 1.5;
 /** The rendered columns change in steps of this size, with one step to spare on each side. */
 const COLUMN_STEP = 3;

@@ -17,8 +17,14 @@ interface ChartColumn {
 
 const VALUE_HEIGHT = 20;
 
+interface ColumnChartProps {
+  columns: ChartColumn[];
+  /** Draws the whole scale behind each bar. */
+  hasTracks?: boolean;
+}
+
 /** Vertical bars that fill the height of their parent. */
-export function ColumnChart({ columns }: { columns: ChartColumn[] }): ReactElement {
+export function ColumnChart({ columns, hasTracks }: ColumnChartProps): ReactElement {
   const { colors } = useTheme();
   function getBarColor({ fraction, isFailing }: ChartColumn): string {
     if (!fraction) return colors.surfaceVariant;
@@ -38,6 +44,11 @@ export function ColumnChart({ columns }: { columns: ChartColumn[] }): ReactEleme
         {columns.map((column) => (
           <Column key={column.label} fill gap="xs">
             <Column fill style={styles.plot}>
+              {hasTracks && (
+                <View
+                  style={[styles.bar, styles.track, { backgroundColor: colors.surfaceVariant }]}
+                />
+              )}
               <View style={{ flex: 1 - (column.fraction ?? 0) }} />
               <Text
                 variant="caption"
@@ -84,4 +95,5 @@ const styles = StyleSheet.create({
   plot: { alignItems: 'center' },
   value: { height: VALUE_HEIGHT },
   bar: { width: '100%', maxWidth: 64, minHeight: 3, borderRadius: 6 },
+  track: { position: 'absolute', top: VALUE_HEIGHT, bottom: 0 },
 });

@@ -191,7 +191,7 @@ export const gradebook = {
     student: 'Student report',
     activity: 'Activity',
     proposedNote: '* Proposed from the average; not yet confirmed by the teacher.',
-    flagNote: '▼ Below 5.',
+    flagNote: '{{symbol}} marks a grade below 5.',
   },
   masking: {
     banner: 'Grades are hidden while a display is connected. You can still enter them.',

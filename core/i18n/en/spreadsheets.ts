@@ -109,6 +109,7 @@ export const spreadsheets = {
     quotation: '“{{text}}”',
     unlinkedCodes: 'These criteria codes will not be linked: {{codes}}.',
     confirm: 'Confirm',
+    importing: 'Importing…',
   },
   flag: {
     outOfRange: 'Outside 0–10, left out',

@@ -23,6 +23,7 @@ export const exams: Translation<typeof english> = {
     titlePlaceholder: 'Ecuaciones de primer grado',
     heading: 'Centro o departamento',
     date: 'Fecha',
+    clearDate: 'Quitar la fecha',
     instructions: 'Instrucciones',
     instructionsPlaceholder: 'Escribe todos los pasos. Sin calculadora.',
     noInstructions: 'Sin instrucciones',

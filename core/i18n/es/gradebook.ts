@@ -34,7 +34,7 @@ export const gradebook: Translation<typeof english> = {
     average: 'Media',
     cell: '{{student}}, {{column}}: {{value}}',
     hasComment: 'tiene un comentario',
-    zeroWeight: 'No cuentan en la media, porque su tipo pesa un 0\u00a0%: {{titles}}.',
+    zeroWeight: 'Fuera de la media, porque su tipo pesa un 0\u00a0%: {{titles}}.',
   },
   students: {
     title: 'Alumnado',
@@ -195,7 +195,7 @@ export const gradebook: Translation<typeof english> = {
     student: 'Informe individual',
     activity: 'Actividad',
     proposedNote: '* Propuesta según la media; pendiente de confirmar por el docente.',
-    flagNote: '▼ Menos de 5.',
+    flagNote: '{{symbol}} señala una nota inferior a 5.',
   },
   masking: {
     banner: 'Las notas se ocultan mientras haya una pantalla conectada. Puedes seguir poniéndolas.',

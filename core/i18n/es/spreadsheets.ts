@@ -39,7 +39,7 @@ export const spreadsheets: Translation<typeof english> = {
       'Ocupa más de 20 MB. Copia la hoja que necesitas en un archivo nuevo, sin imágenes, e impórtalo.',
     tooManyRows:
       'Tiene más de 20 000 filas. Copia las filas de tu grupo en un archivo nuevo e impórtalo.',
-    pdf: 'Es un PDF, no una hoja de cálculo. Exporta la lista a Excel o CSV, o pega los nombres al añadir alumnado.',
+    pdf: 'Es un PDF, no una hoja de cálculo. Exporta la lista a Excel o CSV, o pega los nombres en «Añadir alumnos».',
     encrypted:
       'Está protegido con contraseña. Ábrelo, guarda una copia sin contraseña e importa la copia.',
     damaged:
@@ -119,6 +119,7 @@ export const spreadsheets: Translation<typeof english> = {
     quotation: '«{{text}}»',
     unlinkedCodes: 'Estos códigos de criterio no se vincularán: {{codes}}.',
     confirm: 'Confirmar',
+    importing: 'Importando…',
   },
   flag: {
     outOfRange: 'Fuera de 0–10, no se importa',
