@@ -109,7 +109,6 @@ export function ExamPreviewSheet({
     <>
       <Button
         fill
-        isCompact
         variant="secondary"
         icon={IconPrinter}
         label={t('common:action.print')}
@@ -118,7 +117,6 @@ export function ExamPreviewSheet({
       />
       <Button
         fill
-        isCompact
         icon={IconShare2}
         label={t('common:action.exportPdf')}
         disabled={!uri}
