@@ -1,10 +1,11 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { BEST_SPEED, listContents, unzip, zip } from 'react-native-zip-archive';
 
+import { classifyWriteError } from '@/core/errors';
 import type { Archives, DocumentPicker, Printing, Sharing } from '@/core/ports/documents';
 
 /** Resolves to null when `request` rejects with `code`. */
@@ -18,6 +19,11 @@ async function ignoreErrorCode<Result>(
     if ((error as { code?: string }).code === code) return null;
     throw error;
   }
+}
+
+/** The errors of the print and archive libraries do not say that the storage is full. */
+function throwWriteError(error: unknown): never {
+  throw classifyWriteError(error, Paths.availableDiskSpace);
 }
 
 export const documentPicker: DocumentPicker = {
@@ -42,7 +48,7 @@ export const sharing: Sharing = {
 export const printing: Printing = {
   async renderPdf({ html, width, height, margin }) {
     const margins = { top: margin, right: margin, bottom: margin, left: margin };
-    return (await printToFileAsync({ html, width, height, margins })).uri;
+    return (await printToFileAsync({ html, width, height, margins }).catch(throwWriteError)).uri;
   },
   async printPdf(uri) {
     // iOS rejects when the user closes the print dialog.
@@ -53,10 +59,10 @@ export const printing: Printing = {
 export const archives: Archives = {
   async createZip(sourceDirectoryUri, zipUri) {
     new File(zipUri).parentDirectory.create({ intermediates: true, idempotent: true });
-    await zip(sourceDirectoryUri.replace(/\/$/, ''), zipUri, BEST_SPEED);
+    await zip(sourceDirectoryUri.replace(/\/$/, ''), zipUri, BEST_SPEED).catch(throwWriteError);
   },
   listEntries: (zipUri) => listContents(zipUri),
   async extractZip(zipUri, outputDirectoryUri) {
-    await unzip(zipUri, outputDirectoryUri);
+    await unzip(zipUri, outputDirectoryUri).catch(throwWriteError);
   },
 };

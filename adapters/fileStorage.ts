@@ -1,5 +1,6 @@
 import { Directory, File, FileMode, Paths, type FileHandle } from 'expo-file-system';
 
+import { classifyWriteError } from '@/core/errors';
 import type { FileStorage } from '@/core/ports/fileStorage';
 
 function prepareDestination(uri: string): File {
@@ -26,9 +27,22 @@ async function accessFile<Result>(
  * an Objective-C exception when it appends on iOS.
  */
 async function writeFile(uri: string, bytes: Uint8Array, mode: FileMode): Promise<void> {
-  const file = prepareDestination(uri);
-  if (!file.exists) await file.write('');
-  await accessFile(file, mode, (handle) => handle.writeBytes(bytes));
+  try {
+    const file = prepareDestination(uri);
+    if (!file.exists) await file.write('');
+    await accessFile(file, mode, (handle) => handle.writeBytes(bytes));
+  } catch (error) {
+    throw classifyWriteError(error, Paths.availableDiskSpace, bytes.length);
+  }
+}
+
+async function copyFile(sourceUri: string, destinationUri: string): Promise<void> {
+  const source = new File(sourceUri);
+  try {
+    await source.copy(prepareDestination(destinationUri));
+  } catch (error) {
+    throw source.exists ? classifyWriteError(error, Paths.availableDiskSpace, source.size) : error;
+  }
 }
 
 function listFilesRecursively(directory: Directory): string[] {
@@ -49,8 +63,7 @@ export const fileStorage: FileStorage = {
     }),
   writeBytes: (uri, bytes) => writeFile(uri, bytes, FileMode.Truncate),
   appendBytes: (uri, bytes) => writeFile(uri, bytes, FileMode.Append),
-  copy: async (sourceUri, destinationUri) =>
-    new File(sourceUri).copy(prepareDestination(destinationUri)),
+  copy: copyFile,
   move: async (sourceUri, destinationUri) =>
     new File(sourceUri).move(prepareDestination(destinationUri)),
   async remove(uri) {

@@ -1,4 +1,4 @@
-import { isStorageFullError } from './errors';
+import { classifyWriteError, isStorageFullError } from './errors';
 
 it.each([
   'database or disk is full',
@@ -16,4 +16,20 @@ it('recognizes full storage in the cause of an error', () => {
 
 it('does not take a file name for a storage message', () => {
   expect(isStorageFullError(new Error('El archivo “El espacio.pdf” no existe.'))).toBe(false);
+});
+
+describe('classifyWriteError', () => {
+  const error = new Error('unable to zip');
+
+  it('reports full storage when almost nothing is free', () => {
+    expect(isStorageFullError(classifyWriteError(error, 4096))).toBe(true);
+  });
+
+  it('reports full storage when the written bytes exceed the free space', () => {
+    expect(isStorageFullError(classifyWriteError(error, 100e6, 300e6))).toBe(true);
+  });
+
+  it('keeps the error when the written bytes fit', () => {
+    expect(classifyWriteError(error, 300e6, 100e6)).toBe(error);
+  });
 });

@@ -84,7 +84,7 @@ export function StepFrame({
                   {title}
                 </Text>
                 {!!message && (
-                  <Text color="textSecondary" align="center">
+                  <Text color="textSecondary" align="center" style={styles.message}>
                     {message}
                   </Text>
                 )}
@@ -108,6 +108,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   counter: { minWidth: MIN_TARGET_SIZE },
   scrollContent: { flexGrow: 1, justifyContent: 'center', paddingVertical: spacing.lg },
   content: { gap: spacing.xl },
+  message: { maxWidth: 420, alignSelf: 'center' },
   illustration: { alignItems: 'center' },
   footer: { paddingTop: spacing.sm, paddingBottom: spacing.xl },
 }));

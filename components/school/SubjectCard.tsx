@@ -76,8 +76,9 @@ export function SubjectCard({
     countActiveStudents,
     subject.groups.map(({ id }) => id),
   );
+  const groupCount = subject.groups.length;
   return (
-    <Card style={subject.groups.length > 0 && styles.cardWithGroups}>
+    <Card style={groupCount > 0 && styles.cardWithGroups}>
       <Touchable onPress={() => router.navigate(`/subject/${subject.id}`)} style={styles.header}>
         <IconTile
           icon={getSubjectIcon(subject.icon)}
@@ -90,7 +91,7 @@ export function SubjectCard({
           </Text>
           <Text variant="secondary" color="textSecondary">
             {joinDetails(
-              t('count.groups', { count: subject.groups.length }),
+              groupCount > 0 ? t('count.groups', { count: groupCount }) : t('subject.noGroups'),
               studentCount > 0 && t('count.students', { count: studentCount }),
             )}
           </Text>

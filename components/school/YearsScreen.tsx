@@ -33,6 +33,7 @@ import { listYearSummaries, setYearArchived, type YearSummary } from '@/domains/
 
 import { DeleteRecordSheet } from './DeleteRecordSheet';
 import { NoYearState } from './NoYearState';
+import { TermsSection } from './TermsSection';
 import { YearSheet } from './YearSheet';
 
 function YearRow({ year, isCurrent }: { year: YearSummary; isCurrent: boolean }): ReactElement {
@@ -139,7 +140,8 @@ function YearRow({ year, isCurrent }: { year: YearSummary; isCurrent: boolean })
 export function YearsScreen(): ReactElement {
   const { t } = useTranslation('school');
   const years = useLiveQuery(listYearSummaries);
-  const currentYear = useLiveQuery(getCurrentYear, toCalendarDate(useCurrentMinute()));
+  const today = toCalendarDate(useCurrentMinute());
+  const currentYear = useLiveQuery(getCurrentYear, today);
   const [isCreating, setIsCreating] = useState(false);
   return (
     <Screen
@@ -164,6 +166,7 @@ export function YearsScreen(): ReactElement {
           ))}
         </ListCard>
       )}
+      {currentYear && <TermsSection key={currentYear.id} year={currentYear} today={today} />}
       {isCreating && <YearSheet onClose={() => setIsCreating(false)} />}
     </Screen>
   );

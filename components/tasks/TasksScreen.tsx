@@ -101,7 +101,7 @@ export function TasksScreen({ openTaskId, onTaskClose }: TasksScreenProps): Reac
       isNarrow
       isScrollable={false}
       title={t('title')}
-      context={t('pendingCount', { count: pendingCount })}
+      context={pendingCount > 0 ? t('pendingCount', { count: pendingCount }) : undefined}
       actions={
         <IconButton
           variant="primary"

@@ -149,7 +149,7 @@ export function GridBlock({
   );
 }
 
-/** The hatched column of a day without classes. */
+/** The hatched area of one or more days without classes. */
 export function DayOffBlock({
   dayOff,
   onPress,

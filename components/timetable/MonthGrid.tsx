@@ -4,8 +4,10 @@ import { View } from 'react-native';
 
 import { getItemAccent } from '@/components/calendar/agendaPresentation';
 import { Card, createThemedStyles, Row, Text, useTheme, useWindowLayout } from '@/components/ui';
+import type { TimeOfDay } from '@/core/dates';
 import { i18n } from '@/core/i18n';
 import { formatDate } from '@/core/i18n/format';
+import { compareText } from '@/core/text';
 import { isCancelledItem, type AgendaDay } from '@/domains/planner/agenda';
 import { isWeekend } from '@/domains/planner/dateRanges';
 import { applyOpacity, radii, spacing, TINT_OPACITY, type AccentName } from '@/tokens';
@@ -24,8 +26,15 @@ function formatShortDayOff({ dayOff, weekday }: AgendaDay): string | null {
     : null;
 }
 
-/** One-off entries come first, because the weekly ones are the same in every row. */
-function listLines(day: AgendaDay): { text: string; accent: AccentName }[] {
+interface Line {
+  text: string;
+  accent: AccentName;
+  /** Absent for an entry of the whole day. */
+  startTime?: TimeOfDay;
+}
+
+/** By priority: one-off entries first, because the weekly ones are the same in every row. */
+function listLines(day: AgendaDay): Line[] {
   const items = day.items.filter((item) => item.type !== 'slot' && !isCancelledItem(item));
   const dayOffText = formatShortDayOff(day);
   return [
@@ -37,6 +46,7 @@ function listLines(day: AgendaDay): { text: string; accent: AccentName }[] {
     ].map((item) => ({
       text: `${item.startTime}${EN_SPACE}${item.title}`,
       accent: getItemAccent(item),
+      startTime: item.startTime,
     })),
   ];
 }
@@ -48,7 +58,9 @@ function DayLines({ day }: { day: AgendaDay }): ReactElement {
   const { width, height } = useWindowLayout();
   const lines = listLines(day);
   const maxLineCount = MAX_LINE_COUNTS[height > width ? 'portrait' : 'landscape'];
-  const visibleLines = lines.length > maxLineCount ? lines.slice(0, maxLineCount - 1) : lines;
+  const visibleLines = lines
+    .slice(0, lines.length > maxLineCount ? maxLineCount - 1 : maxLineCount)
+    .sort((first, second) => compareText(first.startTime ?? '', second.startTime ?? ''));
   return (
     <>
       {visibleLines.map(({ text, accent }, index) => (

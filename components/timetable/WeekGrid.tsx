@@ -8,7 +8,7 @@ import type { AgendaNavigation } from '@/components/calendar/useAgendaNavigation
 import { Card, Column, createThemedStyles, Row, Text, useTheme } from '@/components/ui';
 import { toCalendarDate, toTimeOfDay } from '@/core/dates';
 import { formatDate } from '@/core/i18n/format';
-import { getItemTiming, type AgendaDay } from '@/domains/planner/agenda';
+import { getItemTiming, joinDaysOff, type AgendaDay } from '@/domains/planner/agenda';
 import { containsTime, type TimeRange } from '@/domains/planner/dateRanges';
 import { assignColumns, createTimeAxis } from '@/domains/planner/gridLayout';
 import type { PeriodTimes } from '@/domains/planner/periods';
@@ -21,7 +21,7 @@ const BLOCK_MARGIN = 3;
 const BODY_PADDING = 10;
 /** Limits of the vertical scale, in points per minute. */
 const MIN_SCALE = 1.2;
-const MAX_SCALE = 2.2;
+const MAX_SCALE = 2.6;
 /** The axis of a week that has neither periods nor entries. */
 const DEFAULT_DAY: TimeRange = { startTime: '08:00', endTime: '15:00' };
 
@@ -89,6 +89,36 @@ export function WeekGrid({ days, periods, nowMs, navigation }: WeekGridProps): R
   const isNowVisible =
     days.some(({ date }) => date === today) && ranges.some((range) => containsTime(range, time));
 
+  /** Positions the items of `day` in a span of `dayCount` columns. */
+  function renderItems(day: AgendaDay, dayIndex: number, dayCount: number): ReactElement[] {
+    const dayPercent = 100 / dayCount;
+    return assignColumns(day.items).map(({ item, columnIndex, columnCount }) => (
+      <View
+        key={item.key}
+        style={[
+          styles.frame,
+          {
+            top: getTop(item.startTime),
+            height: getHeight(item),
+            left: `${dayPercent * (dayIndex + columnIndex / columnCount)}%`,
+            width: `${dayPercent / columnCount}%`,
+          },
+        ]}
+      >
+        <View style={styles.backing}>
+          <GridBlock
+            item={item}
+            day={day}
+            timing={getItemTiming(item, day, nowMs)}
+            isNarrow={columnCount > 1}
+            height={(getHeight(item) - 2 * BLOCK_MARGIN) / fontScale}
+            onPress={navigation.getItemHandler(item, day)}
+          />
+        </View>
+      </View>
+    ));
+  }
+
   return (
     <Card fill style={styles.card}>
       <Row align="flex-start" style={styles.header}>
@@ -136,37 +166,16 @@ export function WeekGrid({ days, periods, nowMs, navigation }: WeekGridProps): R
               </View>
             ))}
           {isNowVisible && <View style={[styles.nowDot, { top: getTop(time) }]} />}
-          {days.map((day) => (
-            <Column key={day.date} fill>
-              {day.dayOff && (
-                <DayOffBlock dayOff={day.dayOff} onPress={navigation.getDayOffHandler(day)} />
+          {joinDaysOff(days).map(({ firstDay, days: spanDays }) => (
+            <View key={firstDay.date} style={{ flex: spanDays.length }}>
+              {firstDay.dayOff && (
+                <DayOffBlock
+                  dayOff={firstDay.dayOff}
+                  onPress={navigation.getDayOffHandler(firstDay)}
+                />
               )}
-              {assignColumns(day.items).map(({ item, columnIndex, columnCount }) => (
-                <View
-                  key={item.key}
-                  style={[
-                    styles.frame,
-                    {
-                      top: getTop(item.startTime),
-                      height: getHeight(item),
-                      left: `${(100 * columnIndex) / columnCount}%`,
-                      width: `${100 / columnCount}%`,
-                    },
-                  ]}
-                >
-                  <View style={styles.backing}>
-                    <GridBlock
-                      item={item}
-                      day={day}
-                      timing={getItemTiming(item, day, nowMs)}
-                      isNarrow={columnCount > 1}
-                      height={(getHeight(item) - 2 * BLOCK_MARGIN) / fontScale}
-                      onPress={navigation.getItemHandler(item, day)}
-                    />
-                  </View>
-                </View>
-              ))}
-            </Column>
+              {spanDays.map((day, dayIndex) => renderItems(day, dayIndex, spanDays.length))}
+            </View>
           ))}
         </Row>
       </ScrollView>

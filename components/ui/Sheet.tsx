@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, View } from 'react-native';
 
-import { radii, shadows, spacing } from '@/tokens';
+import { MIN_TARGET_SIZE, radii, shadows, spacing, typography } from '@/tokens';
 
 import { Appear } from './Appear';
 import { AutoScrollView } from './AutoScrollView';
@@ -53,8 +53,8 @@ export function Sheet({
         { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
       ];
   const header = (
-    <Row gap="sm" style={[styles.header, !!subtitle && styles.headerWithSubtitle]}>
-      <Column fill>
+    <Row gap="sm" align="flex-start" style={styles.header}>
+      <Column fill style={styles.titles}>
         <Text role="heading" variant="section" numberOfLines={3}>
           {title}
         </Text>
@@ -128,7 +128,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingTop: spacing.md,
     paddingBottom: spacing.xs,
   },
-  headerWithSubtitle: { paddingTop: spacing.lg, paddingBottom: spacing.md },
+  // Centers the title's first line on the close button.
+  titles: {
+    paddingTop: (MIN_TARGET_SIZE - typography.section.lineHeight) / 2,
+    paddingBottom: spacing.sm,
+  },
   content: {
     gap: spacing.lg,
     paddingHorizontal: spacing.xl,

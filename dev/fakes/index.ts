@@ -1,5 +1,5 @@
 import type { Adapters } from '@/core/ports/adapters';
-import type { SqliteConnection } from '@/core/ports/sqliteConnection';
+import type { SqliteConnection, SqlValue } from '@/core/ports/sqliteConnection';
 import { createFakeArchives } from '@/test/fakes/archives';
 import { webCryptoRandom } from '@/test/fakes/device';
 
@@ -23,16 +23,21 @@ import { createPreviewToolsAdapters } from './tools';
 import { createPreviewUnitsAdapters } from './units';
 
 function createConnectionOpener(connection: SqliteConnection): () => SqliteConnection {
-  let isUnreadable = false;
+  let state = 'readable';
   defineCondition({
     name: 'database',
     label: 'Database (after a reload)',
-    values: ['readable', 'unreadable'],
-    apply: (value) => (isUnreadable = value === 'unreadable'),
+    values: ['readable', 'unreadable', 'corruptGradebook'],
+    apply: (value) => (state = value),
   });
+  function selectArrays(sql: string, parameters: SqlValue[]): unknown[][] {
+    if (state === 'corruptGradebook' && sql.includes('from "activities"'))
+      throw new Error('database disk image is malformed');
+    return connection.selectArrays(sql, parameters);
+  }
   return () => {
-    if (isUnreadable) throw new Error('unable to open database file');
-    return connection;
+    if (state === 'unreadable') throw new Error('unable to open database file');
+    return { ...connection, selectArrays };
   };
 }
 

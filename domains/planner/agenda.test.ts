@@ -12,6 +12,7 @@ import {
   formatWeekdayInSentence,
   getAgenda,
   hasOverlap,
+  joinDaysOff,
   selectVisibleDays,
   type AgendaDay,
 } from './agenda';
@@ -33,6 +34,27 @@ describe('getAgenda', () => {
 
   it('hides an unused weekend', () => {
     expect(formatDaysRange(listVisibleDays('2027-01-19'))).toBe('18–22 January');
+  });
+
+  it('joins the days of one holiday, but not those of the next', () => {
+    const holiday = { kind: 'holiday', title: 'Carnival' } as const;
+    saveEvent(
+      fixture.database,
+      createEventValues({ ...holiday, startDate: '2027-01-20', endDate: '2027-01-21' }),
+    );
+    saveEvent(
+      fixture.database,
+      createEventValues({ ...holiday, startDate: '2027-01-22', endDate: '2027-01-22' }),
+    );
+
+    const spans = joinDaysOff(listVisibleDays('2027-01-19'));
+
+    expect(spans.map(({ days }) => days.map(({ weekday }) => weekday))).toEqual([
+      [1],
+      [2],
+      [3, 4],
+      [5],
+    ]);
   });
 
   it('shows a Saturday that has a meeting', () => {

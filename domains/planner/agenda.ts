@@ -179,6 +179,32 @@ export function formatDayOff(dayOff: DayOff): string {
     : i18n.t('planner:dayOff.afterTerms');
 }
 
+interface DaySpan {
+  firstDay: AgendaDay;
+  days: AgendaDay[];
+}
+
+function getDayOffId(dayOff: DayOff): string {
+  return dayOff.reason === 'holiday' ? dayOff.event.id : dayOff.reason;
+}
+
+/** Joins the consecutive days of one holiday or break. Every other day is a span of its own. */
+export function joinDaysOff(days: AgendaDay[]): DaySpan[] {
+  const spans: DaySpan[] = [];
+  for (const day of days) {
+    const { dayOff } = day;
+    const span = spans.at(-1);
+    if (
+      dayOff &&
+      span?.firstDay.dayOff &&
+      getDayOffId(span.firstDay.dayOff) === getDayOffId(dayOff)
+    )
+      span.days.push(day);
+    else spans.push({ firstDay: day, days: [day] });
+  }
+  return spans;
+}
+
 /** 18–22 January, or 28 Dec – 1 Jan. */
 export function formatDaysRange(days: AgendaDay[]): string {
   const [first, last] = [days[0]?.date, days.at(-1)?.date];

@@ -1,4 +1,11 @@
-import { getButton, installApp, restartApp, selectMenuItem, setCondition } from '../e2e/preview';
+import {
+  getButton,
+  getText,
+  installApp,
+  restartApp,
+  selectMenuItem,
+  setCondition,
+} from '../e2e/preview';
 import { defineScreenshots } from './defineScreenshots';
 
 defineScreenshots('shell', async ({ page, text, capture }) => {
@@ -13,6 +20,10 @@ defineScreenshots('shell', async ({ page, text, capture }) => {
   await setCondition(page, 'database', 'unreadable');
   await restartApp(page, '/');
   await capture('recovery', 'start');
+  await setCondition(page, 'database', 'corruptGradebook');
+  await restartApp(page, '/grades');
+  await getText(page, text.common.recovery.renderTitle).waitFor();
+  await capture('recovery', 'render');
   await setCondition(page, 'database', 'readable');
 
   await restartApp(page, '/search');

@@ -77,6 +77,7 @@ export const school = {
     termStart: 'Term {{index}} starts',
     termEnd: 'Term {{index}} ends',
     terms: 'Terms',
+    termsOf: 'Terms of {{name}}',
     termsHint:
       'There are no classes between terms. Check these dates against your school’s calendar.',
     current: 'Current',
@@ -96,6 +97,7 @@ export const school = {
     namePlaceholder: 'Mathematics',
     color: 'Colour',
     icon: 'Icon',
+    noGroups: 'No groups yet',
     emptyTitle: 'Add your subjects',
     emptyMessage: 'Each subject holds its groups, and each group its units, lessons and grades.',
   },

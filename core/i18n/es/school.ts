@@ -81,6 +81,7 @@ export const school: Translation<typeof english> = {
     termStart: 'Inicio {{index}}.ª evaluación',
     termEnd: 'Fin {{index}}.ª evaluación',
     terms: 'Evaluaciones',
+    termsOf: 'Evaluaciones de {{name}}',
     termsHint:
       'Entre una evaluación y la siguiente no hay clases. Comprueba estas fechas con el calendario de tu centro.',
     current: 'Actual',
@@ -100,6 +101,7 @@ export const school: Translation<typeof english> = {
     namePlaceholder: 'Matemáticas',
     color: 'Color',
     icon: 'Icono',
+    noGroups: 'Aún sin grupos',
     emptyTitle: 'Añade tus materias',
     emptyMessage: 'Cada materia reúne sus grupos, y cada grupo sus unidades, sesiones y notas.',
   },
@@ -148,7 +150,7 @@ export const school: Translation<typeof english> = {
   deletion: {
     title: '¿Eliminar {{name}}?',
     contents:
-      'Se eliminará también: {{contents}}, con sus materiales, sus notas y sus horas del horario. Los cuadernos y las tareas se conservan.',
+      'También se elimina lo que contiene: {{contents}}, con sus materiales, sus notas y sus horas del horario. Los cuadernos y las tareas se conservan.',
     restorable: 'Podrás recuperarlo durante 30 días desde la Papelera.',
     done: 'Se ha eliminado {{name}}',
   },
