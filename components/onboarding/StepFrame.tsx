@@ -110,5 +110,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   content: { gap: spacing.xl },
   message: { maxWidth: 420, alignSelf: 'center' },
   illustration: { alignItems: 'center' },
-  footer: { paddingTop: spacing.sm, paddingBottom: spacing.xl },
+  footer: { paddingTop: spacing.md, paddingBottom: spacing.xl },
 }));

@@ -68,7 +68,11 @@ export function Sheet({
     </Row>
   );
   const content = (
-    <View style={[styles.content, isFullHeight && styles.fullHeight]}>{children}</View>
+    <View
+      style={[styles.content, !!footer && styles.aboveFooter, isFullHeight && styles.fullHeight]}
+    >
+      {children}
+    </View>
   );
   const buttons = !!footer && (
     <Row gap="sm" align="stretch" style={styles.footer}>
@@ -139,5 +143,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingTop: spacing.xs,
     paddingBottom: spacing.xl,
   },
-  footer: { paddingHorizontal: spacing.xl, paddingTop: spacing.xs, paddingBottom: spacing.xl },
+  aboveFooter: { paddingBottom: spacing.md },
+  footer: { paddingHorizontal: spacing.xl, paddingTop: spacing.md, paddingBottom: spacing.xl },
 }));

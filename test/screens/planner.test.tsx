@@ -165,6 +165,12 @@ describe('the list of years', () => {
     await selectMenuItem(name);
   }
 
+  it('opens the dates of the year from one of its terms', async () => {
+    await renderApp(services, '/years');
+    await fireEvent.press(screen.getByRole('button', { name: /^Term 2/ }));
+    expect(screen.getByRole('button', { name: /^Term 2 starts:/ })).toBeOnTheScreen();
+  });
+
   it('renames a year', async () => {
     await selectYearAction('Edit school year');
     await fireEvent.changeText(screen.getByLabelText('Name'), 'First year');
