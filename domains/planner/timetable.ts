@@ -50,7 +50,7 @@ function toDraft({
 }
 
 /** Equal for two slots that differ at most in their validity. */
-function serializeSlot(slot: SlotDraft): string {
+export function serializeSlot(slot: SlotDraft): string {
   return JSON.stringify(toDraft(slot));
 }
 
@@ -59,11 +59,13 @@ export function formatSlotTitle({ kind, title }: Pick<SlotDraft, 'kind' | 'title
   return title || i18n.t(`planner:slotKind.${kind}`);
 }
 
+export function areSlotsOverlapping(first: SlotDraft, second: SlotDraft): boolean {
+  return first.weekday === second.weekday && areOverlapping(first, second);
+}
+
 export function findOverlappingSlots(slots: SlotDraft[]): SlotDraft[] {
   return slots.filter((slot) =>
-    slots.some(
-      (other) => other !== slot && other.weekday === slot.weekday && areOverlapping(slot, other),
-    ),
+    slots.some((other) => other !== slot && areSlotsOverlapping(slot, other)),
   );
 }
 
@@ -80,6 +82,8 @@ export interface TimetableVersion extends Validity {
   slots: SlotDraft[];
   periods: PeriodTimes[];
 }
+
+export type TimetableDraft = Pick<TimetableVersion, 'slots' | 'periods'>;
 
 interface Timetable {
   /** Chronological, covering the whole year without gaps. */
@@ -211,7 +215,7 @@ function replaceSlots(
 export function saveTimetable(
   database: Database,
   yearId: string,
-  draft: Pick<TimetableVersion, 'slots' | 'periods'>,
+  draft: TimetableDraft,
   validFrom: CalendarDate | null,
   validUntil: CalendarDate | null = null,
 ): Undoable<ShiftResult> {

@@ -36,6 +36,7 @@ import {
   type SlotDraft,
   type TimetableVersion,
 } from '@/domains/planner/timetable';
+import { mergeTimetables } from '@/domains/planner/timetableMerge';
 import { listGroups } from '@/domains/school/queries';
 import { getYear } from '@/domains/school/repository';
 import type { SchoolYear } from '@/domains/school/schema';
@@ -58,7 +59,7 @@ function hasEnded({ validUntil }: TimetableVersion, date: CalendarDate): boolean
 interface VersionEditorProps {
   year: SchoolYear;
   versions: TimetableVersion[];
-  /** The one of `versions` to edit. */
+  /** The one of `versions` to edit. Sync can change it during the edit. */
   version: TimetableVersion;
   onVersionChange: (version: TimetableVersion) => void;
 }
@@ -73,6 +74,7 @@ function VersionEditor({
   const { database, clock, haptics } = useServices();
   const { isTablet } = useWindowLayout();
   const groups = useLiveQuery(listGroups, year.id);
+  const [baseVersion] = useState(version);
   const [initialPeriods] = useState(() => calculatePeriodTimes(toSchoolDay(version.periods)));
   const [periods, setPeriods] = useState(initialPeriods);
   const [slots, setSlots] = useState(version.slots);
@@ -82,7 +84,7 @@ function VersionEditor({
   const [openSheet, setOpenSheet] = useState<'periods' | 'changeDate' | null>(
     version.periods.length === 0 && groups.length > 0 ? 'periods' : null,
   );
-  const isDirty = slots !== version.slots || periods !== initialPeriods;
+  const isDirty = slots !== baseVersion.slots || periods !== initialPeriods;
   const { leaveScreen, discardSheet } = useDiscardGuard(isDirty);
 
   const types = listSlotTypes(groups);
@@ -144,7 +146,8 @@ function VersionEditor({
   }
 
   function saveChanges({ validFrom, validUntil }: Validity): void {
-    const change = saveTimetable(database, year.id, { slots, periods }, validFrom, validUntil);
+    const draft = mergeTimetables(baseVersion, { slots, periods }, version);
+    const change = saveTimetable(database, year.id, draft, validFrom, validUntil);
     setOpenSheet(null);
     leaveScreen();
     showShiftToast(change, t('editor.saved'));
@@ -254,20 +257,21 @@ function VersionEditor({
 
 /** Starts with the version that is in force tomorrow. */
 function TimetableEditor({ year }: { year: SchoolYear }): ReactElement | undefined {
-  const { database, clock } = useServices();
-  const [{ versions }] = useState(() => getTimetable(database, year.id));
-  const [version, setVersion] = useState(() => {
-    const tomorrow = addCalendarDays(toCalendarDate(clock.now()), 1);
-    return versions.find((candidate) => !hasEnded(candidate, tomorrow));
-  });
+  const { clock } = useServices();
+  const { versions } = useLiveQuery(getTimetable, year.id);
+  const [tomorrow] = useState(() => addCalendarDays(toCalendarDate(clock.now()), 1));
+  const [editedDate, setEditedDate] = useState(tomorrow);
+  const version = versions.find((candidate) => !hasEnded(candidate, editedDate));
   return (
     version && (
       <VersionEditor
-        key={version.validFrom}
+        key={editedDate}
         year={year}
         versions={versions}
         version={version}
-        onVersionChange={setVersion}
+        onVersionChange={({ validFrom }) =>
+          setEditedDate(validFrom && validFrom > tomorrow ? validFrom : tomorrow)
+        }
       />
     )
   );

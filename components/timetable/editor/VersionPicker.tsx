@@ -41,7 +41,7 @@ export function VersionPicker({
             isSelected={isSelected}
             disabled={isLocked && !isSelected}
             label={formatVersion(version, index)}
-            onPress={() => onSelect(version)}
+            onPress={() => !isSelected && onSelect(version)}
           />
         );
       })}
