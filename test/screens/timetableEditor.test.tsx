@@ -59,9 +59,9 @@ it('keeps a class that was stored while the editor was open', async () => {
 it('edits the scheduled timetable when it is selected', async () => {
   fixture.setWeekdays([1], '2027-03-01');
   await renderApp(services, `/timetable-editor/${fixture.yearId}`);
-  await fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+  await fireEvent.press(screen.getByRole('button', { name: 'Close' }));
   await fireEvent.press(screen.getByRole('radio', { name: 'From 1 March' }));
-  await fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+  await fireEvent.press(screen.getByRole('button', { name: 'Close' }));
 
   expect(screen.getByRole('button', { name: '2º ESO B, Monday at 08:30' })).toBeOnTheScreen();
 });
