@@ -63,5 +63,5 @@ it('edits the scheduled timetable when it is selected', async () => {
   await fireEvent.press(screen.getByRole('radio', { name: 'From 1 March' }));
   await fireEvent.press(screen.getByRole('button', { name: 'Close' }));
 
-  expect(screen.getByRole('button', { name: '2º ESO B, Monday at 08:30' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: '2º ESO B on Monday at 08:30' })).toBeOnTheScreen();
 });
