@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Button, Card, Column, Row, runAction, Text } from '@/components/ui';
 import { formatDate } from '@/core/i18n/format';
 import { joinDetails } from '@/core/text';
-import { useGradePresenter } from '@/domains/gradebook/presenter';
 import { spacing } from '@/tokens';
 
 interface ConflictCardProps {
@@ -26,8 +25,6 @@ export function ConflictCard({
   children,
 }: ConflictCardProps): ReactElement {
   const { t } = useTranslation('sync');
-  const { isMasked } = useGradePresenter();
-  const title = isMasked ? '' : joinDetails(...names);
   return (
     <Column style={{ paddingBottom: spacing.lg }}>
       <Card gap="md">
@@ -36,7 +33,7 @@ export function ConflictCard({
             {joinDetails(kindLabel, formatDate(timeMs, 'dateTime'))}
           </Text>
           <Text variant="section" numberOfLines={3}>
-            {title || kindLabel}
+            {joinDetails(...names) || kindLabel}
           </Text>
         </Column>
         {children}

@@ -1,4 +1,13 @@
-import { expect, getButton, getText, installApp, selectMenuItem, test } from './preview';
+import {
+  expect,
+  getButton,
+  getText,
+  installApp,
+  restartApp,
+  runCommand,
+  selectMenuItem,
+  test,
+} from './preview';
 
 test('search: finds a student without accents and opens their page', async ({ page }) => {
   await installApp(page, 'demo');
@@ -22,6 +31,19 @@ test('recently deleted: restores a deleted notebook', async ({ page }) => {
 
   await page.getByRole('link', { name: 'Notebooks' }).click();
   await expect(getButton(page, 'Options for Equations')).toBeVisible();
+});
+
+test('recently deleted: counts no days for an item whose purge is postponed', async ({ page }) => {
+  await installApp(page, 'demo', '/notebooks');
+  await getButton(page, 'Options for Equations').click();
+  await selectMenuItem(page, 'Delete');
+  await expect(getButton(page, 'Options for Equations')).toBeHidden();
+
+  // The first check of the clock and a jump of it both postpone the purge.
+  await runCommand(page, 'advanceClock', 35 * 86_400_000);
+  await restartApp(page, '/trash');
+
+  await expect(page.getByText('Due to be deleted')).toBeVisible();
 });
 
 test('search: opens a calendar event in its week', async ({ page }) => {

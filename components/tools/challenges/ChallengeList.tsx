@@ -57,7 +57,7 @@ function ChallengeRow({
       }
       title={formatGoal(challenge)}
       subtitle={formatPrize(challenge)}
-      trailing={<IconPlayerPlayFilled size={16} color={colors.primaryText} />}
+      trailing={!control && <IconPlayerPlayFilled size={16} color={colors.primaryText} />}
       control={control}
       onPress={() => runAction(startRun)}
     />

@@ -157,7 +157,7 @@ export const tools: Translation<typeof english> = {
     edit: 'Editar reto',
     deleted: 'Reto eliminado',
     kindLabel: 'Tipo de reto',
-    kind: { stayGreen: 'Seguir en verde', limitRed: 'Limitar el rojo' },
+    kind: { stayGreen: 'Seguir en verde', limitRed: 'Evitar el rojo' },
     targetLabel: { stayGreen: 'Tiempo en verde', limitRed: 'Límite de rojo' },
     prizeLabel: 'Premio',
     prize: { marbles: 'Canicas', spin: 'Una tirada' },
