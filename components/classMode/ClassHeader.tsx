@@ -85,7 +85,7 @@ export function ClassHeader({
   );
 
   return (
-    <Column gap="xs">
+    <Column gap="sm">
       <Row gap="md">
         <IconButton
           variant="outlined"

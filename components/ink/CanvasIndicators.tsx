@@ -7,7 +7,7 @@ import { useStore } from 'zustand';
 import { createThemedStyles, Row, Text, Touchable, useTheme } from '@/components/ui';
 import { useServices } from '@/core/services';
 import type { InkEditor } from '@/domains/ink/editor';
-import { MIN_TARGET_SIZE, radii, shadows, spacing } from '@/tokens';
+import { MIN_TARGET_SIZE, palettes, radii, shadows, spacing } from '@/tokens';
 
 const MIN_VISIBLE_PULL_PROGRESS = 0.3;
 
@@ -54,7 +54,7 @@ export function ZoomBadge({ editor }: { editor: InkEditor }): ReactElement | nul
       onPress={editor.viewport.resetZoom}
       style={[styles.zoom, { bottom: insets.bottom + spacing.lg }]}
     >
-      <Text variant="mono" color="surface">
+      <Text variant="mono" color="onPrimary">
         {`${percent}%`}
       </Text>
     </Touchable>
@@ -80,6 +80,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     paddingHorizontal: spacing.lg,
     borderRadius: radii.pill,
-    backgroundColor: colors.textPrimary,
+    // The badge is over the paper, which is light in both color schemes.
+    backgroundColor: palettes.dark.surfaceVariant,
   },
 }));

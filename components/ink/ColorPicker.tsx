@@ -85,7 +85,7 @@ export function PaletteGrid({ kind, value, onChange }: PaletteGridProps): ReactE
   );
 }
 
-const useStyles = createThemedStyles(({ colors, scheme }) => ({
+const useStyles = createThemedStyles(({ colors }) => ({
   target: { height: MIN_TARGET_SIZE, alignItems: 'center', justifyContent: 'center' },
   ring: { padding: 2, borderRadius: radii.pill, borderWidth: 2, borderColor: 'transparent' },
   selectedRing: { borderColor: colors.primaryText },
@@ -94,6 +94,6 @@ const useStyles = createThemedStyles(({ colors, scheme }) => ({
     height: 24,
     borderRadius: radii.pill,
     borderWidth: 1,
-    borderColor: scheme === 'dark' ? colors.outline : colors.divider,
+    borderColor: colors.outline,
   },
 }));

@@ -65,7 +65,11 @@ function MaterialViewer({ material }: { material: MaterialDetails }): ReactEleme
         <IconButton icon={IconChevronLeft} label={t('action.back')} onPress={navigateBack} />
         {isTablet && <MaterialIcon kind={material.kind} size={36} />}
         <Column fill>
-          <Text role="heading" variant="section" numberOfLines={1}>
+          <Text
+            role="heading"
+            variant={isTablet ? 'section' : 'bodyStrong'}
+            numberOfLines={isTablet ? 1 : 2}
+          >
             {material.title}
           </Text>
           <Text variant="secondary" color="textSecondary" numberOfLines={1}>

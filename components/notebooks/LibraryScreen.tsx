@@ -155,7 +155,7 @@ export function LibraryScreen(): ReactElement {
   return (
     <Screen
       title={t('title')}
-      context={t('notebookCount', { count: allEntries.length })}
+      context={hasNotebooks ? t('notebookCount', { count: allEntries.length }) : undefined}
       actions={hasNotebooks && actions}
       isScrollable={!hasNotebooks}
     >

@@ -2,9 +2,10 @@ import type { JobOptions } from '@/core/async';
 import type { Database } from '@/core/db/database';
 import { outbox } from '@/core/db/schema';
 import { CancellationError, isStorageFullError } from '@/core/errors';
-import { loadSurface } from '@/domains/ink/repository';
+import { copySurface, loadSurface } from '@/domains/ink/repository';
 import { strokes } from '@/domains/ink/schema';
-import { discardStagedInk } from '@/domains/units/stagedInk';
+import { createAnnotationId, ensureAnnotation } from '@/domains/units/annotations';
+import { commitWithInk, discardStagedInk } from '@/domains/units/stagedInk';
 import { listSyncedTables } from '@/domains/trash/relations';
 import { importStagedUnit } from '@/domains/units/unitFile/importing';
 import { exportBytes, stageBytes } from '@/test/fixtures/unitFiles';
@@ -106,4 +107,26 @@ it('keeps the ink of a finished copy at the next launch', async () => {
   discardStagedInk(database);
 
   expect(countStrokes(database, copyId)).toEqual({ pdf: 1, notebook: 1 });
+});
+
+it('keeps a stroke that was written on a staged surface after a failed clean-up', async () => {
+  const { database, services, unitId } = await createFilledUnitFixture();
+  const materialId = findMaterial(database, unitId, 'pdf').id;
+  const id = createAnnotationId(materialId, 2);
+  const failedCommit = commitWithInk(
+    database,
+    [{ id, writeInk: () => undefined }],
+    () => undefined,
+    {
+      onProgress: () => (services.storageSpace.isFull = true),
+    },
+  );
+  await expect(failedCommit).rejects.toThrow();
+  services.storageSpace.isFull = false;
+  database.runTransaction((transaction) => ensureAnnotation(transaction, materialId, 2));
+  copySurface(database, getSurfaceIds(database, unitId).notebook, id);
+
+  discardStagedInk(database);
+
+  expect(loadSurface(database, id).strokes).toHaveLength(1);
 });

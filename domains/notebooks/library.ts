@@ -26,13 +26,13 @@ const comparators: Record<NotebookOrder, (first: LibraryEntry, second: LibraryEn
   created: (first, second) => second.createdAt - first.createdAt,
 };
 
-/** Only the search and the bookmark view need `hasBookmarks`, which reads every page's position. */
+/** Only the search and the bookmark view need `includesBookmarks`, which counts earlier pages. */
 export function listLibrary(
   database: Database,
   order: NotebookOrder,
-  hasBookmarks = false,
+  includesBookmarks = false,
 ): LibraryEntry[] {
-  const bookmarks = hasBookmarks ? listBookmarks(database) : [];
+  const bookmarks = includesBookmarks ? listBookmarks(database) : [];
   return listNotebooks(database)
     .map((notebook) => ({
       ...notebook,

@@ -188,8 +188,8 @@ test.describe('with a whole page in view', () => {
 
   const papers = [
     ['Blank'],
-    ['Lined', 'With'],
-    ['Grid', 'Without'],
+    ['Lined', 'Yes'],
+    ['Grid', 'No'],
     ['Dotted', 'Wide'],
     ['Music', 'Cream'],
   ];

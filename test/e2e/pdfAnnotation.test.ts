@@ -4,6 +4,7 @@ import type { Page } from '@playwright/test';
 import { PNG } from 'pngjs';
 
 import { createPdf, createRotatedPdf, ROTATIONS } from '../fixtures/pdf';
+import { insertImageFile } from './inkSteps';
 import {
   dragFingers,
   drawWithPen,
@@ -12,6 +13,7 @@ import {
   scribbleOnPage,
   tracePolyline,
 } from './pen';
+import { rasterizePdfPage } from './pixelComparison';
 import { captureSharedFile, expect, getButton, installApp, restartApp, test } from './preview';
 import {
   addFiles,
@@ -102,6 +104,24 @@ test('the export of a PDF that restricts editing keeps its text, and adds no bit
 
   expect(execFileSync('pdftotext', ['-', '-'], { input }).toString()).toContain('Page 1');
   expect(input.toString('latin1')).not.toContain('/Subtype /Image');
+});
+
+test('the exported page shows through the transparent pixels of a PNG', async ({ page }) => {
+  const image = new PNG({ width: 60, height: 60 });
+  // The upper half is opaque red, and the lower half stays transparent black.
+  image.data.fill(Uint8Array.of(255, 0, 0, 255), 0, image.data.length / 2);
+  await openPdf(page, await createPdf());
+  await insertImageFile(page, createFile('Stamp.png', PNG.sync.write(image)));
+  await expect(page.getByTestId('rotation-handle')).toBeVisible();
+
+  const { data, width, height } = rasterizePdfPage(await exportPdf(page), 0, 200);
+
+  const columnColors = Array.from({ length: height }, (_, y) => {
+    const offset = (y * width + width / 2) * 4;
+    return data.subarray(offset, offset + 3).join();
+  });
+  expect(columnColors).toContain('255,0,0');
+  expect(columnColors).not.toContain('0,0,0');
 });
 
 test('the PDF page and its ink have the same bounds after a pinch', async ({ page }) => {

@@ -1,11 +1,23 @@
+import { readFileSync } from 'node:fs';
+
 import { demoGroupIds } from '@/dev/demo/ids';
 
-import { getButton, getText, installApp, restartApp, selectMenuItem } from '../e2e/preview';
+import {
+  getButton,
+  getText,
+  installApp,
+  restartApp,
+  runCommand,
+  selectMenuItem,
+} from '../e2e/preview';
 import * as steps from '../e2e/unitSteps';
 import { createFile, openItem, selectItemAction, selectScreenAction } from '../e2e/unitSteps';
 import { createPdf } from '../fixtures/pdf';
 import { createPresentation } from '../fixtures/presentation';
 import { defineScreenshots } from './defineScreenshots';
+
+const WEB_PAGE_HTML = `<body style="margin: 24px; font-family: sans-serif">
+  <h1>GeoGebra</h1><p>y = 0.75 x</p><input type="range"></body>`;
 
 defineScreenshots('unit', async ({ page, text, capture }) => {
   const closeSheet = (): Promise<void> => getButton(page, text.common.action.close).click();
@@ -74,6 +86,7 @@ defineScreenshots('material', async ({ page, text, capture }) => {
     createFile('Keynote.key', Uint8Array.of(1)),
     createFile('Clip.mp4', Uint8Array.of(1)),
     createFile(`${'Proporcionalidad directa e inversa '.repeat(4)}.pdf`, await createPdf()),
+    createFile('Pendulum.webm', readFileSync('test/fixtures/pendulum.webm')),
     createFile('Exam.pdf', lockedPdf),
   ];
   await steps.addFiles(page, files, text);
@@ -96,6 +109,22 @@ defineScreenshots('material', async ({ page, text, capture }) => {
     await capture('material', state);
     await goBack();
   }
+  await openItem(page, 'Pendulum');
+  await page.locator('video').evaluate((video: HTMLVideoElement) => video.play());
+  await capture('material', 'video');
+  await goBack();
+  await page.route(steps.LINK_URL, (route) =>
+    route.fulfill({ contentType: 'text/html', body: WEB_PAGE_HTML }),
+  );
+  await openItem(page, 'GeoGebra');
+  await page.frameLocator('iframe[title=GeoGebra]').getByRole('slider').waitFor();
+  await getText(page, text.units.viewer.opening).waitFor({ state: 'hidden' });
+  await capture('material', 'link');
+  await goBack();
+  await runCommand(page, 'removeAttachments');
+  await openItem(page, 'Graph');
+  await getText(page, text.units.viewer.missingTitle).waitFor();
+  await capture('material', 'missing-file');
 
   await installApp(page, 'demo', steps.DEMO_UNIT_PATH);
   await page.getByRole('listitem').first().getByRole('button').first().click();

@@ -2,7 +2,7 @@ import IconNotebook from '@tabler/icons-react-native/IconNotebook';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, IconTile, ListCard, ListRow, Sheet } from '@/components/ui';
+import { EmptyState, ListCard, ListRow, NotebookCover, Sheet } from '@/components/ui';
 import { useLiveQuery } from '@/core/db/useLiveQuery';
 import { joinDetails } from '@/core/text';
 import { listNotebooks } from '@/domains/notebooks/queries';
@@ -38,7 +38,7 @@ export function TransferSheet({
                 destination.group?.name,
                 t('pageCount', { count: destination.pageCount }),
               )}
-              leading={<IconTile icon={IconNotebook} accent={destination.coverColor} isFilled />}
+              leading={<NotebookCover color={destination.coverColor} width={36} />}
               onPress={() => {
                 onClose();
                 actions.transferPages(pageIds, destination);

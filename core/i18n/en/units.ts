@@ -33,7 +33,7 @@ export const units = {
     title: 'Title',
     materials: 'Materials',
     orderHint: 'Class mode shows them in this order.',
-    emptyTitle: 'Nothing here yet',
+    emptyTitle: 'No materials yet',
     emptyMessage: 'Add the PDFs, presentations, links and notes that you use to teach this unit.',
     archived:
       'This school year is archived, so its units can’t be changed. You can still copy them.',
@@ -105,9 +105,9 @@ export const units = {
     simplified: 'Simplified view',
     simplifiedHint: 'No animations, and fonts may differ. Export it as PDF to write on it.',
     openExternally: 'Open in another app',
-    externalTitle: 'This presentation opens in another app',
+    externalTitle: 'Pauta can’t show this format',
     externalMessage:
-      'To show it in class mode and write on it, export it as PDF and add that file.',
+      'To use the presentation in class mode and write on it, export it as PDF and add that file.',
     noApp: 'No app on this device can open this file.',
     missingTitle: 'This file isn’t on this device',
     missingMessage: 'Turn on sync to get it from your other device, or add it again.',

@@ -108,9 +108,9 @@ export const units: Translation<typeof english> = {
     simplifiedHint:
       'Sin animaciones, y la letra puede variar. Expórtala a PDF para escribir en ella.',
     openExternally: 'Abrir en otra app',
-    externalTitle: 'Esta presentación se abre en otra app',
+    externalTitle: 'Pauta no muestra este formato',
     externalMessage:
-      'Para mostrarla en el modo clase y escribir en ella, expórtala a PDF y añade ese archivo.',
+      'Para usar la presentación en el modo clase y escribir en ella, expórtala a PDF y añade ese archivo.',
     noApp: 'Ninguna app de este dispositivo puede abrir este archivo.',
     missingTitle: 'Este archivo no está en este dispositivo',
     missingMessage:
