@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TeacherControls } from '@/components/projection/TeacherControls';
-import { Banner, Column } from '@/components/ui';
+import { Banner, Column, useTheme } from '@/components/ui';
 import type { PdfProblem } from '@/core/ports/units';
 import { useServices } from '@/core/services';
 import { MAX_ANNOTATED_PDF_MEGABYTES } from '@/domains/units/pdfPages';
@@ -18,10 +18,11 @@ export function LargePdfPane(props: PaneProps & FileProps): ReactElement {
   const { material, uri, pageIndex, onPageIndexChange, onPageCountChange } = props;
   const { t } = useTranslation('units');
   const { viewers } = useServices();
+  const { colors } = useTheme();
   const [problem, setProblem] = useState<PdfProblem | null>(null);
   if (problem) return <UnreadableState material={material} uri={uri} problem={problem} />;
   return (
-    <Column fill gap="md" style={{ padding: spacing.md }}>
+    <Column fill gap="md" style={{ padding: spacing.md, backgroundColor: colors.canvas }}>
       <TeacherControls>
         <Banner message={t('viewer.viewOnly', { limit: `${MAX_ANNOTATED_PDF_MEGABYTES} MB` })} />
       </TeacherControls>

@@ -1,5 +1,6 @@
 import IconCloudDown from '@tabler/icons-react-native/IconCloudDown';
 import IconLock from '@tabler/icons-react-native/IconLock';
+import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -75,6 +76,7 @@ export function FileGuard({ material, children }: FileGuardProps): ReactNode {
         accent="slate"
         title={t(isWaiting ? 'viewer.waitingTitle' : 'viewer.missingTitle')}
         message={t(isWaiting ? 'viewer.waitingMessage' : 'viewer.missingMessage')}
+        action={{ label: t('viewer.openSync'), onPress: () => router.dismissTo('/settings/sync') }}
       />
     </StateFrame>
   );

@@ -4,9 +4,9 @@ import { outbox } from '@/core/db/schema';
 import { CancellationError, isStorageFullError } from '@/core/errors';
 import { copySurface, loadSurface } from '@/domains/ink/repository';
 import { strokes } from '@/domains/ink/schema';
+import { listSyncedTables } from '@/domains/trash/relations';
 import { createAnnotationId, ensureAnnotation } from '@/domains/units/annotations';
 import { commitWithInk, discardStagedInk } from '@/domains/units/stagedInk';
-import { listSyncedTables } from '@/domains/trash/relations';
 import { importStagedUnit } from '@/domains/units/unitFile/importing';
 import { exportBytes, stageBytes } from '@/test/fixtures/unitFiles';
 import {

@@ -125,6 +125,8 @@ defineScreenshots('material', async ({ page, text, capture }) => {
   await openItem(page, 'Graph');
   await getText(page, text.units.viewer.missingTitle).waitFor();
   await capture('material', 'missing-file');
+  await getButton(page, text.units.viewer.openSync).click();
+  await page.waitForURL(/\/settings\/sync/);
 
   await installApp(page, 'demo', steps.DEMO_UNIT_PATH);
   await page.getByRole('listitem').first().getByRole('button').first().click();

@@ -109,6 +109,7 @@ export const units = {
     externalMessage:
       'To use the presentation in class mode and write on it, export it as PDF and add that file.',
     noApp: 'No app on this device can open this file.',
+    openSync: 'Open sync settings',
     missingTitle: 'This file isn’t on this device',
     missingMessage: 'Turn on sync to get it from your other device, or add it again.',
     waitingTitle: 'Waiting for its file',

@@ -112,7 +112,8 @@ export const units: Translation<typeof english> = {
     externalMessage:
       'Para usar la presentación en el modo clase y escribir en ella, expórtala a PDF y añade ese archivo.',
     noApp: 'Ninguna app de este dispositivo puede abrir este archivo.',
-    missingTitle: 'Este archivo no está en este dispositivo',
+    openSync: 'Ver la sincronización',
+    missingTitle: 'El archivo no está en este dispositivo',
     missingMessage:
       'Activa la sincronización para traerlo de tu otro dispositivo, o añádelo otra vez.',
     waitingTitle: 'Esperando su archivo',
