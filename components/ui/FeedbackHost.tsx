@@ -21,8 +21,10 @@ import { useWindowInsets } from './windowInsets';
 /** Clears the phone's tab bar and its create button. */
 const PHONE_TOAST_OFFSET = 92;
 const FOOTER_TOAST_OFFSET = 64;
-/** Clears the header of a full-height sheet. */
-const SHEET_TOAST_OFFSET = 84;
+const SHEET_HEADER_TOAST_OFFSET = 84;
+const SHEET_FOOTER_TOAST_OFFSET = 108;
+
+export type ToastPosition = 'top' | 'aboveSheetFooter' | 'bottom';
 
 function ToastBubble({ toast }: { toast: Toast }): ReactElement {
   const { t } = useTranslation();
@@ -96,7 +98,7 @@ function JobDialog({ job }: { job: Job }): ReactElement {
 }
 
 /** Shows the toast and the running job. The topmost overlay, or else the root layout, mounts it. */
-export function FeedbackHost({ toastPosition }: { toastPosition: 'top' | 'bottom' }): ReactElement {
+export function FeedbackHost({ toastPosition }: { toastPosition: ToastPosition }): ReactElement {
   const { toast, job } = useFeedbackStore();
   const insets = useWindowInsets();
   const footerOffset = useOverlayStore((state) =>
@@ -104,16 +106,16 @@ export function FeedbackHost({ toastPosition }: { toastPosition: 'top' | 'bottom
   );
   const bottom =
     insets.bottom + footerOffset + (useWindowLayout().isTablet ? spacing.xxxl : PHONE_TOAST_OFFSET);
+  const positionStyles = {
+    top: { top: insets.top + SHEET_HEADER_TOAST_OFFSET },
+    aboveSheetFooter: { bottom: insets.bottom + SHEET_FOOTER_TOAST_OFFSET },
+    bottom: { bottom },
+  };
   return (
     <>
       {job && <JobDialog job={job} />}
       {toast && (
-        <View
-          style={[
-            styles.toastArea,
-            toastPosition === 'top' ? { top: insets.top + SHEET_TOAST_OFFSET } : { bottom },
-          ]}
-        >
+        <View style={[styles.toastArea, positionStyles[toastPosition]]}>
           <ToastBubble toast={toast} />
         </View>
       )}

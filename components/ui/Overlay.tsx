@@ -12,7 +12,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { AutoScrollContext } from './AutoScrollView';
 import { hideToast, useFeedbackStore } from './feedback';
-import { FeedbackHost } from './FeedbackHost';
+import { FeedbackHost, type ToastPosition } from './FeedbackHost';
 import { requestPresentation, useOverlayStore } from './overlayStore';
 import { ScreenFocusContext } from './ScreenFocusProvider';
 import { useTheme } from './theme';
@@ -24,6 +24,7 @@ interface OverlayProps {
   label: string;
   onClose: () => void;
   hasScrim: boolean;
+  toastPosition?: ToastPosition;
   children: ReactNode;
 }
 
@@ -31,7 +32,13 @@ interface OverlayProps {
  * The native modal under every sheet, dialog and popover. To open above another overlay, it must be
  * rendered among that overlay's children; elsewhere it waits until the other one closes.
  */
-export function Overlay({ label, onClose, hasScrim, children }: OverlayProps): ReactElement | null {
+export function Overlay({
+  label,
+  onClose,
+  hasScrim,
+  toastPosition = 'top',
+  children,
+}: OverlayProps): ReactElement | null {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const overlayId = useId();
@@ -85,7 +92,7 @@ export function Overlay({ label, onClose, hasScrim, children }: OverlayProps): R
         <OverlayDepthContext value={depth + 1}>
           <AutoScrollContext value={null}>{children}</AutoScrollContext>
         </OverlayDepthContext>
-        {isTopmost && !isConcealed && <FeedbackHost toastPosition="top" />}
+        {isTopmost && !isConcealed && <FeedbackHost toastPosition={toastPosition} />}
       </GestureHandlerRootView>
     </Modal>
   );

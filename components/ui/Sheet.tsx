@@ -81,7 +81,13 @@ export function Sheet({
   );
 
   return (
-    <Overlay label={title} onClose={onClose} hasScrim>
+    <Overlay
+      label={title}
+      onClose={onClose}
+      hasScrim
+      // A full-height sheet has its tabs or its search field at the top.
+      toastPosition={isFullHeight ? 'aboveSheetFooter' : 'top'}
+    >
       <KeyboardAvoidingView
         behavior="padding"
         // The keyboard covers the bottom inset, which the frame already leaves free.
