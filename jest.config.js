@@ -12,6 +12,8 @@ const ESM_PACKAGES = [
   'uuid',
 ];
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
+// A global is slow to look up in Jest's sandbox, and Drizzle reads `Object` in its hottest function.
+const sandboxInjectedGlobals = ['Array', 'Math', 'Object'];
 
 function createScreenProject(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
@@ -27,6 +29,7 @@ function createScreenProject(platform) {
       ...otherPatterns,
     ],
     moduleNameMapper,
+    sandboxInjectedGlobals,
   };
 }
 
@@ -42,6 +45,7 @@ module.exports = {
       testMatch: ['<rootDir>/{core,domains,dev,plugins,scripts,test/domain}/**/*.test.ts'],
       transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
       moduleNameMapper,
+      sandboxInjectedGlobals,
     },
     createScreenProject('ios'),
     createScreenProject('android'),
